@@ -1,0 +1,68 @@
+import type { Language } from './languages';
+import { HOOK_SECONDS, splitSeconds, sum } from './pacing';
+import { shotsOfScene, type Blank, type Scene, type Script } from './script';
+import { hookCap, hookUnits, SPEAKING_RATES, speechSeconds } from './speech';
+
+/** How the spoken lines sit in the time that they have. */
+export interface SpeechFit {
+    /** To a tenth of a second. */
+    spoken: number;
+    available: number;
+    /** What to cut so that they fit. Null when they do. */
+    cut: { amount: number; unit: 'words' | 'characters' } | null;
+}
+
+/** Rounds up, so that lines never look as if they fit when they do not. */
+function toTenths(seconds: number): number {
+    return Math.max(0, Math.ceil(seconds * 10 - 1e-6)) / 10;
+}
+
+function measure(seconds: number, available: number, language: Language): SpeechFit {
+    const spoken = toTenths(seconds);
+    if (spoken <= available) return { spoken, available, cut: null };
+    const { units, words } = SPEAKING_RATES[language];
+    const amount = Math.ceil((seconds - available) * (words ?? units));
+    return { spoken, available, cut: { amount, unit: words ? 'words' : 'characters' } };
+}
+
+export function linesFit(
+    lines: readonly string[],
+    available: number,
+    language: Language,
+    blanks: readonly Blank[],
+): SpeechFit {
+    return measure(
+        sum(lines.map((line) => speechSeconds(line, language, blanks))),
+        available,
+        language,
+    );
+}
+
+/** A hook at its cap counts as exactly 3 s. */
+export function hookFit(
+    line: string,
+    language: Language,
+    blanks: readonly Blank[] = [],
+): SpeechFit {
+    const share = hookUnits(line, language, blanks) / hookCap(language);
+    return measure(share * HOOK_SECONDS, HOOK_SECONDS, language);
+}
+
+type Spoken = Pick<Script, 'shots' | 'blanks' | 'request'>;
+
+export function sceneFit(scene: Pick<Scene, 'id' | 'seconds'>, script: Spoken): SpeechFit {
+    const lines = shotsOfScene(script.shots, scene.id).map((shot) => shot.line);
+    return linesFit(lines, scene.seconds, script.request.language, script.blanks);
+}
+
+/** Rescales scenes to the script's length, giving each the time that its lines need if it can. */
+export function fitToLength(scenes: readonly Scene[], script: Spoken): Scene[] {
+    const seconds = splitSeconds(
+        script.request.lengthSec - HOOK_SECONDS,
+        scenes.map((scene) => ({ weight: scene.seconds, needs: sceneFit(scene, script).spoken })),
+    );
+    return scenes.map((scene, position) => ({
+        ...scene,
+        seconds: seconds[position] ?? scene.seconds,
+    }));
+}

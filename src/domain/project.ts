@@ -1,0 +1,32 @@
+import type { Engine, ScriptRequest } from './options';
+import type { Script, SectionKind } from './script';
+
+export const PROJECT_STATUSES = ['generating', 'ready', 'failed'] as const;
+export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
+
+export interface Project extends ScriptRequest {
+    id: string;
+    title: string;
+    engine: Engine;
+    status: ProjectStatus;
+    /** ISO 8601, UTC. */
+    createdAt: string;
+    updatedAt: string;
+}
+
+/** What is kept about a section beside its content. */
+export interface SectionState {
+    edited: boolean;
+    sourceEngine: Engine;
+    /** How often it was regenerated, which seeds the next time. */
+    counter: number;
+    /** Rises with every write. A write made against an older one is dropped. */
+    revision: number;
+    /** It was written for content that has since been replaced. */
+    stale: boolean;
+}
+
+export interface SavedScript {
+    script: Script;
+    states: Record<SectionKind, SectionState>;
+}
