@@ -1,0 +1,128 @@
+import { toSingleLine } from './text';
+
+export const AI_PROVIDERS = ['openai', 'anthropic', 'gemini', 'deepseek', 'compatible'] as const;
+export type AiProviderId = (typeof AI_PROVIDERS)[number];
+
+export interface ProviderPreset {
+    /** The maker's own name. Null where the interface has to describe it. */
+    name: string | null;
+    /** Null where the user gives the address. */
+    baseUrl: string | null;
+    /** Empty where the user has to name one. */
+    defaultModel: string;
+}
+
+export const PROVIDER_PRESETS: Record<AiProviderId, ProviderPreset> = {
+    openai: { name: 'OpenAI', baseUrl: 'https://api.openai.com/v1', defaultModel: 'gpt-6-luna' },
+    anthropic: {
+        name: 'Anthropic',
+        baseUrl: 'https://api.anthropic.com/v1',
+        defaultModel: 'claude-haiku-5-5',
+    },
+    gemini: {
+        name: 'Gemini',
+        baseUrl: 'https://generativelanguage.googleapis.com/v1beta',
+        defaultModel: 'gemini-flash-lite-latest',
+    },
+    deepseek: {
+        name: 'DeepSeek',
+        baseUrl: 'https://api.deepseek.com',
+        defaultModel: 'deepseek-flash',
+    },
+    compatible: { name: null, baseUrl: null, defaultModel: '' },
+};
+
+/** Where requests go, and so what a key is saved for. */
+export interface AiTarget {
+    provider: AiProviderId;
+    /** As typed. Read for `compatible` only. */
+    baseUrl?: string | null;
+}
+
+export interface AiConnection extends AiTarget {
+    /** As typed. Left empty, it is the provider's default. */
+    model?: string | null;
+    key: string;
+}
+
+/** Keys, addresses and model ids are ASCII, whatever width the keyboard typed them in. */
+function narrow(typed: string): string {
+    return toSingleLine(typed.normalize('NFKC'));
+}
+
+function parseUrl(typed: string): URL | null {
+    try {
+        return new URL(narrow(typed));
+    } catch {
+        return null;
+    }
+}
+
+function isLoopback(url: URL): boolean {
+    return /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(url.hostname);
+}
+
+/** A typed address in its one spelling. Null unless it is https, or http on loopback. */
+export function cleanAddress(typed: string): string | null {
+    const url = parseUrl(typed);
+    if (!url || url.username || url.password) return null;
+    if (url.protocol !== 'https:' && !(url.protocol === 'http:' && isLoopback(url))) return null;
+    // Providers' docs show the whole endpoint as often as its base.
+    const path = url.pathname.replace(/(\/chat\/completions)?\/*$/, '');
+    return `${url.protocol}//${url.host.toLowerCase()}${path}${url.search}`;
+}
+
+/** Null when the typed address breaks the rule. */
+export function addressOf({ provider, baseUrl }: AiTarget): string | null {
+    return PROVIDER_PRESETS[provider].baseUrl ?? cleanAddress(baseUrl ?? '');
+}
+
+/** A server on the device itself needs no network. */
+export function worksOffline(target: AiTarget): boolean {
+    const address = addressOf(target);
+    return address !== null && isLoopback(new URL(address));
+}
+
+export function modelOf({ provider, model }: Omit<AiConnection, 'key'>): string {
+    return narrow(model ?? '') || PROVIDER_PRESETS[provider].defaultModel;
+}
+
+/** A pasted key without the spaces, line breaks, quotes or "Bearer" that came along. */
+export function cleanKey(typed: string): string {
+    return narrow(typed)
+        .replace(/["'`“”‘’]/g, '')
+        .replace(/^ ?bearer /i, '')
+        .replace(/ /g, '');
+}
+
+/** What may be shown and stored of a key. A short one gives away half at most. */
+export function keyLast4(key: string): string {
+    return key.slice(Math.max(key.length - 4, Math.ceil(key.length / 2))).padStart(4, '•');
+}
+
+/** A key with the one place that it may be sent to. */
+export interface BoundKey {
+    provider: AiProviderId;
+    address: string;
+    key: string;
+}
+
+export interface KeyLookup {
+    /** Null when no key was saved for this target, or the store is unreadable. */
+    key: string | null;
+    unreadable: boolean;
+}
+
+/** Throws on an empty key or a bad address, which the form checks first. */
+export function bindKey(target: AiTarget, typed: string): BoundKey {
+    const address = addressOf(target);
+    const key = cleanKey(typed);
+    if (address === null) throw new Error('A key cannot be saved without a valid address.');
+    if (key === '') throw new Error('An empty key cannot be saved.');
+    return { provider: target.provider, address, key };
+}
+
+export function keyFor(target: AiTarget, saved: BoundKey | null): string | null {
+    const belongs = saved?.provider === target.provider && saved.address === addressOf(target);
+    return belongs ? saved.key : null;
+}
