@@ -1,0 +1,114 @@
+import type { Style, TemplateId, VideoType } from '@/domain/options';
+
+import type { ObjectKind, Reader } from './brief';
+
+/** Text with conditions, slots, props and blanks. docs/content-reference.md gives the syntax. */
+export type Wording = string;
+
+/** Named lists of wordings, which other wordings use as slots. */
+export type Phrases = Record<string, Wording | Wording[]>;
+
+/** A blank's question and the seconds that its answer may take, by the text in its brackets. */
+export type BlankTable = Record<string, [question: Wording, seconds: number]>;
+
+export type HookWording = [line: Wording, overlay: Wording, picture: Wording];
+
+/** One thing that happens in a beat. Any of its lines goes with any of its pictures. */
+export interface Moment {
+    /** 1 is always filmed. 2, then 3, are added while the scene has time. */
+    rank: 1 | 2 | 3;
+    when?: string;
+    pictures: Wording[];
+    lines: Wording[];
+}
+
+/** One number for each of the four lengths. */
+export type ByLength = [number, number, number, number];
+
+export interface Beat {
+    id: string;
+    /** One of its template's `beatPattern` roles. */
+    role: string;
+    /** The lowest numbers make the shortest cut. */
+    priority: number;
+    when?: string;
+    place?: Wording;
+    /** Repeats for each item. `reserve` scenes go to other beats; `ask` items stand in for none. */
+    each?: { reserve: ByLength; ask: ByLength };
+    headings: Wording[];
+    summaries: Wording[];
+    moments: Moment[];
+}
+
+export interface Storyline {
+    id: string;
+    /** Its own template first, then any that borrow it. */
+    templates: TemplateId[];
+    when?: string;
+    /** From 0, which takes any idea, to 4, which must win wherever it applies. */
+    fit: number;
+    /** Conditions that each make it likelier. */
+    likes?: string;
+    /** Fiction may invent its plot, and has no blanks. */
+    fiction?: boolean;
+    /** One entry of each set is chosen for the whole script. An entry's `when` limits it. */
+    sets?: Record<string, Phrases[]>;
+    phrases: Phrases;
+    blanks?: BlankTable;
+    hooks: HookWording[];
+    beats: Beat[];
+    checklist: Wording[];
+    tags: Wording[];
+}
+
+export interface Kit {
+    id: string;
+    /** Everyday words and phrases that lead here. */
+    words: string[];
+    places: { name: string; at: string }[];
+    props: string[];
+    /** In the order in which they would happen. `place` is an index into `places`. */
+    actions: { do: Wording; base: string; ing: string; past: string; place: number }[];
+    /** Small, bigger, biggest. */
+    mishaps: { do: Wording; say: string }[];
+    /** What a visitor can film without taking part. */
+    sights: string[];
+    checklist: Wording[];
+    tags: Wording[];
+}
+
+/** What every storyline of a language draws on. */
+export interface Common {
+    /** What stands between two sentences, and between two items of a list. */
+    joiners: { sentence: string; list: string };
+    ordinals: string[];
+    phrases: Phrases;
+    blanks: BlankTable;
+    /** By the ids in a template's `hookPatterns`. */
+    hooks: Record<string, HookWording[]>;
+    /** For scenes with no known beat, by the ids in a template's `shotPatterns`. */
+    beats: Beat[];
+    /** How each type films an `{action}`, with the speaker's face in it and without. */
+    staging: Record<VideoType, { face: Wording[]; away: Wording[] }>;
+    /** How to say the hook. */
+    delivery: Record<Style, Wording[]>;
+    captions: Wording[];
+    /** By the ids in a template's `propHints`. */
+    gear: Record<string, string>;
+    /** One item comes from each group that has one to give. */
+    checklist: Record<string, Wording[]>;
+    tags: Wording[];
+}
+
+export interface PackContent {
+    common: Common;
+    storylines: Storyline[];
+    /** One of them has the id `general`. */
+    kits: Kit[];
+    /** What can be done with each kind of object. `unknown` fills in for whatever a kind lacks. */
+    kinds: Partial<Record<ObjectKind, Phrases>>;
+}
+
+export interface Pack extends PackContent {
+    read: Reader;
+}
