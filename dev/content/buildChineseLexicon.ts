@@ -1,0 +1,59 @@
+/** Derives the Chinese reader's word list and its Traditional-to-Simplified character table. */
+import { writeFileSync } from 'node:fs';
+
+import { dict } from '@node-rs/jieba/dict';
+import { Converter } from 'opencc-js';
+
+const FOLDER = 'src/content/zh-Hans/lexicon';
+const CORPUS_SIZE = 60_000_000;
+
+/** jieba's tags, the reader's tag for them, and the frequency that earns a word its place. */
+const CLASSES: [jiebaTags: string, tag: string, leastFrequency: number][] = [
+    ['n ng', 'n', 62],
+    ['ns nz', 'n', 200],
+    ['nr nrt j', 'n', 400],
+    ['v vg vd vi', 'v', 45],
+    ['vn', 'w', 45],
+    ['a ad an ag b z', 'a', 45],
+    ['d', 'd', 80],
+    ['c', 'c', 300],
+    ['t', 't', 100],
+    ['s', 's', 60],
+    ['f', 'f', 100],
+    ['i l', 'z', 120],
+];
+// jieba lists some short phrases as words, which would hide a boundary that the reader cuts at.
+const FUSED =
+    /^[我你他她这那很太把被的了是]|[的了我你他她是在吗]$|^[两三四五六七八九十]+[个天年步种]/;
+
+const convert = Converter({ from: 'tw', to: 'cn' });
+const pairs = new Map([...'妳牠著裏'].map((char, index) => [char, '你它着里'.charAt(index)]));
+for (let code = 0x4e00; code <= 0x9fff; code += 1) {
+    const char = String.fromCharCode(code);
+    const simplified = convert(char);
+    // Taiwan's 么 is 幺, but it is also the everyday Simplified form of 麼.
+    if (simplified !== char && char !== '么' && /^[\u4e00-\u9fff]$/.test(simplified)) {
+        pairs.set(char, simplified);
+    }
+}
+
+const groups: Record<string, string> = {};
+for (const line of Buffer.from(dict).toString().split('\n')) {
+    const [word = '', count, jiebaTag = ''] = line.trim().split(' ');
+    const [, tag, leastFrequency = Infinity] =
+        CLASSES.find(([tags]) => tags.split(' ').includes(jiebaTag)) ?? [];
+    const isWord = /^[\u4e00-\u9fff]{1,4}$/.test(word) && !FUSED.test(word);
+    if (!isWord || Number(count) < leastFrequency) continue;
+    const group = `${tag} ${word.length} ${Math.round(Math.log(CORPUS_SIZE / Number(count)))}`;
+    groups[group] = (groups[group] ?? '') + word.replace(/./g, (char) => pairs.get(char) ?? char);
+}
+
+function write(name: string, content: object): void {
+    writeFileSync(`${FOLDER}/${name}.json`, `${JSON.stringify(content, null, 2)}\n`);
+}
+
+write('words', Object.fromEntries(Object.entries(groups).sort()));
+write('characters', {
+    traditional: [...pairs.keys()].join(''),
+    simplified: [...pairs.values()].join(''),
+});

@@ -1,0 +1,58 @@
+import type { BriefSlots, Trait } from '../../brief';
+import type { AddedWords } from './lexicon';
+import { spokenLength } from './nounPhrase';
+import { toYou } from './person';
+import { afterTags, dropStart, slice, type Phrase } from './phrase';
+
+export interface Cast {
+    /** Without 我 or 我的. */
+    name: Phrase;
+    traits: Trait[];
+    slots: BriefSlots;
+}
+
+const DEED_LENGTH = 14;
+const WHEN_OR_HOW_OFTEN =
+    /^(?:又|再|总是?|老是?|一直|经常|天天|每.{1,2}|都|也|还|就|却|才|竟然?|居然|突然|终于|已经|正在|第.次|最近|今天|昨天|昨晚|永远|其实|真的|刚刚?|连续.+[天年月周])$/;
+
+function deedSlots(after: Phrase): BriefSlots {
+    const end = after.tags.indexOf('.');
+    const deed = end < 0 ? after : slice(after, 0, end);
+    const base = dropStart(deed, WHEN_OR_HOW_OFTEN);
+    const acts =
+        /^(?:[dts]|mq)*(?:[vw]|[pj].*[vw])/.test(base.tags) &&
+        !/i|[vw]l?u|[uf]$|fu/.test(base.tags);
+    if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
+    return { deed: deed.text, 'deed.base': base.text, 'deed.ing': base.text };
+}
+
+/** In 猫粮 or 宝宝辅食, nobody is there. */
+function isCharacter({ words, tags }: Phrase, index: number): boolean {
+    return Boolean(words[index]?.cast) && !/^(?:h|[nx]+(?:$|[.u]))/.test(tags.slice(index + 1));
+}
+
+/** The first character other than the speaker, and what they do if they are the clause's subject. */
+export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
+    const at = phrase.words.findIndex((_, index) => isCharacter(phrase, index));
+    const entry = phrase.words[at]?.cast;
+    if (!entry) return undefined;
+    const before = phrase.tags.slice(0, at);
+    const nameStart = at - (/h*$/.exec(before)?.[0].length ?? 0);
+    const owner = /ru?$/.exec(before.slice(0, nameStart));
+    const isMine = owner && /^[我咱]/.test(phrase.words[owner.index]?.key ?? '');
+    const end = phrase.words[at + 1]?.key === '们' ? at + 2 : at + 1;
+    const cast = slice(phrase, isMine ? owner.index : nameStart, end);
+    const isMany = end > at + 1 || entry.pronoun === 'they';
+    const isSubject = !/[pjvo]l?(?:[mk]q)?[ran]*u?h*$/.test(before.replace(/v(?=u)/, 'a'));
+    return {
+        name: afterTags(cast, cast.key.length > 2 ? /^ru?/ : /^/),
+        traits: isMany ? [entry.trait, 'casts'] : [entry.trait],
+        slots: {
+            cast: cast.text,
+            'cast.you': toYou(cast, added),
+            'cast.him': added[isMany ? 'they' : entry.pronoun],
+            'cast.his': added[isMany ? 'they' : entry.pronoun] + added.of,
+            ...(isSubject ? deedSlots(slice(phrase, end)) : {}),
+        },
+    };
+}

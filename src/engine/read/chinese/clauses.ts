@@ -1,0 +1,88 @@
+import { cut, dropEnd, dropStart, phraseOf, slice, type Phrase, type Word } from './phrase';
+
+export interface Clause extends Phrase {
+    /** The punctuation that follows it, folded. */
+    mark: string;
+}
+
+const BREAK = /^[,。!?:;|丨…~—()【】[\]→]$/;
+const HAN = /[\u3400-\u9fff]/;
+const COMMA: Word = { text: '，', key: ',', tag: '.', cost: 0 };
+const JOINS_ACROSS_SPACE = /^(?:vs|pk|还是|对比|和|的)$/;
+/** These open a new clause even where no comma was typed. */
+const OPENS_CLAUSE = /^(?:没想到|万万没想到|谁知|殊不知|结果)$/;
+
+/** A space is a comma, unless it only sets off a Latin word or a number. */
+function isCommaSpace(before?: Word, after?: Word): boolean {
+    if (!before || !after) return true;
+    if (JOINS_ACROSS_SPACE.test(before.key) || JOINS_ACROSS_SPACE.test(after.key)) return false;
+    if (before.tag === 'm') return HAN.test(after.key) && after.tag !== 'q' && after.key.length > 1;
+    if (!HAN.test(before.key)) return false;
+    return HAN.test(after.key) || (after.tag === 'm' && 'nqx'.includes(before.tag));
+}
+
+export function splitClauses({ words }: Phrase): Clause[] {
+    const clauses: Clause[] = [];
+    let open: Word[] = [];
+    let isQuoted = false;
+    const close = (mark: string): void => {
+        const phrase = dropEnd(dropStart(phraseOf(open), /^[-.、]$/), /^[-.、]$/);
+        const last = clauses.at(-1);
+        if (/[^._"]/.test(phrase.tags)) clauses.push({ ...phrase, mark });
+        else if (last) last.mark += mark;
+        open = [];
+    };
+    words.forEach((word, index) => {
+        const [before, after] = [words[index - 1], words[index + 1]];
+        if (word.tag === '"') isQuoted = '“《'.includes(word.key);
+        const isStop = word.key === '.' && before?.tag !== 'm' && before?.key !== 'vs';
+        const isBreak = word.tag === '_' ? isCommaSpace(before, after) : BREAK.test(word.key);
+        if ((isBreak || isStop) && !isQuoted) return close(word.key);
+        const isTurning = OPENS_CLAUSE.test(word.key) && !/[ud]/.test(before?.tag ?? '');
+        if (isTurning && open.length > 2 && words.length - index > 2) close(',');
+        open.push(word);
+    });
+    close('');
+    return clauses;
+}
+
+export function joinClauses(clauses: Phrase[]): Phrase {
+    return phraseOf(clauses.flatMap(({ words }, index) => (index ? [COMMA, ...words] : words)));
+}
+
+export function mergeClauses(clauses: Clause[]): Clause {
+    return { ...joinClauses(clauses), mark: clauses.at(-1)?.mark ?? '' };
+}
+
+const LABEL =
+    /^(?:pov|vlog|ootd|diy|主题|选题|标题|想法|求助|挑战|通知|公告|招聘|新品|上新|避雷|踩雷|种草|开箱|测评|评测|实测|教程|干货|科普|口播|日常|搞笑|段子|反转|剧情|(?:反转|搞笑)?短剧|反转剧|好物(?:分享|推荐)|沉浸式|.{0,3}探店)$/;
+const REQUEST =
+    /^((?:请|麻烦)?(?:帮我|给我|我想|我要|想)?(?:写|拍|做|生成|来)一?[个条期段支篇]关于|(?:请|麻烦)?(?:帮我|给我|我想|我要|想)(?:写|拍|生成)(?:一?[个条期段支篇下])?)(.+?)(的?(?:短?视频|影片|短片)?(?:脚本|文案)?)$/;
+const TALK = /^(?:(?:今天)?来?(?:聊聊|聊一聊|说说|谈谈|讲讲|聊一下|讲一下)|欢迎收看|pov)$/;
+
+/** Sets aside labels such as 【探店】 and requests such as 帮我写一个关于…的视频. */
+export function setLabelsAside(all: Clause[]): { labels: string; clauses: Clause[] } {
+    const isLabel = (clause: Clause): boolean =>
+        LABEL.test(clause.key) || (clause.mark.startsWith(']') && clause.key.length <= 4);
+    const kept = all.every(isLabel) ? all : all.filter((clause) => !isLabel(clause));
+    // A heading in brackets may name something, so it is kept, behind the idea itself.
+    const isHeading = (clause: Clause): boolean => /^[】\]]/.test(clause.mark);
+    const clauses = [...kept.filter((clause) => !isHeading(clause)), ...kept.filter(isHeading)];
+    const [first] = clauses;
+    if (first) {
+        const idea = dropStart(cut(first, REQUEST)?.[1] ?? first, TALK);
+        if (idea.key) clauses[0] = { ...idea, mark: first.mark };
+    }
+    const labels = all.filter((clause) => isLabel(clause) || isHeading(clause));
+    return { labels: labels.map((label) => label.key).join(' '), clauses };
+}
+
+const TITLE_LENGTH = 26;
+
+/** Cuts an overlong phrase between two words. */
+export function toTitle(phrase: Phrase): string {
+    if (phrase.text.length <= TITLE_LENGTH) return phrase.text;
+    let length = 0;
+    const end = phrase.words.findIndex((word) => (length += word.text.length) >= TITLE_LENGTH - 2);
+    return `${dropEnd(slice(phrase, 0, Math.max(end, 1)), /^[,、的]$/).text}…`;
+}

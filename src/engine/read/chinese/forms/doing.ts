@@ -1,0 +1,95 @@
+import { DURATION, MONEY } from '../facts';
+import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
+import { afterTags, concat, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
+import type { FormReader } from '../reading';
+import { toDeliberateTask, toTask } from '../verbPhrase';
+
+const EFFORT = new RegExp(
+    `^(?:我(?=$)|只?(?:花了?|用了?|预算|不到)?(?:${MONEY}|${DURATION})|花了?\\d+|低成本|周末|自己|沉浸式)$`,
+);
+const REMAKE = '(?:大?改造|爆改|翻新|大变身|大变样|焕新|修复|重新装修)';
+const INTO = new RegExp(
+    `^(.*?[把将]|)(.+?)(${REMAKE}[成为]|(?:改|变|做|装修?|布置|剪|染)成了?|变身|秒变|爆改|改造|改|变)(.+)$`,
+);
+const REMAKE_FIRST = new RegExp(`^(.*?)(${REMAKE}了?)(.+)$`);
+const REMAKE_LAST = new RegExp(
+    `^(.+?)(大?)(${REMAKE}|(?:收纳|整理|装修|清洁|清洗|打扫)(?=前后))(.*)$`,
+);
+const BEFORE_AFTER =
+    /^(?:的|前后|对比|变化|效果|记录|全过程|过程|计划|日记|记|vlog|挑战|之?后|会怎样|会怎么样|会发生什么|有什么变化)$/;
+
+export const readChange: FormReader = (clause) => {
+    const body = /^ru/.test(clause.tags) ? clause : dropStart(clause, EFFORT);
+    const core = dropEnd(body, BEFORE_AFTER);
+    const change = (named: Phrase, task?: Phrase, goal?: Phrase): ReturnType<FormReader> => {
+        const thing = toThing(named);
+        return (
+            thing && { form: 'change', thing, task, goal, topic: task && !goal ? task : thing.name }
+        );
+    };
+    const into = cut(core, INTO);
+    const isDoer = into && /^(?:改造|爆改|改|变)$/.test(into[2].key) && !thingsIn(into[1]).length;
+    if (into && !isDoer && !/h$/.test(into[1].tags) && toThing(into[3])) {
+        const reading = change(into[1], toTask(core), into[3]);
+        if (reading) return reading;
+    }
+    const first = cut(core, REMAKE_FIRST);
+    if (first && !/b/.test(first[0].tags)) {
+        return change(first[2], toTask(concat(dropEnd(first[1], /^了$/), first[2])));
+    }
+    const last = cut(body, REMAKE_LAST);
+    if (last) {
+        const named = dropEnd(last[0], EFFORT);
+        return change(
+            named,
+            /变|焕/.test(last[2].key) ? undefined : toTask(concat(last[2], named)),
+        );
+    }
+    if (!/前后/.test(body.key.slice(core.key.length))) return undefined;
+    const named = toThing(core)?.whole ?? thingsIn(core)[0]?.whole;
+    const task = toDeliberateTask(core);
+    return named ? change(named, task) : task && { form: 'experiment', task, topic: task };
+};
+
+const SPANNED = new RegExp(`^(.*?)(${DURATION})(.*)$`);
+const RESOLVE = /^(?:我|坚持了?|挑战|连续|尝试|试着|试了|打卡|记录|体验)$/;
+
+export const readExperiment: FormReader = (clause, labels) => {
+    const parts = cut(clause, SPANNED);
+    const isTrial = /^我?(?:坚持|挑战|连续|尝试)|挑战$/.test(clause.key) || labels.includes('挑战');
+    if (!parts || /[的第]$/.test(parts[0].key)) {
+        const task = /^我?(?:挑战|尝试)/.test(clause.key)
+            ? toTask(dropStart(clause, RESOLVE))
+            : undefined;
+        return task && { form: 'experiment', task, topic: task, thing: thingsIn(task).at(-1) };
+    }
+    const [front, span, back] = parts;
+    const isRegimen =
+        /每天|[不只戒]|变化|效果|会怎/.test(clause.key) && /[天周月年期]/.test(span.key);
+    if (!isTrial && !isRegimen) return undefined;
+    const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|坚持|连续)$/);
+    const after = dropStart(dropEnd(back, BEFORE_AFTER), RESOLVE);
+    const task = toTask(before.key ? before : after);
+    return task && { form: 'experiment', task, topic: task, span, thing: thingsIn(task).at(-1) };
+};
+
+const DAY = new RegExp(
+    `^(.+?)(的?(?:真实)?(?:的一天|一日|日常|的${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
+);
+const WITH_ME = /^((?:[跟和陪]着?我(?:一起)?|沉浸式))(.+)$/;
+
+export const readRoutine: FormReader = (clause, labels) => {
+    const body = dropStart(clause, /^(?:记录|分享)(?:一下)?$/);
+    const who = cut(body, DAY)?.[0];
+    if (!who) {
+        const shared = cut(body, WITH_ME)?.[1] ?? (/vlog|日常/.test(labels) ? body : undefined);
+        const task = shared && toDeliberateTask(shared);
+        return task && { form: 'routine', task, topic: task };
+    }
+    const named = afterTags(who, /^.*u(?=.*h)/);
+    const person = /^(?:[nwxhast]|mq?f?|v(?=[nh]))*h/.exec(named.tags)?.[0];
+    const role = person ? dropStart(slice(named, 0, person.length), /^一[个名位]$/) : undefined;
+    const whole = dropEnd(body, /^(?:vlog|记录|是.{2,6}的|的)$/);
+    const topic = spokenLength(whole) > TOPIC_LENGTH + 3 ? (role ?? whole) : whole;
+    return { form: 'routine', role, topic, task: role ? undefined : toDeliberateTask(who) };
+};

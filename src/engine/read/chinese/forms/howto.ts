@@ -1,0 +1,91 @@
+import { DURATION, NUMBER } from '../facts';
+import { toCount } from '../items';
+import { thingsIn, toThing } from '../nounPhrase';
+import {
+    afterTags,
+    concat,
+    cut,
+    dropEnd,
+    dropStart,
+    phraseOf,
+    slice,
+    type Phrase,
+} from '../phrase';
+import type { FormReader, Reading } from '../reading';
+import { toTask } from '../verbPhrase';
+
+const HOW = /^(.*?)((?:到底|应该|该|要)*(?:如何|怎么样|怎样|怎么)(?:才能|才)?)(.+)$/;
+const TEACH = /^(.{0,8}?)(教(?:会?你们?|大家)(?:如何|怎么|怎样)?)(.+)$/;
+const STEPS = new RegExp(`^(.*?)(${NUMBER})(个?(?:步骤|步|招)(?:教你|学会)?)(.+)$`);
+const TIMED = new RegExp(`^(${NUMBER}(?:分钟|秒钟?))(学会)?(.+)$`);
+const LESSON = /^(?:的|保姆级|详细|入门|新手|小)?(?:教程|教学|做法|步骤|方法|画法|叠法|系法)$/;
+const LEARNER = new RegExp(`^(?:新手|小白|零基础|手残党|手把手|保姆级|${DURATION}学会)$`);
+const DISH_METHOD = /^(.+?)(的?(?:家常)?)([做画叠系]法)$/;
+
+function howto(task: Phrase | undefined, more: Partial<Reading> = {}): Reading | undefined {
+    if (!task) return undefined;
+    const withTool = /^只?用/.test(task.key)
+        ? /^(d?.)((?:mq)?[nx_]+)[dav]*[vw]/.exec(task.tags)
+        : null;
+    const toolStart = withTool?.[1]?.length ?? 0;
+    const toolEnd = toolStart + (withTool?.[2]?.length ?? 0);
+    const tool = withTool ? slice(task, toolStart, toolEnd) : undefined;
+    const thing = thingsIn(slice(task, toolEnd)).at(-1);
+    return { form: 'howto', task, topic: task, tool, thing, ...more };
+}
+
+/** 白鞋怎么洗 is 洗白鞋. Where the words cannot be turned round, 怎么 stays in the topic. */
+const readHow: FormReader = (clause) => {
+    const parts = cut(clause, HOW);
+    if (!parts) return undefined;
+    const [front, , rest] = parts;
+    if (
+        /是$/.test(front.key) ||
+        /^(?:办|样|了|回事|会|这么|那么|还|又|就|没|也|都|看待)/.test(rest.key)
+    )
+        return undefined;
+    const about = afterTags(dropStart(front, LEARNER), /^a?[rh]+(?![un])/);
+    const action = dropEnd(rest, /^[呢啊呀]$/);
+    if (!about.key) return howto(toTask(action));
+    const frontTask = /v/.test(about.tags.replace(/vl?u/, '')) ? toTask(about) : undefined;
+    const isBareVerb = /^[vw](?:$|[dgba])/.test(action.tags) && !/[nx]$/.test(action.tags);
+    if (isBareVerb && !frontTask && toThing(about))
+        return howto(concat(slice(action, 0, 1), about));
+    const task = /^[ts]+$/.test(about.tags) ? concat(about, action) : action;
+    const chosen =
+        /^[bg]/.test(action.tags) || isBareVerb ? toTask(afterTags(about, /^[nx]+/)) : toTask(task);
+    return howto(chosen, { topic: clause });
+};
+
+const readLesson: FormReader = (clause, labels) => {
+    const method = cut(clause, DISH_METHOD);
+    const made = method && toThing(method[0]);
+    const [way] = method?.[2].words ?? [];
+    if (made && way) {
+        const verb = {
+            ...way,
+            thing: undefined,
+            tag: 'v',
+            key: way.key.charAt(0),
+            text: way.text.charAt(0),
+        };
+        return howto(phraseOf([verb, ...made.name.words]), { thing: made });
+    }
+    const subject = dropEnd(clause, LESSON);
+    if (subject === clause && !/教程|教学/.test(labels)) return undefined;
+    return howto(toTask(dropStart(subject, LEARNER)));
+};
+
+export const readHowto: FormReader = (clause, labels) => {
+    const steps = cut(clause, STEPS);
+    const stepped = steps && howto(toTask(steps[3]), { count: toCount(steps[1].key) });
+    const taught = cut(clause, TEACH);
+    const timed = cut(clause, TIMED);
+    return (
+        stepped ??
+        (taught ? howto(toTask(taught[2])) : undefined) ??
+        readHow(clause, labels) ??
+        readLesson(clause, labels) ??
+        (timed ? howto(toTask(timed[2]), { span: timed[0] }) : undefined)
+    );
+};

@@ -1,0 +1,62 @@
+import type { Trait } from '../../../brief';
+import { toCount } from '../items';
+import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
+import { concat, dropEnd, dropStart, slice, type Phrase } from '../phrase';
+import type { FormReader } from '../reading';
+import { toTask } from '../verbPhrase';
+
+const UNITS: [Trait, RegExp][] = [
+    ['list:mistakes', /(?:误区|错误|坑|雷区|陷阱|坏习惯|禁忌|套路|教训|弯路)$/],
+    ['list:reasons', /(?:原因|理由|好处|坏处|信号|迹象|表现|真相|征兆|特征)$/],
+    [
+        'list:tips',
+        /(?:方法|技巧|妙招|建议|窍门|秘诀|习惯|办法|经验|心得|要点|原则|细节|道理|知识|事项|动作|姿势|步骤|话术|公式)$/,
+    ],
+    ['list:types', /(?:类型|种人)$/],
+];
+const COUNTERS = /^[个种条款件家本部大点类道句样招位首双支]$/;
+const INTRO = /^(?:盘点|分享|推荐|精选|安利|总结|教你|给大家|开箱|测评|这|那些)$/;
+
+function topicOfList(list: Phrase): Phrase | undefined {
+    const of = list.tags.lastIndexOf('u');
+    const about = dropEnd(slice(list, 0, of < 0 ? -1 : of), /^(?:小|常见|实用)$/);
+    const standsAlone = !/[dgbo]v+l?$|h$/.test(about.tags) && (toThing(about) ?? toTask(about));
+    if (standsAlone && UNITS.some(([, unit]) => unit.test(list.key))) return about;
+    return spokenLength(list) <= TOPIC_LENGTH ? list : undefined;
+}
+
+/** 省电的3个技巧, 3个省电技巧 or, with no count, 省电小技巧. */
+export const readList: FormReader = (clause) => {
+    const at = clause.words.findIndex(
+        (word, index) =>
+            word.tag === 'm' &&
+            (toCount(word.key) || word.key === '几') &&
+            COUNTERS.test(clause.words[index + 1]?.key ?? '') &&
+            !/^(?:多|半|月|小时|星期)/.test(clause.words[index + 2]?.key ?? '月'),
+    );
+    const before = dropEnd(dropStart(slice(clause, 0, Math.max(at, 0)), INTRO), /^(?:这|有|的这)$/);
+    const after = dropEnd(
+        dropStart(slice(clause, at < 0 ? 0 : at + 2), INTRO),
+        /^(?:分享|推荐|合集|盘点|攻略)$/,
+    );
+    if (!/[nwhx]$/.test(after.tags)) return undefined;
+    const known = UNITS.find(([, unit]) => unit.test(after.key))?.[0];
+    const isPlural = /(?:技巧|妙招|误区|窍门|事项|信号|迹象|的坑|好处)$|^盘点/.test(clause.key);
+    const isHeading =
+        !before.key || before.tags.endsWith('u') || (known && !/[rl]/.test(before.tags));
+    if (at < 0 ? !isPlural || /[oi]/.test(after.tags) : !isHeading) return undefined;
+    if (!known && !after.tags.includes('u') && !toThing(after)) return undefined;
+    const list = concat(after.tags.includes('u') ? dropEnd(before, /^的$/) : before, after);
+    const isPeople = after.tags.endsWith('h') || after.key.endsWith('人');
+    return {
+        form: 'list',
+        list,
+        unit:
+            (!known && toThing(slice(after, after.tags.lastIndexOf('u') + 1))?.head) ||
+            slice(after, -1),
+        topic: topicOfList(list),
+        thing: known ? thingsIn(list)[0] : undefined,
+        count: toCount(clause.words[at]?.key ?? ''),
+        traits: [known ?? (isPeople ? 'list:types' : 'list:picks')],
+    };
+};

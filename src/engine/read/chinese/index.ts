@@ -1,0 +1,51 @@
+import type { Brief, Reader } from '../../brief';
+import type { Kit } from '../../pack';
+import { indexKits } from '../chooseKit';
+import { createDictionary, type ChineseLexicon } from './lexicon';
+import { outlineOf } from './outline';
+import { slice, type Phrase } from './phrase';
+import { segment } from './segment';
+import { propsIn } from './setting';
+import { toBrief } from './toBrief';
+
+export type { AddedWords, ChineseLexicon } from './lexicon';
+
+/** More than any idea has. A longer text is a scene summary, of which only the props matter. */
+const MOST_WORDS = 300;
+const OTHER_SCRIPT = /[\u3041-\u306d\u306f-\u3096\uac00-\ud7af]/;
+
+function isChinese({ words, key }: Phrase): boolean {
+    const known = words.filter((word) => word.tag !== 'x' && /[\u3400-\u9fff]/.test(word.key));
+    const unknown = words.filter((word) => word.tag === 'x');
+    return known.length > 0 && known.length * 3 >= unknown.length && !OTHER_SCRIPT.test(key);
+}
+
+function unread(title: string): Brief {
+    return {
+        form: 'unknown',
+        meaning: null,
+        traits: [],
+        slots: { title },
+        subject: title,
+        kind: 'unknown',
+        kit: null,
+        facts: [],
+        items: [],
+        count: null,
+        props: [],
+        keywords: [],
+    };
+}
+
+/** Reads Simplified and Traditional ideas alike. Slots keep the characters that were typed. */
+export function createChineseReader(lexicon: ChineseLexicon, kits: Kit[]): Reader {
+    const dictionary = createDictionary(lexicon);
+    const kitIndex = indexKits(kits, dictionary.fold);
+    return (text) => {
+        const whole = segment(text, dictionary);
+        const outline = isChinese(whole) ? outlineOf(slice(whole, 0, MOST_WORDS)) : undefined;
+        if (!outline) return unread(text);
+        const brief = toBrief(outline, dictionary, kitIndex);
+        return whole.words.length > MOST_WORDS ? { ...brief, props: propsIn(whole) } : brief;
+    };
+}

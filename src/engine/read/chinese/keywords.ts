@@ -1,0 +1,56 @@
+import { chooseKit, type KitIndex } from '../chooseKit';
+import { findRuns, slice, type Phrase } from './phrase';
+
+const MOST_KEYWORDS = 4;
+const SUBJECT_WEIGHT = 3;
+const ASIDE_WEIGHT = 0.5;
+/** A word this rare says something about the idea. */
+const TELLING_COST = 9;
+
+/** Whole words for hashtags: the subject, then the listed words, then other uncommon nouns. */
+export function keywordsOf(
+    idea: Phrase,
+    subjects: (Phrase | undefined)[],
+    kits: KitIndex,
+): string[] {
+    const isTag = (phrase?: Phrase): phrase is Phrase =>
+        Boolean(phrase && !/[ur."]/.test(phrase.tags) && phrase.words.length <= 4);
+    const words = idea.words.filter((_, index) => !/b[vpo]?$/.test(idea.tags.slice(0, index)));
+    const candidates = [
+        ...subjects.filter(isTag),
+        ...words.filter(
+            (word) =>
+                word.thing && word.thing.kind !== 'abstract' && word.cast?.trait !== 'cast:unseen',
+        ),
+        ...findRuns(idea, kits).map(({ start, end }) => slice(idea, start, end)),
+        ...words.filter(
+            (word) => 'nwxh'.includes(word.tag) && word.cost >= TELLING_COST - 1 && !word.thing,
+        ),
+    ].map(({ text }) => text);
+    return [...new Set(candidates)]
+        .filter((text) => text.length > 1 && !/^(?:vs|pk)$/i.test(text))
+        .slice(0, MOST_KEYWORDS);
+}
+
+export function kitOf(
+    idea: Phrase,
+    lead: Phrase,
+    subject: Phrase | undefined,
+    kits: KitIndex,
+): string | null {
+    const matches = findRuns(idea, kits).map(({ key, start, end }) => {
+        const weight = subject?.key.includes(key)
+            ? SUBJECT_WEIGHT
+            : lead.key.includes(key)
+              ? 1
+              : ASIDE_WEIGHT;
+        return { word: key, start, end, weight };
+    });
+    // A compound that no kit lists may end in a word that one does.
+    const endings = [3, 2].map((length) => subject?.key.slice(-length) ?? '');
+    return (
+        chooseKit(kits, matches) ??
+        endings.map((ending) => kits.get(ending)?.[0]).find(Boolean) ??
+        null
+    );
+}

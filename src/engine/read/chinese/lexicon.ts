@@ -1,0 +1,113 @@
+import type { Meaning, ObjectKind, Trait } from '../../brief';
+
+/** Words with a space between them. */
+type WordList = string;
+
+/** The only words that the reader puts into slots itself, in the script of the pack. */
+export interface AddedWords {
+    you: string;
+    he: string;
+    she: string;
+    it: string;
+    they: string;
+    at: string;
+    of: string;
+    /** "This" with each measure word. The first stands in for an unknown one. */
+    these: string[];
+}
+
+/** Everything but `added` is in Simplified characters and lower case, under either pack. */
+export interface ChineseLexicon {
+    added: AddedWords;
+    characters: { traditional: string; simplified: string };
+    /** Words run together, by "tag length cost". A rarer word costs more. */
+    words: Record<string, string>;
+    /** By tag (see phrase.ts). These overrule every other list. */
+    grammar: Record<string, WordList>;
+    /** By kind, then by measure word. "-鞋" also stands for any word that ends in 鞋. */
+    things: Partial<Record<ObjectKind, Record<string, WordList>>>;
+    /** By the name after `cast:`, then by pronoun. */
+    cast: Record<string, Partial<Record<Pronoun, WordList>>>;
+    meanings: Partial<Record<Meaning, WordList>>;
+    /** Words that set a trait wherever they stand. */
+    cues: Partial<Record<Trait, WordList>>;
+}
+
+export type Pronoun = 'he' | 'she' | 'it' | 'they';
+
+export interface ThingEntry {
+    kind: ObjectKind;
+    measure: string;
+}
+
+export interface Entry {
+    tag: string;
+    cost: number;
+    thing?: ThingEntry;
+    cast?: { trait: Trait; pronoun: Pronoun };
+}
+
+export interface Dictionary {
+    entries: Map<string, Entry>;
+    /** Kinds by a noun's last character. */
+    suffixes: Map<string, ThingEntry>;
+    meanings: Map<string, Meaning>;
+    cues: Map<string, Trait>;
+    added: AddedWords;
+    /** A copy of the same length: Simplified, lower case, with narrow punctuation. */
+    fold: (text: string) => string;
+}
+
+const CURATED_COST = 9;
+const GRAMMAR_COST = 7;
+const WIDE = '，！？：；（）～｜／￥「」『』ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const NARROW = ',!?:;()~|/¥“”“”abcdefghijklmnopqrstuvwxyz';
+
+function listed<Key extends string>(lists: Partial<Record<Key, WordList>>): [string, Key][] {
+    return (Object.entries(lists) as [Key, WordList][]).flatMap(([key, list]) =>
+        list.split(' ').map((word): [string, Key] => [word, key]),
+    );
+}
+
+function createFold({ traditional, simplified }: ChineseLexicon['characters']): Dictionary['fold'] {
+    const to = simplified + NARROW;
+    const table = new Map([...(traditional + WIDE)].map((char, index) => [char, to[index]]));
+    return (text) => text.replace(/[^a-z\d]/g, (char) => table.get(char) ?? char);
+}
+
+export function createDictionary(lexicon: ChineseLexicon): Dictionary {
+    const entries = new Map<string, Entry>();
+    const suffixes = new Map<string, ThingEntry>();
+    for (const [group, run] of Object.entries(lexicon.words)) {
+        const [tag = 'n', length, cost] = group.split(' ');
+        const entry = { tag, cost: Number(cost) };
+        const step = Number(length);
+        for (let at = 0; at < run.length; at += step) entries.set(run.slice(at, at + step), entry);
+    }
+    for (const [kind, lists] of Object.entries(lexicon.things)) {
+        for (const [word, measure] of listed(lists)) {
+            const thing = { kind: kind as ObjectKind, measure };
+            if (word.startsWith('-')) suffixes.set(word.slice(1), thing);
+            else entries.set(word, { tag: 'n', cost: CURATED_COST, thing });
+        }
+    }
+    for (const [group, lists] of Object.entries(lexicon.cast)) {
+        const thing: ThingEntry =
+            group === 'pet' ? { kind: 'pet', measure: '只' } : { kind: 'person', measure: '位' };
+        for (const [word, pronoun] of listed(lists)) {
+            const cast = { trait: `cast:${group}` as Trait, pronoun };
+            entries.set(word, { tag: 'h', cost: CURATED_COST, thing, cast });
+        }
+    }
+    const meanings = new Map(listed(lexicon.meanings));
+    for (const word of meanings.keys()) {
+        if (!entries.has(word)) entries.set(word, { tag: 'v', cost: CURATED_COST });
+    }
+    for (const [word, tag] of listed(lexicon.grammar)) {
+        const cost = Math.min(entries.get(word)?.cost ?? Infinity, GRAMMAR_COST + word.length - 1);
+        entries.set(word, { ...entries.get(word), tag, cost });
+    }
+    const cues = new Map(listed(lexicon.cues));
+    const fold = createFold(lexicon.characters);
+    return { entries, suffixes, meanings, cues, added: lexicon.added, fold };
+}

@@ -1,0 +1,47 @@
+import { joinClauses, type Clause } from './clauses';
+import { cut, dropStart, phraseOf, type Phrase } from './phrase';
+
+const ENDING_FIRST =
+    /^((?:结尾|片尾|最后一个镜头|最后一幕|最后镜头)(?:是|要|用)?|最后(?=拍|定格|特写))(.*)()$/;
+const ENDING_LAST = /^((?:最后)?[以用])(.+)(结尾|收尾|结束)$/;
+
+/** Takes out a direction about how the video ends. */
+export function takeEnding(clauses: Clause[]): { clauses: Clause[]; ending?: Phrase } {
+    for (const [index, clause] of clauses.entries()) {
+        const said = index ? (cut(clause, ENDING_FIRST) ?? cut(clause, ENDING_LAST))?.[1] : null;
+        if (!said || /^(?:反转|才?发现)/.test(said.key)) continue;
+        const ending = said.key ? said : clauses[index + 1];
+        return { clauses: clauses.filter((other) => other !== clause && other !== ending), ending };
+    }
+    return { clauses };
+}
+
+const REVEAL =
+    /^(?:(?:但是?|可是?|却|结果|最后|后来|结尾|直到)?(?:万万没想到|没想到|谁知道?|哪知道?|殊不知|原来|其实|实际上|我?才(?:发现|知道|明白))|(?:却|结果|最后|后来|结尾|打开|回头)我?(?:发现|一看)|(?:最后|结尾|结局)?反转是?|真相是|真相|结局是)$/;
+const SURPRISE = /^(?:竟然?|居然|其实|原来)$/;
+const IDENTITY = /(?:竟然?|居然|其实|原来|才发现|才知道)./;
+const OUTCOME = /^(?:结果|最后|但是?|可是?)$/;
+
+function opensWith(clause: Phrase, pattern: RegExp): boolean {
+    return dropStart(clause, pattern) !== clause;
+}
+
+function isTwist(clause: Clause, before: Clause[]): boolean {
+    if (opensWith(clause, REVEAL)) return true;
+    const wasMisled = before.some(({ key }) => /以为|怀疑/.test(key));
+    if (opensWith(clause, /^结果$/) && (wasMisled || /[^还总老]是/.test(clause.key))) return true;
+    return IDENTITY.test(clause.key) && /是|才发现|才知道/.test(clause.key);
+}
+
+/** Takes out the reveal and all that follows it, worded to follow 原来. */
+export function takeTwist(clauses: Clause[]): { clauses: Clause[]; twist?: Phrase } {
+    const at = clauses.findIndex(
+        (clause, index) => index && isTwist(clause, clauses.slice(0, index)),
+    );
+    if (at < 0) return { clauses };
+    const whole = joinClauses(clauses.slice(at));
+    const learnt = cut(whole, /^([^,]{0,8}才(?:发现|知道))(.+)$/)?.[1] ?? whole;
+    const said = dropStart(dropStart(dropStart(learnt, REVEAL), OUTCOME), /^,$/);
+    const twist = phraseOf(said.words.filter((word) => !SURPRISE.test(word.key)));
+    return { clauses: clauses.slice(0, at), twist: twist.key.length > 1 ? twist : undefined };
+}

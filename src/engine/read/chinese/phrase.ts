@@ -1,0 +1,120 @@
+import type { Entry, ThingEntry } from './lexicon';
+
+/**
+ * A word's tag is one character, so that a pattern can match a run of them:
+ *
+ *     n noun        h person or pet   x name, or unknown   w verb or noun (装修)
+ *     v verb        o 是, 有, modal   a adjective          z idiom
+ *     d adverb      g degree (很)     b negation           i question word
+ *     r pronoun     k 这, 那          m number             q measure word
+ *     t time        s place word      f 里, 上, 后         p preposition
+ *     c conjunction j 和              u 的                 l 了, 过, 着
+ *     y particle    _ space           " quotation mark     . other punctuation
+ */
+export interface Word extends Entry {
+    /** As typed. */
+    text: string;
+    /** Folded, for matching. */
+    key: string;
+    /** What its last character suggests, which is less sure than `thing`. */
+    likeThing?: ThingEntry;
+}
+
+/** A run of whole words. Patterns match `key` and `tags`; slots are made of `text`. */
+export interface Phrase {
+    words: Word[];
+    text: string;
+    key: string;
+    tags: string;
+}
+
+export function phraseOf(all: Word[]): Phrase {
+    const words = all.slice(all[0]?.tag === '_' ? 1 : 0, all.at(-1)?.tag === '_' ? -1 : undefined);
+    const phrase = { words, text: '', key: '', tags: '' };
+    for (const word of words) {
+        phrase.text += word.text;
+        phrase.key += word.key;
+        phrase.tags += word.tag;
+    }
+    return phrase;
+}
+
+export function slice(phrase: Phrase, from: number, to?: number): Phrase {
+    return phraseOf(phrase.words.slice(from, to));
+}
+
+export function concat(...phrases: Phrase[]): Phrase {
+    return phraseOf(phrases.flatMap((phrase) => phrase.words));
+}
+
+type Parts = [Phrase, Phrase, Phrase, Phrase, Phrase];
+
+/**
+ * Cuts a phrase into the groups of a pattern, which together must cover all of it.
+ * Null if it does not match, or if a cut would fall inside a word.
+ */
+export function cut(phrase: Phrase, pattern: RegExp): Parts | null {
+    const groups = pattern.exec(phrase.key);
+    if (!groups) return null;
+    const parts: Phrase[] = [];
+    let next = 0;
+    for (const group of groups.slice(1)) {
+        const from = next;
+        let left = group?.length ?? 0;
+        while (left > 0) left -= phrase.words[next++]?.key.length ?? Infinity;
+        if (left < 0) return null;
+        parts.push(slice(phrase, from, next));
+    }
+    return parts as Parts;
+}
+
+const LONGEST_RUN = 6;
+
+/** Drops opening words for as long as a run of them matches `pattern`, which is anchored. */
+export function dropStart(phrase: Phrase, pattern: RegExp): Phrase {
+    let run = '';
+    let found = 0;
+    phrase.words.slice(0, LONGEST_RUN).forEach((word, index) => {
+        run += word.key;
+        if (pattern.test(run)) found = index + 1;
+    });
+    return found ? dropStart(slice(phrase, found), pattern) : phrase;
+}
+
+/** As `dropStart`, from the end. */
+export function dropEnd(phrase: Phrase, pattern: RegExp): Phrase {
+    let run = '';
+    let found = 0;
+    for (const [index, word] of phrase.words.slice(-LONGEST_RUN).reverse().entries()) {
+        run = word.key + run;
+        if (pattern.test(run)) found = index + 1;
+    }
+    return found ? dropEnd(slice(phrase, 0, -found), pattern) : phrase;
+}
+
+/** What follows the opening words whose tags match `pattern`. */
+export function afterTags(phrase: Phrase, pattern: RegExp): Phrase {
+    return slice(phrase, pattern.exec(phrase.tags)?.[0].length ?? 0);
+}
+
+export interface Found<Value> {
+    value: Value;
+    key: string;
+    /** In words. `end` is exclusive. */
+    start: number;
+    end: number;
+}
+
+/** Every run of up to three whole words that `table` lists. */
+export function findRuns<Value>({ words }: Phrase, table: Map<string, Value>): Found<Value>[] {
+    const found: Found<Value>[] = [];
+    for (let start = 0; start < words.length; start += 1) {
+        let key = '';
+        for (let end = start + 1; end <= Math.min(start + 3, words.length); end += 1) {
+            key += words[end - 1]?.key;
+            const value = table.get(key);
+            if (value) found.push({ value, key, start, end });
+        }
+    }
+    return found;
+}

@@ -1,0 +1,31 @@
+import type { Form, Trait } from '../../brief';
+import type { Clause } from './clauses';
+import type { Thing } from './nounPhrase';
+import type { Phrase } from './phrase';
+
+export const PLAIN_SLOTS = [
+    'claim',
+    'question',
+    'topic',
+    'goal',
+    'span',
+    'role',
+    'tool',
+    'condition',
+    'list',
+    'unit',
+] as const;
+
+type PhraseSlot =
+    (typeof PLAIN_SLOTS)[number] | 'premise' | 'task' | 'setup' | 'turn' | 'twist' | 'a' | 'b';
+
+/** What one clause says, if it is the idea's main one. */
+export interface Reading extends Partial<Record<PhraseSlot, Phrase>> {
+    form: Form;
+    thing?: Thing;
+    traits?: Trait[];
+    count?: number | null;
+}
+
+/** `labels` are the idea's labels, folded, such as 探店. */
+export type FormReader = (clause: Clause, labels: string) => Reading | undefined;

@@ -1,0 +1,51 @@
+import {
+    HANDHELD_KINDS,
+    VENUE_KINDS,
+    type BriefSlots,
+    type ObjectKind,
+    type OwnProp,
+} from '../../brief';
+import type { AddedWords } from './lexicon';
+import { thingsIn, type Thing } from './nounPhrase';
+import { cut, type Phrase } from './phrase';
+
+const MOST_PROPS = 6;
+const AUDIENCE = /^(.*?(?:适合|专为|送给))([^,的]{2,10}?)((?:设计|用|喝|吃|穿)?(?:[的,].*)?)$/;
+const AUDIENCE_FIRST = /^(.*,|)([^,的]{2,6}?)((?:必备|必看|必入|专用|友好|福音|首选|也能).*)$/;
+
+function isAmong(kinds: readonly ObjectKind[], kind?: ObjectKind): boolean {
+    return kind !== undefined && kinds.includes(kind);
+}
+
+/** Where it happens. Only listed places count, since anyone can film in those. */
+export function placeSlots(lead: Phrase, thing: Thing | undefined, added: AddedWords): BriefSlots {
+    const places = [...(thing ? [thing] : []), ...thingsIn(lead)];
+    const venue = places.find(({ kind }) => isAmong(VENUE_KINDS, kind));
+    const place = venue ?? places.find(({ kind }) => kind === 'room');
+    if (!place || place.name.key.length < 2) return {};
+    const name = place.name.text;
+    return { location: name, 'place.at': added.at + name, ...(venue && { venue: name }) };
+}
+
+export function audienceOf(idea: Phrase): string | undefined {
+    const parts = cut(idea, AUDIENCE) ?? cut(idea, AUDIENCE_FIRST);
+    if (!parts || /不太?适合$/.test(parts[0].key)) return undefined;
+    return /h$/.test(parts[1].tags) || /[人党族皮肌]$/.test(parts[1].key)
+        ? parts[1].text
+        : undefined;
+}
+
+/** Objects that can be brought to a shoot, unless the text says that there is none. */
+export function propsIn(text: Phrase, thing?: Thing): OwnProp[] {
+    const isProp = thing && isAmong(HANDHELD_KINDS, thing.kind);
+    const props: OwnProp[] = isProp ? [{ name: thing.name.text, word: thing.head.text }] : [];
+    text.words.forEach((word, index) => {
+        if (!isAmong(HANDHELD_KINDS, word.thing?.kind) || props.length >= MOST_PROPS) return;
+        const next = text.words[index + 1];
+        const isModifier = next?.tag === 'n' && Boolean(next.thing ?? next.likeThing);
+        const isAbsent = /b[vpo]?$/.test(text.tags.slice(Math.max(index - 2, 0), index));
+        if (isModifier || isAbsent || props.some(({ name }) => name.includes(word.text))) return;
+        props.push({ name: word.text, word: word.text });
+    });
+    return props;
+}
