@@ -1,5 +1,6 @@
 import type { Kit } from '@/engine/pack';
 
+import appliances from './appliances.json';
 import bakery from './bakery.json';
 import baking from './baking.json';
 import ballGames from './ball-games.json';
@@ -24,6 +25,7 @@ import family from './family.json';
 import festivals from './festivals.json';
 import fishing from './fishing.json';
 import florist from './florist.json';
+import fragrance from './fragrance.json';
 import freelance from './freelance.json';
 import friends from './friends.json';
 import gadgets from './gadgets.json';
@@ -71,13 +73,16 @@ import snacks from './snacks.json';
 import software from './software.json';
 import storefront from './storefront.json';
 import tea from './tea.json';
+import toys from './toys.json';
 import travel from './travel.json';
 import village from './village.json';
 import watching from './watching.json';
 import wedding from './wedding.json';
+import wellness from './wellness.json';
 import yoga from './yoga.json';
 
 export const kits: Kit[] = [
+    appliances,
     bakery,
     baking,
     ballGames,
@@ -102,6 +107,7 @@ export const kits: Kit[] = [
     festivals,
     fishing,
     florist,
+    fragrance,
     freelance,
     friends,
     gadgets,
@@ -149,9 +155,11 @@ export const kits: Kit[] = [
     software,
     storefront,
     tea,
+    toys,
     travel,
     village,
     watching,
     wedding,
+    wellness,
     yoga,
 ];
