@@ -70,8 +70,8 @@ function scenesHtml({ hook, scenes }: BlockOf<'scenes'>, writing: Writing): stri
         ({ seconds, number }) => `<span style="flex-grow: ${seconds}">${number}</span>`,
     );
     const items = each(scenes, (scene) => {
-        const heading = `<div class="heading"><span class="time">${scene.number}.</span>
-<div class="what">${paragraph(scene.heading, writing)}</div></div>`;
+        const heading = `<div class="heading" ${inLanguage(writing.language)}>
+<span class="time">${scene.number}.</span>${paragraph(scene.heading, writing)}</div>`;
         return `<li>${timed(scene, heading + paragraph(scene.summary, writing))}</li>`;
     });
     return `<div class="timeline" aria-hidden="true">${segments}</div>

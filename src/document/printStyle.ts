@@ -31,7 +31,7 @@ h2 {
   break-after: avoid; page-break-after: avoid;
 }
 #hook h2 { color: var(--accent); }
-.hook, .scenes li { display: flex; gap: 4mm; }
+.hook, .scenes li { display: flex; align-items: baseline; gap: 4mm; }
 .when { flex: none; min-width: 22mm; }
 .what { flex: 1; min-width: 0; }
 .spoken { font-size: 15pt; font-weight: 700; margin-bottom: 1mm; }
@@ -54,10 +54,10 @@ th { padding-top: 0; color: var(--soft); font-size: 8.5pt; white-space: nowrap; 
 td { border-top: 0.5pt solid var(--rule); }
 .opens-scene td { border-top: 0.75pt solid var(--ink); }
 td.shot { width: 5%; font-size: 12pt; font-weight: 700; }
-td.scene { width: 16%; font-size: 8.5pt; }
+td.scene { width: 15%; font-size: 8.5pt; }
 td.framing { width: 13%; font-size: 9pt; font-weight: 600; }
 td.action { width: 31%; }
-td.line { width: 35%; font-size: 11pt; font-weight: 600; }
+td.line { width: 36%; font-size: 10.5pt; font-weight: 600; }
 
 .pair { display: flex; gap: 8mm; break-inside: avoid; }
 .pair section { flex: 1; min-width: 0; }
