@@ -94,11 +94,11 @@ export function assembleSection(
     const content = toSection(kind, script, reply);
     // A model may reuse one of the script's tokens without listing it again.
     const known = unanswered([...script.blanks, ...reply.blanks]);
-    const asked = openBlanks({ ...script, [kind]: content, blanks: known });
-    const next = replaceSection(script, kind, content, asked);
+    const asWritten = { ...script, [kind]: content, blanks: known };
+    if (kind === 'hook') checkHook(asWritten);
+    if (kind === 'shots') checkSpeech(asWritten);
 
-    if (kind === 'hook') checkHook(next);
-    if (kind === 'shots') checkSpeech(next);
+    const next = replaceSection(script, kind, content, openBlanks(asWritten));
     if (kind === 'hashtags' && postFits(script) && !postFits(next)) {
         throw new InvalidReply('The hashtags were too long to fit beside the caption.');
     }
