@@ -20,6 +20,13 @@ export function splitAtBlanks(text: string, blanks: readonly Blank[]): TextPart[
         }));
 }
 
+/** The first blank for each token. */
+export function distinctBlanks(blanks: readonly Blank[]): Blank[] {
+    return blanks.filter(
+        (blank, at) => blanks.findIndex(({ token }) => token === blank.token) === at,
+    );
+}
+
 function mapText(sections: Sections, change: (text: string) => string): Sections {
     const take = <T extends Take>(shot: T): T => ({
         ...shot,

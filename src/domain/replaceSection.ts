@@ -1,4 +1,4 @@
-import { fillBlanks } from './blanks';
+import { distinctBlanks, fillBlanks } from './blanks';
 import { keepTicks, type Blank, type Script, type SectionKind, type Sections } from './script';
 
 /** The sections written for each section's content, which go stale when it is replaced. */
@@ -30,7 +30,7 @@ export function replaceSection<K extends SectionKind>(
     const next: Script = {
         ...script,
         [kind]: filled[kind],
-        blanks: [...script.blanks, ...asked.filter((blank) => !(blank.token in answers))],
+        blanks: distinctBlanks([...script.blanks, ...asked]),
     };
     return kind === 'checklist'
         ? { ...next, checklist: keepTicks(next.checklist, script.checklist) }

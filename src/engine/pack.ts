@@ -1,4 +1,4 @@
-import type { Style, TemplateId, VideoType } from '@/domain/options';
+import type { Style, Template, TemplateId, VideoType } from '@/domain/options';
 
 import type { ObjectKind, Reader } from './brief';
 
@@ -56,6 +56,8 @@ export interface Storyline {
     phrases: Phrases;
     blanks?: BlankTable;
     hooks: HookWording[];
+    /** Where the hook is filmed. Like a beat's `place`, it defaults to `{place1}`. */
+    hookPlace?: Wording;
     beats: Beat[];
     checklist: Wording[];
     tags: Wording[];
@@ -110,5 +112,6 @@ export interface PackContent {
 }
 
 export interface Pack extends PackContent {
+    templates: Record<TemplateId, Template>;
     read: Reader;
 }

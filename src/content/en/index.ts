@@ -1,0 +1,10 @@
+import { createEnglishReader } from '@/engine/read/english';
+
+import { toPack } from '../toPack';
+import common from './common.json';
+import kinds from './kinds.json';
+import { kits } from './kits';
+import { lexicon } from './lexicon';
+import { storylines } from './storylines';
+
+export const pack = toPack({ common, kinds, kits, storylines }, createEnglishReader(lexicon, kits));

@@ -1,0 +1,3 @@
+import caseAgainst from './case-against.json';
+
+export default [caseAgainst];

@@ -1,0 +1,12 @@
+import type { Language } from '@/domain/languages';
+import type { Pack } from '@/engine/pack';
+
+type Loader = () => Promise<{ pack: Pack }>;
+
+const english: Loader = () => import('./en');
+const LOADERS: Partial<Record<Language, Loader>> = { en: english };
+
+/** A pack is parsed only when its language is first asked for. */
+export async function loadPack(language: Language): Promise<Pack> {
+    return (await (LOADERS[language] ?? english)()).pack;
+}

@@ -1,0 +1,45 @@
+import { toListItems, type ListItem, type Script } from '@/domain/script';
+
+import { penFor, type Draft, type Version } from '../plan/draft';
+import { phrase } from '../wording/render';
+import { flagsWhere, type Scope } from '../wording/scope';
+
+const FROM_STORYLINE = 2;
+const PROPS_NAMED = 3;
+
+/** What this story, this topic and these shots need, then one item from each common group. */
+export function deriveChecklist(
+    script: Pick<Script, 'hook' | 'shots' | 'blanks'>,
+    draft: Draft,
+    version: Version,
+): ListItem[] {
+    const { pack, storyline, kit } = draft;
+    const pen = penFor(draft, 'checklist', version);
+    const takes = [script.hook, ...script.shots];
+    const props = [...new Set(takes.flatMap((take) => take.props))];
+    const places = new Set(takes.flatMap((take) => take.place ?? []));
+    const inKitsWorld =
+        kit.places.some(({ name }) => places.has(name)) || draft.brief.slots.location !== undefined;
+    const scope: Scope = {
+        parent: draft.scope,
+        flags: flagsWhere({
+            blanks: script.blanks.some(({ token }) =>
+                takes.some((take) => take.line.includes(token)),
+            ),
+            moves: places.size > 1,
+        }),
+        values: {
+            props:
+                props.length > 1
+                    ? props.slice(0, PROPS_NAMED).join(pack.common.joiners.list)
+                    : undefined,
+        },
+    };
+    const groups = [
+        ...Array.from({ length: FROM_STORYLINE }, () => storyline.checklist),
+        inKitsWorld ? kit.checklist : [],
+        ...Object.values(pack.common.checklist),
+    ];
+    const texts = groups.flatMap((group) => phrase(group, scope, pen) ?? []);
+    return toListItems('check', [...new Set(texts)]);
+}

@@ -1,0 +1,72 @@
+import type { StoredPlan } from '@/domain/script';
+
+import type { Brief } from '../brief';
+import type { Kit, Phrases, Storyline } from '../pack';
+import { bestFirst, shuffled, type Random } from '../random';
+import { holds, type Scope } from '../wording/scope';
+import { prefixed } from './briefScope';
+
+type Bindings = StoredPlan['bindings'];
+
+const DRAWN = { act: 4, prop: 3, sight: 3 };
+
+/** Chooses, once for the script, which of the kit's things and the storyline's sets it uses. */
+export function chooseBindings(
+    storyline: Storyline,
+    kit: Kit,
+    scope: Scope,
+    random: Random,
+): Bindings {
+    const bindings: Bindings = {};
+    const draw = (name: keyof typeof DRAWN, from: readonly unknown[]): void => {
+        const drawn = shuffled([...from.keys()], random).slice(0, DRAWN[name]);
+        // A kit lists its actions in the order that they happen.
+        if (name === 'act') drawn.sort((a, b) => a - b);
+        drawn.forEach((index, at) => (bindings[`${name}${at + 1}`] = index));
+    };
+    draw('act', kit.actions);
+    draw('prop', kit.props);
+    draw('sight', kit.sights);
+    for (const [name, entries] of Object.entries(storyline.sets ?? {})) {
+        const open = entries.filter(({ when }) => holds(when?.toString(), scope));
+        const [entry] = bestFirst(open, ({ when }) => random() + (when ? 0.5 : 0));
+        if (entry) bindings[name] = entries.indexOf(entry);
+    }
+    return bindings;
+}
+
+/** The slots that the bindings fill. */
+export function boundScope(
+    storyline: Storyline,
+    kit: Kit,
+    brief: Brief,
+    bindings: Bindings,
+    parent: Scope,
+): Scope {
+    const { location, 'place.at': at } = brief.slots;
+    const values: Record<string, string | undefined> = {};
+    const phrases: Phrases = { ...storyline.phrases };
+
+    kit.places.forEach((place, index) => {
+        values[`place${index + 1}`] = location ?? place.name;
+        values[`place${index + 1}.at`] = location ? at : place.at;
+    });
+    kit.mishaps.forEach((mishap, index) =>
+        Object.assign(phrases, prefixed(`mishap${index + 1}`, mishap)),
+    );
+    for (const [name, index] of Object.entries(bindings)) {
+        const action = /^act\d$/.test(name) && kit.actions[index];
+        if (action) {
+            const { place, ...forms } = action;
+            Object.assign(phrases, prefixed(name, forms));
+            values[`${name}.do.place`] = values[`place${place + 1}`];
+        } else if (/^prop\d$/.test(name)) {
+            if (kit.props[index]) phrases[name] = `<${kit.props[index]}>`;
+        } else if (/^sight\d$/.test(name)) {
+            values[name] = kit.sights[index];
+        } else {
+            Object.assign(phrases, prefixed(name, storyline.sets?.[name]?.[index]));
+        }
+    }
+    return { parent, values, phrases };
+}

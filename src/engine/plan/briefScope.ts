@@ -1,0 +1,60 @@
+import type { ScriptRequest } from '@/domain/options';
+
+import {
+    FIXED_KINDS,
+    HANDHELD_KINDS,
+    VENUE_KINDS,
+    type Brief,
+    type FactKind,
+    type ObjectKind,
+} from '../brief';
+import type { Pack, Phrases } from '../pack';
+import { flagsWhere, type Scope } from '../wording/scope';
+
+export function prefixed(prefix: string, phrases: Phrases = {}): Phrases {
+    return Object.fromEntries(
+        Object.entries(phrases).map(([name, phrase]) => [`${prefix}.${name}`, phrase]),
+    );
+}
+
+export function factsOf(brief: Brief, kind: FactKind): string[] {
+    return brief.facts.filter((fact) => fact.kind === kind).map((fact) => fact.text);
+}
+
+/** Everything that wordings can use before a storyline is chosen. */
+export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Scope {
+    const isAmong = (kinds: readonly ObjectKind[]): boolean => kinds.includes(brief.kind);
+    const listed = (texts: string[]): string => texts.join(pack.common.joiners.list);
+    return {
+        parent: {
+            parent: { phrases: pack.common.phrases },
+            phrases: prefixed('kind', pack.kinds.unknown),
+        },
+        phrases: prefixed('kind', pack.kinds[brief.kind]),
+        flags: new Set([
+            request.style,
+            `type:${request.videoType}`,
+            `on:${request.platform}`,
+            `length:${request.lengthSec}`,
+            `form:${brief.form}`,
+            `means:${brief.meaning}`,
+            `kind:${brief.kind}`,
+            `kit:${brief.kit ?? 'general'}`,
+            ...brief.traits,
+            ...flagsWhere({
+                handheld: isAmong(HANDHELD_KINDS),
+                physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
+                visitable: isAmong(VENUE_KINDS),
+                items: brief.items.length > 0,
+            }),
+        ]),
+        values: {
+            ...brief.slots,
+            details: listed(factsOf(brief, 'detail')),
+            price: listed(factsOf(brief, 'price')),
+            terms: listed(factsOf(brief, 'terms')),
+            drawback: listed(factsOf(brief, 'drawback')),
+            facts: listed(brief.facts.map((fact) => fact.text)),
+        },
+    };
+}

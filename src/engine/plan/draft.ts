@@ -1,0 +1,139 @@
+import type { ScriptRequest, Template } from '@/domain/options';
+import { SCENE_COUNTS } from '@/domain/pacing';
+import type { StoredPlan } from '@/domain/script';
+
+import type { Brief } from '../brief';
+import type { Beat, Kit, Pack, Storyline } from '../pack';
+import { randomFrom, seedOf } from '../random';
+import { tidyIdea, type TidyIdea } from '../read/tidyIdea';
+import type { Pen } from '../wording/pen';
+import { phrase } from '../wording/render';
+import { flagsWhere, holds, type Scope } from '../wording/scope';
+import { boundScope, chooseBindings } from './bindings';
+import { briefScope } from './briefScope';
+import { chooseStoryline, chooseTemplate } from './chooseStoryline';
+import { outline, singleStep, type Outline, type Step } from './outline';
+
+/** All that is settled before a word is written. */
+export interface Draft extends Outline {
+    request: ScriptRequest;
+    pack: Pack;
+    idea: TidyIdea;
+    brief: Brief;
+    template: Template;
+    storyline: Storyline;
+    kit: Kit;
+    plan: StoredPlan;
+    scope: Scope;
+    seed: number;
+}
+
+/** Which writing of a section this is, and the text that it takes the place of. */
+export interface Version {
+    counter: number;
+    replaces: string;
+}
+
+export function penFor(
+    draft: Pick<Draft, 'request' | 'pack' | 'storyline' | 'seed'>,
+    purpose: string,
+    { counter }: Version,
+): Pen {
+    return {
+        language: draft.request.language,
+        seed: seedOf(purpose, draft.seed),
+        counter,
+        blanks: { ...draft.pack.common.blanks, ...draft.storyline.blanks },
+        idea: draft.request.idea,
+        used: new Set(),
+        said: '',
+    };
+}
+
+export const FIRST_VERSION: Version = { counter: 0, replaces: '' };
+
+/** The pack's all-purpose beat for the scene at `position`. */
+export function generalBeat(
+    { pack, template }: Pick<Draft, 'pack' | 'template'>,
+    position: number,
+): Beat {
+    const id = template.shotPatterns[position % template.shotPatterns.length];
+    const beat = pack.common.beats.find((candidate) => candidate.id === id);
+    if (!beat) throw new Error(`The pack has no general beat "${id}"`);
+    return beat;
+}
+
+function kitOf(brief: Brief, pack: Pack): Kit {
+    const kit = pack.kits.find(({ id }) => id === (brief.kit ?? 'general'));
+    if (!kit) throw new Error(`The pack has no kit "${brief.kit ?? 'general'}"`);
+    return kit;
+}
+
+/** A one-item list can leave a long cut short of beats. General ones go in before the ending. */
+function toFullLength(steps: Step[], draft: Pick<Draft, 'pack' | 'template' | 'request'>): Step[] {
+    const missing = SCENE_COUNTS[draft.request.lengthSec] - steps.length;
+    const added = Array.from({ length: missing }, (_, at) => singleStep(generalBeat(draft, at)));
+    return [...steps.slice(0, -1), ...added, ...steps.slice(-1)];
+}
+
+/** Reads and plans. A stored plan is followed as long as its storyline is still in the pack. */
+export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan | null): Draft {
+    const idea = tidyIdea(request.idea);
+    const brief = pack.read(idea.text);
+    const { templateId, videoType, lengthSec, platform, style } = request;
+    const seed = seedOf(
+        [idea.text.toLowerCase(), templateId, videoType, lengthSec, platform, style].join(),
+    );
+    const random = randomFrom(seed);
+
+    const read = briefScope(brief, request, pack);
+    const template = pack.templates[templateId ?? chooseTemplate(read)];
+    const chosen: Scope = { ...read, flags: new Set(read.flags).add(`template:${template.id}`) };
+    const kit = kitOf(brief, pack);
+    const kept = pack.storylines.find(
+        ({ id, when }) => id === stored?.storyline && holds(when, chosen),
+    );
+    const storyline = kept ?? chooseStoryline(pack.storylines, template.id, chosen, random);
+    const plan =
+        kept && stored
+            ? stored
+            : { storyline: storyline.id, bindings: chooseBindings(storyline, kit, chosen, random) };
+
+    const bound = boundScope(storyline, kit, brief, plan.bindings, chosen);
+    const cut = outline(storyline, brief, lengthSec, bound);
+    const trimmed = cut.count > 0 && cut.count < (brief.count ?? 0);
+    const values: Record<string, string | undefined> = {
+        ...bound.values,
+        emoji: idea.emoji,
+        count: cut.count > 0 ? String(cut.count) : undefined,
+        total: brief.count?.toString(),
+    };
+    const scope: Scope = {
+        ...bound,
+        values,
+        flags: flagsWhere({ trimmed, fiction: storyline.fiction === true }),
+    };
+    if (trimmed) {
+        // The idea's own words would promise more items than follow.
+        const pen = penFor({ request, pack, storyline, seed }, 'title', FIRST_VERSION);
+        values.title =
+            values.premise =
+            values['premise.you'] =
+                phrase('{trimmedTitle}', scope, pen);
+    }
+    const steps = toFullLength(cut.steps, { pack, template, request });
+    return {
+        ...cut,
+        steps,
+        request,
+        pack,
+        idea,
+        brief,
+        template,
+        storyline,
+        kit,
+        plan,
+        scope,
+        seed,
+    };
+}

@@ -1,0 +1,74 @@
+import type { Scene } from '@/domain/script';
+import { toSingleLine } from '@/domain/text';
+
+import { flagsWhere, type Scope } from '../wording/scope';
+import { generalBeat, type Draft } from './draft';
+import { singleStep, type Step } from './outline';
+
+/** A step at its place in the script, with the slots and flags that it has there. */
+export interface Setting extends Step {
+    scope: Scope;
+}
+
+const QUOTED = /["“「«„]([^"“”「」«»„]+)["”」»“]/;
+
+function settingAt(
+    step: Step,
+    position: number,
+    total: number,
+    draft: Draft,
+    parent: Scope,
+): Setting {
+    const { joiners, ordinals } = draft.pack.common;
+    const from = step.numbers[0] ?? 0;
+    const to = step.numbers.at(-1) ?? 0;
+    const flags = flagsWhere({
+        opens: position === 0,
+        ends: position === total - 1,
+        first: from === 1,
+        last: to > 0 && to === draft.count,
+        grouped: to > from,
+    });
+    const values =
+        from === 0
+            ? undefined
+            : {
+                  n: to > from ? `${from}–${to}` : String(from),
+                  nth: to > from ? undefined : ordinals[from - 1],
+                  item: step.items.map((item) => item.said).join(joiners.list),
+                  'item.you': step.items.map((item) => item.shown).join(joiners.list),
+              };
+    return { ...step, scope: { parent, flags, values } };
+}
+
+export function settingsOf(steps: readonly Step[], draft: Draft): Setting[] {
+    return steps.map((step, position) =>
+        settingAt(step, position, steps.length, draft, draft.scope),
+    );
+}
+
+export function stepOf(scene: Scene, draft: Draft): Step | undefined {
+    return [...draft.steps, ...draft.spare].find((step) => step.key === scene.beat);
+}
+
+/** A scene that the user or an AI wrote speaks for itself: its own words become the action. */
+function ownWords({ heading, summary }: Scene, draft: Draft): Scope {
+    const scene = toSingleLine(summary) || toSingleLine(heading);
+    return {
+        parent: draft.scope,
+        values: { scene, heading: toSingleLine(heading), quote: QUOTED.exec(scene)?.[1] },
+    };
+}
+
+/** The settings of scenes as they stand, in whatever order and by whoever they were written. */
+export function settingsOfScenes(
+    scenes: readonly Scene[],
+    draft: Draft,
+): (Setting & { scene: Scene })[] {
+    return scenes.map((scene, position) => {
+        const known = stepOf(scene, draft);
+        const step = known ?? singleStep(generalBeat(draft, position));
+        const parent = known ? draft.scope : ownWords(scene, draft);
+        return { ...settingAt(step, position, scenes.length, draft, parent), scene };
+    });
+}

@@ -1,0 +1,124 @@
+import { FRAMINGS, type Framing } from '@/domain/script';
+
+import type { Wording } from '../pack';
+import { seedOf } from '../random';
+
+/** Holds when any of its names is set, or, negated, when none is. */
+export interface Condition {
+    negated: boolean;
+    names: string[];
+}
+
+export type Part =
+    | { type: 'text'; text: string }
+    | { type: 'slot'; name: string }
+    | { type: 'choice'; conditions: Condition[]; then: Part[]; otherwise: Part[] }
+    | { type: 'prop'; parts: Part[] }
+    | { type: 'blank'; key: string; parts: Part[] };
+
+export interface ParsedWording {
+    conditions: Condition[];
+    parts: Part[];
+    /** `parts` with the optional tail. Null when it has none. */
+    extended: Part[] | null;
+    /** The slots that it cannot do without. */
+    slots: string[];
+    /** Gives the wording the same luck wherever it stands in its list. */
+    seed: number;
+    framing: Framing | null;
+    face: boolean;
+    /** The picture that a line brings along. */
+    picture: Wording | null;
+}
+
+/** Content is parsed on first use, so loading a pack costs no more than reading its JSON. */
+function remembered<T>(parse: (source: string) => T): (source: string) => T {
+    const parsed = new Map<string, T>();
+    return (source) => {
+        const known = parsed.get(source);
+        if (known !== undefined) return known;
+        const result = parse(source);
+        parsed.set(source, result);
+        return result;
+    };
+}
+
+export const parseConditions = remembered((source: string): Condition[] =>
+    source
+        .split(' ')
+        .filter(Boolean)
+        .map((term) => {
+            // In `kind:bread/cake` the family carries over. `twist/form:plot` names it anew.
+            let family = '';
+            const names = term
+                .replace(/^!/, '')
+                .split('/')
+                .map((name) => {
+                    if (!name.includes(':')) return family + name;
+                    family = name.slice(0, name.indexOf(':') + 1);
+                    return name;
+                });
+            return { negated: term.startsWith('!'), names };
+        }),
+);
+
+const TOKEN = /(\{[^{}?|]+\?|\{[^{}?|]+\}|[}|<>[\]])/;
+
+function parseParts(source: string): Part[] {
+    const tokens = source.split(TOKEN).filter(Boolean);
+    let at = 0;
+
+    function partsUntil(closer: string | undefined): Part[] {
+        const parts: Part[] = [];
+        for (let token = tokens[at++]; token !== closer; token = tokens[at++]) {
+            if (token === undefined || /^[}|>\]]$/.test(token)) {
+                throw new Error(`Unbalanced wording: ${source}`);
+            }
+            parts.push(partFrom(token));
+        }
+        return parts;
+    }
+
+    function partFrom(token: string): Part {
+        if (token === '<') return { type: 'prop', parts: partsUntil('>') };
+        if (token === '[') {
+            const start = at;
+            const parts = partsUntil(']');
+            return { type: 'blank', key: tokens.slice(start, at - 1).join(''), parts };
+        }
+        if (!token.startsWith('{')) return { type: 'text', text: token };
+        const name = token.slice(1, -1);
+        if (token.endsWith('}')) return { type: 'slot', name };
+        const conditions = parseConditions(name);
+        return { type: 'choice', conditions, then: partsUntil('|'), otherwise: partsUntil('}') };
+    }
+
+    return partsUntil(undefined);
+}
+
+export function neededSlots(parts: readonly Part[]): string[] {
+    return parts.flatMap((part) => {
+        if (part.type === 'slot') return [part.name];
+        return part.type === 'prop' || part.type === 'blank' ? neededSlots(part.parts) : [];
+    });
+}
+
+const HEAD = new RegExp(`^(?:\\(([a-z0-9 !:/.-]+)\\) )?(?:(${FRAMINGS.join('|')})( face)?: )?`);
+
+export const parseWording = remembered((wording: Wording): ParsedWording => {
+    const [own = '', picture = null] = wording.split(' @@ ');
+    const [head = '', conditions = '', framing = null, face] = HEAD.exec(own) ?? [];
+    const [body = '', tail] = own.slice(head.length).split(' ~ ');
+    const parts = parseParts(body);
+    const gap = /[。！？，；：]$/.test(body) ? '' : ' ';
+    return {
+        conditions: parseConditions(conditions),
+        parts,
+        extended: tail === undefined ? null : parseParts(body + gap + tail),
+        slots: neededSlots(parts),
+        seed: seedOf(wording),
+        framing: framing as Framing | null,
+        face: face !== undefined,
+        picture,
+    };
+});

@@ -1,0 +1,122 @@
+import { STYLES } from '@/domain/options';
+
+import { BRIEF_SLOTS } from '../brief';
+import { bestFirst, randomFrom } from '../random';
+import type { ParsedWording } from './parse';
+import type { Pen } from './pen';
+import { lookUp, type Scope } from './scope';
+
+/** Chance can outweigh one or two small merits, so that like ideas do not get like scripts. */
+const CHANCE = 2.2;
+const IN_STYLE = 1.2;
+const PER_CONDITION = 0.9;
+const ALREADY_USED = -6;
+/** Wordings this close to the best take turns when a section is regenerated. */
+const NEARLY_AS_GOOD = 4;
+
+/** What a slot is worth before its words have been spoken, once they have, and after that. */
+type Worth = readonly [unsaid: number, saidOnce: number, saidOften: number];
+const CONTENT: Worth = [8, -3, -3];
+const PREMISE: Worth = [2.6, -2.5, -4];
+const SUBJECT: Worth = [1.4, 0.4, -0.4];
+
+const CONTENT_SLOTS = [
+    'detail',
+    'details',
+    'price',
+    'terms',
+    'drawback',
+    'facts',
+    'quote',
+    'item',
+    'item.you',
+    'setup',
+    'setup.you',
+    'turn',
+    'turn.you',
+    'twist',
+    'twist.you',
+];
+const PREMISE_SLOTS = [
+    'premise',
+    'claim',
+    'question',
+    'deed',
+    'audience',
+    'condition',
+    'tool',
+    'goal',
+];
+const PRONOUN_SLOTS = ['cast.him', 'cast.his'];
+
+const WORTH = new Map<string, Worth>([
+    ...BRIEF_SLOTS.filter((slot) => !PRONOUN_SLOTS.includes(slot)).map(
+        (slot) => [slot, SUBJECT] as const,
+    ),
+    ...PREMISE_SLOTS.map((slot) => [slot, PREMISE] as const),
+    ...CONTENT_SLOTS.map((slot) => [slot, CONTENT] as const),
+]);
+
+/** The most that any of its slots adds, or the cost of one that would only repeat itself. */
+function slotWorth(wording: ParsedWording, scope: Scope, said: string): number {
+    let best: number | undefined;
+    for (const slot of wording.slots) {
+        const worth = WORTH.get(slot);
+        const value = worth && lookUp(slot, scope);
+        if (!worth || typeof value !== 'string') continue;
+        const times = Math.min(2, said.split(value.toLowerCase()).length - 1);
+        best = Math.max(best ?? -Infinity, worth[times] ?? 0);
+    }
+    return best ?? 0;
+}
+
+/** Whether it says a fact, item or clause of the user's for the first time, or over again. */
+export function newsIn(
+    wording: ParsedWording,
+    scope: Scope,
+    said: string,
+): { carries: boolean; repeats: boolean } {
+    const worth = slotWorth(wording, scope, said);
+    return { carries: worth === CONTENT[0], repeats: worth <= PREMISE[1] };
+}
+
+export function merit(wording: ParsedWording, scope: Scope, pen: Pen): number {
+    let score = slotWorth(wording, scope, pen.said) + (pen.used.has(wording) ? ALREADY_USED : 0);
+    for (const { negated, names } of wording.conditions) {
+        if (!negated)
+            score += STYLES.some((style) => style === names[0]) ? IN_STYLE : PER_CONDITION;
+    }
+    return score;
+}
+
+export function luck(wording: ParsedWording, pen: Pen, round = 0): number {
+    return randomFrom(Math.imul(wording.seed ^ pen.seed, 2 * round + 1))() * CHANCE;
+}
+
+/**
+ * Best first. A regenerate deals the good wordings like cards instead, so that none comes back
+ * before the others have had their turn.
+ */
+export function ranked(
+    wordings: readonly ParsedWording[],
+    scope: Scope,
+    pen: Pen,
+    bonus?: (wording: ParsedWording) => number,
+): readonly ParsedWording[] {
+    if (wordings.length < 2) return wordings;
+    const scored = wordings.map((wording) => ({
+        wording,
+        score: merit(wording, scope, pen) + (bonus?.(wording) ?? 0),
+    }));
+    const ordered = bestFirst(scored, ({ wording, score }) => score + luck(wording, pen));
+    if (pen.counter === 0) return ordered.map(({ wording }) => wording);
+
+    const best = Math.max(...scored.map(({ score }) => score));
+    // One that would repeat itself is not dealt while a plain one can be.
+    const bar = Math.max(best - NEARLY_AS_GOOD, Math.min(best, 0) - 1);
+    const good = ordered.filter(({ score }) => score > bar);
+    const round = Math.floor(pen.counter / good.length);
+    const deck = round === 0 ? good : bestFirst(good, ({ wording }) => luck(wording, pen, round));
+    const dealt = new Set([...deck.slice(pen.counter % deck.length), ...deck, ...ordered]);
+    return Array.from(dealt, ({ wording }) => wording);
+}

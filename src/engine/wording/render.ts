@@ -1,0 +1,117 @@
+import type { Language } from '@/domain/languages';
+import type { Blank } from '@/domain/script';
+
+import type { Wording } from '../pack';
+import type { ParsedWording, Part } from './parse';
+import type { Pen } from './pen';
+import { ranked } from './rank';
+import { allHold, lookUp, usable, type Scope } from './scope';
+
+export interface Rendered {
+    text: string;
+    props: string[];
+    blanks: Blank[];
+    /** Every slot filled and every wording drawn on, however deep. */
+    slots: string[];
+    wordings: ParsedWording[];
+}
+
+// An opening quote or an emoji may stand before the first word.
+const SENTENCE_START = /(^|\n|(?<!\.)[.!?]["”]? )[^\p{L}\d[\]]{0,4}$/u;
+const END_MARK = /[.!?…。！？؟।]$/;
+const LEADING_STOP = /^[.?。？؟।](?!\.)/;
+
+/** Leaves a name such as iPhone as it is spelled. */
+export function capitalised(text: string, language: Language): string {
+    if (/^\p{Ll}\p{Lu}/u.test(text)) return text;
+    return text.charAt(0).toLocaleUpperCase(language) + text.slice(1);
+}
+
+function addBlank(key: string, label: string, into: Rendered, scope: Scope, pen: Pen): void {
+    const entry = pen.blanks[key];
+    if (!entry) throw new Error(`No question for the blank [${key}]`);
+    const token = pen.idea.includes(`[${label}]`) ? `[${label}…]` : `[${label}]`;
+    const question = phrase(entry[0], scope, pen) ?? label;
+    into.blanks.push({ token, question, seconds: entry[1], answer: null });
+    into.text += token;
+}
+
+function addSlot(name: string, into: Rendered, scope: Scope, pen: Pen): void {
+    const found = lookUp(name, scope) ?? '';
+    into.slots.push(name);
+    if (typeof found === 'string') {
+        into.text += found;
+        return;
+    }
+    const [wording] = ranked(found, scope, pen);
+    if (!wording) return;
+    into.wordings.push(wording);
+    addParts(wording.parts, into, scope, pen);
+}
+
+function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen): void {
+    for (const part of parts) {
+        const before = into.text;
+        if (part.type === 'text') {
+            // The user's words may bring their own question mark or full stop.
+            const doubled = LEADING_STOP.test(part.text) && END_MARK.test(before);
+            into.text += doubled ? part.text.slice(1) : part.text;
+        } else if (part.type === 'choice') {
+            addParts(
+                allHold(part.conditions, scope) ? part.then : part.otherwise,
+                into,
+                scope,
+                pen,
+            );
+        } else if (part.type === 'slot') {
+            addSlot(part.name, into, scope, pen);
+            if (SENTENCE_START.test(before.slice(-8))) {
+                into.text = before + capitalised(into.text.slice(before.length), pen.language);
+            }
+        } else if (part.type === 'prop') {
+            addParts(part.parts, into, scope, pen);
+            into.props.push(into.text.slice(before.length));
+        } else {
+            into.text = '[';
+            addParts(part.parts, into, scope, pen);
+            const label = into.text.slice(1).replace(/[[\]]/g, '');
+            into.text = before;
+            addBlank(part.key, label, into, scope, pen);
+        }
+    }
+}
+
+export function render(
+    wording: ParsedWording,
+    scope: Scope,
+    pen: Pen,
+    parts: readonly Part[] = wording.parts,
+): Rendered {
+    const rendered: Rendered = { text: '', props: [], blanks: [], slots: [], wordings: [wording] };
+    addParts(parts, rendered, scope, pen);
+    return rendered;
+}
+
+/** Notes that a rendering went into the script, so that its wordings are not chosen again. */
+export function keep<T extends Rendered>(rendered: T, pen: Pen): T {
+    for (const wording of rendered.wordings) pen.used.add(wording);
+    return rendered;
+}
+
+/** The best usable wording, written out. */
+export function write(
+    wordings: Wording | readonly Wording[],
+    scope: Scope,
+    pen: Pen,
+): Rendered | undefined {
+    const [best] = ranked(usable(wordings, scope), scope, pen);
+    return best && keep(render(best, scope, pen), pen);
+}
+
+export function phrase(
+    wordings: Wording | readonly Wording[],
+    scope: Scope,
+    pen: Pen,
+): string | undefined {
+    return write(wordings, scope, pen)?.text;
+}

@@ -1,0 +1,74 @@
+import type { Blank } from '@/domain/script';
+import { speechSeconds } from '@/domain/speech';
+
+import type { Moment } from '../pack';
+import { neededSlots, type ParsedWording, type Part } from '../wording/parse';
+import type { Pen } from '../wording/pen';
+import { newsIn, ranked } from '../wording/rank';
+import { render, type Rendered } from '../wording/render';
+import { hasSlots, usable, type Scope } from '../wording/scope';
+
+/** A way to say one moment. */
+export interface Line extends Rendered {
+    moment: Moment;
+    wording: ParsedWording;
+    scope: Scope;
+    seconds: number;
+    /** It says something of the user's that nothing before it has. */
+    carries: boolean;
+    /** It would only say a fact or the premise over again. */
+    repeats: boolean;
+}
+
+/** A pen for spoken lines, which knows how long the answers to blanks have turned out. */
+export interface Voice extends Pen {
+    answered: readonly Blank[];
+}
+
+function spoken(
+    line: Pick<Line, 'moment' | 'wording' | 'scope' | 'carries' | 'repeats'>,
+    parts: readonly Part[],
+    voice: Voice,
+): Line {
+    const { moment, wording, scope, carries, repeats } = line;
+    const rendered = render(wording, scope, voice, parts);
+    const asSaid = voice.answered.reduce(
+        (text, { token, answer }) => text.split(token).join(answer ?? token),
+        rendered.text,
+    );
+    const seconds = speechSeconds(asSaid, voice.language, rendered.blanks);
+    return Object.assign(rendered, { moment, wording, scope, carries, repeats, seconds });
+}
+
+/** A moment's lines, best first. Each is written out only when it is asked for. */
+export function* candidates(moment: Moment, scope: Scope, voice: Voice): Generator<Line> {
+    const { said } = voice;
+    for (const wording of ranked(usable(moment.lines, scope), scope, voice)) {
+        const line = spoken(
+            { moment, wording, scope, ...newsIn(wording, scope, said) },
+            wording.parts,
+            voice,
+        );
+        if (!said.includes(`\n${line.text.toLowerCase()}\n`)) yield line;
+    }
+}
+
+/** The line with its optional tail, if it has one. */
+export function withTail(line: Line, voice: Voice): Line | undefined {
+    const { extended } = line.wording;
+    return extended && hasSlots(neededSlots(extended), line.scope)
+        ? spoken(line, extended, voice)
+        : undefined;
+}
+
+export function firstWhere(lines: Iterable<Line>, test: (line: Line) => boolean): Line | undefined {
+    for (const line of lines) if (test(line)) return line;
+    return undefined;
+}
+
+export function shortest(lines: readonly Line[]): Line | undefined {
+    return lines.reduce<Line | undefined>(
+        (a, b) => (a && a.seconds <= b.seconds ? a : b),
+        undefined,
+    );
+}

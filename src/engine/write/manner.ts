@@ -1,0 +1,41 @@
+import type { ScriptRequest, Style, VideoType } from '@/domain/options';
+import type { Framing } from '@/domain/script';
+
+interface Camerawork {
+    /** Added to a picture's merit when the speaker says the line on camera. */
+    face: number;
+    framings: readonly Framing[];
+}
+
+export const CAMERAWORK: Record<VideoType, Camerawork> = {
+    story: { face: 0, framings: ['wide', 'medium', 'over-shoulder'] },
+    'talking-head': { face: 3, framings: ['medium', 'close'] },
+    showcase: { face: -3, framings: ['extreme-close', 'top-down', 'close'] },
+    review: { face: 0.5, framings: ['close', 'pov'] },
+    tutorial: { face: -1, framings: ['top-down', 'over-shoulder'] },
+    vlog: { face: 0.5, framings: ['pov', 'close'] },
+};
+
+/** How each style shares out the time among the opening, the middle and the last two scenes. */
+const RHYTHMS: Record<Style, [opening: number, middle: number, nextToLast: number, last: number]> =
+    {
+        funny: [0.95, 1.05, 1.1, 0.9],
+        emotional: [1, 0.95, 1, 1.2],
+        informative: [0.9, 1.1, 1.1, 0.95],
+        suspense: [0.95, 1, 1.3, 1],
+        calm: [1.1, 1, 1, 1.1],
+    };
+
+export function rhythmAt(position: number, total: number, style: Style): number {
+    const [opening, middle, nextToLast, last] = RHYTHMS[style];
+    if (position === 0) return opening;
+    if (position === total - 1) return last;
+    return position === total - 2 ? nextToLast : middle;
+}
+
+/** The share of a scene that speech should fill. Only the user's own words may pass `most`. */
+export function speechShare({ videoType, style }: ScriptRequest): { least: number; most: number } {
+    if (videoType === 'talking-head') return { least: 0.78, most: 1 };
+    if (style === 'calm') return { least: 0.45, most: 0.88 };
+    return { least: 0.6, most: videoType === 'showcase' ? 0.9 : 0.96 };
+}

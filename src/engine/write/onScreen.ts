@@ -1,0 +1,83 @@
+import type { Hook, Shot } from '@/domain/script';
+
+import { mentions, wordsMissingFrom, wordsOf } from '../overlap';
+import type { Draft } from '../plan/draft';
+import type { Setting } from '../plan/settings';
+import type { Pen } from '../wording/pen';
+import { capitalised, phrase } from '../wording/render';
+import { withNote } from './pictures';
+
+const NAME_OR_NUMBER = /^\p{Lu}.|\d/u;
+
+/** A headline may be told in other words, but its names and numbers must all come through. */
+function comesAcross(headline: string, told: string): boolean {
+    const [first] = wordsOf(headline);
+    const missing = wordsMissingFrom(told, headline);
+    const lostName = missing.some((word) => (word === first ? /\d/ : NAME_OR_NUMBER).test(word));
+    return !lostName && missing.length <= wordsOf(headline).length / 3;
+}
+
+/** What the lines left unsaid, each with the position of the shot that should show it. */
+function unsaid(
+    shots: readonly Shot[],
+    hook: Hook,
+    scenes: ReadonlyMap<string, Setting>,
+    draft: Draft,
+    title: string,
+): [text: string, shot: number][] {
+    const { slots, facts, items } = draft.brief;
+    let told = [hook.line, hook.overlay, ...shots.map((shot) => shot.line)].join('\n');
+    const placed: [string, number][] = [];
+    const place = (text: string | undefined, shot: number): void => {
+        if (text === undefined || mentions(told, text)) return;
+        placed.push([text, shot]);
+        told += `\n${text}`;
+    };
+    const last = shots.length - 1;
+    const spread = (at: number, of: number): number => Math.round(((at + 1) * last) / (of + 1));
+
+    const premise = draft.scope.flags?.has('trimmed') ? title : (slots.premise ?? title);
+    for (const headline of [premise, title]) if (!comesAcross(headline, told)) place(headline, 0);
+    items.forEach((item, at) => {
+        const own = shots.findIndex((shot) => scenes.get(shot.sceneId)?.items.includes(item));
+        place(item.said, own >= 0 ? own : spread(at, items.length));
+    });
+    facts.forEach(({ kind, text }, at) =>
+        place(text, kind === 'terms' ? last : spread(at, facts.length)),
+    );
+    place(slots.turn, last);
+    place(
+        slots.twist,
+        shots.findIndex((shot) => shot.sceneId === shots[last]?.sceneId),
+    );
+    return placed;
+}
+
+/** Nothing of the idea is lost: what there was no time to say is written on screen. */
+export function addOnScreenText(
+    shots: readonly Shot[],
+    hook: Hook,
+    scenes: ReadonlyMap<string, Setting>,
+    draft: Draft,
+    pen: Pen,
+): Shot[] {
+    const { brief, request } = draft;
+    const title = phrase('{title}', draft.scope, pen) ?? '';
+    const placed = unsaid(shots, hook, scenes, draft, title);
+    const all = [
+        ...shots.flatMap((shot) => [shot.action, shot.line]),
+        ...placed.map(([text]) => text),
+    ];
+    if (!mentions(all.join('\n'), brief.subject)) placed.unshift([title, 0]);
+
+    return shots.map((shot, position) => {
+        const texts = placed
+            .filter(([, at]) => at === position)
+            .map(([text]) => capitalised(text, request.language));
+        const scope = { parent: draft.scope, values: { text: texts.join(' · ') } };
+        const shown = withNote(shot, phrase('{onScreenNote}', scope, pen), draft);
+        return position === shots.length - 1
+            ? withNote(shown, phrase('{endingNote}', scope, pen), draft)
+            : shown;
+    });
+}

@@ -1,0 +1,163 @@
+import { sum } from '@/domain/pacing';
+import { MAX_SHOTS_PER_SCENE } from '@/domain/script';
+
+import type { Moment } from '../pack';
+import { factsOf } from '../plan/briefScope';
+import type { Draft } from '../plan/draft';
+import type { Setting } from '../plan/settings';
+import { bestFirst } from '../random';
+import { keep } from '../wording/render';
+import { holds, type Scope } from '../wording/scope';
+import { candidates, firstWhere, shortest, withTail, type Line, type Voice } from './candidates';
+import { speechShare } from './manner';
+
+const MAX_BLANKS_PER_SCENE = 2;
+/** An optional line may not leave more of a scene's speech than this to blanks. */
+const MAX_BLANK_SHARE = 0.56;
+
+export function secondsOf(lines: readonly Line[]): number {
+    return sum(lines.map((line) => line.seconds));
+}
+
+function blanksAllow(lines: readonly Line[]): boolean {
+    const blanks = lines.flatMap((line) => line.blanks);
+    const share = sum(blanks.map((blank) => blank.seconds)) / secondsOf(lines);
+    return blanks.length <= MAX_BLANKS_PER_SCENE && share <= MAX_BLANK_SHARE;
+}
+
+/** Fills one scene's seconds with speech: what must be said first, then what there is time for. */
+export class SceneLines {
+    private lines: Line[] = [];
+    private readonly saidBefore: string;
+
+    constructor(
+        private readonly setting: Setting,
+        private readonly seconds: number,
+        private readonly draft: Draft,
+        private readonly voice: Voice,
+    ) {
+        this.saidBefore = voice.said;
+    }
+
+    write(): Line[] {
+        const { moments } = this.setting.beat;
+        const { least, most } = speechShare(this.draft.request);
+        const calm = this.draft.request.style === 'calm';
+
+        this.addEssentials();
+        const roomForMore = this.addOptional(2, most);
+        // The calm style would rather let a line run on than cut again.
+        if (calm) this.addTails(most);
+        if (roomForMore) this.addOptional(3, calm && !this.isUnder(least) ? 0 : most);
+        this.addTails(most);
+        this.lengthen(least);
+
+        return bestFirst(this.lines, (line) => -moments.indexOf(line.moment));
+    }
+
+    private isUnder(share: number): boolean {
+        return Number.isFinite(this.seconds) && secondsOf(this.lines) < this.seconds * share;
+    }
+
+    private settle(lines: Line[]): void {
+        this.lines = lines.map((line) => keep(line, this.voice));
+        this.voice.said =
+            this.saidBefore + lines.map((line) => `${line.text.toLowerCase()}\n`).join('');
+    }
+
+    private scope(): Scope {
+        const unsaid = (text: string): boolean => !this.voice.said.includes(text.toLowerCase());
+        return {
+            parent: this.setting.scope,
+            values: { detail: factsOf(this.draft.brief, 'detail').find(unsaid) },
+        };
+    }
+
+    private momentsOfRank(rank: number): Moment[] {
+        const scope = this.scope();
+        return this.setting.beat.moments.filter(
+            (moment) => moment.rank === rank && holds(moment.when, scope),
+        );
+    }
+
+    private candidatesFor(moment: Moment): Iterable<Line> {
+        return candidates(moment, this.scope(), this.voice);
+    }
+
+    private addEssentials(): void {
+        for (const moment of this.momentsOfRank(1).slice(0, MAX_SHOTS_PER_SCENE)) {
+            const [best] = this.candidatesFor(moment);
+            if (best) this.settle([...this.lines, best]);
+        }
+        // Time is first taken from the engine's own words, and from the user's only at the last.
+        this.shorten((line, other) => other.carries === line.carries);
+        this.shorten(() => true);
+        while (this.lines.length > 1 && secondsOf(this.lines) > this.seconds) {
+            this.settle(this.lines.slice(0, -1));
+        }
+    }
+
+    private shorten(mayReplace: (line: Line, other: Line) => boolean): void {
+        for (const line of bestFirst(this.lines, ({ seconds }) => seconds)) {
+            if (secondsOf(this.lines) <= this.seconds) return;
+            const others = this.lines.filter((other) => other !== line);
+            this.settle(others);
+            const room = this.seconds - secondsOf(others);
+            const open = [
+                line,
+                ...[...this.candidatesFor(line.moment)].filter((other) => mayReplace(line, other)),
+            ];
+            this.settle([
+                ...others,
+                open.find(({ seconds }) => seconds <= room) ?? shortest(open) ?? line,
+            ]);
+        }
+    }
+
+    /** False when a moment had to be left out, since those of the next rank may lean on it. */
+    private addOptional(rank: number, share: number): boolean {
+        return this.momentsOfRank(rank).every((moment) => {
+            if (this.lines.length === MAX_SHOTS_PER_SCENE) return false;
+            const taken = secondsOf(this.lines);
+            const line = firstWhere(
+                this.candidatesFor(moment),
+                (next) =>
+                    !next.repeats &&
+                    taken + next.seconds <= this.seconds * (next.carries ? 1 : share) &&
+                    (next.blanks.length === 0 || blanksAllow([...this.lines, next])),
+            );
+            if (line) this.settle([...this.lines, line]);
+            return line !== undefined;
+        });
+    }
+
+    private swap(line: Line, longer: Line | undefined, share: number): boolean {
+        if (
+            !longer ||
+            longer.seconds <= line.seconds ||
+            longer.blanks.length !== line.blanks.length
+        )
+            return false;
+        const lines = this.lines.map((other) => (other === line ? longer : other));
+        const fits = secondsOf(lines) <= this.seconds * share;
+        if (fits) this.settle(lines);
+        return fits;
+    }
+
+    private addTails(share: number): void {
+        for (const line of this.lines) this.swap(line, withTail(line, this.voice), share);
+    }
+
+    /** Trades the engine's own lines for longer ones while the scene is too quiet. */
+    private lengthen(share: number): void {
+        for (const { moment } of this.lines.filter((line) => !line.carries)) {
+            if (!this.isUnder(share)) return;
+            for (const other of this.candidatesFor(moment)) {
+                const line = this.lines.find((chosen) => chosen.moment === moment);
+                const repeats = this.voice.used.has(other.wording) || other.repeats;
+                if (line && !repeats) this.swap(line, withTail(other, this.voice) ?? other, 1);
+                if (!this.isUnder(share)) return;
+            }
+        }
+    }
+}

@@ -1,0 +1,38 @@
+import { fitToLength } from '@/domain/fit';
+import type { Scene, Script } from '@/domain/script';
+
+import { generalBeat, type Draft, type Version } from '../plan/draft';
+import { singleStep, type Step } from '../plan/outline';
+import { settingsOf, stepOf } from '../plan/settings';
+import { writeSceneTexts } from './sceneTexts';
+import { voiceFor } from './shots';
+import { timeScenes } from './timing';
+
+/** A scene keeps its beat, so its shots still belong to it. One without takes a beat that is free. */
+function stepsFor(scenes: readonly Scene[], draft: Draft): Step[] {
+    if (scenes.length === 0) return draft.steps;
+    const free = [...draft.steps, ...draft.spare].filter(
+        ({ key }) => !scenes.some(({ beat }) => beat === key),
+    );
+    return scenes.map(
+        (scene, at) => stepOf(scene, draft) ?? free.shift() ?? singleStep(generalBeat(draft, at)),
+    );
+}
+
+/** As many scenes as there are, under their ids, or the length's own count when there are none. */
+export function writeScenes(
+    script: Pick<Script, 'request' | 'hook' | 'scenes' | 'shots' | 'blanks'>,
+    draft: Draft,
+    version: Version,
+): Scene[] {
+    const settings = settingsOf(stepsFor(script.scenes, draft), draft);
+    const seconds = timeScenes(settings, draft, voiceFor(draft, version, script));
+    const scenes = writeSceneTexts(settings, script.hook, draft, version).map(
+        (text, at): Scene => ({
+            id: script.scenes[at]?.id ?? `scene-${at + 1}`,
+            ...text,
+            seconds: seconds[at] ?? 1,
+        }),
+    );
+    return fitToLength(scenes, script);
+}

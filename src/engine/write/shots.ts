@@ -1,0 +1,70 @@
+import type { Blank, Script, Shot } from '@/domain/script';
+
+import { penFor, type Draft, type Version } from '../plan/draft';
+import { settingsOfScenes, type Setting } from '../plan/settings';
+import { usable } from '../wording/scope';
+import { candidates, firstWhere, type Line, type Voice } from './candidates';
+import { addOnScreenText } from './onScreen';
+import { writePicture } from './pictures';
+import { SceneLines, secondsOf } from './sceneLines';
+
+export function voiceFor(
+    draft: Draft,
+    version: Version,
+    script: Pick<Script, 'hook' | 'blanks'>,
+): Voice {
+    return {
+        ...penFor(draft, 'lines', version),
+        said: `\n${script.hook.line.toLowerCase()}\n`,
+        answered: script.blanks.filter((blank) => blank.answer !== null),
+    };
+}
+
+/** A scene that the user made too short for its beat, or one of very many, gets a word or two. */
+function linesWithin(seconds: number, setting: Setting, draft: Draft, voice: Voice): Line[] {
+    const { said } = voice;
+    const lines = new SceneLines(setting, seconds, draft, voice).write();
+    const moment = lines[0]?.moment ?? setting.beat.moments[0];
+    if (!moment || (lines.length > 0 && secondsOf(lines) <= seconds)) return lines;
+
+    const brief = { ...moment, lines: [draft.pack.common.phrases.briefLine ?? []].flat() };
+    const fits = (line: Line): boolean => line.seconds <= seconds;
+    const line =
+        firstWhere(candidates(brief, setting.scope, { ...voice, said }), fits) ??
+        firstWhere(candidates(brief, setting.scope, { ...voice, said: '' }), fits);
+    if (!line) return lines;
+    voice.said = `${said}${line.text.toLowerCase()}\n`;
+    return [line];
+}
+
+/** Shots for the scenes as they stand, and the blanks that their lines ask for. */
+export function writeShots(
+    script: Pick<Script, 'hook' | 'scenes' | 'blanks'>,
+    draft: Draft,
+    version: Version,
+): { shots: Shot[]; blanks: Blank[] } {
+    const voice = voiceFor(draft, version, script);
+    const pen = penFor(draft, 'pictures', version);
+    const settings = settingsOfScenes(script.scenes, draft);
+    const shots: Shot[] = [];
+    const blanks: Blank[] = [];
+    for (const setting of settings) {
+        linesWithin(setting.scene.seconds, setting, draft, voice).forEach((line, at) => {
+            const own = line.wording.picture;
+            const options =
+                own && usable(own, line.scope).length > 0 ? [own] : line.moment.pictures;
+            const order = { options, place: setting.beat.place, leads: at === 0 };
+            const picture = writePicture(order, line.scope, draft, pen);
+            pen.said += `${picture.action.toLowerCase()}\n`;
+            shots.push({
+                id: `shot-${shots.length + 1}`,
+                sceneId: setting.scene.id,
+                ...picture,
+                line: line.text,
+            });
+            blanks.push(...line.blanks);
+        });
+    }
+    const byScene = new Map(settings.map((setting) => [setting.scene.id, setting]));
+    return { shots: addOnScreenText(shots, script.hook, byScene, draft, pen), blanks };
+}
