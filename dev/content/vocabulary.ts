@@ -1,0 +1,103 @@
+import { LENGTHS, PLATFORMS, STYLES, TEMPLATE_IDS, VIDEO_TYPES } from '@/domain/options';
+import { FRAMINGS } from '@/domain/script';
+import { BRIEF_SLOTS, FORMS, MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
+import type { PackContent, Storyline } from '@/engine/pack';
+
+/** Phrases that the engine asks for by name. */
+export const ENGINE_PHRASES = [
+    'trimmedTitle',
+    'aboutNote',
+    'payoffNote',
+    'onScreenNote',
+    'endingNote',
+    'briefLine',
+    'sparePlace',
+];
+
+/** These have a value only inside a repeated beat. */
+export const ITEM_NAMES = ['n', 'nth', 'item', 'item.you', 'first', 'last', 'grouped'];
+
+function family(name: string, members: readonly (string | number)[]): string[] {
+    return members.map((member) => `${name}:${member}`);
+}
+
+function numbered(name: string, count: number, forms: readonly string[]): string[] {
+    return Array.from({ length: count }, (_, at) =>
+        forms.map((form) => `${name}${at + 1}${form}`),
+    ).flat();
+}
+
+/** Groups of flags of which no two hold at once. */
+export function exclusiveFlags(pack: PackContent): string[][] {
+    return [
+        [...STYLES],
+        family('type', VIDEO_TYPES),
+        family('on', PLATFORMS),
+        family('length', LENGTHS),
+        family('template', TEMPLATE_IDS),
+        family('form', FORMS),
+        family('means', MEANINGS),
+        family('kind', OBJECT_KINDS),
+        family('shot', FRAMINGS),
+        family(
+            'kit',
+            pack.kits.map((kit) => kit.id),
+        ),
+    ];
+}
+
+export function flagNames(pack: PackContent): Set<string> {
+    return new Set([
+        ...exclusiveFlags(pack).flat(),
+        ...TRAITS,
+        ...['handheld', 'physical', 'visitable', 'items', 'fiction', 'trimmed'],
+        ...['opens', 'ends', 'first', 'last', 'grouped', 'blanks', 'moves'],
+    ]);
+}
+
+/** The names that a storyline defines for itself. */
+export function ownNames(storyline: Storyline): string[] {
+    const fields = Object.entries(storyline.sets ?? {}).flatMap(([set, entries]) =>
+        entries
+            .flatMap(Object.keys)
+            .filter((field) => field !== 'when')
+            .map((field) => `${set}.${field}`),
+    );
+    return [...Object.keys(storyline.phrases), ...fields];
+}
+
+export function slotNames(pack: PackContent, storyline?: Storyline): Set<string> {
+    const drawn = (count: (kit: PackContent['kits'][number]) => number, most: number): number =>
+        Math.min(most, ...pack.kits.map(count));
+    return new Set([
+        ...BRIEF_SLOTS,
+        ...['detail', 'details', 'price', 'terms', 'drawback', 'facts', 'emoji', 'count', 'total'],
+        ...['n', 'nth', 'item', 'item.you', 'lead', 'ask'],
+        ...numbered('place', 3, ['', '.at']),
+        ...numbered(
+            'prop',
+            drawn((kit) => kit.props.length, 3),
+            [''],
+        ),
+        ...numbered(
+            'sight',
+            drawn((kit) => kit.sights.length, 3),
+            [''],
+        ),
+        ...numbered(
+            'act',
+            drawn((kit) => kit.actions.length, 4),
+            ['.do', '.base', '.ing', '.past'],
+        ),
+        ...numbered(
+            'mishap',
+            drawn((kit) => kit.mishaps.length, 3),
+            ['.do', '.say'],
+        ),
+        ...Object.keys(pack.kinds.unknown ?? {}).map((name) => `kind.${name}`),
+        ...Object.keys(pack.common.phrases),
+        ...(storyline
+            ? ownNames(storyline)
+            : ['scene', 'heading', 'quote', 'action', 'text', 'props']),
+    ]);
+}

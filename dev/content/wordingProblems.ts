@@ -1,0 +1,99 @@
+import { hookFit } from '@/domain/fit';
+import type { Language } from '@/domain/languages';
+import { speechSeconds } from '@/domain/speech';
+import type { BlankTable } from '@/engine/pack';
+import { parseConditions, parseWording, type Condition, type Part } from '@/engine/wording/parse';
+
+import { ITEM_NAMES } from './vocabulary';
+
+/** No scene leaves one line more time than this. */
+const LONGEST_LINE_SECONDS = 7;
+
+export type Use = 'line' | 'hook' | 'picture' | 'text' | 'phrase';
+
+/** Where a wording stands, and what it may refer to there. */
+export interface Surroundings {
+    language: Language;
+    flags: ReadonlySet<string>;
+    exclusive: readonly string[][];
+    slots: ReadonlySet<string>;
+    blanks: BlankTable;
+    /** The conditions of the storyline, beat and moment around it. */
+    when: string;
+    repeats: boolean;
+    fiction: boolean;
+}
+
+export function everyPart(parts: readonly Part[]): Part[] {
+    return parts.flatMap((part) => {
+        if (part.type === 'choice') return [part, ...everyPart([...part.then, ...part.otherwise])];
+        return 'parts' in part ? [part, ...everyPart(part.parts)] : [part];
+    });
+}
+
+function canHold(conditions: readonly Condition[], exclusive: readonly string[][]): boolean {
+    const barred = conditions.filter(({ negated }) => negated).flatMap(({ names }) => names);
+    const wanted = conditions
+        .filter(({ negated }) => !negated)
+        .map(({ names }) => names.filter((name) => !barred.includes(name)));
+    return (
+        wanted.every((names) => names.length > 0) &&
+        exclusive.every((group) => {
+            const within = wanted.filter((names) => names.every((name) => group.includes(name)));
+            return group.some((flag) => within.every((names) => names.includes(flag)));
+        })
+    );
+}
+
+export function unknownNames(conditions: readonly Condition[], around: Surroundings): string[] {
+    return conditions
+        .flatMap(({ names }) => names)
+        .filter((name) => !around.flags.has(name) && !around.slots.has(name))
+        .map((name) => `unknown condition "${name}"`);
+}
+
+/** Why a wording is malformed or could never be chosen. */
+export function wordingProblems(source: string, use: Use, around: Surroundings): string[] {
+    const wording = parseWording(source);
+    const parts = everyPart(wording.extended ?? wording.parts);
+    const slots = parts.flatMap((part) => (part.type === 'slot' ? part.name : []));
+    const blanks = parts.flatMap((part) => (part.type === 'blank' ? part.key : []));
+    const choices = parts.flatMap((part) => (part.type === 'choice' ? part.conditions : []));
+    const fixed = wording.parts.map((part) => (part.type === 'text' ? part.text : '')).join('');
+    const needs = [
+        ...parseConditions(`${around.when} ${wording.slots.join(' ')}`),
+        ...wording.conditions,
+    ];
+    const needsItem = needs.some(
+        ({ negated, names }) => !negated && names.every((name) => ITEM_NAMES.includes(name)),
+    );
+
+    const faults: [found: boolean, problem: string][] = [
+        [!canHold(needs, around.exclusive), 'its conditions can never hold here'],
+        [needsItem && !around.repeats, 'it needs a repeated beat'],
+        [
+            (use === 'picture') !== (wording.framing !== null),
+            'pictures, and only they, start with a framing',
+        ],
+        [wording.extended !== null && use !== 'line', 'only a line can have a tail'],
+        [wording.picture !== null && use !== 'line', 'only a line can bring a picture'],
+        [slots.includes('detail') && use !== 'line', '{detail} is for lines only'],
+        [
+            blanks.length > 0 && (around.fiction || use === 'hook'),
+            'no blank may be in fiction or a hook',
+        ],
+        [use === 'hook' && slots.includes('twist'), 'the hook gives the twist away'],
+        [use === 'hook' && hookFit(fixed, around.language).cut !== null, 'too long for a hook'],
+        [
+            use === 'line' && speechSeconds(fixed, around.language) > LONGEST_LINE_SECONDS,
+            'too long for a scene',
+        ],
+    ];
+    return [
+        ...unknownNames([...wording.conditions, ...choices], around),
+        ...slots.filter((slot) => !around.slots.has(slot)).map((slot) => `unknown slot {${slot}}`),
+        ...blanks.filter((key) => !around.blanks[key]).map((key) => `no question for [${key}]`),
+        ...faults.filter(([found]) => found).map(([, problem]) => problem),
+        ...(wording.picture ? wordingProblems(wording.picture, 'picture', around) : []),
+    ];
+}
