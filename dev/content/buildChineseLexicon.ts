@@ -6,21 +6,24 @@ import { Converter } from 'opencc-js';
 
 const FOLDER = 'src/content/zh-Hans/lexicon';
 const CORPUS_SIZE = 60_000_000;
+const LONG_WORD_FREQUENCY = 70;
+const EVIDENT_WORD_FREQUENCY = 120;
 
 /** jieba's tags, the reader's tag for them, and the frequency that earns a word its place. */
 const CLASSES: [jiebaTags: string, tag: string, leastFrequency: number][] = [
-    ['n ng', 'n', 62],
-    ['ns nz', 'n', 200],
-    ['nr nrt j', 'n', 400],
-    ['v vg vd vi', 'v', 45],
-    ['vn', 'w', 45],
-    ['a ad an ag b z', 'a', 45],
+    ['n ng', 'n', 22],
+    ['ns nz', 'n', 150],
+    ['nr nrt j', 'n', 300],
+    ['v vg vd vi', 'v', 30],
+    ['vn', 'w', 20],
+    ['a ad an ag b z', 'a', 25],
+    ['r', 'a', 500],
     ['d', 'd', 80],
     ['c', 'c', 300],
     ['t', 't', 100],
     ['s', 's', 60],
     ['f', 'f', 100],
-    ['i l', 'z', 120],
+    ['i l', 'z', 150],
 ];
 // jieba lists some short phrases as words, which would hide a boundary that the reader cuts at.
 const FUSED =
@@ -37,14 +40,28 @@ for (let code = 0x4e00; code <= 0x9fff; code += 1) {
     }
 }
 
+const listed = Buffer.from(dict)
+    .toString()
+    .split('\n')
+    .flatMap((line) => {
+        const [word = '', count, jiebaTag = ''] = line.trim().split(' ');
+        const [, tag, leastFrequency = Infinity] =
+            CLASSES.find(([tags]) => tags.split(' ').includes(jiebaTag)) ?? [];
+        const frequency = Number(count);
+        const least =
+            word.length > 2 ? Math.max(leastFrequency, LONG_WORD_FREQUENCY) : leastFrequency;
+        const isWord = /^[\u4e00-\u9fff]{1,4}$/.test(word) && !FUSED.test(word);
+        return isWord && frequency >= least ? [{ word, tag, frequency }] : [];
+    });
+const tagOf = new Map(listed.map(({ word, tag }) => [word, tag]));
+
 const groups: Record<string, string> = {};
-for (const line of Buffer.from(dict).toString().split('\n')) {
-    const [word = '', count, jiebaTag = ''] = line.trim().split(' ');
-    const [, tag, leastFrequency = Infinity] =
-        CLASSES.find(([tags]) => tags.split(' ').includes(jiebaTag)) ?? [];
-    const isWord = /^[\u4e00-\u9fff]{1,4}$/.test(word) && !FUSED.test(word);
-    if (!isWord || Number(count) < leastFrequency) continue;
-    const group = `${tag} ${word.length} ${Math.round(Math.log(CORPUS_SIZE / Number(count)))}`;
+for (const { word, tag, frequency } of listed) {
+    // The reader joins stray noun characters itself, so a rare noun made of them needs no entry.
+    const isEvident = tag === 'n' && [...word].every((char) => (tagOf.get(char) ?? 'n') === 'n');
+    if ((isEvident && frequency < EVIDENT_WORD_FREQUENCY) || (tag === 'n' && word.length > 3))
+        continue;
+    const group = `${tag} ${word.length} ${Math.round(Math.log(CORPUS_SIZE / frequency))}`;
     groups[group] = (groups[group] ?? '') + word.replace(/./g, (char) => pairs.get(char) ?? char);
 }
 

@@ -18,10 +18,11 @@ const WHEN_OR_HOW_OFTEN =
 function deedSlots(after: Phrase): BriefSlots {
     const end = after.tags.indexOf('.');
     const deed = end < 0 ? after : slice(after, 0, end);
-    const base = dropStart(deed, WHEN_OR_HOW_OFTEN);
+    const base = dropStart(afterTags(dropStart(deed, WHEN_OR_HOW_OFTEN), /^t+/), WHEN_OR_HOW_OFTEN);
     const acts =
         /^(?:[dts]|mq)*(?:[vw]|[pj].*[vw])/.test(base.tags) &&
-        !/i|[vw]l?u|[uf]$|fu/.test(base.tags);
+        !/[io]|[vw]l?u|[uf]$|fu/.test(base.tags) &&
+        !/(?:现场|对比|日常|瞬间|合集)$/.test(base.key);
     if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
     return { deed: deed.text, 'deed.base': base.text, 'deed.ing': base.text };
 }
@@ -43,7 +44,10 @@ export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
     const end = phrase.words[at + 1]?.key === '们' ? at + 2 : at + 1;
     const cast = slice(phrase, isMine ? owner.index : nameStart, end);
     const isMany = end > at + 1 || entry.pronoun === 'they';
-    const isSubject = !/[pjvo]l?(?:[mk]q)?[ran]*u?h*$/.test(before.replace(/v(?=u)/, 'a'));
+    const isSubject =
+        !/[pjvo]/.test(before.replace(/^.*\.|^[adt]*v+u$/, '')) ||
+        /f[r]?$/.test(before) ||
+        /(?:以为|发现|怀疑|觉得)我?家?的?$/.test(slice(phrase, 0, nameStart).key);
     return {
         name: afterTags(cast, cast.key.length > 2 ? /^ru?/ : /^/),
         traits: isMany ? [entry.trait, 'casts'] : [entry.trait],

@@ -38,7 +38,10 @@ export function splitClauses({ words }: Phrase): Clause[] {
         const isStop = word.key === '.' && before?.tag !== 'm' && before?.key !== 'vs';
         const isBreak = word.tag === '_' ? isCommaSpace(before, after) : BREAK.test(word.key);
         if ((isBreak || isStop) && !isQuoted) return close(word.key);
-        const isTurning = OPENS_CLAUSE.test(word.key) && !/[ud]/.test(before?.tag ?? '');
+        const isTurning =
+            OPENS_CLAUSE.test(word.key) &&
+            !/[udg]/.test(before?.tag ?? '') &&
+            !/^(?:公布|出来|如何)/.test(after?.key ?? '');
         if (isTurning && open.length > 2 && words.length - index > 2) close(',');
         open.push(word);
     });
@@ -55,18 +58,22 @@ export function mergeClauses(clauses: Clause[]): Clause {
 }
 
 const LABEL =
-    /^(?:pov|vlog|ootd|diy|主题|选题|标题|想法|求助|挑战|通知|公告|招聘|新品|上新|避雷|踩雷|种草|开箱|测评|评测|实测|教程|干货|科普|口播|日常|搞笑|段子|反转|剧情|(?:反转|搞笑)?短剧|反转剧|好物(?:分享|推荐)|沉浸式|.{0,3}探店)$/;
+    /^(?:pov|vlog|ootd|diy|主题|选题|标题|想法|求助|挑战|通知|公告|招聘|新品|上新|避雷|踩雷|种草|开箱|测评|评测|实测|教程|干货|科普|口播|日常|搞笑|段子|反转|剧情|(?:反转|搞笑)?短剧|反转剧|好物(?:分享|推荐)|沉浸式|(?:美食)?探店|收藏|必看|建议收藏)$/;
 const REQUEST =
     /^((?:请|麻烦)?(?:帮我|给我|我想|我要|想)?(?:写|拍|做|生成|来)一?[个条期段支篇]关于|(?:请|麻烦)?(?:帮我|给我|我想|我要|想)(?:写|拍|生成)(?:一?[个条期段支篇下])?)(.+?)(的?(?:短?视频|影片|短片)?(?:脚本|文案)?)$/;
+const EPISODE = /^(?:[上中下一二三]|\d{1,2})$/;
 const TALK = /^(?:(?:今天)?来?(?:聊聊|聊一聊|说说|谈谈|讲讲|聊一下|讲一下)|欢迎收看|pov)$/;
 
 /** Sets aside labels such as 【探店】 and requests such as 帮我写一个关于…的视频. */
 export function setLabelsAside(all: Clause[]): { labels: string; clauses: Clause[] } {
     const isLabel = (clause: Clause): boolean =>
-        LABEL.test(clause.key) || (clause.mark.startsWith(']') && clause.key.length <= 4);
+        LABEL.test(clause.key) ||
+        (clause.mark.startsWith(')') && EPISODE.test(clause.key)) ||
+        (clause.mark.startsWith(']') && clause.key.length <= 4);
     const kept = all.every(isLabel) ? all : all.filter((clause) => !isLabel(clause));
     // A heading in brackets may name something, so it is kept, behind the idea itself.
-    const isHeading = (clause: Clause): boolean => /^[】\]]/.test(clause.mark);
+    const isHeading = (clause: Clause): boolean =>
+        /^[】\]]/.test(clause.mark) || /^.{2,3}探店$/.test(clause.key);
     const clauses = [...kept.filter((clause) => !isHeading(clause)), ...kept.filter(isHeading)];
     const [first] = clauses;
     if (first) {

@@ -43,7 +43,9 @@ export function createChineseReader(lexicon: ChineseLexicon, kits: Kit[]): Reade
     const kitIndex = indexKits(kits, dictionary.fold);
     return (text) => {
         const whole = segment(text, dictionary);
-        const outline = isChinese(whole) ? outlineOf(slice(whole, 0, MOST_WORDS)) : undefined;
+        const outline = isChinese(whole)
+            ? outlineOf(slice(whole, 0, MOST_WORDS), dictionary)
+            : undefined;
         if (!outline) return unread(text);
         const brief = toBrief(outline, dictionary, kitIndex);
         return whole.words.length > MOST_WORDS ? { ...brief, props: propsIn(whole) } : brief;

@@ -14,7 +14,7 @@ export function keywordsOf(
     kits: KitIndex,
 ): string[] {
     const isTag = (phrase?: Phrase): phrase is Phrase =>
-        Boolean(phrase && !/[ur."]/.test(phrase.tags) && phrase.words.length <= 4);
+        Boolean(phrase && /^[nwxhvast]{1,3}$/.test(phrase.tags));
     const words = idea.words.filter((_, index) => !/b[vpo]?$/.test(idea.tags.slice(0, index)));
     const candidates = [
         ...subjects.filter(isTag),

@@ -12,6 +12,8 @@ export interface AddedWords {
     they: string;
     at: string;
     of: string;
+    make: string;
+    shop: string;
     /** "This" with each measure word. The first stands in for an unknown one. */
     these: string[];
 }

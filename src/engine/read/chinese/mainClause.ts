@@ -4,8 +4,9 @@ import { readComparison } from './forms/comparison';
 import { readChange, readExperiment, readRoutine } from './forms/doing';
 import { readHowto } from './forms/howto';
 import { readList } from './forms/list';
-import { readNotice, readReview, readThing } from './forms/offering';
+import { readNotice, readOffer, readReview, readThing } from './forms/offering';
 import { readQuestion, readSentence, readSituation, readWhatIf } from './forms/sentence';
+import { isObject, toThing } from './nounPhrase';
 import type { FormReader, Reading } from './reading';
 import { hasPredicate } from './verbPhrase';
 
@@ -23,29 +24,38 @@ const MARKED_FORMS: FormReader[] = [
     readChange,
 ];
 
+const LATER_FORMS = MARKED_FORMS.filter((read) => read !== readSituation && read !== readWhatIf);
+
 const SENTENCE_LENGTH = 26;
 const NEEDS_NEXT =
-    /^(?:如果你|虽然|因为|只要你|自从|为了|不是|与其|明明)|(?:之后|以后|[^前最0]后)$/;
+    /^(?:如果|虽然|因为|只要你|自从|为了|与其|明明|在)[^,]*$|^(?:如何|怎么)用[^,]{1,5}$|(?:[^前最0]后|的时候|说)$/;
 const NEEDS_LAST =
-    /^(?:却|而是?|才|就(?!是)|也|都|还是|所以|到底|究竟|值不值|值得.*吗|哪个|怎么选|怎么办|是一?种什么|真的.*吗)/;
+    /^(?:却|而是?|才|就(?!是)|也|都|还是|所以|到底|究竟|值不值|值得.*吗|哪个|怎么选|怎么办|是|坚持了?[\d一二两三半]|会怎|真的.*吗)/;
+
+function belongTogether(first: Clause, second: Clause, opensIdea: boolean): boolean {
+    if (first.key.length + second.key.length >= SENTENCE_LENGTH || /[?!。]/.test(first.mark))
+        return false;
+    const setsScene = /^[tsdc]+w?$/.test(first.tags) || /^\d+岁$/.test(first.key);
+    const isSubject = first.tags.endsWith('h') && /^[dt]*[vpo]/.test(second.tags) && toThing(first);
+    const isSpeaker = /^r?h$|^r$/.test(first.tags);
+    if (
+        opensIdea &&
+        (setsScene || isSubject || isSpeaker) &&
+        hasPredicate(second) &&
+        !second.key.includes('、')
+    )
+        return true;
+    return (
+        NEEDS_NEXT.test(first.key) || (NEEDS_LAST.test(second.key) && factKind(second) === 'detail')
+    );
+}
 
 /** Joins clauses that cannot be said on their own to the one that they lean on. */
 export function joinDependent(clauses: Clause[]): Clause[] {
     const joined: Clause[] = [];
     for (const clause of clauses) {
         const last = joined.at(-1);
-        const isOpener =
-            last &&
-            joined.length === 1 &&
-            (/^[tsdc]+$/.test(last.tags) || /^\d+岁$/.test(last.key));
-        const isSpeaker = last && /^r?h$|^r$/.test(last.tags) && last.mark !== ':';
-        const leans =
-            last &&
-            (isOpener ||
-                isSpeaker ||
-                NEEDS_NEXT.test(last.key) ||
-                (NEEDS_LAST.test(clause.key) && factKind(clause) === 'detail'));
-        if (leans && last.key.length + clause.key.length < SENTENCE_LENGTH) {
+        if (last && belongTogether(last, clause, joined.length === 1)) {
             joined[joined.length - 1] = mergeClauses([last, clause]);
         } else joined.push(clause);
     }
@@ -85,21 +95,28 @@ export function readMainClause(
     const leading = clauses
         .slice(0, isStory || first.mark === ':' ? 1 : LEADING_CLAUSES)
         .filter(({ key }) => key.length <= LONGEST_CLAUSE);
-    const named = firstReading([first], [readThing], labels);
-    const isProduct =
-        named && !/^(?:unknown|abstract|person|skill)$/.test(named.reading.thing?.kind ?? '');
+    const isOffer = clauses.slice(1).some((clause) => factKind(clause) !== 'detail');
+    const named = firstReading([first], [isOffer ? readOffer : readThing], labels);
+    const isProduct = isObject(named?.reading.thing);
     const later = leading
         .slice(1)
         .filter((clause) => factKind(clause, false) === 'detail' || /改/.test(clause.key));
     const marked =
         firstReading([first], MARKED_FORMS, labels) ??
-        firstReading(later, isProduct ? [readHowto, readNotice] : MARKED_FORMS, '') ??
+        firstReading(later, isProduct ? [readHowto, readNotice] : LATER_FORMS, '') ??
         firstReading([first], [readQuestion], labels);
-    const isFeature = isProduct && marked?.lead !== first && marked?.reading.span;
+    const isFeature = isProduct && marked?.lead !== first && (marked?.reading.span ?? isOffer);
     if (marked && !isFeature) return marked;
-    const lead = leading.find((clause) => hasPredicate(clause) && !readThing(clause, labels));
-    if (named && (isProduct || !lead || named.reading.thing?.kind !== 'person')) return named;
-    const isAside = lead !== first || (factKind(first) !== 'detail' && first.key.length < 8);
-    const offered = isAside ? firstReading(later, [readThing], labels) : undefined;
-    return offered ?? { lead: lead ?? first, reading: readSentence(lead ?? first, isStory) };
+    if (named) return named;
+    const isAside =
+        !hasPredicate(first) || first.key.length < (factKind(first) === 'detail' ? 5 : 8);
+    if (!isAside) return { lead: first, reading: readSentence(first, isStory) };
+    const lead = leading.find((clause) => hasPredicate(clause) && clause.key.length > 3) ?? first;
+    return (
+        firstReading(later, [readThing], labels) ??
+        firstReading([lead], [readQuestion], labels) ?? {
+            lead,
+            reading: readSentence(lead, isStory),
+        }
+    );
 }

@@ -14,45 +14,48 @@ export interface Thing {
     measure?: string;
 }
 
+const NOT_OBJECTS: ObjectKind[] = ['person', 'pet', 'abstract', 'skill', 'unknown'];
+/** In place of a measure word, for nouns that nobody points at with 这个: 头发. */
+const UNCOUNTED = 'none';
 const NAME_LENGTH = 8;
 export const TOPIC_LENGTH = 13;
 const PRICE = new RegExp(`^(?:只要|只卖|不到)?${MONEY}(?:起|一.)?$`);
 const PUFF = /^(?:新品|新款|全新|超级?|本店|小店|店里|自家|那些|这些|一些)$/;
-/** A lone verb may sit inside a compound (手撕面包), but cannot open or close one. */
-const COMPOUND =
-    /^"?(?:[nwxhsta][nwxhstafmq_"]*?(?:v(?=[nx]))?[nwxa_"]*)?(?:[nwxh]|x_?m)"?$|^mq[nwxa]*[nx]$/;
+const COMPOUND = /^"?(?:[nwxhsta]|mq)[nwxhstafmqv_"]*$/;
+const NOUN_END = /(?:[nwxh]|x_?m)"?$/;
+/** Verbs that are too plain to be part of a product's name. */
+const PLAIN_VERB = /^(?:[吃喝买卖去来看送做变偷用到说想让教带找成]|.[到成出好完掉])$/;
 
 /** Roughly how many syllables it takes to say. */
 export function spokenLength({ key }: Phrase): number {
     return key.replace(/[a-z]{1,3}/g, 'x').replace(/[ “”《》]/g, '').length;
 }
 
-function isCompound(phrase: Phrase): boolean {
-    if (!COMPOUND.test(phrase.tags)) return false;
-    const verb = phrase.tags.indexOf('v');
-    const hasActor = /h.*[vw]|[tsf].*v/.test(phrase.tags) && !phrase.words.at(-1)?.thing;
-    if (verb < 0) return !hasActor || /n$/.test(phrase.tags);
-    const isShort = phrase.words[verb]?.key.length === 1 && !/[htsf].*v/.test(phrase.tags);
+/** Whether words with no 的 among them are one noun. A verb may sit inside it: 手撕面包. */
+function isCompound(phrase: Phrase, isExpected: boolean): boolean {
+    const { tags, words } = phrase;
+    const kind = entryOf(phrase)?.kind;
+    if (!NOUN_END.test(tags)) return false;
+    const verbs = words.filter((word) => word.tag === 'v');
+    if (verbs.some(({ key }) => PLAIN_VERB.test(key))) return false;
+    const isObject = kind !== undefined && !NOT_OBJECTS.includes(kind);
+    const isOffered = kind === 'service' || kind === 'class' || (isExpected && isObject);
+    if (isOffered) return !/[rlioycpk.]/.test(tags);
+    if (!COMPOUND.test(tags)) return false;
+    if (!verbs.length) return !/[hts]w$|h.*w/.test(tags) || isObject || kind === 'skill';
     return (
-        isShort &&
-        Boolean(entryOf(phrase)) &&
-        !/[吃喝买卖去来看送做变偷用]/.test(phrase.words[verb]?.key ?? '')
+        (isObject || kind === 'abstract') && verbs.length === 1 && !/[hsf].*v|v.*[mq]/.test(tags)
     );
 }
 
 /** Whether words before 的 describe a noun, and are not a sentence whose object has a 的. */
-function isModifier(phrase: Phrase): boolean {
-    const { key, tags } = phrase;
+function isModifier({ key, tags, words }: Phrase): boolean {
     if (/^(?:适合|送给?|给|专为|为)/.test(key)) return true;
-    if (
-        /[ic.y]/.test(tags) ||
-        phrase.words.some((word) => /^(?:.?是|别|不要|把|千万)$/.test(word.key))
-    ) {
+    if (/[ic.y]/.test(tags) || words.some((word) => /^(?:.?是|别|不要|把|千万)$/.test(word.key))) {
         return false;
     }
-    if (/[vo]l?(?:r|[mk]q.|r?h$)/.test(tags) && !/[vw]l?$/.test(tags)) return false;
-    const hasSubjectAndVerb = /^[tk]*[rhnxw].*[vop]/.test(tags);
-    return !hasSubjectAndVerb || /[vw]l?(?:mq)?$/.test(tags);
+    if (/[vw]l?(?:mq+)?$/.test(tags)) return !/[vo]l?[mk]q./.test(tags);
+    return !/[vo]l?(?:r|[mk]?q.|h$)|^[tk]*[rh].*[vop]|^[nxw].*[ol]/.test(tags);
 }
 
 function entryOf({ words, tags }: Phrase): ThingEntry | undefined {
@@ -81,8 +84,15 @@ function shortened(name: Phrase): Phrase {
     return tails.find(fits) ?? name;
 }
 
-/** The thing that a phrase names, or undefined if it is not a noun phrase. */
-export function toThing(whole: Phrase): Thing | undefined {
+export function isObject(thing?: Thing): thing is Thing {
+    return thing !== undefined && !NOT_OBJECTS.includes(thing.kind);
+}
+
+/**
+ * The thing that a phrase names, or undefined if it is not a noun phrase.
+ * Where one `isExpected`, as after 探店 or before a price, a known last word is proof enough.
+ */
+export function toThing(whole: Phrase, isExpected = false): Thing | undefined {
     const of = whole.tags.lastIndexOf('u');
     if (of === 0 || (of > 0 && !isModifier(slice(whole, 0, of)))) return undefined;
     const priceless = dropEnd(dropStart(slice(whole, of + 1), PRICE), PRICE);
@@ -91,8 +101,9 @@ export function toThing(whole: Phrase): Thing | undefined {
         dropStart(counted, /^一[个款家碗杯件只条双台把份瓶支本张套间盒]$/),
         PUFF,
     );
-    const isNominalised = of > 0 && /^[nw]?v$/.test(bare.tags) && bare.key.length > 1;
-    if (!isCompound(bare) && !isNominalised) return undefined;
+    const isNominalised =
+        of > 0 && /^[nw]?v$/.test(bare.tags) && bare.words.at(-1)?.key.length === 2;
+    if (!isCompound(bare, isExpected || of > 0) && !isNominalised) return undefined;
     const entry = entryOf(bare);
     const kind = entry?.kind ?? (/[vw]$/.test(bare.tags) ? 'abstract' : 'unknown');
     // 友情的代价 is not about 代价: an abstract noun needs what it belongs to.
@@ -106,23 +117,19 @@ export function topicOf(thing: Thing): Phrase {
     return spokenLength(thing.whole) <= TOPIC_LENGTH - 3 ? thing.whole : thing.name;
 }
 
-const NOT_OBJECTS: ObjectKind[] = ['person', 'pet', 'abstract', 'skill', 'unknown'];
-
 /** The objects and places that a sentence mentions, in order. */
 export function thingsIn(phrase: Phrase): Thing[] {
-    return [...phrase.tags.matchAll(/[nxw](?:[nxw]|_(?=[xm])|(?<=[x_])m(?!q)){0,7}/g)].flatMap(
-        (run) => {
-            const nouns = slice(phrase, run.index, run.index + run[0].length);
-            const whole = afterTags(nouns, /^.*w(?=n)/);
-            const named = whole.key.length > 1 ? whole : nouns;
-            const thing = toThing(named);
-            const object =
-                thing && NOT_OBJECTS.includes(thing.kind) && /nw$/.test(named.tags)
-                    ? toThing(slice(named, 0, -1))
-                    : thing;
-            return object && !NOT_OBJECTS.includes(object.kind) ? [object] : [];
-        },
-    );
+    return phrase.words.flatMap((word, index) => {
+        const entry = word.thing ?? word.likeThing;
+        const [before, after] = [phrase.words[index - 1], phrase.words[index + 1]];
+        const isHead = !after || !/[nxh]/.test(after.tag) || after.thing?.kind === 'abstract';
+        if (!entry || NOT_OBJECTS.includes(entry.kind) || !isHead) return [];
+        const isWord = before && before.key.length > 1 && /[nx]/.test(before.tag);
+        const isDescribed = isWord || /^[旧新白黑]$/.test(before?.key ?? '');
+        const name = slice(phrase, isDescribed ? index - 1 : index, index + 1);
+        if (name.key.length < 2 && !word.thing) return [];
+        return [{ whole: name, name, head: headOf(name), ...entry }];
+    });
 }
 
 export function thingSlots(thing: Thing, { added, fold }: Dictionary): BriefSlots {
@@ -130,7 +137,11 @@ export function thingSlots(thing: Thing, { added, fold }: Dictionary): BriefSlot
     const owner = /^[我咱]/.test(whole.key) ? /^r(?:[hn]?u|(?=[nh]+$))/.exec(whole.tags) : null;
     const owned =
         owner && !name.tags.includes('r') ? concat(slice(whole, 0, owner[0].length), name) : name;
-    const isCountable = kind !== 'abstract' && kind !== 'skill' && !name.tags.includes('u');
+    const isCountable =
+        kind !== 'abstract' &&
+        kind !== 'skill' &&
+        !/u|.mq/.test(name.tags) &&
+        measure !== UNCOUNTED;
     const pointer = added.these.find((words) => fold(words).slice(1) === measure) ?? added.these[0];
     return {
         thing: name.text,

@@ -14,7 +14,7 @@ const RUNS: [RegExp, Entry][] = [
     [/[a-zà-ɏ][a-zà-ɏ\d]*(?:['&.-][a-z\d]+)*/y, UNKNOWN],
     [/ /y, { tag: '_', cost: 0 }],
     [/[“”"《》]/y, { tag: '"', cost: 0 }],
-    [/[·&+×/]|[^\p{P}~|]/uy, UNKNOWN],
+    [/[&+×/]|[^\p{P}~|]/uy, UNKNOWN],
     [/./uy, { tag: '.', cost: 0 }],
 ];
 
@@ -52,32 +52,71 @@ function cheapestSteps(key: string, { entries }: Dictionary): Step[] {
 
 // These are measure words only after a number or 这: 一把伞, but 把伞打开.
 const ALSO_MEASURES =
-    /^(?:[把只家天年月周块包盒杯碗瓶袋盘锅道对套支根节步招点号折分米平人口顿门面头束盆场种]|小时)$/;
+    /^(?:[把只家天年月周块包盒杯碗瓶袋盘锅道对套支根节步招点号折分米平人口顿门面头束盆场种日字晚栋堆批]|小时)$/;
 
-function inContext(word: Word, before: Word | undefined, { suffixes }: Dictionary): Word {
-    if (before && 'mk'.includes(before.tag) && ALSO_MEASURES.test(word.key)) {
-        return { text: word.text, key: word.key, cost: word.cost, tag: 'q' };
+// These are nouns unless what follows shows them to be verbs: 锁, but 锁在车里.
+const ALSO_VERBS = /^[锁包花招值宅钉漆堆盖]$/;
+// These are prepositions only where another verb follows: 用手机拍照, but 第一次用手机.
+const ALSO_MAIN_VERBS = /^[用靠]$/;
+const LONGEST_UNLISTED_WORD = 4;
+
+function tagInContext(word: Word, index: number, words: Word[]): string {
+    const [before, after] = [words[index - 1], words[index + 1]];
+    if (before && 'mk'.includes(before.tag) && ALSO_MEASURES.test(word.key)) return 'q';
+    if (before?.key === '个' && /^(?:月|小时|星期)$/.test(word.key)) return 'q';
+    if (after && 'lpm'.includes(after.tag) && ALSO_VERBS.test(word.key)) return 'v';
+    if (word.tag === 'q' && before && 'nxa'.includes(before.tag)) return 'n';
+    if (word.tag !== 'p' || !ALSO_MAIN_VERBS.test(word.key)) return word.tag;
+    const next = words.slice(index + 1, index + 12).find(({ tag }) => 'vw.'.includes(tag));
+    return next && next.tag !== '.' && !/[ul]/.test(after?.tag ?? '') ? 'p' : 'v';
+}
+
+function isStray({ key, tag }: Word): boolean {
+    return key.length === 1 && 'nx'.includes(tag) && HAN.test(key);
+}
+
+/** Noun characters in a row are a word that no list has, such as a name. */
+function joinStrays(words: Word[]): Word[] {
+    const joined: Word[] = [];
+    let open: Word | undefined;
+    for (const word of words) {
+        if (open && isStray(word) && open.key.length < LONGEST_UNLISTED_WORD) {
+            Object.assign(open, {
+                key: open.key + word.key,
+                text: open.text + word.text,
+                tag: 'n',
+                thing: undefined,
+            });
+        } else {
+            joined.push(word);
+            open = isStray(word) ? word : undefined;
+        }
     }
-    if ('nx'.includes(word.tag)) word.likeThing = suffixes.get(word.key.slice(-1));
-    return word;
+    return joined;
 }
 
 /** Splits text into its likeliest words. */
 export function segment(text: string, dictionary: Dictionary): Phrase {
     const key = dictionary.fold(text);
     const steps = cheapestSteps(key, dictionary);
-    const words: Word[] = [];
+    const found: Word[] = [];
     for (let at = 0, step = steps[0]; step; at = step.end, step = steps[at]) {
         const { tag, cost, thing, cast } = step.entry;
-        const word = {
+        found.push({
             tag,
             cost,
             thing,
             cast,
             text: text.slice(at, step.end),
             key: key.slice(at, step.end),
-        };
-        words.push(inContext(word, words.at(-1), dictionary));
+        });
+    }
+    found.forEach((word, index) => (word.tag = tagInContext(word, index, found)));
+    const words = joinStrays(found);
+    for (const word of words) {
+        word.likeThing = 'nx'.includes(word.tag)
+            ? dictionary.suffixes.get(word.key.slice(-1))
+            : undefined;
     }
     return phraseOf(words);
 }

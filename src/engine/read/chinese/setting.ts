@@ -7,7 +7,7 @@ import {
 } from '../../brief';
 import type { AddedWords } from './lexicon';
 import { thingsIn, type Thing } from './nounPhrase';
-import { cut, type Phrase } from './phrase';
+import { cut, phraseOf, type Phrase } from './phrase';
 
 const MOST_PROPS = 6;
 const AUDIENCE = /^(.*?(?:适合|专为|送给))([^,的]{2,10}?)((?:设计|用|喝|吃|穿)?(?:[的,].*)?)$/;
@@ -19,11 +19,16 @@ function isAmong(kinds: readonly ObjectKind[], kind?: ObjectKind): boolean {
 
 /** Where it happens. Only listed places count, since anyone can film in those. */
 export function placeSlots(lead: Phrase, thing: Thing | undefined, added: AddedWords): BriefSlots {
-    const places = [...(thing ? [thing] : []), ...thingsIn(lead)];
+    const places = [
+        ...(thing ? [thing] : []),
+        ...thingsIn(phraseOf(lead.words.filter((word) => word.tag !== 'h'))),
+    ];
     const venue = places.find(({ kind }) => isAmong(VENUE_KINDS, kind));
     const place = venue ?? places.find(({ kind }) => kind === 'room');
     if (!place || place.name.key.length < 2) return {};
-    const name = place.name.text;
+    // 火锅 and 烧烤 name the meal as well as the place that serves it.
+    const isMeal = /(?:火锅|烧烤|烤肉|日料|自助餐?|菜|串串|早茶)$/.test(place.name.key);
+    const name = place.name.text + (isMeal ? added.shop : '');
     return { location: name, 'place.at': added.at + name, ...(venue && { venue: name }) };
 }
 

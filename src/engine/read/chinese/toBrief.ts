@@ -22,6 +22,8 @@ const WITH_CAST: Form[] = [
     'unknown',
 ];
 
+const NAMING: Form[] = ['thing', 'service', 'review', 'notice'];
+
 function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionary): BriefSlots {
     const { added } = dictionary;
     const slots: BriefSlots = {
@@ -79,7 +81,7 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
     ].flat();
     return {
         form,
-        meaning: meaningOf(premise, dictionary),
+        meaning: NAMING.includes(form) ? null : meaningOf(premise, dictionary),
         traits: [...new Set(isGrave ? [...traits, 'sensitive' as const] : traits)],
         slots: { ...slotsOf(outline, dictionary), ...cast?.slots, title },
         subject: subject ?? title,

@@ -23,12 +23,15 @@ export function toTask(phrase: Phrase): Phrase | undefined {
 export function toDeliberateTask(phrase: Phrase): Phrase | undefined {
     const task = toTask(phrase);
     const isComment = task && /[vw].*[dgb]|[nw][az]$|f$/.test(task.tags.replace(/[dgb]+[av]u/, ''));
-    return isComment || task?.words.some((word) => STATIVE.test(word.key)) ? undefined : task;
+    const isUnfit = task?.words.some(
+        (word) => STATIVE.test(word.key) || /^(?:你|大家)/.test(word.key),
+    );
+    return isComment || isUnfit ? undefined : task;
 }
 
 /** Whether it says something, as a sentence does, and does not only name it. */
 export function hasPredicate({ tags }: Phrase): boolean {
-    return /[vwoz]|[gdb]a|al|.a$/.test(tags) && tags.length > 1;
+    return /[vwozbl]|[gd]a|.a$/.test(tags) && tags.length > 1;
 }
 
 /** So general that any other verb says more about the idea. */

@@ -1,5 +1,5 @@
 import { DURATION, MONEY } from '../facts';
-import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
+import { isObject, spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
 import { afterTags, concat, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader } from '../reading';
 import { toDeliberateTask, toTask } from '../verbPhrase';
@@ -19,7 +19,7 @@ const BEFORE_AFTER =
     /^(?:的|前后|对比|变化|效果|记录|全过程|过程|计划|日记|记|vlog|挑战|之?后|会怎样|会怎么样|会发生什么|有什么变化)$/;
 
 export const readChange: FormReader = (clause) => {
-    const body = /^ru/.test(clause.tags) ? clause : dropStart(clause, EFFORT);
+    const body = /^ru|^mq[bu]/.test(clause.tags) ? clause : dropStart(clause, EFFORT);
     const core = dropEnd(body, BEFORE_AFTER);
     const change = (named: Phrase, task?: Phrase, goal?: Phrase): ReturnType<FormReader> => {
         const thing = toThing(named);
@@ -39,16 +39,20 @@ export const readChange: FormReader = (clause) => {
     }
     const last = cut(body, REMAKE_LAST);
     if (last) {
-        const named = dropEnd(last[0], EFFORT);
+        const named = dropStart(dropEnd(last[0], EFFORT), /^[给把]$/);
         return change(
             named,
             /变|焕/.test(last[2].key) ? undefined : toTask(concat(last[2], named)),
         );
     }
+    const range = cut(core, /^(从?)(.+?)(到)(.+)$/);
+    if (range && isObject(toThing(range[1])) && isObject(toThing(range[3])))
+        return change(range[1], undefined, range[3]);
     if (!/前后/.test(body.key.slice(core.key.length))) return undefined;
-    const named = toThing(core)?.whole ?? thingsIn(core)[0]?.whole;
+    const named = (toThing(core) ?? thingsIn(core)[0] ?? toThing(slice(core, 0, -1)))?.whole;
     const task = toDeliberateTask(core);
-    return named ? change(named, task) : task && { form: 'experiment', task, topic: task };
+    if (task && !thingsIn(task).length) return { form: 'experiment', task, topic: task };
+    return named && change(named, task);
 };
 
 const SPANNED = new RegExp(`^(.*?)(${DURATION})(.*)$`);
@@ -56,7 +60,8 @@ const RESOLVE = /^(?:我|坚持了?|挑战|连续|尝试|试着|试了|打卡|�
 
 export const readExperiment: FormReader = (clause, labels) => {
     const parts = cut(clause, SPANNED);
-    const isTrial = /^我?(?:坚持|挑战|连续|尝试)|挑战$/.test(clause.key) || labels.includes('挑战');
+    const isTrial =
+        /(?:^|,)我?(?:坚持|挑战|连续|尝试)|挑战$/.test(clause.key) || labels.includes('挑战');
     if (!parts || /[的第]$/.test(parts[0].key)) {
         const task = /^我?(?:挑战|尝试)/.test(clause.key)
             ? toTask(dropStart(clause, RESOLVE))
@@ -67,20 +72,20 @@ export const readExperiment: FormReader = (clause, labels) => {
     const isRegimen =
         /每天|[不只戒]|变化|效果|会怎/.test(clause.key) && /[天周月年期]/.test(span.key);
     if (!isTrial && !isRegimen) return undefined;
-    const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|坚持|连续)$/);
+    const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|,|坚持|连续)$/);
     const after = dropStart(dropEnd(back, BEFORE_AFTER), RESOLVE);
     const task = toTask(before.key ? before : after);
     return task && { form: 'experiment', task, topic: task, span, thing: thingsIn(task).at(-1) };
 };
 
 const DAY = new RegExp(
-    `^(.+?)(的?(?:真实)?(?:的一天|一日|日常|的${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
+    `^(.+?)(的?(?:真实)?(?:的一天|真实一天|一日|日常|的${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
 );
 const WITH_ME = /^((?:[跟和陪]着?我(?:一起)?|沉浸式))(.+)$/;
 
 export const readRoutine: FormReader = (clause, labels) => {
     const body = dropStart(clause, /^(?:记录|分享)(?:一下)?$/);
-    const who = cut(body, DAY)?.[0];
+    const who = /^想/.test(body.key) ? undefined : cut(body, DAY)?.[0];
     if (!who) {
         const shared = cut(body, WITH_ME)?.[1] ?? (/vlog|日常/.test(labels) ? body : undefined);
         const task = shared && toDeliberateTask(shared);

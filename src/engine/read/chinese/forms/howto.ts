@@ -1,6 +1,6 @@
 import { DURATION, NUMBER } from '../facts';
 import { toCount } from '../items';
-import { thingsIn, toThing } from '../nounPhrase';
+import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
 import {
     afterTags,
     concat,
@@ -19,7 +19,7 @@ const TEACH = /^(.{0,8}?)(教(?:会?你们?|大家)(?:如何|怎么|怎样)?)(.+
 const STEPS = new RegExp(`^(.*?)(${NUMBER})(个?(?:步骤|步|招)(?:教你|学会)?)(.+)$`);
 const TIMED = new RegExp(`^(${NUMBER}(?:分钟|秒钟?))(学会)?(.+)$`);
 const LESSON = /^(?:的|保姆级|详细|入门|新手|小)?(?:教程|教学|做法|步骤|方法|画法|叠法|系法)$/;
-const LEARNER = new RegExp(`^(?:新手|小白|零基础|手残党|手把手|保姆级|${DURATION}学会)$`);
+const LEARNER = new RegExp(`^(?:新手|小白|[零0]基础|手残党|手把手|保姆级|${DURATION}学会)$`);
 const DISH_METHOD = /^(.+?)(的?(?:家常)?)([做画叠系]法)$/;
 
 function howto(task: Phrase | undefined, more: Partial<Reading> = {}): Reading | undefined {
@@ -47,14 +47,19 @@ const readHow: FormReader = (clause) => {
     const about = afterTags(dropStart(front, LEARNER), /^a?[rh]+(?![un])/);
     const action = dropEnd(rest, /^[呢啊呀]$/);
     if (!about.key) return howto(toTask(action));
-    const frontTask = /v/.test(about.tags.replace(/vl?u/, '')) ? toTask(about) : undefined;
     const isBareVerb = /^[vw](?:$|[dgba])/.test(action.tags) && !/[nx]$/.test(action.tags);
-    if (isBareVerb && !frontTask && toThing(about))
-        return howto(concat(slice(action, 0, 1), about));
-    const task = /^[ts]+$/.test(about.tags) ? concat(about, action) : action;
-    const chosen =
-        /^[bg]/.test(action.tags) || isBareVerb ? toTask(afterTags(about, /^[nx]+/)) : toTask(task);
-    return howto(chosen, { topic: clause });
+    const [object] = thingsIn(about);
+    if (isBareVerb) {
+        const whole = toThing(about)?.whole;
+        const target = whole ?? object?.name;
+        const task = target && concat(slice(action, 0, 1), target);
+        return howto(task, { topic: whole && action.words.length === 1 ? task : clause });
+    }
+    // In 煮饺子怎么不破, what follows 怎么 is the result, and the task comes first.
+    if (/^[bga]/.test(action.tags))
+        return howto(toTask(afterTags(about, /^[nx]+/)), { topic: clause });
+    const task = toTask(/^[ts]+$/.test(about.tags) ? concat(about, action) : action);
+    return howto(task, { topic: spokenLength(clause) > TOPIC_LENGTH ? task : clause });
 };
 
 const readLesson: FormReader = (clause, labels) => {
@@ -73,7 +78,13 @@ const readLesson: FormReader = (clause, labels) => {
     }
     const subject = dropEnd(clause, LESSON);
     if (subject === clause && !/教程|教学/.test(labels)) return undefined;
-    return howto(toTask(dropStart(subject, LEARNER)));
+    const taught = dropStart(subject, LEARNER);
+    // 手机修图教程 names what is used before what is done.
+    const action = taught.tags.includes('u') ? taught : afterTags(taught, /^[nx_]+/);
+    return howto(
+        toTask(action),
+        action.key === taught.key ? {} : { topic: taught, thing: thingsIn(taught).at(-1) },
+    );
 };
 
 export const readHowto: FormReader = (clause, labels) => {

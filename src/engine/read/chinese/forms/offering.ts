@@ -1,12 +1,12 @@
 import type { Trait } from '../../../brief';
-import { thingsIn, topicOf, toThing, type Thing } from '../nounPhrase';
+import { isObject, thingsIn, topicOf, toThing, type Thing } from '../nounPhrase';
 import { afterTags, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader, Reading } from '../reading';
 
 const REVIEW_WORD =
-    /^(?:(?:今天)?(?:带你们?|带大家|去|来|深度|真实|沉浸式)?(?:探店|打卡|测评|评测|实测|开箱|试吃|试喝|试用|试色|试穿|避雷|踩雷|拔草|探访)|食记|(?:使用|入住)(?:感受|体验|心得|报告))$/;
+    /^(?:(?:今天)?(?:带你们?|带大家|去|来|深度|真实|沉浸式)?(?:探店|打卡|测评|评测|实测|开箱|试吃|试喝|试用|试色|试穿|避雷|踩雷|拔草|探访|初?体验)|食记|(?:使用|入住)(?:感受|体验|心得|报告))$/;
 const WORTH =
-    /^(.+?)(,?(?:到底|究竟|真的|还)*(?:值不值得?.{0,3}|值得.{0,3}吗|值吗|好不好[吃用喝玩]?|好[吃用喝玩]吗|怎么样|有那么.{1,3}吗|是不是智商税|是智商税吗|能不能买|能买吗))$/;
+    /^(.+?)(,?(?:到底|究竟|真的|还)*(?:值不值得?.{0,3}|值得.{0,3}吗|值吗|好不好[吃用喝玩]?|好[吃用喝玩]吗|怎么样|有那么.{1,3}吗|是不是智商税|是智商税吗|能不能买|能买吗|能吃回本吗))$/;
 const PITCH =
     /^(?:(?:给大家|给你们|强烈)?(?:推荐|安利|种草|分享|介绍|宣传|推广)(?:一下|给你们|给大家)?|(?:新品)?(?:上新|上市|到货|上架|开售)[了啦]?|来[了啦]|招生|vlog|日常)$/;
 const NOTICES: [Trait, RegExp][] = [
@@ -36,7 +36,8 @@ export const readReview: FormReader = (clause, labels) => {
     const visited = cut(clause, /^(.{2,4}探店)(.+)$/)?.[1];
     const named = withoutAround(asked?.[0] ?? visited ?? clause, REVIEW_WORD);
     const isReview = named !== clause || /探店|测评|评测|实测|开箱|避雷|踩雷/.test(labels);
-    const thing = isReview ? toThing(named) : undefined;
+    const thing = isReview ? toThing(named, true) : undefined;
+    if (/体验/.test(clause.key) && !isObject(thing)) return undefined;
     return thing && { ...about('review', thing), question: asked ? clause : undefined };
 };
 
@@ -44,17 +45,27 @@ export const readNotice: FormReader = (clause, labels) => {
     const trait = NOTICES.find(([, cue]) => cue.test(clause.key) || cue.test(labels))?.[0];
     if (!trait || /(?:开业|清仓|促销|招聘)的|第.天/.test(clause.key)) return undefined;
     const job = trait === 'notice:hiring' ? (cut(clause, HIRED)?.[1] ?? clause) : undefined;
-    const role = job && job.key.length > 1 ? toThing(afterTags(job, /^mq/))?.name : undefined;
+    const post = job && dropEnd(afterTags(job, /^mq/), /^(?:[一两三\d]+[名位]|[了啦])$/);
+    const role = post && /^.{2,6}$/.test(post.key) && /[nhaw]$/.test(post.tags) ? post : undefined;
     const [thing] = thingsIn(role ? slice(clause, 0, -role.words.length) : clause);
     return { form: 'notice', thing, role, traits: [trait, 'owner'] };
 };
 
-export const readThing: FormReader = (clause) => {
-    const thing = toThing(withoutAround(clause, PITCH)) ?? toThing(clause);
+function readNamed(clause: Phrase, isExpected: boolean): Reading | undefined {
+    const pitched = withoutAround(clause, PITCH);
+    const thing = toThing(pitched, isExpected || pitched !== clause) ?? toThing(clause);
     if (!thing) return undefined;
     const reading = about(
         thing.kind === 'service' || thing.kind === 'class' ? 'service' : 'thing',
         thing,
     );
-    return { ...reading, task: clause.tags === 'w' && thing.kind === 'skill' ? clause : undefined };
-};
+    return {
+        ...reading,
+        task: /^[tsd]*w$/.test(clause.tags) && thing.kind === 'skill' ? clause : undefined,
+    };
+}
+
+export const readThing: FormReader = (clause) => readNamed(clause, false);
+
+/** For a clause that a price or terms follow. */
+export const readOffer: FormReader = (clause) => readNamed(clause, true);

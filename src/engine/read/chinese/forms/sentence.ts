@@ -11,28 +11,44 @@ const IF = /^(假如|如果|要是|假设)(.+?)(会怎么?样|会发生什么|�
 const ADVICE =
     /^(.*?(?:千万别|千万不要|不要再?|别再?|不建议你?|一定要|建议你?|劝你|应该|没必要))([^别不].*?)(了?)$/;
 const ASKS = /[吗呢]$|(.)[不没]\1|怎么办/;
-const PAST = /昨[天晚]|上周|去年|那天|那年|小时候|上次|当年|曾经|第一次|差点|终于|以为/;
+const PAST = /昨[天晚]|上周|去年|那天|那年|小时候|上次|当年|曾经|第一次|差点|终于|^我?本?以为/;
 
-/** What a sentence is about: the act that it advises on, else its subject, else a noun in it. */
-function topicOfSentence(clause: Phrase): Phrase | undefined {
-    const advised = cut(clause, ADVICE)?.[1];
-    const subject = slice(clause, 0, Math.max(clause.tags.search(/[odgbi]/), 0));
-    const isVague = /^[rhtkmqa]*$|^r[^u]|l/.test(subject.tags);
-    const named = isVague ? undefined : toThing(subject);
-    const topic =
-        (named && topicOf(named)) ??
-        (isVague ? undefined : toDeliberateTask(subject)) ??
-        (advised && toDeliberateTask(advised));
-    if (topic && topic.key.length > 1 && spokenLength(topic) <= TOPIC_LENGTH) return topic;
-    const activity = clause.words.findIndex((word) => word.tag === 'w' && word.thing);
-    return (
-        thingsIn(clause)[0]?.name ??
-        (activity < 0 ? undefined : slice(clause, activity, activity + 1))
-    );
+function fits(topic?: Phrase): topic is Phrase {
+    return topic !== undefined && topic.key.length > 1 && spokenLength(topic) <= TOPIC_LENGTH;
 }
 
+/** What stands before a sentence's comment, unless it is only a person or a time. */
+function subjectOf(clause: Phrase): Phrase | undefined {
+    const end = Math.max(clause.tags.search(/(?<=[^d])[odgbi]/), 0);
+    const subject = slice(clause, 0, end);
+    if (/^[rhtkmqd]*$|^r[^u]|[l.]|h$/.test(subject.tags)) return undefined;
+    const named = toThing(subject);
+    const isDefined =
+        /^(?:.?是|不?等于|不如)$/.test(clause.words[end]?.key ?? '') &&
+        !/[uc]$|^c/.test(subject.tags);
+    return named ? topicOf(named) : isDefined ? subject : toDeliberateTask(subject);
+}
+
+/** What a sentence is about: its subject, else the act that it advises on, else a noun in it. */
 function mentions(clause: Phrase): Pick<Reading, 'thing' | 'topic'> {
-    return { thing: thingsIn(clause).at(-1), topic: topicOfSentence(clause) };
+    const subject = subjectOf(clause);
+    const advised = cut(clause, ADVICE)?.[1];
+    // In 一个拿着扫把的人, the broom only describes someone.
+    const [thing] = [subject, slice(clause, clause.tags.lastIndexOf('u') + 1)]
+        .flatMap((part) => (part ? thingsIn(part) : []))
+        .sort((a, b) => Number(a.kind === 'room') - Number(b.kind === 'room'));
+    const activity = clause.words.findIndex(
+        (word) => /^(?:skill|abstract)$/.test(word.thing?.kind ?? '') && word.tag === 'w',
+    );
+    const topic = [
+        subject,
+        advised && !/^(?:买|试试)/.test(advised.key)
+            ? toDeliberateTask(advised)
+            : advised && toThing(slice(advised, 1))?.name,
+        activity < 0 ? undefined : slice(clause, activity, activity + 1),
+        clause.words.some((word) => word.cast) ? undefined : thing?.name,
+    ].find(fits);
+    return { thing, topic };
 }
 
 export const readSituation: FormReader = (clause, labels) => {
@@ -46,6 +62,17 @@ export const readSituation: FormReader = (clause, labels) => {
         ? { form: 'situation', setup, ...mentions(setup) }
         : undefined;
 };
+
+/** What was promised or begun, where the next clause says how it turned out. */
+export function readResolve(clause: Phrase): Reading {
+    const resolve = cut(
+        clause,
+        /^(.*?(?:说好的?|说|发誓|决定|打算|本来想|本想|计划)了?)(.+)$/,
+    )?.[1];
+    const task = resolve && toDeliberateTask(resolve);
+    const { thing, topic } = mentions(clause);
+    return { form: 'situation', setup: clause, task, thing, topic: task ?? topic };
+}
 
 export const readWhatIf: FormReader = (clause) => {
     const claim = cut(clause, IF)?.[1];
@@ -62,7 +89,9 @@ export const readWhatIf: FormReader = (clause) => {
         };
     }
     const supposed = comma > 0 ? slice(clause, 1, comma) : claim;
-    return { form: 'whatif', claim: supposed, thing: thingsIn(supposed)[0] };
+    return supposed.tags.includes('i')
+        ? undefined
+        : { form: 'whatif', claim: supposed, thing: thingsIn(supposed)[0] };
 };
 
 export const readQuestion: FormReader = (clause) => {
@@ -80,7 +109,10 @@ export const readQuestion: FormReader = (clause) => {
         !/(?:什么|谁|哪|怎么).{0,3}[都也]|知道|告诉|问|这就是/.test(clause.key);
     if (!hasQuestionWord && !ASKS.test(clause.key) && !clause.mark.includes('?')) return undefined;
     const traits: Trait[] = /为什么|为啥|为何/.test(clause.key) ? ['why'] : [];
-    return { form: 'question', question: clause, traits, ...mentions(afterTags(clause, /^i/)) };
+    const { thing, topic } = mentions(afterTags(clause, /^i/));
+    // A question with 为什么 or 怎么 can follow 聊聊 as it stands.
+    const whole = hasQuestionWord ? dropEnd(clause, /^[呢啊呀]$/) : undefined;
+    return { form: 'question', question: clause, traits, thing, topic: [topic, whole].find(fits) };
 };
 
 function adviceTraits(clause: Phrase): Trait[] {
@@ -91,7 +123,10 @@ function adviceTraits(clause: Phrase): Trait[] {
 
 /** A declarative clause: the speaker's own past, a story about others, or a plain statement. */
 export function readSentence(clause: Clause, isStory: boolean): Reading {
-    if (!hasPredicate(clause)) return { form: 'unknown', ...mentions(clause) };
+    if (!hasPredicate(clause)) {
+        const { thing, topic } = mentions(clause);
+        return { form: 'unknown', thing, topic: /^[tsavzf]$/.test(clause.tags) ? clause : topic };
+    }
     const claim = dropStart(clause, /^(?:其实|说真的|说实话|但是?|所以)$/);
     const said = { claim, ...mentions(claim) };
     const advice = adviceTraits(clause);
@@ -107,9 +142,9 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
         return { form: 'plot', ...said, setup: claim };
     }
     if (hasHappened || isStory) {
-        const task = /^我?第一次/.test(claim.key)
-            ? toTask(dropStart(claim, /^(?:我|第一次)$/))
-            : undefined;
+        const first = cut(claim, /^(.*第一次)(.+)$/);
+        const task =
+            first && !first[0].words.some((word) => word.cast) ? toTask(first[1]) : undefined;
         return {
             form: 'event',
             ...said,
