@@ -30,3 +30,20 @@ export interface SavedScript {
     script: Script;
     states: Record<SectionKind, SectionState>;
 }
+
+/** A project with everything that is stored about it. */
+export interface ProjectRecord {
+    project: Project;
+    /** Null until an engine has written it. */
+    saved: SavedScript | null;
+    /** The code of the error that a failed project ended with. */
+    failure: string | null;
+    /** Sections that could not be read. Their stored rows stay until the user replaces them. */
+    damaged: SectionKind[];
+}
+
+/** Only what an engine may be told. */
+export function requestOf(source: ScriptRequest): ScriptRequest {
+    const { idea, templateId, videoType, lengthSec, platform, style, language } = source;
+    return { idea, templateId, videoType, lengthSec, platform, style, language };
+}

@@ -1,11 +1,59 @@
 import { I18n } from 'i18n-js';
+import * as pluralRules from 'make-plural';
 
 import type { Language } from '@/domain/languages';
-import en from '@/locales/en.json';
+import { LOCALES } from '@/locales';
 import type { Translate } from '@/locales/keys';
 
-const i18n = new I18n({ en }, { defaultLocale: 'en', enableFallback: true });
+const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
+// In one pass, so that a title which itself holds "{{title}}" stays text.
+i18n.interpolate = (_, message, values) =>
+    message.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(values[name]));
+
+export interface Translation {
+    language: Language;
+    t: Translate;
+    formatNumber: (value: number) => string;
+    /** "Today", "Yesterday" or a short date, with its year when that is not this one. */
+    formatDay: (date: Date, now: Date) => string;
+}
+
+function load(language: Language): void {
+    i18n.store({ [language]: LOCALES[language]?.() ?? {} });
+    const rule = Object(pluralRules)[language.replace(/-.*/, '')] as (count: number) => string;
+    i18n.pluralization.register(language, (_, count) => [rule(count), 'other']);
+}
+
+function createTranslation(language: Language): Translation {
+    load(language);
+    const t: Translate = (key, values) => i18n.t(key, { ...values, locale: language });
+    // Timecodes and counters use 0–9 in every language, so dates and decimals do too.
+    const locale = `${language}-u-nu-latn`;
+    const number = new Intl.NumberFormat(locale);
+    const day = new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric' });
+    const dayAndYear = new Intl.DateTimeFormat(locale, {
+        year: 'numeric',
+        month: 'short',
+        day: 'numeric',
+    });
+
+    function formatDay(date: Date, now: Date): string {
+        const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
+        if (date.toDateString() === now.toDateString()) return t('dates.today');
+        if (date.toDateString() === yesterday.toDateString()) return t('dates.yesterday');
+        return (date.getFullYear() === now.getFullYear() ? day : dayAndYear).format(date);
+    }
+
+    return { language, t, formatNumber: (value) => number.format(value), formatDay };
+}
+
+load('en');
+const translations: Partial<Record<Language, Translation>> = {};
+
+export function translationFor(language: Language): Translation {
+    return (translations[language] ??= createTranslation(language));
+}
 
 export function translatorFor(language: Language): Translate {
-    return (key, values) => i18n.t(key, { ...values, locale: language });
+    return translationFor(language).t;
 }

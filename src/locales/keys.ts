@@ -9,3 +9,6 @@ type Paths<Tree> = {
 
 export type TranslationKey = Paths<typeof en>;
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
+
+/** Everything that can go wrong has a code, and its message is `errors.<code>`. */
+export type Problem = keyof typeof en.errors;

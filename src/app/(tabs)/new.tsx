@@ -1,0 +1,1 @@
+export { NewScriptPage as default } from '@/components/newScript/NewScriptPage';

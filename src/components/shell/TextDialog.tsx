@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { looksEmpty } from '@/domain/idea';
+import { countCharacters, toSingleLine } from '@/domain/text';
+import { useTask } from '@/hooks/useTask';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { TextQuestion } from '@/stores/prompts';
+
+import { Dialog } from './Dialog';
+
+interface TextDialogProps {
+    question: TextQuestion;
+    close: () => void;
+}
+
+export function TextDialog({ question, close }: TextDialogProps): ReactNode {
+    const { tw } = useTheme();
+    const { t } = useTranslation();
+    const [typed, setTyped] = useState(question.value);
+    const [tried, setTried] = useState(false);
+
+    const { title, limit, hint, input } = question;
+    const text = looksEmpty(typed) ? '' : toSingleLine(typed);
+    const used = countCharacters(text);
+    const problem = question.check?.(text);
+    const shownProblem = tried && problem ? t(`errors.${problem}`) : null;
+
+    const save = useTask(async () => {
+        setTried(true);
+        if (problem || used > limit) return;
+        await question.save(text);
+        close();
+    });
+
+    return (
+        <Dialog title={title} onDismiss={close}>
+            {hint && <Text style={tw`text-muted`}>{hint}</Text>}
+            <Field
+                autoFocus
+                hideLabel
+                label={title}
+                value={typed}
+                language={question.language}
+                onChangeText={setTyped}
+                enterKeyHint="done"
+                onSubmitEditing={() => save.run()}
+                counter={{ used, limit }}
+                error={used > limit ? t('fields.tooLong', { limit }) : shownProblem}
+                style={tw`py-2`}
+                {...input}
+            />
+            <Button
+                label={t('actions.save')}
+                look="accent"
+                disabled={used > limit}
+                onPress={save.run}
+            />
+            <Button label={t('actions.cancel')} look="bare" onPress={close} />
+        </Dialog>
+    );
+}

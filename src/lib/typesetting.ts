@@ -1,0 +1,25 @@
+import type { TextStyle, ViewProps } from 'react-native';
+
+import type { Direction, Language } from '@/domain/languages';
+
+/** The system supplies the scripts that the font lacks. */
+export function fontFamily(name: string): string {
+    return name;
+}
+
+/** What makes a view lay out its children in `direction`. */
+export function layoutProps(direction: Direction): ViewProps {
+    return { style: { direction } };
+}
+
+/** Phones swap left for right by themselves inside a right-to-left view. */
+export const ALIGN_TO_START: Record<Direction, TextStyle> = {
+    ltr: { textAlign: 'left' },
+    rtl: { textAlign: 'left' },
+};
+
+/** A text input with no look of its own, which grows with its text when it is multiline. */
+export const BARE_INPUT: TextStyle = { includeFontPadding: false };
+
+/** A phone's screen reader takes the language from each text instead. */
+export function declareLanguage(_language: Language): void {}

@@ -1,0 +1,4 @@
+/** Whether this copy of the app may use the database. A phone runs only one copy. */
+export async function claimDatabase(): Promise<boolean> {
+    return true;
+}
