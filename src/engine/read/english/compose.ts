@@ -1,0 +1,125 @@
+import type { Brief, BriefSlots, Fact } from '../../brief';
+import { findPrice } from './facts';
+import type { Draft } from './forms/draft';
+import type { Idea } from './idea';
+import { findKeywords, keyPhraseOf } from './keywords';
+import type { Emphasis } from './kit';
+import { sortLeftovers } from './leftovers';
+import { findProps } from './props';
+import { castAs, findCast, type Casting } from './slots/cast';
+import { clauseSlots } from './slots/clauses';
+import { findAudience, findCondition, placeSlots } from './slots/setting';
+import { findSpan } from './slots/span';
+import { shortAction, taskSlots } from './slots/task';
+import { thingSlots, topicOf } from './slots/thing';
+import { isSubstantial, nounPhrasesIn } from './syntax/nounPhrase';
+import { sayToCreator } from './syntax/secondPerson';
+import { titleOf } from './title';
+import { findMeaning, findTraits } from './traits';
+import { isTag, say, type Phrase } from './words/token';
+
+function castingOf({ main }: Idea, { cast, clause }: Draft): Casting {
+    return cast
+        ? castAs(cast)
+        : findCast(cast === null ? [] : main, cast === null ? null : (clause ?? null));
+}
+
+/** The word or two of the title that the video is about. */
+function subjectOf(
+    { main }: Idea,
+    { thing, topic }: Draft,
+    casting: Casting,
+    title: string,
+): Phrase {
+    const nouns = [...nounPhrasesIn(topic ?? []), ...nounPhrasesIn(main)];
+    const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
+    const phrases = [...leads, ...nouns.filter(isSubstantial), ...nouns].flatMap((noun) =>
+        noun ? [keyPhraseOf(noun)] : [],
+    );
+    const words = main.filter((token) => isTag(token, 'verb', 'adj')).reverse();
+    return (
+        [...phrases, ...[...words, ...main].map((token) => [token])].find((phrase) =>
+            title.toLowerCase().includes(say(phrase).toLowerCase()),
+        ) ?? []
+    );
+}
+
+function asInTitle(subject: Phrase, title: string): string {
+    const words = say(subject);
+    return title.includes(words) ? words : title.slice(0, words.length);
+}
+
+/** Later sources win, and a slot without a value is left out. */
+function mergeSlots(...sources: BriefSlots[]): BriefSlots {
+    return Object.fromEntries(
+        sources.flatMap((source) => Object.entries(source).filter(([, value]) => value)),
+    );
+}
+
+/** Completes what a form's rule found with all that any form may have. */
+export function composeBrief(
+    idea: Idea,
+    draft: Draft,
+    findKit: (phrase: Phrase, emphasis: Emphasis) => string | null,
+): Brief {
+    const { main, opening } = idea;
+    const thing = draft.thing ?? null;
+    const task = shortAction(draft.task ?? []);
+    const casting = castingOf(idea, draft);
+    const leftovers = sortLeftovers(idea, draft);
+    const premise = draft.premise ?? main;
+    const priced = ['plot', 'situation', 'whatif', 'comparison'].includes(draft.form)
+        ? null
+        : findPrice(premise);
+    const facts: Fact[] = priced
+        ? [{ kind: 'price', text: say(priced.price) }, ...leftovers.facts]
+        : leftovers.facts;
+    const mark = (draft.isAsked ?? idea.isAsked) ? '?' : '';
+    const title = titleOf(draft.details ? main : premise, mark);
+    const subject = subjectOf(idea, draft, casting, title);
+    const doing = taskSlots(task);
+    const slots = mergeSlots(
+        clauseSlots('premise', priced && !mark ? priced.others : premise, mark),
+        clauseSlots('twist', idea.twist),
+        thing
+            ? { ...thingSlots(thing), topic: topicOf(thing) }
+            : { topic: casting.noun ? casting.slots.cast : undefined },
+        { ...doing, topic: draft.topic ? say(draft.topic) : doing['task.ing'] },
+        casting.slots,
+        placeSlots(opening, thing),
+        {
+            ending: sayToCreator(idea.ending),
+            span: findSpan(main, 'for', 'in', 'after'),
+            audience: findAudience(opening),
+            condition: draft.form === 'whatif' ? undefined : findCondition(main),
+        },
+        draft.slots ?? {},
+    );
+    return {
+        form: draft.form,
+        meaning: findMeaning(draft),
+        traits: [
+            ...new Set([
+                ...(draft.traits ?? []),
+                ...findTraits(idea, draft, facts),
+                ...casting.traits,
+                ...leftovers.traits,
+            ]),
+        ],
+        slots: { ...slots, title },
+        subject: asInTitle(subject, title),
+        kind: thing?.kind ?? 'unknown',
+        kit: findKit(opening, {
+            subject: [...(thing?.core ?? []), ...task, ...(draft.topic ?? [])],
+            cast: casting.noun?.core ?? [],
+            main,
+        }),
+        facts,
+        items: leftovers.items,
+        count:
+            draft.count ??
+            (draft.form === 'list' && leftovers.items.length > 0 ? leftovers.items.length : null),
+        props: findProps(opening, thing),
+        keywords: findKeywords(subject, main, opening),
+    };
+}

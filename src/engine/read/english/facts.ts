@@ -1,0 +1,124 @@
+import type { Fact, FactKind } from '../../brief';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    isCue,
+    isNegative,
+    isTag,
+    isWord,
+    say,
+    type Phrase,
+    type Token,
+} from './words/token';
+
+const CLOCK_TIME = /\d(?:[ap]m|:\d\d)/;
+
+function isSum(phrase: Phrase, index: number): boolean {
+    return (
+        at(phrase, index).tag === 'price' ||
+        (at(phrase, index).tag === 'num' && isCue(at(phrase, index + 1), 'currency'))
+    );
+}
+
+function isDay(token: Token, index: number, phrase: Phrase): boolean {
+    const isMonth =
+        isWord(token, 'march', 'may') &&
+        [index - 1, index + 1].some((near) => at(phrase, near).tag === 'num');
+    return (
+        isMonth ||
+        isCue(token, 'day') ||
+        /^(?:mon|tues?|wed|thu|fri|sat)\w*-(?:fri|sat|sun)/.test(token.low)
+    );
+}
+
+export function isDated(phrase: Phrase): boolean {
+    return phrase.some((token, index) => isDay(token, index, phrase) || CLOCK_TIME.test(token.low));
+}
+
+function isTerms(phrase: Phrase): boolean {
+    // "Baked at 6am" and "roasted every Monday" say how it is made, not when to come.
+    if (first(phrase).verb?.form === 'past' && !isCue(first(phrase), 'terms')) return false;
+    return (
+        isDated(phrase) ||
+        phrase.some(
+            (token, index) =>
+                token.cues.terms &&
+                !isTag(at(phrase, index - 1), 'det', 'poss') &&
+                (token.low !== 'off' || isTag(at(phrase, index - 1), 'num', 'price')),
+        )
+    );
+}
+
+function isDrawback(phrase: Phrase): boolean {
+    const index = phrase.findIndex(
+        (token) =>
+            token.cues.drawback &&
+            !(token.low === 'slow' && phrase.some((word) => word.verb?.form === 'past')),
+    );
+    return (
+        index >= 0 &&
+        !phrase
+            .slice(0, index)
+            .some((token) => isNegative(token) || isWord(token, 'for', 'without'))
+    );
+}
+
+/** Terms and drawbacks belong to something on offer. Elsewhere the same words are plain details. */
+export function kindOfFact(phrase: Phrase, isOffer: boolean): FactKind {
+    const sum = phrase.findIndex((_, index) => isSum(phrase, index));
+    const isThreshold =
+        isWord(at(phrase, sum + 1), 'off') ||
+        (isWord(at(phrase, sum - 1), 'over') && hasCue(phrase, 'terms'));
+    if (
+        sum >= 0 &&
+        !isThreshold &&
+        (isOffer || !hasTag(phrase, 'verb') || phrase.some((token) => token.verb?.base === 'cost'))
+    )
+        return 'price';
+    if (!isOffer) return 'detail';
+    if (isDrawback(phrase)) return 'drawback';
+    return isTerms(phrase) ? 'terms' : 'detail';
+}
+
+/** Without the words that only tie it to what came before: "and", "but", "mention that". */
+export function standingAlone(phrase: Phrase): Phrase {
+    const opener = first(phrase);
+    const length = opener.cues.mention ?? (opener.tag === 'conj' && opener.low !== 'or' ? 1 : 0);
+    return length > 0 && length < phrase.length ? standingAlone(phrase.slice(length)) : phrase;
+}
+
+export function toFact(phrase: Phrase, isOffer: boolean): Fact {
+    return { kind: kindOfFact(phrase, isOffer), text: say(standingAlone(phrase)) };
+}
+
+/** The one price inside a phrase, with its qualifiers: "from $20 a month". */
+export function findPrice(phrase: Phrase): { price: Phrase; others: Phrase } | null {
+    const sums = phrase.flatMap((_, index) => (isSum(phrase, index) ? [index] : []));
+    const [index] = sums;
+    if (index === undefined || sums.length > 1 || isWord(at(phrase, index + 1), 'off')) return null;
+    let start = index;
+    while (at(phrase, start - 2).cues.priceLead === 2 || isCue(at(phrase, start - 1), 'priceLead'))
+        start -= at(phrase, start - 2).cues.priceLead === 2 ? 2 : 1;
+    const lead = at(phrase, start - 1);
+    // Money that is saved, won or lost is not what anything costs.
+    if (
+        lead.tag === 'num' ||
+        (isTag(lead, 'verb', 'pron') &&
+            !['cost', 'spend', 'pay', 'start'].includes(lead.verb?.base ?? '') &&
+            start === index &&
+            at(phrase, index + 1).tag !== 'noun')
+    )
+        return null;
+    let end = index + (at(phrase, index).tag === 'price' ? 1 : 2);
+    if (isWord(at(phrase, end), 'a', 'an', 'per') && at(phrase, end + 1).tag === 'noun') end += 2;
+    else if (isWord(at(phrase, end), 'each')) end += 1;
+    const isJoint = isWord(at(phrase, start), 'for', 'at', 'with', 'on', 'costs');
+    const canLeave =
+        end === phrase.length && lead.tag === 'noun' && !isWord(at(phrase, start), 'costs');
+    return {
+        price: phrase.slice(isJoint ? start + 1 : start, end),
+        others: canLeave ? phrase.slice(0, start) : phrase,
+    };
+}

@@ -1,0 +1,34 @@
+import type { Brief } from '../../brief';
+import { isTag, type Phrase } from './words/token';
+
+/** Short words such as "a", "die" and "con" are English by accident, so they count for less. */
+export function isEnglish(tokens: Phrase): boolean {
+    let known = 0;
+    let unknown = 0;
+    for (const token of tokens) {
+        if (isTag(token, 'mark', 'num', 'price', 'quote')) continue;
+        const isLatin = /^[\u0020-\u024f]+$/.test(token.low);
+        if (token.sense?.isListed || (token.closed && token.low.length > 2)) known += 2;
+        else if (token.classes || token.closed) known += token.low.length > 3 ? 1 : 0.25;
+        else unknown += isLatin ? (token.isName ? 0.5 : 1) : Math.max(1, token.low.length / 2);
+    }
+    return known > 0 && known >= unknown;
+}
+
+/** Another language, or no language: shown as typed, and never spoken. */
+export function foreignBrief(text: string): Brief {
+    return {
+        form: 'unknown',
+        meaning: null,
+        traits: [],
+        slots: { title: text },
+        subject: text.split(' ').slice(0, 2).join(' '),
+        kind: 'unknown',
+        kit: null,
+        facts: [],
+        items: [],
+        count: null,
+        props: [],
+        keywords: [],
+    };
+}

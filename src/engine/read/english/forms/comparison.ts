@@ -1,0 +1,74 @@
+import type { Idea } from '../idea';
+import { clauseSlots } from '../slots/clauses';
+import { findThing } from '../slots/thing';
+import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasCue,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    skip,
+    trim,
+    type Phrase,
+} from '../words/token';
+import type { Draft } from './draft';
+
+function isMoment(side: Phrase): boolean {
+    const isCounted = side.some(
+        (token, index) => isCue(token, 'unit') && at(side, index + 1).tag === 'num',
+    );
+    return isCounted || isWord(last(side), 'later', 'now', 'today', 'after');
+}
+
+/** "My garden day 1 vs day 90" compares one thing with itself. */
+function asChange(before: Phrase, after: Phrase): Draft | null {
+    const thing = nounPhraseAt(before);
+    if (!thing || isCue(thing.head, 'unit') || !isMoment(after)) return null;
+    const span = isWord(last(after), 'later')
+        ? after
+              .slice(0, -1)
+              .map((token) => token.text)
+              .join(' ')
+        : undefined;
+    return { form: 'change', thing, cast: isAnimate(thing) ? thing : null, slots: { span } };
+}
+
+/** "Gas vs induction", "tea or coffee?". */
+export function readComparison({ main, clause, isAsked }: Idea): Draft | null {
+    const isCompared = isWord(first(main), 'comparing', 'compare');
+    const words = skip(main, (token) => isWord(token, 'comparing', 'compare', 'testing'));
+    const isChoice =
+        !clause &&
+        !isTag(first(words), 'wh', 'be', 'modal') &&
+        !first(words).isFinite &&
+        (isAsked || words.length <= 5);
+    const versus = words.findIndex((token) => isWord(token, 'vs', 'versus', 'v'));
+    const index =
+        versus >= 0
+            ? versus
+            : words.findIndex(
+                  (token) =>
+                      (isChoice && token.low === 'or') ||
+                      (isCompared && isWord(token, 'and', 'to', 'with')),
+              );
+    const a = trim(words.slice(0, Math.max(0, index)));
+    const b = trim(
+        words.slice(index + 1).filter((token) => !isWord(token, 'comparison', 'compared')),
+    );
+    if (a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change')) return null;
+    const [left, right] = [nounPhraseAt(a), nounPhraseAt(b)];
+    const isContest =
+        left !== null && isAnimate(left) && !(right && isAnimate(right)) && first(b).tag !== 'pron';
+    return (
+        asChange(a, b) ?? {
+            form: 'comparison',
+            slots: { ...clauseSlots('a', a), ...clauseSlots('b', b) },
+            topic: [...a, at(words, index), ...b],
+            cast: isContest ? left : null,
+            thing: isContest || isWord(first(a), 'me') ? findThing(b) : null,
+        }
+    );
+}

@@ -1,0 +1,33 @@
+import type { BriefSlots, Form, Trait } from '../../../brief';
+import type { Idea } from '../idea';
+import type { Clause } from '../syntax/clause';
+import type { NounPhrase } from '../syntax/nounPhrase';
+import type { Part } from '../syntax/parts';
+import type { Phrase } from '../words/token';
+
+/** What a form's rule found. Slots with several wordings are made from the phrases here. */
+export interface Draft {
+    form: Form;
+    slots?: BriefSlots;
+    traits?: Trait[];
+    /** The idea's first thought, unless given. */
+    premise?: Phrase;
+    isAsked?: boolean;
+    /** The clause that gives the cast, the tense and the meaning. */
+    clause?: Clause | null;
+    thing?: NounPhrase | null;
+    cast?: NounPhrase | null;
+    /** Starts with a verb in any form. */
+    task?: Phrase;
+    /** The task or else the thing, unless given. */
+    topic?: Phrase;
+    /** What the idea's later parts are, when they are not plain facts. */
+    listing?: 'steps' | 'points' | 'story';
+    /** The later parts, if the rule used some of them up. */
+    rest?: Part[];
+    /** Facts taken out of the first thought. */
+    details?: Phrase[];
+    count?: number;
+}
+
+export type FormRule = (idea: Idea) => Draft | null;

@@ -1,0 +1,55 @@
+import type { Idea } from '../idea';
+import { durationAt, findSpan } from '../slots/span';
+import { shortAction } from '../slots/task';
+import { findThing } from '../slots/thing';
+import { actionOf, innerAction, isSpeakers } from '../syntax/clause';
+import { nounPhraseAt } from '../syntax/nounPhrase';
+import { at, first, hasWord, inGroup, isVerb, isWord, say, type Phrase } from '../words/token';
+import type { Draft } from './draft';
+
+/** "30 days of yoga", "a week without coffee", "no sugar for a month". */
+function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | null {
+    const duration = durationAt(main, 0);
+    const words = main.slice(duration?.length ?? 0);
+    const span = duration ? say(duration) : findSpan(main, 'for');
+    if (!span) return null;
+    const subject = isWord(first(words), 'of') ? words.slice(1) : words;
+    if (isWord(first(subject), 'no', 'without') && nounPhraseAt(subject, 1))
+        return { task: [...lex('to go without').slice(1), ...subject.slice(1)], span };
+    if (isVerb(first(subject), 'ing')) return { task: subject, span };
+    const isTried = duration
+        ? subject !== words
+        : at(words, nounPhraseAt(words)?.end ?? -1).low === 'for' || hasWord(words, 'every');
+    return isTried && nounPhraseAt(subject) && !hasWord(subject, 'life')
+        ? { task: [...lex('to try').slice(1), ...subject], span }
+        : null;
+}
+
+function fromClause({ clause, main }: Idea): { task: Phrase; span?: string } | null {
+    const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
+    const verb = first(action);
+    const span = findSpan(action, 'for');
+    const isTrial =
+        verb.verb?.base === 'try' &&
+        (isVerb(at(action, 1), 'ing') || at(action, 1).sense?.kind === 'skill');
+    const isMishap =
+        inGroup(verb, 'states') ||
+        ['fails', 'forgets', 'loses', 'waits', 'avoids'].includes(verb.meaning ?? '') ||
+        hasWord(main, 'accidentally', 'wrong', 'stuck');
+    if (verb.tag !== 'verb' || (!clause && !isVerb(verb, 'ing')) || isMishap) return null;
+    return span || isTrial ? { task: innerAction(action), span } : null;
+}
+
+/** Something that the speaker tried, usually for a set time. */
+export function readExperiment(idea: Idea): Draft | null {
+    const trial = fromClause(idea) ?? (idea.clause ? null : fromFragment(idea));
+    if (!trial || shortAction(trial.task).length === 0 || idea.twist.length > 0) return null;
+    return {
+        form: 'experiment',
+        task: trial.task,
+        thing: findThing(shortAction(trial.task)),
+        clause: idea.clause,
+        traits: ['me'],
+        slots: { span: trial.span, claim: idea.clause ? say(idea.main) : undefined },
+    };
+}

@@ -1,0 +1,121 @@
+import { HANDHELD_KINDS } from '../../../brief';
+import type { Idea } from '../idea';
+import { findTool } from '../slots/setting';
+import { shortAction } from '../slots/task';
+import { findThing, thingSlots } from '../slots/thing';
+import { actionOf, isCommand } from '../syntax/clause';
+import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
+import {
+    at,
+    findCue,
+    first,
+    hasWord,
+    inGroup,
+    isCue,
+    isTag,
+    isVerb,
+    isWord,
+    skip,
+    until,
+    type Phrase,
+} from '../words/token';
+import type { Draft } from './draft';
+
+/** "How to…", "how do I…", "how I…". */
+function afterHow({ main, clause }: Idea): Phrase | null {
+    const how = main.findIndex((token) => token.low === 'how');
+    const words = main.slice(how + 1);
+    if (
+        how < 0 ||
+        (clause && !hasWord(main.slice(0, how), 'show', 'teach')) ||
+        isVerb(first(main), 'ing')
+    )
+        return null;
+    if (first(words).tag === 'to')
+        return skip(words.slice(1), (token) => token.tag === 'adv' && token.low.endsWith('ly'));
+    const subject = isWord(first(words), 'do', 'can', 'should') ? 1 : 0;
+    const action = isWord(at(words, subject), 'i', 'we', 'you')
+        ? actionOf(words.slice(subject + 1))
+        : [];
+    return action.length > 0 ? action : null;
+}
+
+/** "A trick to peel garlic", "the best way to…", "a guide to making…". */
+function afterMethod({ main, clause }: Idea): Phrase | null {
+    const index = main.findIndex(
+        (token, place) =>
+            (isCue(token, 'howto') || isWord(token, 'way', 'secret')) &&
+            isWord(at(main, place + 1), 'to', 'for'),
+    );
+    return index >= 0 && !clause && at(main, index + 2).tag === 'verb'
+        ? main.slice(index + 2)
+        : null;
+}
+
+function hasSteps({ rest }: Idea): boolean {
+    const steps = rest.filter(({ tokens }) => isCommand(tokens) && !isCue(first(tokens), 'terms'));
+    return steps.length >= 2;
+}
+
+/** A command to do something with the hands, or "making…" with no story around it. */
+function asInstruction(idea: Idea): Phrase | null {
+    const { main, hint, clause } = idea;
+    const verb = first(main);
+    if (clause || main.some((token) => token.cues.routine === 2)) return null;
+    const isTaught = hint === 'howto' || hasSteps(idea);
+    if (isVerb(verb, 'ing'))
+        return isTaught || (verb.meaning === 'makes' && !hasWord(main, 'my', 'our', 'every'))
+            ? main
+            : null;
+    const isHandiwork =
+        ['makes', 'fixes', 'cleans'].includes(verb.meaning ?? '') ||
+        inGroup(verb, 'instructs') ||
+        isWord(verb, 'remove', 'get');
+    return isVerb(verb, 'base') && (isTaught || (isHandiwork && hint !== 'advice')) ? main : null;
+}
+
+/** "Pesto recipe" and "pesto: toast, blend" name only what is made. */
+function fromResult(idea: Idea): Phrase | null {
+    const { main, hint, clause, lex } = idea;
+    const cue = findCue(main, 'howto');
+    const isLesson =
+        cue !== null && isWord(at(main, cue.start), 'tutorial', 'recipe', 'from', 'step');
+    if (clause || !(isLesson || hint === 'howto' || isWord(first(main), 'diy') || hasSteps(idea)))
+        return null;
+    const named = until(
+        skip(main, (token) => isWord(token, 'diy', 'recipe', 'for')),
+        (token) => token.cues.howto !== undefined,
+    );
+    const result = nounPhraseAt(named);
+    if (!result || hasWord(result.determiner, "'s")) return null;
+    const isMade =
+        isOneOf(result, HANDHELD_KINDS, ['furniture']) && !isOneOf(result, ['cosmetic', 'gadget']);
+    if (!isMade && !isLesson && !isWord(first(main), 'diy')) return null;
+    const verb =
+        isMade || !isLesson || hasWord(main, 'recipe')
+            ? 'make'
+            : isOneOf(result, ['software', 'gadget', 'appliance'])
+              ? 'use'
+              : 'do';
+    const article =
+        result.determiner.length > 0
+            ? ''
+            : (/^(?:an?|the)(?= )/.exec(thingSlots(result)['thing.a'] ?? '')?.[0] ?? '');
+    return [...lex(`to ${verb} ${article}`).slice(1), ...result.tokens];
+}
+
+export function readHowTo(idea: Idea): Draft | null {
+    const task = afterHow(idea) ?? afterMethod(idea) ?? asInstruction(idea) ?? fromResult(idea);
+    if (!task || shortAction(task).length === 0) return null;
+    const program = nounPhraseAt(
+        until(idea.main, (token) => isCue(token, 'howto') || !isTag(token, 'noun')),
+    );
+    return {
+        form: 'howto',
+        task,
+        thing: program?.kind === 'software' ? program : findThing(shortAction(task)),
+        slots: { tool: findTool(task) },
+        isAsked: idea.isAsked || (isWord(first(idea.main), 'how') && at(idea.main, 1).isFinite),
+        listing: 'steps',
+    };
+}

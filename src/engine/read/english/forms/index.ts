@@ -1,0 +1,46 @@
+import type { Idea } from '../idea';
+import { findThing } from '../slots/thing';
+import { readChange } from './change';
+import { readComparison } from './comparison';
+import type { Draft, FormRule } from './draft';
+import { readExperiment } from './experiment';
+import { readHowTo } from './howto';
+import { readList } from './list';
+import { readNotice } from './notice';
+import { readQuestion } from './question';
+import { readReview } from './review';
+import { readRoutine } from './routine';
+import { readSituation } from './situation';
+import { readStatement } from './statement';
+import { readEvent, readPlot } from './story';
+import { readPitch, readThing } from './thing';
+import { readWhatIf } from './whatif';
+
+/** From the most marked form to the least. The first rule that recognises the idea wins. */
+const RULES: FormRule[] = [
+    readWhatIf,
+    readComparison,
+    readSituation,
+    readList,
+    readNotice,
+    readExperiment,
+    readChange,
+    readHowTo,
+    readReview,
+    readQuestion,
+    readRoutine,
+    readPitch,
+    readEvent,
+    readPlot,
+    readStatement,
+    readThing,
+];
+
+export function readForm(idea: Idea): Draft {
+    for (const rule of RULES) {
+        const draft = rule(idea);
+        if (draft) return draft;
+    }
+    const thing = findThing(idea.main);
+    return { form: 'unknown', thing: thing?.head.sense?.isListed ? thing : null };
+}

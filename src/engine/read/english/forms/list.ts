@@ -1,0 +1,142 @@
+import type { Trait } from '../../../brief';
+import type { Idea } from '../idea';
+import {
+    isAnimate,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasTag,
+    isCue,
+    isTag,
+    isVerb,
+    isWord,
+    say,
+    skip,
+    until,
+    type Phrase,
+    type Token,
+} from '../words/token';
+import type { Draft } from './draft';
+
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
+    ' ',
+);
+const LARGEST_COUNT = 101;
+const LONGEST_LIST = 44;
+
+function countOf(token: Token): number | undefined {
+    const count = /^\d+$/.test(token.low) ? Number(token.low) : NUMBER_WORDS.indexOf(token.low);
+    return count >= 2 && count <= LARGEST_COUNT ? count : undefined;
+}
+
+function listKind(unit: Phrase): Trait | null {
+    const kinds = ['mistakes', 'tips', 'reasons', 'types', 'picks'] as const;
+    const kind = kinds.find((cue) => first(unit).cues[cue] === unit.length);
+    return kind ? `list:${kind}` : null;
+}
+
+/** What the items are about: the activity after "for" or "before", or the words before the unit. */
+function aboutOf(modifiers: Phrase, after: Phrase): Pick<Draft, 'topic' | 'task'> {
+    if (
+        first(after).tag === 'to' &&
+        isTag(at(after, 2), 'det', 'poss', 'noun', 'adj') &&
+        modifiers.every((token) => token.tag !== 'noun')
+    )
+        return { task: after.slice(1) };
+    const gerund = after.findIndex(
+        (token, index) =>
+            token.verb?.form === 'ing' &&
+            (at(after, index - 1).tag === 'prep' || isWord(at(after, index - 1), 'when', 'while')),
+    );
+    if (gerund > 0)
+        return isVerb(at(after, gerund), 'ing')
+            ? { task: after.slice(gerund) }
+            : { topic: nounPhraseAt(after, gerund)?.tokens };
+    const subject = nounPhraseAt(skip(modifiers, (token) => token.tag !== 'noun'));
+    if (
+        subject &&
+        (isCue(subject.head, 'mass') || subject.head.isName || subject.head.verb?.form === 'ing')
+    )
+        return { topic: subject.tokens };
+    const object = nounPhrasesIn(after).find(
+        (noun) =>
+            isWord(at(after, noun.start - 1), 'about', 'of', 'in', 'for') &&
+            isSubstantial(noun) &&
+            (!isAnimate(noun) || (noun.start === 1 && first(after).low === 'of')),
+    );
+    return { topic: object?.tokens };
+}
+
+function unitIndexOf({ core }: NounPhrase): number {
+    return core.findIndex((token) => token.tag === 'noun' && token.isPlural && !token.isName);
+}
+
+/** "4 interview mistakes", "signs you need a break", "my top five snacks". */
+export function readList({ main, clause, rest, opening }: Idea): Draft | null {
+    const words = skip(main, (token) => isWord(token, 'the', 'my', 'our', 'top', 'here', 'are'));
+    const isMeasure =
+        (isCue(at(words, 1), 'unit', 'measure', 'currency') && !isCue(at(words, 1), 'tips')) ||
+        isWord(at(words, 1), 'step');
+    const count = isMeasure ? undefined : countOf(first(words));
+    const phrase = count ? words.slice(1) : words;
+    const noun = nounPhraseAt(phrase);
+    const index = noun && noun.determiner.length === 0 ? unitIndexOf(noun) : -1;
+    if (!noun || index < 0) return null;
+    const head = at(phrase, index);
+    const unit = phrase.slice(
+        listKind(phrase.slice(index - 1, index + 1)) ? index - 1 : index + 1 - head.nounLength,
+        index + 1,
+    );
+    const kind = listKind(unit);
+    const after = phrase.slice(index + 1);
+    const isSentence =
+        clause !== null &&
+        (first(skip(after, (token) => token.tag === 'adv')).isFinite || (!kind && isAnimate(noun)));
+    const isRanked =
+        isWord(first(phrase), 'best', 'worst', 'favorite', 'favourite') ||
+        isWord(first(main), 'top');
+    const isOffer =
+        !kind &&
+        ((hasTag(after.slice(0, 2), 'price') && isWord(first(after), 'for')) ||
+            isCue(head, 'container'));
+    const isPlainThing =
+        kind === 'list:picks' && !count && hasTag(opening, 'price') && rest.length > 0;
+    if (isSentence || isOffer || isPlainThing || !(count || kind || isRanked)) return null;
+    const named = phrase.slice(0, index + 1);
+    const whole = until(phrase, (token) => token.tag === 'mark');
+    const canStandAlone = named.some((token) => token !== head && token.tag === 'noun') || !kind;
+    const about =
+        kind && !(kind === 'list:picks' && canStandAlone)
+            ? aboutOf(phrase.slice(0, index + 1 - unit.length), after)
+            : {};
+    const isAdvice =
+        head.singular === 'thing' &&
+        after.some((token) => ['know', 'learn', 'tell'].includes(token.verb?.base ?? ''));
+    return {
+        form: 'list',
+        slots: {
+            list: say(say(whole).length > LONGEST_LIST && canStandAlone ? named : whole),
+            unit: say([...unit.slice(0, -1), { ...head, text: head.singular }]),
+            units: say(unit),
+        },
+        traits: [
+            isAdvice
+                ? 'list:tips'
+                : (kind ??
+                  (isAnimate(noun) && noun.kind === 'person' ? 'list:types' : 'list:picks')),
+        ],
+        task: about.task,
+        topic:
+            about.topic ??
+            (canStandAlone && !about.task
+                ? skip(named, (token) => isCue(token, 'superlative'))
+                : undefined),
+        listing: 'points',
+        count,
+    };
+}

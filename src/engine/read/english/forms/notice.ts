@@ -1,0 +1,98 @@
+import type { BriefSlots, Trait } from '../../../brief';
+import { isDated } from '../facts';
+import type { Idea } from '../idea';
+import { findThing, withArticle } from '../slots/thing';
+import { isPast } from '../syntax/clause';
+import { nounPhraseAt, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import {
+    at,
+    findCue,
+    first,
+    hasCue,
+    hasWord,
+    isTag,
+    isVerb,
+    isWord,
+    say,
+    type Phrase,
+} from '../words/token';
+import type { Draft } from './draft';
+
+export function roleSlots(noun: NounPhrase | null | undefined): BriefSlots {
+    if (!noun) return {};
+    const words = noun.core.filter(
+        (token, index) => index > 0 || token.tag !== 'num' || !noun.head.isPlural,
+    );
+    const role = say(
+        words.map((token) =>
+            token === noun.head && token.isPlural ? { ...token, text: token.singular } : token,
+        ),
+    );
+    return { role, 'role.a': withArticle(role) };
+}
+
+function isDiscount(phrase: Phrase): boolean {
+    return phrase.some(
+        (token, index) =>
+            token.low === 'off' &&
+            (at(phrase, index - 1).low.endsWith('%') || at(phrase, index - 1).tag === 'price'),
+    );
+}
+
+function noticeKind({ main, opening }: Idea): Trait | null {
+    const seeksStaff =
+        hasWord(main, 'wanted', 'needed') ||
+        (hasWord(main, 'looking', 'need') &&
+            hasWord(opening, 'apply', 'cv', 'resume', 'part-time', 'full-time'));
+    if ((hasCue(main, 'hiring') && !hasCue(main, 'tips', 'mistakes')) || seeksStaff)
+        return 'notice:hiring';
+    if (hasCue(main, 'closure')) return 'notice:closure';
+    const event = findCue(main, 'event');
+    const isOccasion = event !== null && at(main, event.end).sense === undefined;
+    if (isOccasion && (isDated(opening) || hasWord(opening, 'join', 'tickets')))
+        return 'notice:event';
+    const sale = findCue(main, 'sale');
+    return isDiscount(main) ||
+        (sale && !at(main, sale.end).sense?.isListed && !hasCue(main, 'review', 'picks'))
+        ? 'notice:sale'
+        : null;
+}
+
+/** A business's announcement: a job, a closure, an event or a sale. */
+export function readNotice(idea: Idea): Draft | null {
+    const { main, opening, clause, hint } = idea;
+    const isTold =
+        clause !== null &&
+        (isPast(clause) ||
+            !(
+                hasWord(clause.subject, 'we', 'our') ||
+                (clause.actor && clause.actor.kind !== 'person' && isDated(opening))
+            ));
+    const isTopic =
+        isTag(first(main), 'wh', 'sub') ||
+        isWord(first(main), 'me') ||
+        (isVerb(first(main), 'ing') &&
+            !hasCue(main.slice(0, 1), 'hiring', 'closure') &&
+            !isWord(first(main), 'looking'));
+    const kind = hint !== 'none' || isTold || isTopic || idea.isAsked ? null : noticeKind(idea);
+    if (!kind) return null;
+    const traits: Trait[] = [kind, 'owner'];
+    if (kind === 'notice:hiring') {
+        const role = nounPhrasesIn(opening).find(
+            (noun) => noun.kind === 'person' && !isWord(noun.head, 'team', 'staff', 'people'),
+        );
+        return {
+            form: 'notice',
+            traits,
+            slots: roleSlots(
+                role && nounPhraseAt(role.tokens.filter((token) => token.low !== 'hiring')),
+            ),
+        };
+    }
+    const thing = findThing(main);
+    return {
+        form: 'notice',
+        traits,
+        thing: kind === 'notice:closure' && thing?.start !== 0 ? null : thing,
+    };
+}

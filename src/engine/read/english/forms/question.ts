@@ -1,0 +1,65 @@
+import type { Idea } from '../idea';
+import { findThing } from '../slots/thing';
+import { nounPhrasesIn } from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    isTag,
+    isVerb,
+    isWord,
+    say,
+    until,
+    type Phrase,
+    type Token,
+} from '../words/token';
+import type { Draft } from './draft';
+
+function isHelper(token: Token): boolean {
+    return isTag(token, 'be', 'modal')
+        ? token.isFinite && token.low !== "let's"
+        : isWord(token, 'do', 'does', 'did', 'has', 'have');
+}
+
+/** By its word order, since people leave the mark off. */
+export function isQuestion(phrase: Phrase): boolean {
+    const [opener, second] = [first(phrase), at(phrase, 1)];
+    if (opener.tag === 'wh') {
+        const isMeasured =
+            (opener.low === 'how' && isTag(second, 'adj', 'adv')) || isWord(opener, 'which');
+        const helper = phrase.findIndex((token) => token.isFinite);
+        const isInverted =
+            isHelper(at(phrase, helper)) &&
+            at(phrase, helper - 1).tag !== 'pron' &&
+            helper < phrase.length - 1;
+        return (
+            isHelper(second) ||
+            (second.isFinite && isWord(opener, 'what', 'who')) ||
+            (isMeasured && isInverted)
+        );
+    }
+    if (isWord(opener, 'do', "don't", 'have'))
+        return (
+            isWord(second, 'you', 'i', 'we', 'they') ||
+            (opener.low === 'do' &&
+                second.tag !== 'adv' &&
+                phrase.slice(2).some((token) => isVerb(token, 'base')) &&
+                isTag(second, 'noun', 'adj'))
+        );
+    return isHelper(opener);
+}
+
+export function readQuestion({ main, isAsked }: Idea): Draft | null {
+    if (!isQuestion(main) && !(isAsked && main.some((token) => token.isFinite))) return null;
+    const thing = findThing(main);
+    const isChoice = isWord(first(main), 'should') && isWord(at(main, 1), 'i', 'you', 'we');
+    const group = nounPhrasesIn(main).find((noun) => noun.head.isPlural && noun.head.sense?.cast);
+    return {
+        form: 'question',
+        slots: { question: say(main) },
+        traits: isWord(first(main), 'why') ? ['why'] : [],
+        isAsked: true,
+        thing,
+        task: isChoice ? until(main.slice(2), (token) => token.low === 'or') : [],
+        topic: thing ? undefined : group?.tokens,
+    };
+}

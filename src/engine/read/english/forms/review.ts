@@ -1,0 +1,107 @@
+import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import type { Idea } from '../idea';
+import { findSpan } from '../slots/span';
+import { actionOf, isSpeakers } from '../syntax/clause';
+import { isOneOf, isSubstantial, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
+import {
+    at,
+    findCue,
+    first,
+    hasCue,
+    hasWord,
+    inGroup,
+    isCue,
+    isTag,
+    isWord,
+    say,
+    skip,
+    until,
+    type Phrase,
+} from '../words/token';
+import type { Draft } from './draft';
+import { isQuestion } from './question';
+
+/** The noun phrase that a word such as "review" or "makeover" is about, on either side of it. */
+export function besideLabel(
+    phrase: Phrase,
+    label: { start: number; end: number },
+): NounPhrase | null {
+    if (isWord(at(phrase, label.end), 'of')) return nounPhraseAt(phrase, label.end + 1);
+    const before = nounPhraseAt(
+        phrase.slice(0, label.start).filter((token) => !isCue(token, 'opinion')),
+    );
+    const after = nounPhraseAt(
+        skip(phrase.slice(label.end), (token) => isWord(token, 'on', 'for', 'at')),
+    );
+    return before && isSubstantial(before) ? before : after;
+}
+
+function questioned({ main }: Idea): NounPhrase | null {
+    const isWeighed = isQuestion(main) && first(main).tag !== 'wh' && hasCue(main, 'verdict');
+    return isWeighed
+        ? nounPhraseAt(
+              until(main, (token) => token.cues.verdict !== undefined),
+              1,
+          )
+        : null;
+}
+
+function labelled({ main, clause, hint, rest }: Idea): NounPhrase | null {
+    const label = findCue(main, 'review');
+    if (clause || isTag(first(main), 'wh', 'verb')) return null;
+    if (label) return besideLabel(main, label);
+    const isJudged =
+        hint === 'review' || rest.some(({ tokens }) => hasCue(tokens, 'review', 'verdict'));
+    return isJudged ? nounPhraseAt(main) : null;
+}
+
+function tried({ main, clause }: Idea): NounPhrase | null {
+    const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
+    const verb = first(action);
+    const isVisit =
+        ['eat', 'stay'].includes(verb.verb?.base ?? '') && isWord(at(action, 1), 'at', 'in');
+    if (verb.tag !== 'verb' || !(inGroup(verb, 'reviews') || isVisit) || findSpan(action, 'for'))
+        return null;
+    const thing = nounPhraseAt(action, isVisit || isWord(at(action, 1), 'out') ? 2 : 1);
+    const isKin = thing?.kind === 'person' && thing.head.sense?.cast !== 'stranger';
+    return thing && !isKin && thing.kind !== 'skill' ? thing : null;
+}
+
+/** Somebody else's place, or a product "after six months". */
+function visitedOrUsed({ main, clause, opening }: Idea): NounPhrase | null {
+    const thing = clause ? null : nounPhraseAt(main);
+    if (!thing) return null;
+    if (
+        isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS) &&
+        !isOneOf(thing, ['body', 'room', 'plant']) &&
+        findSpan(main, 'after')
+    )
+        return thing;
+    const isOwn =
+        hasWord(opening, 'our', 'we', 'us') ||
+        (hasWord(thing.determiner, 'my') &&
+            !hasCue(thing.core, 'praise') &&
+            !hasWord(thing.core, 'local'));
+    return isOneOf(thing, VENUE_KINDS) && !isOwn ? thing : null;
+}
+
+export function readReview(idea: Idea): Draft | null {
+    const asked = questioned(idea);
+    const found = asked ?? labelled(idea) ?? tried(idea) ?? visitedOrUsed(idea);
+    if (!found || !isSubstantial(found)) return null;
+    const thing: NounPhrase =
+        found.kind === 'person'
+            ? {
+                  ...found,
+                  kind: /barber|hairdresser|stylist/.test(found.head.low) ? 'salon' : 'service',
+              }
+            : found;
+    return {
+        form: 'review',
+        thing,
+        cast: null,
+        clause: idea.clause,
+        isAsked: asked !== null,
+        slots: { question: asked ? say(idea.main) : undefined },
+    };
+}

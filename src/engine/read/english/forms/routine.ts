@@ -1,0 +1,88 @@
+import type { Idea } from '../idea';
+import { shortAction } from '../slots/task';
+import { findThing, withArticle } from '../slots/thing';
+import { nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    inGroup,
+    isCue,
+    isVerb,
+    isWord,
+    say,
+    until,
+    type Phrase,
+} from '../words/token';
+import type { Draft } from './draft';
+import { roleSlots } from './notice';
+
+const LONGEST_TOPIC = 36;
+
+/** Gives a headline its missing determiner: "my night routine", "a slow Sunday". */
+function topicOf({ main }: Idea): string {
+    const noun = nounPhraseAt(main);
+    const words: Phrase =
+        say(main).length > LONGEST_TOPIC
+            ? until(
+                  main,
+                  (token, index) =>
+                      index > 1 &&
+                      isWord(token, 'as', 'of', 'for', 'with', 'while', 'when', 'that', 'at', 'on'),
+              )
+            : main;
+    if (
+        !noun ||
+        noun.determiner.length > 0 ||
+        noun.head.isPlural ||
+        (noun.core.length === 1 && noun.head.isName)
+    )
+        return say(words);
+    return isCue(noun.head, 'routine') ||
+        isWord(noun.head, 'life') ||
+        hasCue(noun.core, 'superlative')
+        ? `my ${say(words)}`
+        : withArticle(say(words));
+}
+
+/** "A day as a vet", "close the cafe with me", "my night routine". */
+export function readRoutine(idea: Idea): Draft | null {
+    const { main, clause, hint, opening } = idea;
+    const opener = first(main);
+    const noun = nounPhraseAt(main);
+    const isShared = main.some((token) => (token.cues.routine ?? 0) > 1);
+    const isStint =
+        noun !== null &&
+        isCue(noun.head, 'stint', 'routine') &&
+        !(hasTag(opening, 'price') && hasCue(opening, 'terms'));
+    const isChore =
+        isVerb(opener, 'ing') &&
+        inGroup(opener, 'daily') &&
+        (hasCue(main, 'business', 'stint', 'day') ||
+            hasWord(main, 'ready') ||
+            main.some((token) => /\d[ap]m$/.test(token.low)));
+    if (clause || !(isShared || isStint || isChore || hint === 'routine')) return null;
+    const role = nounPhrasesIn(main).find(
+        ({ start, kind }) =>
+            isWord(at(main, start - 1), 'as', 'of') &&
+            (kind === 'person' || (at(main, start - 1).low === 'as' && kind !== 'pet')),
+    );
+    const action =
+        isWord(opener, 'come') && at(main, 1).verb
+            ? [{ ...at(main, 1), tag: 'verb' as const }, ...main.slice(2)]
+            : main;
+    const task = isWord(first(action), 'come') ? [] : shortAction(action);
+    return {
+        form: 'routine',
+        task,
+        thing: findThing(task),
+        traits: ['me'],
+        slots: {
+            ...roleSlots(role),
+            topic: task.length > 0 ? undefined : opener.tag === 'verb' ? 'my day' : topicOf(idea),
+        },
+        listing: 'points',
+    };
+}

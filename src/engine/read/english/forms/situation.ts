@@ -1,0 +1,85 @@
+import type { Idea } from '../idea';
+import { clauseSlots } from '../slots/clauses';
+import { findThing } from '../slots/thing';
+import { actionOf, innerAction, isCommand, isSpeakers, readClause } from '../syntax/clause';
+import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasTag,
+    inGroup,
+    isTag,
+    isVerb,
+    isWord,
+    skip,
+    trim,
+    type Phrase,
+} from '../words/token';
+import type { Draft } from './draft';
+
+/** The scene as a clause, from "when you…", "me doing…", "my dad doing…" or "people who…". */
+function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
+    const when = main.slice(0, 4).findIndex((token) => isWord(token, 'when', 'whenever'));
+    if (when === 0 || (when > 0 && isWord(at(main, when - 1), 'me', 'moment', 'feeling', 'face'))) {
+        return hasTag(main, 'mark') && isCommand(main) ? null : main.slice(when + 1);
+    }
+    if (isWord(first(main), 'every') && isWord(at(main, 1), 'time')) return main.slice(2);
+    const isDoing = (phrase: Phrase): boolean =>
+        isVerb(first(skip(phrase, (token) => token.tag === 'adv')), 'ing');
+    if (isWord(first(main), 'me') && isDoing(main.slice(1)))
+        return [...lex("I'm"), ...main.slice(1)];
+    const actor = clause ? null : nounPhraseAt(main);
+    if (actor && isAnimate(actor)) {
+        const after = main.slice(actor.end);
+        if (isDoing(after) && (actor.determiner.length > 0 || actor.head.isPlural))
+            return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
+        if (isWord(first(after), 'who') && !isWord(first(main), 'a', 'an'))
+            return [...actor.tokens, ...after.slice(1)];
+    }
+    if (hint !== 'situation') return null;
+    if (clause) return main;
+    return isDoing(main)
+        ? [...lex("you're"), ...main]
+        : actor?.determiner.length
+          ? [...lex("it's"), ...main]
+          : null;
+}
+
+/** Splits "you wave back and it wasn't for you" into how it starts and what it comes to. */
+function splitTurn(scene: Phrase, subject: Phrase): [setup: Phrase, turn: Phrase] {
+    for (let index = subject.length + 1; index < scene.length; index++) {
+        if (!isWord(at(scene, index), 'and', 'but', 'then', ',')) continue;
+        const setup = trim(scene.slice(0, index));
+        const after = skip(scene.slice(index), (token) => isTag(token, 'conj', 'mark'));
+        if (readClause(after)) return [setup, after];
+        if (first(skip(after, (token) => token.tag === 'adv')).isFinite)
+            return [setup, [...subject, ...after]];
+    }
+    return [scene, []];
+}
+
+export function readSituation(idea: Idea): Draft | null {
+    const scene = sceneOf(idea);
+    const whole = scene && readClause(scene);
+    if (!scene || !whole || idea.hint === 'advice') return null;
+    const [setup, ownTurn] = splitTurn(scene, whole.subject);
+    const sequel = skip(idea.rest[0]?.tokens ?? [], (token) => token.tag === 'conj');
+    const takesSequel = ownTurn.length === 0 && readClause(sequel) !== null;
+    const clause = readClause(setup) ?? whole;
+    const action = innerAction(actionOf(clause.predicate));
+    const isActed =
+        (isSpeakers(clause) || isWord(first(clause.subject), 'you')) &&
+        !inGroup(first(action), 'states');
+    return {
+        form: 'situation',
+        slots: {
+            ...clauseSlots('setup', setup),
+            ...clauseSlots('turn', takesSequel ? sequel : ownTurn),
+        },
+        premise: takesSequel ? [...idea.main, ...idea.lex('and'), ...sequel] : idea.main,
+        rest: idea.rest.slice(takesSequel ? 1 : 0),
+        clause,
+        task: isActed ? action : [],
+        thing: findThing(scene),
+    };
+}

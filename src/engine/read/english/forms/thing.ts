@@ -1,0 +1,100 @@
+import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import { isDated } from '../facts';
+import type { Idea } from '../idea';
+import { actionOf, isPast, isSpeakers } from '../syntax/clause';
+import {
+    isAnimate,
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    inGroup,
+    isWord,
+    say,
+    type Phrase,
+} from '../words/token';
+import type { Draft } from './draft';
+
+function isOnSale({ opening }: Idea): boolean {
+    return hasTag(opening, 'price') || hasCue(opening, 'terms');
+}
+
+function draftOf(noun: NounPhrase, idea: Idea): Draft {
+    const isTrade = noun.kind === 'person' && isOnSale(idea);
+    const isLesson = noun.head.singular === 'workshop' && (isOnSale(idea) || isDated(idea.opening));
+    const isMobile =
+        noun.kind === 'vehicle' && noun.core.some((token) => token.sense?.kind === 'service');
+    const thing: NounPhrase =
+        isTrade || isLesson || isMobile ? { ...noun, kind: isLesson ? 'class' : 'service' } : noun;
+    const isService =
+        isOneOf(thing, ['service', 'class']) ||
+        (isOnSale(idea) &&
+            (thing.kind === 'skill' ||
+                (thing.kind === 'abstract' && thing.head.verb?.form === 'ing')));
+    return {
+        form: isService ? 'service' : 'thing',
+        thing,
+        cast: isAnimate(thing) && hasWord(thing.determiner, 'my', 'our') ? thing : null,
+    };
+}
+
+/** "Our mug keeps tea hot", "we sell oak shelves": a sentence whose point is the product. */
+export function readPitch(idea: Idea): Draft | null {
+    const { clause, main } = idea;
+    if (!clause) return null;
+    const action = actionOf(clause.predicate);
+    const sells =
+        isSpeakers(clause) &&
+        inGroup(first(action), 'offers') &&
+        (isOnSale(idea) || hasCue(main, 'new') || isWord(first(action), 'sell', 'offer')) &&
+        (!isPast(clause) || hasCue(action.slice(0, 1), 'new'));
+    const isShown =
+        (isWord(first(main), 'our') ||
+            (isWord(first(main), 'this', 'these', 'my') && hasTag(idea.opening, 'price'))) &&
+        !isPast(clause);
+    const noun = sells ? nounPhraseAt(action, 1) : isShown ? clause.actor : null;
+    if (
+        !noun ||
+        !isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, VENUE_KINDS, [
+            'software',
+            'service',
+            'class',
+            'unknown',
+        ])
+    )
+        return null;
+    return { ...draftOf(noun, idea), slots: { claim: say(main) }, traits: sells ? ['owner'] : [] };
+}
+
+/** What follows the thing's name, as a fact: "that folds flat" gives "it folds flat". */
+function detailOf(after: Phrase, { head }: NounPhrase, { lex }: Idea): Phrase | null {
+    if (
+        isWord(first(after), 'that', 'which') &&
+        after.slice(1, 3).some((token) => token.isFinite) &&
+        at(after, 1).tag !== 'pron'
+    ) {
+        return [...lex(head.isPlural ? 'they' : 'it'), ...after.slice(1)];
+    }
+    const isFeature =
+        first(after).tag === 'verb' ||
+        (isWord(first(after), 'with') && !hasTag(after, 'poss', 'pron'));
+    return (isFeature && after.length > 1) ||
+        (isDated(after.slice(0, 3)) && !isWord(first(after), 'for'))
+        ? after
+        : null;
+}
+
+/** A noun phrase, with whatever is said about it. */
+export function readThing(idea: Idea): Draft | null {
+    const noun = nounPhraseAt(idea.main);
+    if (!noun || idea.clause || (!isSubstantial(noun) && idea.main.length > 1)) return null;
+    const detail = detailOf(idea.main.slice(noun.end), noun, idea);
+    return { ...draftOf(noun, idea), ...(detail && { premise: noun.tokens, details: [detail] }) };
+}

@@ -1,0 +1,82 @@
+import type { Hint } from './lexicon';
+import { readClause, type Clause } from './syntax/clause';
+import { splitParts, type Part } from './syntax/parts';
+import { splitTwist } from './twist';
+import {
+    at,
+    findCue,
+    first,
+    hasCue,
+    isTag,
+    isVerb,
+    isWord,
+    skip,
+    trim,
+    until,
+    type Phrase,
+} from './words/token';
+
+/** Reads a few words of the reader's own, to put among the user's. */
+export type Lex = (text: string) => Phrase;
+
+/** An idea taken apart, ready for the rules that each recognise one form. */
+export interface Idea {
+    hint: Hint;
+    /** The first thought, which decides the form. */
+    main: Phrase;
+    clause: Clause | null;
+    isAsked: boolean;
+    rest: Part[];
+    /** All that may be told before the twist. */
+    opening: Phrase;
+    twist: Phrase;
+    ending: Phrase;
+    lex: Lex;
+}
+
+/** "…and maybe end with me asleep" is for the camera, not the script. */
+function splitEnding(tokens: Phrase): { told: Phrase; ending: Phrase } {
+    const cue = findCue(tokens, 'ending');
+    if (!cue || !isTag(at(tokens, cue.start - 1), 'mark', 'conj', 'adv'))
+        return { told: tokens, ending: [] };
+    let end = cue.start;
+    while (
+        isTag(at(tokens, end - 1), 'conj') ||
+        isWord(at(tokens, end - 1), 'maybe', 'please', 'just')
+    )
+        end--;
+    const ending = until(tokens.slice(cue.end), (token) => token.low === '.');
+    return {
+        told: [...tokens.slice(0, end), ...tokens.slice(cue.end + ending.length)],
+        ending: trim(ending),
+    };
+}
+
+/** Diary style leaves out the speaker: "built a desk for my son". */
+function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
+    const words = skip(tokens, (token) => token.tag === 'adv');
+    const verb = first(words);
+    const isDiary =
+        (isVerb(verb, 'past') && verb.isFinite) ||
+        (verb.low === 'was' && isVerb(at(words, 1), 'ing'));
+    return isDiary ? [...lex('I'), ...tokens] : tokens;
+}
+
+export function takeApart(tokens: Phrase, hint: Hint, lex: Lex): Idea {
+    const { told, ending } = splitEnding(withSpeaker(tokens, lex));
+    const { opening, twist } = splitTwist(told, lex);
+    const [lead, ...others] = splitParts(opening);
+    const main = lead?.tokens ?? tokens;
+    const rest = others.filter((part) => !hasCue(part.tokens.slice(0, 2), 'direction'));
+    return {
+        hint,
+        main,
+        clause: readClause(main),
+        isAsked: lead?.closer.low === '?',
+        rest,
+        opening,
+        twist: trim(twist),
+        ending,
+        lex,
+    };
+}

@@ -1,0 +1,97 @@
+import { entriesOf, wordsOf, type Hint, type Lexicon, type WordList } from './lexicon';
+
+export interface Unlabelled {
+    text: string;
+    hint: Hint;
+}
+
+const LABEL = /^(?:[[(]([^\])]{1,24})[\])]:?|([^:]{1,24}?)(?::| [-–—|] ))\s*/;
+const LONGEST_REQUEST = 24;
+
+/** Short forms that stand for words of the idea itself. */
+const EXPANSIONS: [RegExp, string][] = [
+    [/^tifu\W+(?:and |when i |i )/i, 'I '],
+    [/^tifu\W+(?:by )?(?=(?:not |\w+ly )?\w+ing\b)/i, 'I messed up by '],
+    [/^tifu ?[:,.-]+ ?/i, 'storytime: '],
+    [/^tifu\b/i, 'I messed up'],
+    [/\bgrwm\b/i, 'get ready with me'],
+    [/\bditl(?= of| as)/i, 'a day in the life'],
+    [/\bno one\b/i, 'nobody'],
+];
+
+function anyOf(list: WordList): string {
+    return `(?:${wordsOf(list).join('|').replace(/-/g, '[ -]')})`;
+}
+
+/** Writes new words in the case of the text around them, which the reader takes as evidence. */
+function inCaseOf(text: string, words: string): string {
+    if (text === text.toUpperCase()) return words.toUpperCase();
+    return / [a-z]{4}/.test(text)
+        ? words
+        : words.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
+
+/** Sets aside what frames an idea: labels, a request for a video, and chatter. */
+export function createLabelStripper(labels: Lexicon['labels']): (text: string) => Unlabelled {
+    const hints = new Map(entriesOf(labels.hints));
+    const [request, media, about] = [labels.request, labels.media, labels.about].map(
+        (list) => new Set(wordsOf(list)),
+    ) as [Set<string>, Set<string>, Set<string>];
+    const bareLabel = new RegExp(`^(${anyOf(labels.bare)}),? (?:that |about |of )?`, 'i');
+    const openers = new RegExp(
+        `^(?:${anyOf(labels.openers)}(?:[,!] | (?=(?:i|my|we|our|the|an?|this|so|basically|guys)\\b))){1,6}`,
+        'i',
+    );
+    const pitch = new RegExp(
+        `^(?:(?:i|we) (?:want|need) to |help me |please )?${anyOf(labels.pitch)} (?:that |about )?(?=(?:my|our|the|how|why|what|we)\\b)`,
+        'i',
+    );
+    const fillers = new RegExp(`(?:,? ${anyOf(labels.fillers)}){1,4}(?=[.!?]*$|[,.])`, 'gi');
+    const noise = new RegExp(
+        ` ?(?:[[(]${anyOf(labels.noise)}[\\])]|[-–—|] ${anyOf(labels.noise)}$)`,
+        'gi',
+    );
+
+    /** "Can you make a quick video about…" names a medium, and then turns to its subject. */
+    function withoutRequest(text: string): string {
+        const words = text.split(' ');
+        let namesMedium = false;
+        let start = 0;
+        for (const [index, word] of words.slice(0, LONGEST_REQUEST).entries()) {
+            const low = word.toLowerCase().replace(/[,:]$/, '');
+            if (namesMedium && about.has(low))
+                start = index + (low.endsWith('ing') && /^(?:review|compar)/.test(low) ? 0 : 1);
+            else if (!request.has(low) && !media.has(low) && !/^\d+(?:s|-second)?$/.test(low))
+                break;
+            namesMedium = media.has(low);
+            if (namesMedium && word.endsWith(':')) start = index + 1;
+        }
+        const subject = words.slice(start).join(' ');
+        return start > 0
+            ? subject.replace(/^how (?=(?:everyone|everybody|nobody|people|my|every)\b)/i, '')
+            : text;
+    }
+
+    return (idea) => {
+        let text = EXPANSIONS.reduce(
+            (current, [pattern, words]) => current.replace(pattern, () => inCaseOf(idea, words)),
+            idea,
+        );
+        let hint: Hint = 'none';
+        for (const pattern of [LABEL, LABEL, bareLabel]) {
+            const match = pattern.exec(text);
+            const found = hints.get(
+                (match?.[1] ?? match?.[2] ?? '').trim().toLowerCase().replace(/ /g, '-'),
+            );
+            if (!match || !found) continue;
+            text = text.slice(match[0].length);
+            if (hint === 'none') hint = found;
+        }
+        text = withoutRequest(text)
+            .replace(openers, '')
+            .replace(pitch, '')
+            .replace(noise, '')
+            .replace(fillers, '');
+        return { text: /[\p{L}\d]/u.test(text) ? text : idea, hint };
+    };
+}

@@ -1,0 +1,110 @@
+import type { Fact, Form, Item, Trait } from '../../brief';
+import { kindOfFact, standingAlone, toFact } from './facts';
+import type { Draft } from './forms/draft';
+import type { Idea } from './idea';
+import { isCommand, readClause } from './syntax/clause';
+import { joinParts, type Part } from './syntax/parts';
+import { sayToCreator } from './syntax/secondPerson';
+import { at, first, isCue, isTag, isWord, last, say, skip, trim, type Phrase } from './words/token';
+
+/** Everything that an idea says after its first thought. */
+export interface Leftovers {
+    facts: Fact[];
+    items: Item[];
+    traits: Trait[];
+}
+
+const OFFER_FORMS: Form[] = ['thing', 'service', 'review', 'notice'];
+
+function splitAt(phrase: Phrase, isJoint: (index: number) => boolean): Phrase[] {
+    const index = phrase.findIndex(
+        (_, place) => place > 0 && place < phrase.length - 1 && isJoint(place),
+    );
+    if (index < 0) return [phrase];
+    return [trim(phrase.slice(0, index)), phrase.slice(index)].filter((half) => half.length > 0);
+}
+
+/** Splits at "then", and at the "and" before a list's last entry. */
+function entriesOf(parts: Part[], count: number | undefined): Phrase[] {
+    const entries = parts.flatMap(({ tokens }) =>
+        splitAt(tokens, (index) => at(tokens, index).low === 'then'),
+    );
+    const final = entries.at(-1) ?? [];
+    if (entries.length === count || first(final).tag === 'conj') return entries;
+    const isAlike = (index: number): boolean =>
+        count
+            ? entries.length === count - 1
+            : isCommand(final) === isCommand(final.slice(index + 1)) && !readClause(final);
+    return [
+        ...entries.slice(0, -1),
+        ...splitAt(
+            final,
+            (index) =>
+                at(final, index).tag === 'conj' && at(final, index).low === 'and' && isAlike(index),
+        ),
+    ].filter((entry) => entry.length > 0);
+}
+
+/** Whole clauses: a part with no subject of its own borrows the story's, or stays with the last. */
+function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
+    const head = clause?.actor?.head;
+    const pronoun = head && (isCue(head, 'male') ? 'he' : isCue(head, 'female') ? 'she' : null);
+    const subject = pronoun && !head.isPlural ? lex(pronoun) : (clause?.subject ?? []);
+    const happenings: Part[] = [];
+    for (const part of parts) {
+        const words = standingAlone(part.tokens);
+        const verb = first(skip(words, (token) => token.tag === 'adv'));
+        const earlier = happenings.at(-1);
+        const continues =
+            part.closer.low !== '?' &&
+            (verb.isFinite || verb.tag === 'verb') &&
+            verb.verb?.form === clause?.finite.verb?.form;
+        if (continues) happenings.push({ ...part, tokens: [...subject, ...words] });
+        else if (earlier && part.opener.low === ',' && !readClause(words))
+            happenings.splice(-1, 1, joinParts(earlier, part));
+        else happenings.push(part);
+    }
+    return happenings.map((part) => part.tokens);
+}
+
+function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): Phrase[] {
+    const isIntroduced = isWord(parts[0]?.opener ?? last([]), ':');
+    const candidates = entries.filter(
+        (entry) =>
+            kindOfFact(entry, false) !== 'price' ||
+            (form === 'list' && !isTag(first(entry), 'price', 'prep', 'det')),
+    );
+    if (listing === 'story') return entries.filter((entry) => readClause(entry));
+    if (listing === 'steps') return isIntroduced ? candidates : candidates.filter(isCommand);
+    const isPlainList = parts.every(
+        (part) => isWord(part.opener, ',', ';', '.', ')') || part === parts[0],
+    );
+    return listing && isPlainList && (isIntroduced || form !== 'statement') ? candidates : [];
+}
+
+export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
+    const parts = draft.rest ?? idea.rest;
+    const isOffer = OFFER_FORMS.includes(draft.form);
+    const entries =
+        draft.listing === 'story' ? happeningsOf(parts, idea) : entriesOf(parts, draft.count);
+    const picked = pickItems(entries, parts, draft);
+    const items = picked.length >= 2 ? picked : [];
+    const remarks =
+        items.length > 0 || draft.listing === 'story'
+            ? entries.filter((entry) => !items.includes(entry))
+            : parts.flatMap(({ tokens }) =>
+                  splitAt(tokens, (index) => isOffer && at(tokens, index).low === 'but'),
+              );
+    const told =
+        items.length > 0 && draft.listing === 'story'
+            ? [draft.premise ?? idea.main, ...items]
+            : items;
+    return {
+        facts: [...(draft.details ?? []), ...remarks].map((phrase) => toFact(phrase, isOffer)),
+        items: told
+            .map(standingAlone)
+            .map((item) => ({ said: say(item), shown: sayToCreator(item) })),
+        traits:
+            items.length > 0 && draft.listing && draft.listing !== 'points' ? [draft.listing] : [],
+    };
+}

@@ -1,0 +1,122 @@
+import type { Meaning, ObjectKind } from '../../brief';
+
+/** Entries separated by spaces. Hyphens join the words of a phrase. */
+export type WordList = string;
+
+export type CastGroup =
+    'pet' | 'child' | 'family' | 'partner' | 'friend' | 'work' | 'stranger' | 'unseen';
+
+/** What a label such as "POV:" says about the idea after it. */
+export type Hint =
+    'situation' | 'plot' | 'event' | 'advice' | 'howto' | 'review' | 'routine' | 'change' | 'none';
+
+export type VerbGroup =
+    | 'instructs'
+    | 'changes'
+    | 'reviews'
+    | 'daily'
+    | 'chains'
+    | 'wantsTo'
+    | 'needsPlace'
+    | 'reports'
+    | 'states'
+    | 'offers';
+
+/** A list of words and phrases that some rule looks for. */
+export type Cue =
+    | 'mass'
+    | 'pluralOnly'
+    | 'male'
+    | 'female'
+    | 'kin'
+    | 'unit'
+    | 'measure'
+    | 'number'
+    | 'currency'
+    | 'day'
+    | 'time'
+    | 'terms'
+    | 'drawback'
+    | 'priceLead'
+    | 'against'
+    | 'praise'
+    | 'sensitive'
+    | 'secret'
+    | 'habit'
+    | 'future'
+    | 'new'
+    | 'tips'
+    | 'mistakes'
+    | 'reasons'
+    | 'types'
+    | 'picks'
+    | 'howto'
+    | 'review'
+    | 'verdict'
+    | 'change'
+    | 'routine'
+    | 'stint'
+    | 'hiring'
+    | 'closure'
+    | 'sale'
+    | 'event'
+    | 'business'
+    | 'venueHead'
+    | 'container'
+    | 'vague'
+    | 'twist'
+    | 'ending'
+    | 'direction'
+    | 'mention'
+    | 'negative'
+    | 'hedge'
+    | 'superlative'
+    | 'opinion';
+
+export interface Lexicon {
+    /** Keyed by a word's classes, commonest first, and any kind: "nv person". */
+    words: { classes: Record<string, WordList>; names: WordList };
+    nouns: Partial<Record<ObjectKind, WordList>>;
+    cast: Record<CastGroup, WordList>;
+    cues: Record<Cue, WordList>;
+    verbs: {
+        meanings: Record<Meaning, WordList>;
+        groups: Record<VerbGroup, WordList>;
+        /** base:past, or base:past:participle. */
+        irregular: WordList;
+        /** The past is spelt like the base. */
+        unchanged: WordList;
+        /** Longer verbs that double their last letter. */
+        doubling: WordList;
+    };
+    grammar: {
+        closed: Record<string, WordList>;
+        /** Additions and corrections to `words.classes`. */
+        classes: Record<string, WordList>;
+        /** singular:plural. */
+        plurals: WordList;
+    };
+    /** A typo is wrong:right, with an underscore for a space. */
+    spelling: { typos: WordList; names: WordList };
+    labels: { hints: Record<Hint, WordList> } & Record<
+        'bare' | 'request' | 'media' | 'about' | 'pitch' | 'openers' | 'fillers' | 'noise',
+        WordList
+    >;
+}
+
+export function wordsOf(list: WordList): string[] {
+    return list.split(' ');
+}
+
+/** Every word of a table of lists, with the name of its list. */
+export function entriesOf<Name extends string>(
+    table: Partial<Record<Name, WordList>>,
+): [word: string, name: Name][] {
+    return (Object.entries(table) as [Name, WordList][]).flatMap(([name, list]) =>
+        wordsOf(list).map((word): [string, Name] => [word, name]),
+    );
+}
+
+export function pairsOf(list: WordList): [string, string][] {
+    return wordsOf(list).map((pair) => pair.split(':') as [string, string]);
+}

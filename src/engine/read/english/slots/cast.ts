@@ -1,0 +1,156 @@
+import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots, type Trait } from '../../../brief';
+import { fromMainVerb, isSpeakers, type Clause } from '../syntax/clause';
+import { isAnimate, isOneOf, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import { sayToCreator } from '../syntax/secondPerson';
+import {
+    at,
+    capitalise,
+    first,
+    hasWord,
+    isCue,
+    isNegative,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+    say,
+    trim,
+    until,
+    type Phrase,
+} from '../words/token';
+import { inflect } from './task';
+
+export interface Casting {
+    slots: BriefSlots;
+    traits: Trait[];
+    noun: NounPhrase | null;
+}
+
+const NOBODY: Casting = { slots: {}, traits: [], noun: null };
+const SOMEONE: Casting = {
+    slots: { cast: 'someone', 'cast.you': 'someone', 'cast.him': 'them', 'cast.his': 'their' },
+    traits: ['cast:unseen', 'secret'],
+    noun: null,
+};
+const LONGEST_DEED = 60;
+
+function pronounsFor(noun: NounPhrase): [him: string, his: string] {
+    if (noun.head.isPlural) return ['them', 'their'];
+    if (isCue(noun.head, 'male')) return ['him', 'his'];
+    if (isCue(noun.head, 'female')) return ['her', 'her'];
+    return isAnimate(noun) ? ['them', 'their'] : ['it', 'its'];
+}
+
+function nameOf({ determiner, core, head, tokens }: NounPhrase, speak: typeof say): string {
+    if (last(determiner).tag === 'poss') return speak(tokens).replace(/^an? /, 'the ');
+    if (determiner.length === 0 && head.isName) return say(core);
+    return tokens.length === 1 && isCue(head, 'kin') && !head.isPlural
+        ? capitalise(head.text)
+        : `the ${say(core)}`;
+}
+
+export function castAs(noun: NounPhrase): Casting {
+    const [him, his] = pronounsFor(noun);
+    return {
+        slots: {
+            cast: nameOf(noun, say),
+            'cast.you': nameOf(noun, sayToCreator),
+            'cast.him': him,
+            'cast.his': his,
+        },
+        traits: [
+            `cast:${noun.head.sense?.cast ?? 'object'}`,
+            ...(noun.head.isPlural ? (['casts'] as const) : []),
+        ],
+        noun,
+    };
+}
+
+function deedSlots({ predicate }: Clause): BriefSlots {
+    const endsDeed = (index: number): boolean => {
+        const token = at(predicate, index);
+        const isNewClause =
+            token.tag === 'conj' &&
+            !isTag(at(predicate, index + 1), 'verb', 'noun', 'adj') &&
+            predicate.slice(index).some((word) => word.isFinite);
+        return (
+            isNewClause ||
+            token.tag === 'mark' ||
+            (isWord(token, 'but', 'because', 'so', 'while') && token.tag !== 'adv')
+        );
+    };
+    const deed = trim(until(predicate, (_, index) => endsDeed(index)));
+    const action = fromMainVerb(deed);
+    const helpers = deed.slice(0, deed.length - action.length);
+    const isPassive =
+        isVerb(first(action), 'past', 'done') && helpers.some((token) => token.tag === 'be');
+    const isSupposed = helpers.some((token) => token.tag === 'modal' && !isNegative(token));
+    if (!first(action).verb || isPassive || isSupposed || say(deed).length > LONGEST_DEED)
+        return {};
+    const manner = helpers.flatMap((token) =>
+        token.tag === 'adv' ? [token.text] : isNegative(token) ? ['not'] : [],
+    );
+    const inForm = (form: 'base' | 'ing'): string =>
+        [...manner, say(inflect(action, form))].join(' ');
+    return { deed: say(deed), 'deed.base': inForm('base'), 'deed.ing': inForm('ing') };
+}
+
+/** A particular someone, unlike "people" or "every parent". */
+function isCharacter(noun: NounPhrase): boolean {
+    const isGeneral =
+        hasWord(noun.determiner, 'every', 'no', 'any', 'all', 'some') ||
+        (noun.determiner.length === 0 && noun.head.isPlural && first(noun.core).tag !== 'num');
+    return isAnimate(noun) && !isGeneral;
+}
+
+/** A thing that behaves like a person: "my printer hates me". */
+function isActingObject({ actor, predicate }: Clause): boolean {
+    const action = fromMainVerb(predicate);
+    const isWilful =
+        [
+            'judges',
+            'hides',
+            'steals',
+            'ignores',
+            'demands',
+            'haunts',
+            'argues',
+            'eats',
+            'pretends',
+            'waits',
+        ].includes(first(action).meaning ?? '') ||
+        ['hate', 'know', 'think', 'refuse', 'decide', 'want'].includes(
+            first(action).verb?.base ?? '',
+        );
+    return (
+        actor !== null &&
+        actor.determiner.length > 0 &&
+        isOneOf(actor, HANDHELD_KINDS, FIXED_KINDS, ['software']) &&
+        isWilful
+    );
+}
+
+function castSubject(clause: Clause): Casting | null {
+    const { actor, subject } = clause;
+    if (first(subject).sense?.cast === 'unseen') return SOMEONE;
+    const isAlone = !hasWord(subject, 'and') && !isSpeakers(clause);
+    return actor && isAlone && (isCharacter(actor) || isActingObject(clause))
+        ? castAs(actor)
+        : null;
+}
+
+/** The clause's subject with its deed, or else the first other character in the phrase. */
+export function findCast(phrase: Phrase, clause: Clause | null): Casting {
+    const subject = clause && castSubject(clause);
+    if (subject) return { ...subject, slots: { ...subject.slots, ...deedSlots(clause) } };
+    const other = nounPhrasesIn(phrase).find((noun) => {
+        const lead = at(phrase, noun.start - 1);
+        const isRole =
+            lead.tag === 'be' || isWord(lead, 'as', 'like', 'of') || lead.verb?.base === 'become';
+        const isKnown = clause
+            ? noun.determiner.length > 0 || isCue(noun.head, 'kin')
+            : hasWord(noun.determiner, 'my', 'our');
+        return isCharacter(noun) && noun.head.sense?.isListed && isKnown && !isRole;
+    });
+    return other ? castAs(other) : NOBODY;
+}

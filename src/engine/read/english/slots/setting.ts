@@ -1,0 +1,123 @@
+import { HANDHELD_KINDS, VENUE_KINDS, type BriefSlots } from '../../../brief';
+import { readClause } from '../syntax/clause';
+import { isOneOf, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import {
+    at,
+    capitalise,
+    first,
+    hasTag,
+    hasWord,
+    isCue,
+    isTag,
+    isWord,
+    say,
+    trim,
+    until,
+    type Phrase,
+} from '../words/token';
+import { labelOf, thingSlots } from './thing';
+
+const LONGEST_ASIDE = 48;
+
+function isBusinessName(noun: NounPhrase, lead: string): boolean {
+    const isNamed = noun.head.isName && !noun.core.some((token) => isCue(token, 'day', 'time'));
+    return isNamed && (isOneOf(noun, VENUE_KINDS) || (lead === 'at' && noun.kind !== 'software'));
+}
+
+function locationOf(noun: NounPhrase): string {
+    return capitalise(
+        say(
+            labelOf(noun).filter(
+                (token, index) => index > 0 || token.tag !== 'adj' || noun.core.length > 2,
+            ),
+        ),
+    );
+}
+
+/** Where it happens, where it could be filmed, and the business that it names. */
+export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots {
+    const slots: BriefSlots = {};
+    if (thing && isOneOf(thing, VENUE_KINDS, ['room']) && !thing.head.isPlural) {
+        slots.location = locationOf(thing);
+        if (thing.kind !== 'room') slots.venue = thingSlots(thing)['thing.the'];
+    }
+    for (const noun of nounPhrasesIn(phrase)) {
+        const lead = at(phrase, noun.start - 1);
+        const isBusiness = isBusinessName(noun, lead.low) && isWord(lead, 'at', 'from');
+        if (isBusiness) slots.venue ??= say(noun.tokens);
+        const isSomewhere =
+            isOneOf(noun, VENUE_KINDS, ['room']) &&
+            !noun.head.isPlural &&
+            (noun.determiner.length > 0 || lead.low === 'at');
+        const isInside =
+            isWord(lead, 'at', 'in', 'inside') ||
+            (lead.low === 'on' && /balcony|porch|patio|beach|terrace|farm/.test(noun.head.low));
+        if (
+            !(isBusiness || isSomewhere) ||
+            !(isInside || isWord(lead, 'behind', 'near', 'outside'))
+        )
+            continue;
+        slots['place.at'] ??= say([lead, ...noun.tokens]);
+        if (isInside) slots.location ??= locationOf(noun);
+        if (isInside && hasWord(noun.determiner, 'our') && noun.kind !== 'room')
+            slots.venue ??= say(noun.tokens);
+    }
+    return slots;
+}
+
+function asideFrom(phrase: Phrase, start: number): Phrase {
+    const words = trim(
+        until(
+            phrase.slice(start),
+            (token, index) => index > 0 && isTag(token, 'mark', 'sub', 'price'),
+        ),
+    );
+    return say(words).length > LONGEST_ASIDE ? [] : words;
+}
+
+export function findAudience(phrase: Phrase): string | undefined {
+    const noun = nounPhrasesIn(phrase).find(
+        ({ start, kind, head, determiner }) =>
+            isWord(at(phrase, start - 1), 'for') &&
+            kind === 'person' &&
+            head.isPlural &&
+            determiner.length === 0,
+    );
+    if (!noun) return undefined;
+    const isNarrowed =
+        isWord(at(phrase, noun.end), 'who', 'with', 'that', 'over', 'under', 'without') ||
+        noun.head.low === 'people';
+    return say(isNarrowed ? asideFrom(phrase, noun.start) : noun.tokens) || undefined;
+}
+
+export function findCondition(phrase: Phrase): string | undefined {
+    const start = phrase.findIndex(
+        (token, index) =>
+            token.low === 'if' &&
+            isWord(at(phrase, index + 1), 'you', 'your') &&
+            !isTag(at(phrase, index - 1), 'verb', 'wh', 'adv', 'prep'),
+    );
+    const condition = start < 0 ? [] : asideFrom(phrase, start);
+    const isWhole = condition.length < phrase.length && readClause(condition.slice(1)) !== null;
+    return isWhole ? say(condition) : undefined;
+}
+
+/** What a task is done with: "with a hair dryer", "using only foil". */
+export function findTool(task: Phrase): string | undefined {
+    const tool = nounPhrasesIn(task).find((noun) => {
+        const isSole = isWord(at(task, noun.start - 1), 'just', 'only');
+        const lead = at(task, noun.start - (isSole ? 2 : 1));
+        const isInstrument =
+            isSole ||
+            lead.low === 'using' ||
+            (first(task).meaning !== 'makes' &&
+                isOneOf(noun, ['tool', 'kitchenware', 'goods', 'gadget', 'paper', 'appliance']));
+        return (
+            isWord(lead, 'with', 'using') &&
+            isInstrument &&
+            isOneOf(noun, HANDHELD_KINDS, ['appliance']) &&
+            !hasTag(task.slice(noun.end, noun.end + 1), 'conj')
+        );
+    });
+    return tool && say(tool.tokens);
+}

@@ -1,0 +1,112 @@
+import type { BriefSlots } from '../../../brief';
+import { sayToCreator } from '../syntax/secondPerson';
+import {
+    at,
+    first,
+    hasTag,
+    inGroup,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    say,
+    trim,
+    until,
+    type Phrase,
+    type Token,
+} from '../words/token';
+import { durationAt } from './span';
+
+/** Beyond this, modifiers are dropped from the end where the rest stays true. */
+const COMFORTABLE_TASK = 30;
+const LONGEST_TASK = 64;
+
+/** Puts a verb phrase's verbs, also those joined by "and", into another form. */
+export function inflect(action: Phrase, form: 'base' | 'ing'): Phrase {
+    const verb = first(action).verb;
+    const own = until(
+        action,
+        (token, index) =>
+            index > 0 &&
+            (isTag(token, 'sub', 'wh') ||
+                isWord(token, 'i', 'he', 'she', 'we', 'they') ||
+                (token.tag === 'to' && verb?.form === 'base')),
+    );
+    return action.map((token, index) => {
+        const isJoined =
+            index < own.length &&
+            token.tag === 'verb' &&
+            at(action, index - 1).tag === 'conj' &&
+            token.verb?.form === verb?.form;
+        return token.verb && (index === 0 || isJoined)
+            ? { ...token, text: token.verb[form] }
+            : token;
+    });
+}
+
+function endsTask(action: Phrase, index: number): boolean {
+    const [token, next] = [at(action, index), at(action, index + 1)];
+    if (isTag(token, 'mark', 'sub') || isWord(token, 'but', 'then') || token.cues.routine === 2)
+        return true;
+    if (isWord(token, 'when', 'until')) return index > 1;
+    if (token.tag === 'conj')
+        return (
+            index > 1 &&
+            (isTag(next, 'verb', 'pron', 'adv', 'be', 'modal') ||
+                action.slice(index).some((word) => word.isFinite))
+        );
+    if (isWord(token, 'for', 'in', 'after', 'under', 'on'))
+        return (
+            durationAt(action, index + 1) !== null ||
+            (hasTag(action.slice(index + 1, index + 3), 'price') && !isTag(next, 'det', 'poss'))
+        );
+    if (isWord(token, 'last', 'next', 'this'))
+        return isCue(next, 'time', 'day') && !isTag(at(action, index - 1), 'det', 'poss', 'prep');
+    return isWord(token, 'today', 'yesterday', 'tomorrow', 'tonight');
+}
+
+function canCutAt(action: Phrase, token: Token, index: number): boolean {
+    const before = at(action, index - 1);
+    if (before.tag !== 'noun' || isCue(before, 'vague')) return false;
+    if (token.tag === 'wh' || isWord(token, 'i', 'we', 'you')) return true;
+    const isFirstPlace = !hasTag(action.slice(0, index), 'prep', 'to');
+    const isNeeded =
+        inGroup(first(action), 'needsPlace') &&
+        isFirstPlace &&
+        !isWord(token, 'without', 'before', 'after', 'during', 'by', 'like') &&
+        first(action).verb?.base !== 'make';
+    return (
+        token.tag === 'prep' &&
+        !isWord(token, 'of', 'than', 'as', 'into', 'about') &&
+        !isNeeded &&
+        !hasTag(action.slice(0, index), 'wh')
+    );
+}
+
+/** The verb and what it needs, short enough to say. Empty when there is no such phrase. */
+export function shortAction(action: Phrase): Phrase {
+    if (first(action).tag !== 'verb' && !isWord(first(action), 'be')) return [];
+    let words = trim(until(action, (_, index) => index > 0 && endsTask(action, index)));
+    while (say(words).length > COMFORTABLE_TASK) {
+        const current = words;
+        const cut = current.findLastIndex((token, index) => canCutAt(current, token, index));
+        if (cut < 0) break;
+        words = current.slice(0, cut);
+    }
+    const isCutShort =
+        isTag(last(words), 'det', 'poss', 'to') ||
+        (words.length === 1 &&
+            (inGroup(first(words), 'reports') || inGroup(first(words), 'needsPlace')));
+    if (isCutShort) words = until(action, (token) => token.tag === 'mark');
+    return say(words).length > LONGEST_TASK ? [] : words;
+}
+
+export function taskSlots(task: Phrase): BriefSlots {
+    if (task.length === 0) return {};
+    const base = inflect(task, 'base');
+    return {
+        task: say(base),
+        'task.ing': say(inflect(task, 'ing')).replace(/^be\b/, 'being'),
+        'task.you': sayToCreator(base),
+    };
+}

@@ -1,0 +1,147 @@
+import indefinite from 'indefinite';
+
+import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots } from '../../../brief';
+import {
+    isAnimate,
+    isOneOf,
+    isSubstantial,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
+import { sayToCreator } from '../syntax/secondPerson';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    say,
+    type Phrase,
+} from '../words/token';
+
+/** Leaves room for a few more words in a hook. */
+const LONGEST_THING = 26;
+
+function isMass({ head }: NounPhrase): boolean {
+    const isActivity =
+        head.verb?.form === 'ing' &&
+        (!head.sense?.isListed || ['skill', 'service', 'class'].includes(head.sense.kind));
+    return (
+        isCue(head, 'mass') ||
+        isActivity ||
+        (/(?:ness|ism|ology)$/.test(head.low) && !head.sense?.isListed)
+    );
+}
+
+function isProperName({ core, head, determiner }: NounPhrase, isProduct: boolean): boolean {
+    return head.isName && first(core).isName && determiner.length === 0 && !isProduct;
+}
+
+/** The words that name the thing: no price, count or "new", and few enough to say. */
+export function labelOf({ core, head }: NounPhrase): Phrase {
+    let words = core.filter(
+        (token, index) =>
+            token.tag !== 'price' &&
+            !(isWord(token, 'new', 'own', 'brand-new') && !token.isName) &&
+            !(token.cues.new === 2 && index === 0),
+    );
+    const isCounted =
+        first(words).tag === 'num' &&
+        (head.isPlural || first(words).low === 'one') &&
+        !(isCue(at(words, 1), 'unit', 'measure') && words.length > 2);
+    if (isCounted) words = words.slice(1);
+    while (
+        say(words).length > LONGEST_THING &&
+        words.indexOf(head) >= Math.max(2, head.nounLength) &&
+        !first(words).isName
+    ) {
+        const pair =
+            first(words).tag === 'num' ||
+            at(words, 1).tag === 'conj' ||
+            at(words, 1).nounLength === 2;
+        words = words.slice(pair ? 2 : 1);
+    }
+    return words.length > 0 ? words : core;
+}
+
+/** The head noun, whole if it is a compound or a name. */
+export function headOf(noun: NounPhrase): Phrase {
+    const { core, head } = noun;
+    if (head.isName) return core.slice(core.findIndex((token) => token.isName));
+    const end = core.indexOf(head) + 1;
+    return end < core.length ? labelOf(noun) : core.slice(Math.max(0, end - head.nounLength), end);
+}
+
+export function withArticle(words: string): string {
+    return `${indefinite(words.split(' ')[0] ?? '', { articleOnly: true, numbers: 'colloquial' })} ${words}`;
+}
+
+export function thingSlots(noun: NounPhrase): BriefSlots {
+    const { determiner, head } = noun;
+    const label = labelOf(noun);
+    const [thing, short] = [say(label), say(headOf(noun))];
+    const isCountable = hasWord(determiner, 'a', 'an') || !isMass(noun);
+    const isIdea = !isCountable && determiner.length === 0 && isOneOf(noun, ['abstract', 'skill']);
+    if (isIdea || isProperName(noun, isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS))) {
+        return {
+            thing,
+            'thing.the': thing,
+            'thing.this': thing,
+            'thing.a': thing,
+            'thing.short': thing,
+            'thing.you': thing,
+        };
+    }
+    const isOwned =
+        last(determiner).tag === 'poss' && !isWord(last(determiner), 'his', 'her', 'their', 'its');
+    const [owner, yours] = isOwned ? [say(determiner), sayToCreator(determiner)] : ['the', 'the'];
+    const isUnique =
+        hasCue(label.slice(0, 1), 'superlative') ||
+        (first(label).tag === 'adj' &&
+            first(label).low.endsWith('est') &&
+            first(label).low !== 'honest');
+    const the = `${owner} ${thing}`;
+    const any = head.isPlural || !isCountable ? thing : withArticle(thing);
+    return {
+        thing,
+        'thing.the': the,
+        'thing.this': `${head.isPlural ? 'these' : 'this'} ${isUnique ? short : thing}`,
+        'thing.a': isUnique ? the : any,
+        'thing.short': `${owner} ${short}`,
+        'thing.you': `${yours} ${short}`,
+    };
+}
+
+/** The thing as something to talk about: "my sofa", "linen aprons", "the night market". */
+export function topicOf(noun: NounPhrase): string {
+    const slots = thingSlots(noun);
+    const isGeneral = noun.determiner.length === 0 && (noun.head.isPlural || isMass(noun));
+    return (
+        (isGeneral || (hasWord(noun.determiner, 'a', 'an') && !hasTag(noun.determiner, 'poss'))
+            ? slots['thing.a']
+            : slots['thing.the']) ?? ''
+    );
+}
+
+/** The first noun phrase that is neither a character nor a mere circumstance. */
+export function findThing(phrase: Phrase): NounPhrase | null {
+    const nouns = nounPhrasesIn(phrase).filter(
+        (noun) =>
+            isSubstantial(noun) &&
+            !isAnimate(noun) &&
+            !isWord(at(phrase, noun.start - 1), 'without', 'like', 'than', 'as'),
+    );
+    const isObject = (noun: NounPhrase): boolean => isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS);
+    const isCircumstance = (noun: NounPhrase): boolean =>
+        isTag(at(phrase, noun.start - 1), 'prep', 'to') &&
+        !isWord(at(phrase, noun.start - 1), 'about', 'of');
+    return (
+        nouns.find((noun) => !isCircumstance(noun)) ??
+        nouns.find((noun) => isObject(noun) && noun.kind !== 'room') ??
+        null
+    );
+}

@@ -1,0 +1,135 @@
+import type { ObjectKind } from '../../../brief';
+import { at, first, isCue, isTag, isWord, last, type Phrase, type Token } from '../words/token';
+
+export interface NounPhrase {
+    tokens: Phrase;
+    /** "the", "my" or "my dad's". */
+    determiner: Phrase;
+    /** Everything after the determiner. */
+    core: Phrase;
+    head: Token;
+    kind: ObjectKind;
+    /** Where it stands in the phrase that it was read from. */
+    start: number;
+    end: number;
+}
+
+const FOOD_KINDS: (ObjectKind | undefined)[] = ['dish', 'bread', 'cake', 'snack', 'drink'];
+
+function continuesPhrase(phrase: Phrase, index: number, start: number): boolean {
+    const [before, token, next] = [at(phrase, index - 1), at(phrase, index), at(phrase, index + 1)];
+    const followsNoun = index > start && before.tag === 'noun';
+    switch (token.tag) {
+        case 'noun':
+            return !(
+                followsNoun &&
+                isCue(token, 'day', 'unit') &&
+                (token.isName || next.tag === 'num') &&
+                !before.isName
+            );
+        case 'adj':
+            return !(followsNoun && isWord(token, 'last', 'next'));
+        case 'num':
+            return !followsNoun || (before.isName && !isCue(before, 'day'));
+        case 'price':
+            return !followsNoun;
+        case 'poss':
+            return token.low === "'s";
+        case 'adv':
+            return !followsNoun && next.tag === 'adj' && index > start;
+        case 'conj':
+            return index > start && isWord(token, 'and', '&') && joinsModifiers(phrase, index);
+        default:
+            return false;
+    }
+}
+
+/** "Black and white film" and "salt and pepper squid" are one thing each. */
+function joinsModifiers(phrase: Phrase, index: number): boolean {
+    const [before, next] = [at(phrase, index - 1), at(phrase, index + 1)];
+    if (before.tag === 'adj') return next.tag === 'adj';
+    if (before.isName) return next.isName && at(phrase, index).low === '&';
+    return (
+        !before.isPlural &&
+        next.tag === 'noun' &&
+        !next.isInCompound &&
+        at(phrase, index + 2).tag === 'noun' &&
+        at(phrase, index - 2).tag !== 'noun'
+    );
+}
+
+function kindOf(core: Phrase, head: Token): ObjectKind {
+    const served = at(core, core.indexOf(head) - 1);
+    if (isCue(head, 'venueHead') && head.nounLength === 1) {
+        if (FOOD_KINDS.includes(served.sense?.kind))
+            return served.sense?.kind === 'dish' || head.low === 'bar' ? 'eatery' : 'cafe';
+        if (served.isName && isWord(head, 'place', 'spot', 'joint')) return 'eatery';
+    }
+    if (head.isName)
+        return (
+            core.findLast((token) => token.isName && token.sense?.isListed)?.sense?.kind ??
+            'unknown'
+        );
+    return head.sense?.kind ?? (head.verb?.form === 'ing' ? 'abstract' : 'unknown');
+}
+
+/** The noun phrase that starts at a token, without any modifiers after its head. */
+export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
+    let coreStart = start;
+    while (isTag(at(phrase, coreStart), 'det', 'poss')) coreStart++;
+    let end = coreStart;
+    while (continuesPhrase(phrase, end, start)) end++;
+    const isHead = (index: number): boolean =>
+        at(phrase, index).tag === 'noun' ||
+        (at(phrase, index).tag === 'num' && at(phrase, index - 1).isName && index > coreStart);
+    while (end > coreStart && !isHead(end - 1)) end--;
+    if (end === coreStart) return null;
+    for (let index = coreStart; index < end; index++) {
+        if (at(phrase, index).tag === 'poss') coreStart = index + 1;
+    }
+    const words = phrase.slice(coreStart, end);
+    const head = words.findLast((token) => token.tag === 'noun') ?? last(words);
+    const contents =
+        isCue(head, 'container') && isWord(at(phrase, end), 'of')
+            ? nounPhraseAt(phrase.slice(end + 1, end + 5))
+            : null;
+    if (contents) end += 1 + contents.end;
+    return {
+        tokens: phrase.slice(start, end),
+        determiner: phrase.slice(start, coreStart),
+        core: phrase.slice(coreStart, end),
+        head,
+        kind: contents?.kind ?? kindOf(words, head),
+        start,
+        end,
+    };
+}
+
+export function nounPhrasesIn(phrase: Phrase): NounPhrase[] {
+    const found: NounPhrase[] = [];
+    for (let index = 0; index < phrase.length; index++) {
+        const noun = nounPhraseAt(phrase, index);
+        if (!noun) continue;
+        found.push(noun);
+        index = noun.end - 1;
+    }
+    return found;
+}
+
+export function isAnimate({ kind }: NounPhrase): boolean {
+    return kind === 'person' || kind === 'pet';
+}
+
+export function isOneOf(noun: NounPhrase, ...kinds: (readonly ObjectKind[])[]): boolean {
+    return kinds.some((group) => group.includes(noun.kind));
+}
+
+/** Not a time, a sum or a word like "stuff", and not denied ("no parking"). */
+export function isSubstantial({ head, core, determiner, kind }: NounPhrase): boolean {
+    if (isWord(first(determiner), 'no', 'any')) return false;
+    if (kind === 'eatery' || kind === 'cafe' || head.nounLength > 1) return true;
+    return (
+        !isCue(head, 'time', 'unit', 'day', 'currency') &&
+        !(isCue(head, 'vague') && last(core) === head)
+    );
+}

@@ -1,0 +1,87 @@
+import {
+    at,
+    first,
+    hasTag,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    trim,
+    type Phrase,
+    type Token,
+} from '../words/token';
+import { isCommand, readClause } from './clause';
+
+/** The words between two punctuation marks. */
+export interface Part {
+    tokens: Phrase;
+    /** The mark before it, and the mark after it. */
+    opener: Token;
+    closer: Token;
+}
+
+const BREAKS = '.!?…:;,-–—|()[]{}»>→•·/~=';
+
+function isBreak(tokens: Phrase, index: number): boolean {
+    const [before, token, next] = [at(tokens, index - 1), at(tokens, index), at(tokens, index + 1)];
+    const isNumbering =
+        /^\d$/.test(token.low) &&
+        (next.low === ')' ||
+            (next.low === '.' &&
+                tokens.some(
+                    (other, place) => other.low === '2' && at(tokens, place + 1).low === '.',
+                ))) &&
+        before.tag !== 'prep' &&
+        index + 2 < tokens.length;
+    return isNumbering || (token.tag === 'mark' && BREAKS.includes(token.low));
+}
+
+/** A comma inside one thought: "a soft, warm scarf", "if you rent, ask", "my aunt, who sews". */
+function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
+    if (part.opener.low !== ',') return false;
+    const opener = first(earlier.tokens);
+    if (isWord(first(part.tokens), 'who', 'which', 'because')) return true;
+    const isAdjectives =
+        last(earlier.tokens).tag === 'adj' &&
+        !hasTag(earlier.tokens.slice(-2), 'noun', 'be', 'verb', 'adv', 'pron');
+    if (isAdjectives && isFirst && first(part.tokens).tag === 'adj') return true;
+    const isLeadIn =
+        isTag(opener, 'sub', 'to') ||
+        isWord(opener, 'when', 'after', 'before', 'instead') ||
+        (isFirst &&
+            (opener.tag === 'prep' ||
+                (isWord(opener, 'every') && isCue(at(earlier.tokens, 1), 'time', 'day'))));
+    return (
+        isLeadIn &&
+        !hasTag(earlier.tokens, 'mark') &&
+        (isCommand(part.tokens) || readClause(part.tokens) !== null)
+    );
+}
+
+export function joinParts(earlier: Part, later: Part): Part {
+    return {
+        ...earlier,
+        tokens: [...earlier.tokens, later.opener, ...later.tokens],
+        closer: later.closer,
+    };
+}
+
+export function splitParts(tokens: Phrase): Part[] {
+    const parts: Part[] = [];
+    let start = 0;
+    for (let index = 0; index <= tokens.length; index++) {
+        if (index < tokens.length && !isBreak(tokens, index)) continue;
+        const part = {
+            tokens: trim(tokens.slice(start, index)),
+            opener: at(tokens, start - 1),
+            closer: at(tokens, index),
+        };
+        start = index + 1;
+        if (part.tokens.length === 0) continue;
+        const earlier = parts.at(-1);
+        if (earlier && belongsTo(part, earlier, parts.length === 1))
+            parts.splice(-1, 1, joinParts(earlier, part));
+        else parts.push(part);
+    }
+    return parts;
+}

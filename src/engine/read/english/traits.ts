@@ -1,0 +1,124 @@
+import type { Fact, Meaning, Trait } from '../../brief';
+import type { Draft } from './forms/draft';
+import type { Idea } from './idea';
+import type { Cue } from './lexicon';
+import { actionOf, innerAction, isPast, isSpeakers } from './syntax/clause';
+import { nounPhrasesIn } from './syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasCue,
+    hasWord,
+    isCue,
+    isNegative,
+    isVerb,
+    isWord,
+    type Phrase,
+} from './words/token';
+
+const INVITES_CUSTOM =
+    /\b(?:free|off|book|order|dm|code|shipping|ships|apply|sign up|link|left|launch)/i;
+
+function affirms(phrase: Phrase, cue: Cue): boolean {
+    return phrase.some(
+        (token, index) =>
+            token.cues[cue] &&
+            !token.isName &&
+            !phrase.slice(Math.max(0, index - 3), index).some(isNegative),
+    );
+}
+
+function isOwner({ opening }: Idea, { form, thing }: Draft, facts: Fact[]): boolean {
+    const ownsBusiness = nounPhrasesIn(opening).some(
+        (noun) =>
+            noun.determiner.length === 1 &&
+            hasWord(noun.determiner, 'my', 'our') &&
+            isCue(noun.head, 'business') &&
+            !hasCue(noun.core, 'praise') &&
+            !hasWord(noun.core, 'local', 'order'),
+    );
+    if (form !== 'thing' && form !== 'service') return ownsBusiness;
+    const hasOffer = facts.some(
+        ({ kind, text }) => kind === 'terms' && (form === 'service' || INVITES_CUSTOM.test(text)),
+    );
+    const isPriced = facts.some(({ kind }) => kind === 'price');
+    const isShopBrief =
+        isPriced &&
+        !hasWord(opening, 'i') &&
+        !facts.some(({ kind }) => kind === 'drawback') &&
+        (facts.length > 1 || form === 'service');
+    return (
+        ownsBusiness ||
+        hasWord(opening, 'our', 'we') ||
+        hasOffer ||
+        isShopBrief ||
+        (form === 'service' && hasWord(thing?.determiner ?? [], 'my') && facts.length > 0)
+    );
+}
+
+/** A phone can die without anyone grieving. */
+function tellsOfDeath(phrase: Phrase): boolean {
+    return phrase.some((token, index) => {
+        const isMourned = (near: number): boolean =>
+            at(phrase, near).sense?.cast !== undefined ||
+            isWord(at(phrase, near), 'he', 'she', 'who');
+        if (token.verb?.base === 'die' || token.low === 'dead')
+            return [index - 2, index - 1, index + 1].some(
+                (near) =>
+                    (isMourned(near) && at(phrase, near + 1).low !== "'s") ||
+                    (isMourned(near) && near > index),
+            );
+        return (
+            token.verb?.base === 'lose' &&
+            ['family', 'partner'].includes(at(phrase, index + 2).sense?.cast ?? '') &&
+            at(phrase, index + 3).low !== "'s"
+        );
+    });
+}
+
+export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
+    const { main, opening, twist } = idea;
+    const { clause, thing, form } = draft;
+    const whole = [...opening, ...twist];
+    const isAgainst =
+        form !== 'list' && !draft.isAsked && form !== 'howto' && affirms(opening, 'against');
+    const holds: Partial<Record<Trait, boolean | null>> = {
+        owner: isOwner(idea, draft, facts),
+        me: clause ? isSpeakers(clause) : hasWord(main, 'i'),
+        you: clause && isWord(first(clause.subject), 'you'),
+        past: clause && form !== 'whatif' && isPast(clause),
+        future:
+            hasCue(clause ? clause.predicate.slice(0, 2) : [], 'future') ||
+            (main.some((token) => token.cues.future && token.tag !== 'modal') &&
+                !(clause && isPast(clause)) &&
+                form !== 'situation'),
+        habit:
+            hasCue(main, 'habit') ||
+            main.some(
+                (token, index) => token.verb?.base === 'keep' && isVerb(at(main, index + 1), 'ing'),
+            ),
+        secret: hasCue(opening, 'secret'),
+        against: isAgainst,
+        praise:
+            !isAgainst &&
+            !draft.traits?.includes('against') &&
+            !draft.isAsked &&
+            affirms(
+                opening.filter(
+                    (_, index) => !isWord(at(opening, index + 1), 'friend', 'man', 'way'),
+                ),
+                'praise',
+            ),
+        sensitive: hasCue(whole, 'sensitive') || tellsOfDeath(whole),
+        advice: idea.hint === 'advice',
+        new: affirms(thing ? main.slice(0, main.indexOf(thing.head) + 1) : [], 'new'),
+        plural: thing?.head.isPlural && !(thing.head.isName && !thing.head.sense),
+    };
+    return (Object.keys(holds) as Trait[]).filter((trait) => holds[trait]);
+}
+
+export function findMeaning({ clause, task }: Draft): Meaning | null {
+    if (clause && isNegative(first(clause.subject))) return null;
+    const action = clause ? actionOf(clause.predicate) : (task ?? []);
+    return first(action).meaning ?? first(innerAction(action)).meaning ?? null;
+}

@@ -1,0 +1,122 @@
+import type { Lex } from './idea';
+import { isPast, readClause } from './syntax/clause';
+import { isAnimate, nounPhraseAt, type NounPhrase } from './syntax/nounPhrase';
+import {
+    at,
+    findCue,
+    first,
+    inGroup,
+    isTag,
+    isWord,
+    last,
+    skip,
+    trim,
+    until,
+    type Phrase,
+} from './words/token';
+
+export interface Told {
+    opening: Phrase;
+    /** A whole clause, or empty. */
+    twist: Phrase;
+}
+
+function definite({ determiner, core, head }: NounPhrase, lex: Lex): Phrase {
+    const needsThe =
+        isWord(first(determiner), 'a', 'an') || (determiner.length === 0 && !head.isName);
+    return [...(needsThe ? lex('the') : determiner), ...core];
+}
+
+/** Makes a clause of a character whose only verb went to the twist. */
+function introduce(subject: Phrase, actor: NounPhrase, lex: Lex): Phrase {
+    const relative = skip(subject.slice(actor.end), (token) => token.tag === 'wh');
+    if (first(skip(relative, (token) => token.tag === 'adv')).isFinite)
+        return [...actor.tokens, ...relative];
+    const lacksObject =
+        isTag(last(relative), 'verb', 'prep', 'to') && first(relative).tag !== 'prep';
+    if (lacksObject && readClause(relative)) return [...relative, ...definite(actor, lex)];
+    return [...subject, ...lex(actor.head.isPlural ? 'have a secret' : 'has a secret')];
+}
+
+/** "The cleaner is actually the owner", or "turns out to be". */
+function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
+    const clause = readClause(tokens);
+    if (!clause?.actor || clause.subject.some((token) => token.tag === 'mark')) return null;
+    const { actor, subject, predicate, finite } = clause;
+    const turnsOut = finite.cues.twist !== undefined && isWord(at(predicate, 3), 'be');
+    const isUnmasked =
+        finite.tag === 'be' &&
+        isWord(at(predicate, 1), 'actually', 'secretly', 'really') &&
+        isAnimate(actor);
+    const truth = predicate.slice(turnsOut ? 4 : 2);
+    if (!turnsOut && !(isUnmasked && isTag(first(truth), 'det', 'poss', 'num'))) return null;
+    const [present, past] = actor.head.isPlural ? ['are', 'were'] : ['is', 'was'];
+    const be = lex(isPast(clause) ? past : present);
+    return {
+        opening: introduce(subject, actor, lex),
+        twist: [...definite(actor, lex), ...be, ...truth],
+    };
+}
+
+function splitAtCue(tokens: Phrase, lex: Lex): Told | null {
+    const cue = findCue(tokens, 'twist');
+    if (!cue) return null;
+    const marker = tokens.slice(cue.start, cue.end);
+    if (marker.length === 1 && at(tokens, cue.end).low !== ':') return null;
+    const opening = trim(tokens.slice(0, cue.start));
+    const reveal = trim(skip(tokens.slice(cue.end), (token) => isWord(token, 'that')));
+    if (opening.length < 2) return null;
+    if (readClause(reveal)) return { opening, twist: reveal };
+    const clause = readClause(opening);
+    const be = clause && isPast(clause) ? ' was' : "'s";
+    if (isWord(at(reveal, 1), 'be')) {
+        const lead = last(opening);
+        const subject = isWord(lead, 'he', 'she') ? lead.low : 'it';
+        return {
+            opening: isTag(lead, 'pron', 'wh') ? trim(opening.slice(0, -1)) : opening,
+            twist: [...lex(subject + be), ...reveal.slice(2)],
+        };
+    }
+    if (!nounPhraseAt(reveal)) return null;
+    return {
+        opening,
+        twist: [
+            ...lex((isWord(last(marker), 'find', 'discover') ? 'there' : 'it') + be),
+            ...reveal,
+        ],
+    };
+}
+
+/** "I thought…, but…", and a story whose last sentence says who or what it really was. */
+function splitAtCorrection(tokens: Phrase): Told | null {
+    const clause = readClause(until(tokens, (token) => token.low === '.'));
+    if (!clause) return null;
+    const believed =
+        inGroup(clause.finite, 'reports') &&
+        inGroup(clause.finite, 'states') &&
+        (isPast(clause) || !isWord(first(clause.subject), 'i'));
+    const isStory = clause.actor
+        ? isAnimate(clause.actor)
+        : !isWord(first(clause.subject), 'i', 'we', 'you', 'it', 'this');
+    const words = trim(tokens);
+    const index = words.findLastIndex(
+        (token) => isWord(token, '.', '…', 'but') || (believed && token.low === ','),
+    );
+    const twist = words.slice(index + 1);
+    const reveal = index > 0 ? readClause(twist) : null;
+    if (!reveal) return null;
+    const unmasks =
+        reveal.finite.tag === 'be' &&
+        (at(words, index).low !== 'but' || twist.some((token) => token.low === 'actually'));
+    return believed || (isStory && unmasks)
+        ? { opening: trim(words.slice(0, index)), twist }
+        : null;
+}
+
+export function splitTwist(tokens: Phrase, lex: Lex): Told {
+    return (
+        splitIdentity(tokens, lex) ??
+        splitAtCue(tokens, lex) ??
+        splitAtCorrection(tokens) ?? { opening: tokens, twist: [] }
+    );
+}

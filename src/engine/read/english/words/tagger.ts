@@ -1,0 +1,126 @@
+import { at, inGroup, isCue, isTag, isWord, type Phrase, type Tag, type Token } from './token';
+import { canBeSubject, looksNominal, readsAsVerb, type Position } from './verbOrNoun';
+
+/** "'s" is "is" in "it's" and "dad's making a mess", and an owner in "dad's shed". */
+function tagOfApostropheS({ before, next, token, tokens, index }: Position): Tag {
+    if (token.isName || token.isInCompound) return 'noun';
+    if (before.tag !== 'noun') return /one$|body$/.test(before.low) && next.sense ? 'poss' : 'be';
+    const isActing =
+        next.verb?.form === 'ing' &&
+        isTag(at(tokens, index + 2), 'det', 'poss', 'to') &&
+        !next.sense?.isListed;
+    if (isActing || isTag(next, 'det', 'poss') || isWord(next, 'not', 'been', 'got')) return 'be';
+    return isTag(next, 'noun', 'num', 'price', 'quote') ? 'poss' : 'noun';
+}
+
+function tagOfNonVerb({ token, before, next, tokens, index }: Position): Tag {
+    const classes = token.classes.replace('v', '');
+    const isInPhrase = isTag(before, 'det', 'poss', 'adj', 'num');
+    const goesOn = looksNominal(next) || isTag(next, 'num', 'price');
+    if (classes === 'r' || (classes.startsWith('r') && !isInPhrase && !goesOn)) return 'adv';
+    if (token.verb?.form === 'ing' && (classes !== 'a' || (!goesOn && before.tag !== 'be')))
+        return 'noun';
+    if (token.verb?.form === 'past' || token.verb?.form === 'done')
+        return classes.startsWith('n') ? 'noun' : 'adj';
+    if (!classes.includes('a')) return 'noun';
+    if (!classes.includes('n')) return 'adj';
+    const isPredicate = before.tag === 'be' || at(tokens, index - 1).tag === 'adv';
+    if (isPredicate && !goesOn) return 'adj';
+    if (classes.startsWith('n')) return 'noun';
+    return !goesOn && (token.sense?.isListed || (isInPhrase && !isTag(next, 'mark', 'conj')))
+        ? 'noun'
+        : 'adj';
+}
+
+function tagOf(position: Position): Tag {
+    const { token, before, next } = position;
+    if (token.low === "'s") return tagOfApostropheS(position);
+    if (token.isName || token.isInCompound) return 'noun';
+    if (isCue(token, 'number') && !token.isPlural)
+        return token.low === 'one' && !looksNominal(next) ? 'noun' : 'num';
+    if (token.low === 'her' && !looksNominal(next)) return 'pron';
+    if (token.low === 'like' && !position.clauseVerb && canBeSubject(before)) return 'verb';
+    if (token.low === 'like' && before.tag === 'modal') return 'verb';
+    if (
+        token.low === 'that' &&
+        looksNominal(next) &&
+        isTag(before, 'edge', 'prep', 'verb', 'be') &&
+        !inGroup(before, 'reports')
+    )
+        return 'det';
+    if (token.low === 'so' && /^[ar]/.test(next.classes)) return 'adv';
+    if (isWord(token, 'this', 'these') && isTag(next, 'be', 'modal', 'edge', 'mark', 'prep'))
+        return 'pron';
+    if (isWord(token, 'back', 'can', 'will') && isTag(before, 'det', 'poss')) return 'noun';
+    if (
+        isWord(token, 'may', 'am') &&
+        (before.tag === 'num' || next.tag === 'num' || before.low === 'in') &&
+        before.tag !== 'pron'
+    )
+        return 'noun';
+    if (token.tag !== 'noun') return token.tag;
+    return readsAsVerb(position) ? 'verb' : tagOfNonVerb(position);
+}
+
+/** "Mugs made in Leeds" has no tense, and "my oven died at six" has. */
+function isTenselessPast({ token, before, next, tokens, index, clauseVerb }: Position): boolean {
+    if (isTag(before, 'edge', 'mark'))
+        return isTag(next, 'prep', 'edge', 'mark') || isCue(next, 'day');
+    if (before.tag !== 'noun' || isTag(next, 'det', 'poss', 'pron')) return false;
+    if (clauseVerb || isWord(next, 'by')) return true;
+    if (before.sense?.cast)
+        return isWord(token, 'named', 'called', 'dressed') && next.tag !== 'edge';
+    const isDefinite = tokens
+        .slice(Math.max(0, index - 4), index)
+        .some((word) => isWord(word, 'my', 'the', 'our', 'his', 'her'));
+    return (
+        !isDefinite ||
+        (next.tag === 'prep' && (token.meaning === 'makes' || inGroup(token, 'instructs')))
+    );
+}
+
+function hasTense(position: Position): boolean {
+    const { token, before, clauseVerb, lastVerb } = position;
+    if (token.tag === 'modal') return true;
+    if (token.tag === 'be') return !isWord(token, 'be', 'been', 'being');
+    const form = token.verb?.form;
+    if (token.tag !== 'verb' || form === 'ing' || form === 'done') return false;
+    if (isTag(before, 'to', 'modal', 'be')) return false;
+    if (before.tag === 'verb') return form === 's';
+    if (before.tag === 'conj') return lastVerb?.isFinite ?? true;
+    if (form === 'past') return !isTenselessPast(position);
+    return form === 's' || !clauseVerb;
+}
+
+function startsClause(token: Token, next: Token): boolean {
+    if (
+        isTag(token, 'mark', 'sub', 'wh') ||
+        isWord(token, 'i', 'we', 'he', 'she', 'they', 'but', 'then', 'until')
+    )
+        return true;
+    const isJoint =
+        token.tag === 'conj' ||
+        isWord(token, 'before', 'after', 'since') ||
+        (token.tag === 'verb' && inGroup(token, 'reports') && token.meaning !== 'finds');
+    return (
+        (isJoint && isTag(next, 'det', 'poss', 'pron')) ||
+        (token.tag === 'noun' && canBeSubject(next))
+    );
+}
+
+/** Settles each word's class from left to right. */
+export function tagTokens(tokens: Phrase): void {
+    let before = at(tokens, -1);
+    let clauseVerb: Token | null = null;
+    let lastVerb: Token | null = null;
+    tokens.forEach((token, index) => {
+        const next = at(tokens, index + 1);
+        const position = { tokens, index, token, before, next, clauseVerb, lastVerb };
+        token.tag = tagOf(position);
+        token.isFinite = hasTense(position);
+        if (token.low === "'s" && token.tag === 'noun') token.isName = before.isName;
+        if (isTag(token, 'verb', 'be', 'modal')) clauseVerb = lastVerb = token;
+        if (startsClause(token, next)) clauseVerb = null;
+        if (token.tag !== 'adv') before = token;
+    });
+}

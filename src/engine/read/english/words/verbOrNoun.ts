@@ -1,0 +1,270 @@
+import { at, inGroup, isCue, isTag, isWord, until, type Phrase, type Token } from './token';
+
+/** A word that could be a verb. Tokens after it have only their dictionary tags so far. */
+export interface Position {
+    tokens: Phrase;
+    index: number;
+    token: Token;
+    /** The nearest token before it that is not an adverb. */
+    before: Token;
+    next: Token;
+    /** The verb that this clause already has. */
+    clauseVerb: Token | null;
+    /** The latest verb of any clause. */
+    lastVerb: Token | null;
+}
+
+const LOOK_AHEAD = 8;
+
+export function canBeSubject(token: Token): boolean {
+    return token.tag === 'pron' && !/^(?:me|him|us|them|mine)$|sel(?:f|ves)$/.test(token.low);
+}
+
+export function looksNominal(token: Token): boolean {
+    return (
+        token.tag === 'noun' &&
+        (token.classes === '' || (/[na]/.test(token.classes) && !token.classes.startsWith('r')))
+    );
+}
+
+function objectFollows({ next, tokens, index }: Position): boolean {
+    if (next.tag === 'pron') {
+        const afterNext = at(tokens, index + 2);
+        const startsClause = isTag(afterNext, 'modal', 'be') || afterNext.classes.startsWith('v');
+        return (
+            !isWord(next, 'i', 'we', 'he', 'she', 'they') && !(canBeSubject(next) && startsClause)
+        );
+    }
+    return isTag(next, 'det', 'poss', 'quote');
+}
+
+function isMostlyVerb(token: Token): boolean {
+    return token.classes.startsWith('v') && !token.sense?.isListed;
+}
+
+function followsAdverb({ tokens, index }: Position): boolean {
+    return at(tokens, index - 1).tag === 'adv';
+}
+
+function opensClause({ before }: Position): boolean {
+    return isTag(before, 'edge', 'mark', 'sub') || isWord(before, 'then');
+}
+
+function wordsAhead({ tokens, index }: Position): Phrase {
+    return until(tokens.slice(index + 1, index + LOOK_AHEAD), (token) => token.tag !== 'noun');
+}
+
+/** As in "packing tips" or "paint review", where the last word names the kind of video. */
+function modifiesLabel(position: Position): boolean {
+    return wordsAhead(position).some(
+        (word) =>
+            isCue(word, 'tips', 'mistakes', 'howto', 'review', 'change', 'routine') ||
+            word.sense?.kind === 'class' ||
+            isWord(word, 'service', 'services', 'business'),
+    );
+}
+
+function isCommand(position: Position): boolean {
+    const { token, next, tokens, index, lastVerb } = position;
+    if (objectFollows(position) || isWord(token, 'stop', 'quit') || !/[na]/.test(token.classes))
+        return true;
+    if (isTag(next, 'be', 'modal') || isWord(next, 'of', 'vs', 'versus')) return false;
+    if (next.tag === 'particle' || followsAdverb(position) || isWord(position.before, 'then'))
+        return true;
+    if (!isMostlyVerb(token) && !inGroup(token, 'instructs')) return false;
+    if (
+        lastVerb?.verb?.form === 'base' &&
+        inGroup(token, 'instructs') &&
+        !token.classes.startsWith('a')
+    )
+        return true;
+    const ahead = wordsAhead(position);
+    const after = at(tokens, index + 1 + ahead.length);
+    if (after.cues.routine) return true;
+    if (next.tag === 'edge' || modifiesLabel(position) || isTag(after, 'be', 'modal')) return false;
+    if (ahead.length === 0)
+        return token.classes.startsWith('v') || (index > 0 && token.classes.startsWith('n'));
+    // A bare singular cannot be an object, so "wrap dress" is a thing.
+    const head = ahead.find(
+        (word) =>
+            word.isPlural ||
+            isCue(word, 'mass') ||
+            word.isName ||
+            /^[ar]/.test(word.classes) ||
+            word.verb?.form === 'ing',
+    );
+    return head !== undefined && token.classes.startsWith('v');
+}
+
+function isInfinitive(position: Position): boolean {
+    const { token, tokens, index, next } = position;
+    const lead = at(tokens, index - 2);
+    if (lead.tag === 'wh' || isCue(lead, 'tips', 'reasons', 'picks') || inGroup(lead, 'wantsTo'))
+        return true;
+    if (lead.verb?.base === 'go' && token.sense?.isListed) return false;
+    return (
+        objectFollows(position) ||
+        followsAdverb(position) ||
+        isMostlyVerb(token) ||
+        (inGroup(token, 'instructs') && looksNominal(next))
+    );
+}
+
+function agreesWith(subject: Token, { token, tokens, index }: Position): boolean {
+    if (token.verb?.form === 's') return !subject.isPlural || subject.isName;
+    const isPair = tokens.slice(Math.max(0, index - 3), index).some((word) => word.low === 'and');
+    return subject.isPlural || isPair || token.verb?.mayBePast === true;
+}
+
+function isPresentAfterNoun(position: Position): boolean {
+    const { token, before, next, clauseVerb } = position;
+    if (!/[na]/.test(token.classes)) return true;
+    if (clauseVerb || !agreesWith(before, position)) return false;
+    if (
+        isTag(next, 'be', 'modal') ||
+        isWord(next, 'of', 'vs', 'i', 'we') ||
+        isCue(token, 'tips', 'mistakes', 'reasons')
+    )
+        return next.tag === 'poss';
+    if (objectFollows(position) || followsAdverb(position) || next.tag === 'particle') return true;
+    if (inGroup(token, 'chains') && next.verb?.form === 'ing') return true;
+    const isActor = before.sense?.cast !== undefined;
+    if (isTag(next, 'edge', 'mark'))
+        return isMostlyVerb(token) && (isActor || before.isPlural || position.index > 1);
+    return (
+        isMostlyVerb(token) ||
+        (isActor &&
+            (before.sense?.kind === 'person' || token.meaning !== undefined) &&
+            (!token.sense?.isListed || token.sense.kind === 'abstract'))
+    );
+}
+
+/** In "why do cats purr", the verb comes after the helper's subject. */
+function completesQuestion({ before, clauseVerb, token, next, tokens }: Position): boolean {
+    if (!clauseVerb || (clauseVerb.tag !== 'modal' && clauseVerb.verb?.base !== 'do')) return false;
+    const lead = at(tokens, tokens.lastIndexOf(clauseVerb) - 1);
+    const isAsked = isTag(lead, 'wh', 'edge', 'mark') || isWord(lead, 'much', 'long', 'often');
+    const nextIsLikelier =
+        next.verb?.form === 'base' && next.classes.startsWith('v') && !isMostlyVerb(token);
+    return (
+        isAsked &&
+        isTag(before, 'noun', 'pron') &&
+        !nextIsLikelier &&
+        (before.isPlural ||
+            before.tag === 'pron' ||
+            isMostlyVerb(token) ||
+            !isTag(next, 'noun', 'adv'))
+    );
+}
+
+function isPresent(position: Position): boolean {
+    const { token, before, next, lastVerb, clauseVerb } = position;
+    const isBase = token.verb?.form === 'base';
+    if (before.tag === 'to') return isBase && isInfinitive(position);
+    if (isBase && completesQuestion(position)) return true;
+    if (before.tag === 'modal')
+        return (
+            isBase &&
+            (position.index > 1 ||
+                !token.sense?.isListed ||
+                objectFollows(position) ||
+                before.low.endsWith("n't"))
+        );
+    if (isWord(token, 'do', 'does', 'have', 'has')) return true;
+    if (canBeSubject(before) && !clauseVerb) return true;
+    if (before.tag === 'pron')
+        return (
+            isMostlyVerb(token) ||
+            objectFollows(position) ||
+            (lastVerb?.verb?.base === 'make' && !token.classes.includes('a'))
+        );
+    if (before.tag === 'wh')
+        return (
+            isWord(before, 'who') ||
+            objectFollows(position) ||
+            isMostlyVerb(token) ||
+            (isWord(before, 'that', 'which') &&
+                position.index > 1 &&
+                (!isBase || !token.sense?.isListed))
+        );
+    if (opensClause(position))
+        return isBase
+            ? isCommand(position)
+            : objectFollows(position) ||
+                  (isMostlyVerb(token) && position.index > 0 && !isTag(next, 'edge', 'mark', 'be'));
+    if (before.tag === 'conj') {
+        const continues = lastVerb?.verb?.form === token.verb?.form;
+        const isPair = at(position.tokens, position.index - 2) === lastVerb;
+        return (
+            objectFollows(position) ||
+            (continues && (isPair || isMostlyVerb(token) || next.tag === 'particle'))
+        );
+    }
+    if (before.tag === 'noun') return isPresentAfterNoun(position);
+    if (before.verb?.base === 'do' && followsAdverb(position)) return true;
+    return !/[na]/.test(token.classes) && !isTag(before, 'det', 'poss');
+}
+
+function isPast(position: Position): boolean {
+    const { token, before, next, clauseVerb } = position;
+    if (isTag(before, 'det', 'poss', 'prep', 'to', 'num', 'price')) return false;
+    if (objectFollows(position) || isTag(before, 'be', 'modal') || before.verb?.base === 'have')
+        return before.tag !== 'verb' || !looksNominal(next) || !token.classes.includes('a');
+    if (before.tag === 'adj') return false;
+    if (isTag(before, 'pron', 'wh')) return !isWord(before, 'why', 'how', 'when');
+    if (before.tag === 'conj' && position.lastVerb?.verb?.mayBePast) return true;
+    if (before.tag === 'noun' && !clauseVerb) {
+        const hasOwner = position.tokens
+            .slice(Math.max(0, position.index - 3), position.index)
+            .some((word) => word.tag === 'poss');
+        if (
+            before.sense?.cast ||
+            inGroup(token, 'chains') ||
+            (hasOwner && !token.classes.includes('a'))
+        )
+            return true;
+    }
+    return !looksNominal(next) || (inGroup(token, 'chains') && next.verb?.form === 'ing');
+}
+
+function isGerund(position: Position): boolean {
+    const { token, before, next } = position;
+    if (
+        token.classes === 'a' &&
+        !objectFollows(position) &&
+        (before.tag === 'be' || looksNominal(next)) &&
+        !token.meaning &&
+        token.verb?.groups.length === 0
+    )
+        return false;
+    if (isCue(token, 'time') || isTag(before, 'det', 'poss', 'num', 'price')) return false;
+    if (objectFollows(position) || isTag(next, 'particle', 'to')) return true;
+    const isThing =
+        token.sense?.isListed === true && !token.meaning && token.sense.kind !== 'skill';
+    if (isTag(before, 'be', 'pron') || (before.tag === 'verb' && inGroup(before, 'chains')))
+        return true;
+    if (before.tag === 'adj' || isThing || modifiesLabel(position)) return false;
+    if (before.tag === 'noun')
+        return (
+            before.sense?.cast !== undefined ||
+            (next.tag === 'prep' && !token.classes.includes('n'))
+        );
+    if (before.tag === 'verb') return false;
+    if (!looksNominal(next))
+        return !isTag(next, 'edge', 'mark', 'be') && !isWord(next, 'vs', 'of', 'or');
+    return wordsAhead(position).some(
+        (word) =>
+            word.isPlural ||
+            word.isName ||
+            isCue(word, 'mass') ||
+            /^[ar]/.test(word.classes) ||
+            word.low === 'home',
+    );
+}
+
+export function readsAsVerb(position: Position): boolean {
+    const form = position.token.verb?.form;
+    if (form === 'ing') return isGerund(position);
+    if (form === 'past' || form === 'done') return isPast(position);
+    return form !== undefined && isPresent(position);
+}
