@@ -7,7 +7,9 @@ const HARD_BREAK = '\\\n';
 function escapeLine(line: string): string {
     return (
         line
-            .replace(/[\\`*_[\]<>|~]|&(?=#?\w+;)/g, '\\$&')
+            .replace(/[\\`*_<>|~]|&(?=#?\w+;)/g, '\\$&')
+            // A blank's brackets are text, unless they would make a link or a tick box.
+            .replace(/\](?=[(:\]])|^\[(?=[ x]\])/gi, '\\$&')
             // Many viewers read what lies between two dollar signs as a formula.
             .replace(/\$(?=[^$]*\$)/g, '\\$&')
             // Inside an address that a viewer links by itself, the escapes would show.

@@ -23,7 +23,7 @@ export function fromScript(typed: string): Phrase {
 
 const SLOT = '\ufffc';
 
-/** Sets a phrase into a translation, out of reach of the translator's own {{placeholders}}. */
+/** Sets a phrase into a translation, keeping the two apart as runs. */
 export function within(translate: (slot: string) => string, phrase: Phrase): Phrase {
     const [before = '', after = ''] = translate(SLOT).split(SLOT);
     return [...fromInterface(before), ...phrase, ...fromInterface(after)];

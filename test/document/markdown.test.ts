@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
 
 import { renderDocument } from '@/document';
@@ -88,7 +88,7 @@ test('gives any mix of markup back as the same text', () => {
 });
 
 test('leaves ordinary punctuation unescaped', () => {
-    const text = "R&D's no. 1 tip: $4.50 (really!) - 50% off, #1 seller.";
+    const text = "R&D's no. 1 tip: $4.50 (really!) - 50% off, #1 at [price].";
     const source = { title: 'Tip', script: filledWith(text) };
     expect(renderDocument('md', source, translatorFor('en'), 'en')).toContain(`\n${text}\n`);
 });

@@ -82,6 +82,8 @@ export const AWKWARD_TEXTS = [
     'left | right\n:-- | --:',
     '1. first\n2) second\n- third\n+ fourth\n> fifth',
     '[link](https://example.com/a_b_c) ![image](x) www.example.com/a*b',
+    '[note]: https://example.com',
+    '[x] done [[wiki]] [a](b)',
     '&amp; &#35; R&D',
     'ends in a backslash\\',
     "$5 or $10, $& $1 $' {{value}} {{use}} %{label}",
