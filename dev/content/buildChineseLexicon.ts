@@ -50,26 +50,27 @@ const listed = Buffer.from(dict)
         const frequency = Number(count);
         const least =
             word.length > 2 ? Math.max(leastFrequency, LONG_WORD_FREQUENCY) : leastFrequency;
-        const isWord = /^[\u4e00-\u9fff]{1,4}$/.test(word) && !FUSED.test(word);
+        const isWord = /^[\u4e00-\u9fff]{1,4}$/.test(word) && !FUSED.test(word) && !pairs.has(word);
         return isWord && frequency >= least ? [{ word, tag, frequency }] : [];
     });
 const tagOf = new Map(listed.map(({ word, tag }) => [word, tag]));
 
-const groups: Record<string, string> = {};
+const families = new Map<string, string>();
 for (const { word, tag, frequency } of listed) {
     // The reader joins stray noun characters itself, so a rare noun made of them needs no entry.
     const isEvident = tag === 'n' && [...word].every((char) => (tagOf.get(char) ?? 'n') === 'n');
     if ((isEvident && frequency < EVIDENT_WORD_FREQUENCY) || (tag === 'n' && word.length > 3))
         continue;
-    const group = `${tag} ${word.length} ${Math.round(Math.log(CORPUS_SIZE / frequency))}`;
-    groups[group] = (groups[group] ?? '') + word.replace(/./g, (char) => pairs.get(char) ?? char);
+    const [first = '', ...rest] = [...word].map((char) => pairs.get(char) ?? char);
+    const cost = Math.round(Math.log(CORPUS_SIZE / frequency)).toString(36);
+    families.set(first, (families.get(first) ?? first) + rest.join('') + tag + cost);
 }
 
 function write(name: string, content: object): void {
     writeFileSync(`${FOLDER}/${name}.json`, `${JSON.stringify(content, null, 2)}\n`);
 }
 
-write('words', Object.fromEntries(Object.entries(groups).sort()));
+write('words', { families: [...families.values()].sort().join(' ') });
 write('characters', {
     traditional: [...pairs.keys()].join(''),
     simplified: [...pairs.values()].join(''),

@@ -21,7 +21,7 @@ function deedSlots(after: Phrase): BriefSlots {
     const base = dropStart(afterTags(dropStart(deed, WHEN_OR_HOW_OFTEN), /^t+/), WHEN_OR_HOW_OFTEN);
     const acts =
         /^(?:[dts]|mq)*(?:[vw]|[pj].*[vw])/.test(base.tags) &&
-        !/[io]|[vw]l?u|[uf]$|fu/.test(base.tags) &&
+        !/[io]|^[^vw]*[vw]+l?u|[uf]$|fu/.test(base.tags) &&
         !/(?:现场|对比|日常|瞬间|合集)$/.test(base.key);
     if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
     return { deed: deed.text, 'deed.base': base.text, 'deed.ing': base.text };
@@ -29,7 +29,13 @@ function deedSlots(after: Phrase): BriefSlots {
 
 /** In 猫粮 or 宝宝辅食, nobody is there. */
 function isCharacter({ words, tags }: Phrase, index: number): boolean {
-    return Boolean(words[index]?.cast) && !/^(?:h|[nx]+(?:$|[.u]))/.test(tags.slice(index + 1));
+    const trait = words[index]?.cast?.trait;
+    const namesGoods = trait === 'cast:pet' || trait === 'cast:child';
+    const compound = namesGoods ? /^(?:h|a*[nx]+(?:$|[.udogi]))/ : /^(?:h|[nx]+(?:$|[.u]))/;
+    return (
+        trait !== undefined &&
+        (words[index + 1]?.key === '们' || !compound.test(tags.slice(index + 1)))
+    );
 }
 
 /** The first character other than the speaker, and what they do if they are the clause's subject. */

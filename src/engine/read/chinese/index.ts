@@ -41,10 +41,15 @@ function unread(title: string): Brief {
 export function createChineseReader(lexicon: ChineseLexicon, kits: Kit[]): Reader {
     const dictionary = createDictionary(lexicon);
     const kitIndex = indexKits(kits, dictionary.fold);
+    const added = {
+        make: segment(lexicon.added.make, dictionary),
+        must: segment(lexicon.added.must, dictionary),
+        of: segment(lexicon.added.of, dictionary),
+    };
     return (text) => {
         const whole = segment(text, dictionary);
         const outline = isChinese(whole)
-            ? outlineOf(slice(whole, 0, MOST_WORDS), dictionary)
+            ? outlineOf(slice(whole, 0, MOST_WORDS), added)
             : undefined;
         if (!outline) return unread(text);
         const brief = toBrief(outline, dictionary, kitIndex);

@@ -13,6 +13,7 @@ export interface AddedWords {
     at: string;
     of: string;
     make: string;
+    must: string;
     shop: string;
     /** "This" with each measure word. The first stands in for an unknown one. */
     these: string[];
@@ -22,8 +23,11 @@ export interface AddedWords {
 export interface ChineseLexicon {
     added: AddedWords;
     characters: { traditional: string; simplified: string };
-    /** Words run together, by "tag length cost". A rarer word costs more. */
-    words: Record<string, string>;
+    /**
+     * Words by first character, with a space between families. Each word is the rest of its
+     * characters, its tag and its cost in base 36: "茶n9叶na壶nc". A rarer word costs more.
+     */
+    words: { families: string };
     /** By tag (see phrase.ts). These overrule every other list. */
     grammar: Record<string, WordList>;
     /** By kind, then by measure word. "-鞋" also stands for any word that ends in 鞋. */
@@ -50,7 +54,8 @@ export interface Entry {
 }
 
 export interface Dictionary {
-    entries: Map<string, Entry>;
+    /** The words that start with a character. */
+    wordsFrom: (char: string) => Map<string, Entry>;
     /** Kinds by a noun's last character. */
     suffixes: Map<string, ThingEntry>;
     meanings: Map<string, Meaning>;
@@ -77,15 +82,37 @@ function createFold({ traditional, simplified }: ChineseLexicon['characters']): 
     return (text) => text.replace(/[^a-z\d]/g, (char) => table.get(char) ?? char);
 }
 
+/** Unpacks a family of words when it is first needed, which keeps building a reader quick. */
+function createLookup(families: string, curated: Map<string, Entry>): Dictionary['wordsFrom'] {
+    const packed = new Map<string, string>();
+    for (const family of families.split(' ')) packed.set(family.charAt(0), family);
+    const overrules = new Map<string, [string, Entry][]>();
+    curated.forEach((entry, word) => {
+        const family = overrules.get(word.charAt(0));
+        if (family) family.push([word, entry]);
+        else overrules.set(word.charAt(0), [[word, entry]]);
+    });
+    const unpack = (char: string): Map<string, Entry> => {
+        const derived = [...(packed.get(char) ?? '').slice(1).matchAll(/([^a-z]*)(.)(.)/g)].map(
+            ([, rest, tag = 'n', cost = '']): [string, Entry] => [
+                char + rest,
+                { tag, cost: parseInt(cost, 36) },
+            ],
+        );
+        return new Map([...derived, ...(overrules.get(char) ?? [])]);
+    };
+    const unpacked = new Map<string, Map<string, Entry>>();
+    return (char) => {
+        const family = unpacked.get(char) ?? unpack(char);
+        unpacked.set(char, family);
+        return family;
+    };
+}
+
 export function createDictionary(lexicon: ChineseLexicon): Dictionary {
     const entries = new Map<string, Entry>();
     const suffixes = new Map<string, ThingEntry>();
-    for (const [group, run] of Object.entries(lexicon.words)) {
-        const [tag = 'n', length, cost] = group.split(' ');
-        const entry = { tag, cost: Number(cost) };
-        const step = Number(length);
-        for (let at = 0; at < run.length; at += step) entries.set(run.slice(at, at + step), entry);
-    }
+
     for (const [kind, lists] of Object.entries(lexicon.things)) {
         for (const [word, measure] of listed(lists)) {
             const thing = { kind: kind as ObjectKind, measure };
@@ -111,5 +138,6 @@ export function createDictionary(lexicon: ChineseLexicon): Dictionary {
     }
     const cues = new Map(listed(lexicon.cues));
     const fold = createFold(lexicon.characters);
-    return { entries, suffixes, meanings, cues, added: lexicon.added, fold };
+    const wordsFrom = createLookup(lexicon.words.families, entries);
+    return { wordsFrom, suffixes, meanings, cues, added: lexicon.added, fold };
 }

@@ -7,7 +7,7 @@ import { readList } from './forms/list';
 import { readNotice, readOffer, readReview, readThing } from './forms/offering';
 import { readQuestion, readSentence, readSituation, readWhatIf } from './forms/sentence';
 import { isObject, toThing } from './nounPhrase';
-import type { FormReader, Reading } from './reading';
+import type { Context, FormReader, Reading } from './reading';
 import { hasPredicate } from './verbPhrase';
 
 /** Forms that words of their own announce. The first that fits a clause wins. */
@@ -30,7 +30,7 @@ const SENTENCE_LENGTH = 26;
 const NEEDS_NEXT =
     /^(?:如果|虽然|因为|只要你|自从|为了|与其|明明|在)[^,]*$|^(?:如何|怎么)用[^,]{1,5}$|(?:[^前最0]后|的时候|说)$/;
 const NEEDS_LAST =
-    /^(?:却|而是?|才|就(?!是)|也|都|还是|所以|到底|究竟|值不值|值得.*吗|哪个|怎么选|怎么办|是|坚持了?[\d一二两三半]|会怎|真的.*吗)/;
+    /^(?:却|而是?|才|就(?!是)|也|都|还是|所以|到底|究竟|值不值|值得.*吗|哪个|怎么选|.{0,4}怎么办|是|坚持了?[\d一二两三半]|会怎|真.*吗)/;
 
 function belongTogether(first: Clause, second: Clause, opensIdea: boolean): boolean {
     if (first.key.length + second.key.length >= SENTENCE_LENGTH || /[?!。]/.test(first.mark))
@@ -73,11 +73,11 @@ const LEADING_CLAUSES = 3;
 function firstReading(
     clauses: Clause[],
     readers: FormReader[],
-    labels: string,
+    context: Context,
 ): MainClause | undefined {
     for (const lead of clauses) {
         for (const read of readers) {
-            const reading = read(lead, labels);
+            const reading = read(lead, context);
             if (reading) return { lead, reading };
         }
     }
@@ -87,7 +87,7 @@ function firstReading(
 /** Chooses the clause that the video is about, and reads it. */
 export function readMainClause(
     clauses: [Clause, ...Clause[]],
-    labels: string,
+    context: Context,
     isStory: boolean,
 ): MainClause {
     const [first] = clauses;
@@ -96,16 +96,20 @@ export function readMainClause(
         .slice(0, isStory || first.mark === ':' ? 1 : LEADING_CLAUSES)
         .filter(({ key }) => key.length <= LONGEST_CLAUSE);
     const isOffer = clauses.slice(1).some((clause) => factKind(clause) !== 'detail');
-    const named = firstReading([first], [isOffer ? readOffer : readThing], labels);
+    const named = firstReading([first], [isOffer ? readOffer : readThing], context);
     const isProduct = isObject(named?.reading.thing);
     const later = leading
         .slice(1)
         .filter((clause) => factKind(clause, false) === 'detail' || /改/.test(clause.key));
     const marked =
-        firstReading([first], MARKED_FORMS, labels) ??
-        firstReading(later, isProduct ? [readHowto, readNotice] : LATER_FORMS, '') ??
-        firstReading([first], [readQuestion], labels);
-    const isFeature = isProduct && marked?.lead !== first && (marked?.reading.span ?? isOffer);
+        firstReading([first], MARKED_FORMS, context) ??
+        firstReading(later, isProduct ? [readHowto, readNotice] : LATER_FORMS, {
+            ...context,
+            labels: '',
+        }) ??
+        firstReading([first], [readQuestion], context);
+    const isFeature =
+        isProduct && marked?.lead !== first && (isOffer || /^mq/.test(marked?.lead.tags ?? ''));
     if (marked && !isFeature) return marked;
     if (named) return named;
     const isAside =
@@ -113,8 +117,8 @@ export function readMainClause(
     if (!isAside) return { lead: first, reading: readSentence(first, isStory) };
     const lead = leading.find((clause) => hasPredicate(clause) && clause.key.length > 3) ?? first;
     return (
-        firstReading(later, [readThing], labels) ??
-        firstReading([lead], [readQuestion], labels) ?? {
+        firstReading(later, [readThing], context) ??
+        firstReading([lead], [readQuestion], context) ?? {
             lead,
             reading: readSentence(lead, isStory),
         }

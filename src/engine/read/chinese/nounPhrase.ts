@@ -22,7 +22,7 @@ export const TOPIC_LENGTH = 13;
 const PRICE = new RegExp(`^(?:只要|只卖|不到)?${MONEY}(?:起|一.)?$`);
 const PUFF = /^(?:新品|新款|全新|超级?|本店|小店|店里|自家|那些|这些|一些)$/;
 const COMPOUND = /^"?(?:[nwxhsta]|mq)[nwxhstafmqv_"]*$/;
-const NOUN_END = /(?:[nwxh]|x_?m)"?$/;
+const NOUN_END = /(?:[nwxh]|[xn]_?m)"?$/;
 /** Verbs that are too plain to be part of a product's name. */
 const PLAIN_VERB = /^(?:[吃喝买卖去来看送做变偷用到说想让教带找成]|.[到成出好完掉])$/;
 
@@ -122,7 +122,10 @@ export function thingsIn(phrase: Phrase): Thing[] {
     return phrase.words.flatMap((word, index) => {
         const entry = word.thing ?? word.likeThing;
         const [before, after] = [phrase.words[index - 1], phrase.words[index + 1]];
-        const isHead = !after || !/[nxh]/.test(after.tag) || after.thing?.kind === 'abstract';
+        const isHead =
+            !after ||
+            !/^a?[nxh]/.test(phrase.tags.slice(index + 1, index + 3)) ||
+            after.thing?.kind === 'abstract';
         if (!entry || NOT_OBJECTS.includes(entry.kind) || !isHead) return [];
         const isWord = before && before.key.length > 1 && /[nx]/.test(before.tag);
         const isDescribed = isWord || /^[旧新白黑]$/.test(before?.key ?? '');

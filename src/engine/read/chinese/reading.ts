@@ -27,5 +27,11 @@ export interface Reading extends Partial<Record<PhraseSlot, Phrase>> {
     count?: number | null;
 }
 
-/** `labels` are the idea's labels, folded, such as 探店. */
-export type FormReader = (clause: Clause, labels: string) => Reading | undefined;
+export interface Context {
+    /** The idea's labels, folded, such as 探店. */
+    labels: string;
+    /** Words that a slot may need although the idea lacks them. */
+    added: Record<'make' | 'must' | 'of', Phrase>;
+}
+
+export type FormReader = (clause: Clause, context: Context) => Reading | undefined;

@@ -3,6 +3,7 @@ import { phraseOf, type Phrase, type Word } from './phrase';
 
 const LONGEST_WORD = 6;
 const UNKNOWN: Entry = { tag: 'x', cost: 13 };
+const MEASURE: Entry = { tag: 'q', cost: 3 };
 const HAN = /[\u3400-\u9fff]/;
 const NUMERAL = /第?[零一二两三四五六七八九十百千万几半]{1,8}多?|第\d+/y;
 /** Runs that are one word whatever the dictionary says. */
@@ -23,6 +24,7 @@ interface Step {
     end: number;
     /** Of the cheapest way from this word to the end of the text. */
     cost: number;
+    next?: Step;
 }
 
 function runAt(key: string, at: number): [Entry, end: number] {
@@ -34,25 +36,34 @@ function runAt(key: string, at: number): [Entry, end: number] {
     return [UNKNOWN, at + 1];
 }
 
-function cheapestSteps(key: string, { entries }: Dictionary): Step[] {
+function stepTo(end: number, entry: Entry, next?: Step): Step {
+    return { entry, end, next, cost: entry.cost + (next?.cost ?? 0) };
+}
+
+/** The first step of the cheapest way through the text. */
+function cheapestPath(key: string, { wordsFrom }: Dictionary): Step | undefined {
     const steps = new Array<Step>(key.length);
     for (let at = key.length - 1; at >= 0; at -= 1) {
         const [run, runEnd] = runAt(key, at);
-        let best = { entry: run, end: runEnd, cost: run.cost + (steps[runEnd]?.cost ?? 0) };
+        let best = stepTo(runEnd, run, steps[runEnd]);
+        if (run.tag === 'm' && ALSO_MEASURES.test(key.charAt(runEnd))) {
+            const counted = stepTo(runEnd, run, stepTo(runEnd + 1, MEASURE, steps[runEnd + 1]));
+            if (counted.cost < best.cost) best = counted;
+        }
+        const family = wordsFrom(key.charAt(at));
         for (let end = runEnd; end <= Math.min(at + LONGEST_WORD, key.length); end += 1) {
-            const entry = entries.get(key.slice(at, end));
-            if (!entry) continue;
-            const cost = entry.cost + (steps[end]?.cost ?? 0);
-            if (cost <= best.cost) best = { entry, end, cost };
+            const entry = family.get(key.slice(at, end));
+            const step = entry && stepTo(end, entry, steps[end]);
+            if (step && step.cost <= best.cost) best = step;
         }
         steps[at] = best;
     }
-    return steps;
+    return steps[0];
 }
 
 // These are measure words only after a number or 这: 一把伞, but 把伞打开.
 const ALSO_MEASURES =
-    /^(?:[把只家天年月周块包盒杯碗瓶袋盘锅道对套支根节步招点号折分米平人口顿门面头束盆场种日字晚栋堆批]|小时)$/;
+    /^(?:[个把只家天年月周块包盒杯碗瓶袋盘锅道对套支根节步招点号折分米平人口顿门面头束盆场种日字晚栋堆批]|小时)$/;
 
 // These are nouns unless what follows shows them to be verbs: 锁, but 锁在车里.
 const ALSO_VERBS = /^[锁包花招值宅钉漆堆盖]$/;
@@ -64,7 +75,8 @@ function tagInContext(word: Word, index: number, words: Word[]): string {
     const [before, after] = [words[index - 1], words[index + 1]];
     if (before && 'mk'.includes(before.tag) && ALSO_MEASURES.test(word.key)) return 'q';
     if (before?.key === '个' && /^(?:月|小时|星期)$/.test(word.key)) return 'q';
-    if (after && 'lpm'.includes(after.tag) && ALSO_VERBS.test(word.key)) return 'v';
+    if (after && 'lpmi'.includes(after.tag) && ALSO_VERBS.test(word.key)) return 'v';
+    if (word.key === '过' && !/[vwa]/.test(before?.tag ?? '')) return 'v';
     if (word.tag === 'q' && before && 'nxa'.includes(before.tag)) return 'n';
     if (word.tag !== 'p' || !ALSO_MAIN_VERBS.test(word.key)) return word.tag;
     const next = words.slice(index + 1, index + 12).find(({ tag }) => 'vw.'.includes(tag));
@@ -98,9 +110,9 @@ function joinStrays(words: Word[]): Word[] {
 /** Splits text into its likeliest words. */
 export function segment(text: string, dictionary: Dictionary): Phrase {
     const key = dictionary.fold(text);
-    const steps = cheapestSteps(key, dictionary);
+
     const found: Word[] = [];
-    for (let at = 0, step = steps[0]; step; at = step.end, step = steps[at]) {
+    for (let at = 0, step = cheapestPath(key, dictionary); step; at = step.end, step = step.next) {
         const { tag, cost, thing, cast } = step.entry;
         found.push({
             tag,

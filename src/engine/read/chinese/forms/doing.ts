@@ -7,7 +7,7 @@ import { toDeliberateTask, toTask } from '../verbPhrase';
 const EFFORT = new RegExp(
     `^(?:我(?=$)|只?(?:花了?|用了?|预算|不到)?(?:${MONEY}|${DURATION})|花了?\\d+|低成本|周末|自己|沉浸式)$`,
 );
-const REMAKE = '(?:大?改造|爆改|翻新|大变身|大变样|焕新|修复|重新装修)';
+const REMAKE = '(?:大?改造|爆改|翻新|大变身|大变样|焕新|变新|修复|重新装修)';
 const INTO = new RegExp(
     `^(.*?[把将]|)(.+?)(${REMAKE}[成为]|(?:改|变|做|装修?|布置|剪|染)成了?|变身|秒变|爆改|改造|改|变)(.+)$`,
 );
@@ -58,7 +58,7 @@ export const readChange: FormReader = (clause) => {
 const SPANNED = new RegExp(`^(.*?)(${DURATION})(.*)$`);
 const RESOLVE = /^(?:我|坚持了?|挑战|连续|尝试|试着|试了|打卡|记录|体验)$/;
 
-export const readExperiment: FormReader = (clause, labels) => {
+export const readExperiment: FormReader = (clause, { labels }) => {
     const parts = cut(clause, SPANNED);
     const isTrial =
         /(?:^|,)我?(?:坚持|挑战|连续|尝试)|挑战$/.test(clause.key) || labels.includes('挑战');
@@ -69,21 +69,26 @@ export const readExperiment: FormReader = (clause, labels) => {
         return task && { form: 'experiment', task, topic: task, thing: thingsIn(task).at(-1) };
     }
     const [front, span, back] = parts;
+    const isBare =
+        (!front.key && /^[vw]/.test(back.tags)) || (!back.key && /^[vw]n?$/.test(front.tags));
     const isRegimen =
-        /每天|[不只戒]|变化|效果|会怎/.test(clause.key) && /[天周月年期]/.test(span.key);
+        (isBare || /每天|[不只戒]|变化|效果|会怎/.test(clause.key)) &&
+        /[天周月年期]/.test(span.key);
     if (!isTrial && !isRegimen) return undefined;
     const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|,|坚持|连续)$/);
     const after = dropStart(dropEnd(back, BEFORE_AFTER), RESOLVE);
-    const task = toTask(before.key ? before : after);
+    const part = before.key ? before : after;
+    // In 挑战50元活三天 the duration is the verb's object.
+    const task = toTask(/qv$/.test(part.tags) ? dropStart(clause, RESOLVE) : part);
     return task && { form: 'experiment', task, topic: task, span, thing: thingsIn(task).at(-1) };
 };
 
 const DAY = new RegExp(
-    `^(.+?)(的?(?:真实)?(?:的一天|真实一天|一日|日常|的${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
+    `^(.+?)(的?(?:真实)?(?:的一天|真实一天|一日|日常|的第?${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
 );
 const WITH_ME = /^((?:[跟和陪]着?我(?:一起)?|沉浸式))(.+)$/;
 
-export const readRoutine: FormReader = (clause, labels) => {
+export const readRoutine: FormReader = (clause, { labels }) => {
     const body = dropStart(clause, /^(?:记录|分享)(?:一下)?$/);
     const who = /^想/.test(body.key) ? undefined : cut(body, DAY)?.[0];
     if (!who) {
@@ -96,5 +101,10 @@ export const readRoutine: FormReader = (clause, labels) => {
     const role = person ? dropStart(slice(named, 0, person.length), /^一[个名位]$/) : undefined;
     const whole = dropEnd(body, /^(?:vlog|记录|是.{2,6}的|的)$/);
     const topic = spokenLength(whole) > TOPIC_LENGTH + 3 ? (role ?? whole) : whole;
-    return { form: 'routine', role, topic, task: role ? undefined : toDeliberateTask(who) };
+    return {
+        form: 'routine',
+        role,
+        topic,
+        task: role || /[fp]/.test(who.tags.slice(1)) ? undefined : toDeliberateTask(who),
+    };
 };

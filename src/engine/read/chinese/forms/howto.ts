@@ -62,7 +62,7 @@ const readHow: FormReader = (clause) => {
     return howto(task, { topic: spokenLength(clause) > TOPIC_LENGTH ? task : clause });
 };
 
-const readLesson: FormReader = (clause, labels) => {
+const readLesson: FormReader = (clause, { labels }) => {
     const method = cut(clause, DISH_METHOD);
     const made = method && toThing(method[0]);
     const [way] = method?.[2].words ?? [];
@@ -87,16 +87,25 @@ const readLesson: FormReader = (clause, labels) => {
     );
 };
 
-export const readHowto: FormReader = (clause, labels) => {
+export const readHowto: FormReader = (clause, context) => {
     const steps = cut(clause, STEPS);
-    const stepped = steps && howto(toTask(steps[3]), { count: toCount(steps[1].key) });
+    const target = steps?.[3].words.length === 1 ? toThing(steps[0])?.whole : undefined;
+    const action = steps && (target ? concat(steps[3], target) : steps[3]);
+    const stepped =
+        action && action.tags !== 'v'
+            ? howto(toTask(action), { count: toCount(steps[1].key) })
+            : undefined;
+    const isLesson =
+        /^(?:只?用[^,了]{2,8}[做拍画叠折变]|[零0]基础学|新手学)/.test(clause.key) &&
+        !clause.tags.includes('u');
     const taught = cut(clause, TEACH);
     const timed = cut(clause, TIMED);
     return (
         stepped ??
         (taught ? howto(toTask(taught[2])) : undefined) ??
-        readHow(clause, labels) ??
-        readLesson(clause, labels) ??
-        (timed ? howto(toTask(timed[2]), { span: timed[0] }) : undefined)
+        readHow(clause, context) ??
+        readLesson(clause, context) ??
+        (timed && timed[2].tags !== 'v' ? howto(toTask(timed[2])) : undefined) ??
+        (isLesson ? howto(toTask(dropStart(clause, LEARNER))) : undefined)
     );
 };

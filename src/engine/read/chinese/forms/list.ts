@@ -20,13 +20,15 @@ const INTRO = /^(?:盘点|分享|推荐|精选|安利|总结|教你|给大家|�
 function topicOfList(list: Phrase): Phrase | undefined {
     const of = list.tags.lastIndexOf('u');
     const about = dropEnd(slice(list, 0, of < 0 ? -1 : of), /^(?:小|常见|实用)$/);
-    const standsAlone = !/[dgbo]v+l?$|h$/.test(about.tags) && (toThing(about) ?? toTask(about));
+    const standsAlone =
+        !/[dgbo]v+l?$|h$/.test(about.tags) &&
+        (toThing(about) ?? toTask(about) ?? /^[nx]+v$/.test(about.tags));
     if (standsAlone && UNITS.some(([, unit]) => unit.test(list.key))) return about;
     return spokenLength(list) <= TOPIC_LENGTH ? list : undefined;
 }
 
 /** 省电的3个技巧, 3个省电技巧 or, with no count, 省电小技巧. */
-export const readList: FormReader = (clause) => {
+export const readList: FormReader = (clause, { added }) => {
     const at = clause.words.findIndex(
         (word, index) =>
             word.tag === 'm' &&
@@ -42,11 +44,18 @@ export const readList: FormReader = (clause) => {
     if (!/[nwhx]$/.test(after.tags)) return undefined;
     const known = UNITS.find(([, unit]) => unit.test(after.key))?.[0];
     const isPlural = /(?:技巧|妙招|误区|窍门|事项|信号|迹象|的坑|好处)$|^盘点/.test(clause.key);
+    // 别犯这3个错 lists 别犯的错.
+    const isObject = clause.words[at - 1]?.key === '这' && /^[^r.]*[vw]$/.test(before.tags);
     const isHeading =
         !before.key || before.tags.endsWith('u') || (known && !/[rl]/.test(before.tags));
-    if (at < 0 ? !isPlural || /[oi]/.test(after.tags) : !isHeading) return undefined;
+    if (at < 0 ? !isPlural || /[oi]/.test(after.tags) : !isHeading && !isObject) return undefined;
     if (!known && !after.tags.includes('u') && !toThing(after)) return undefined;
-    const list = concat(after.tags.includes('u') ? dropEnd(before, /^的$/) : before, after);
+    const about =
+        isObject && /^v+$/.test(before.tags) ? concat(added.must, before) : dropEnd(before, /^的$/);
+    const list =
+        about.key && !after.tags.includes('u')
+            ? concat(about, added.of, after)
+            : concat(about, after);
     const isPeople = after.tags.endsWith('h') || after.key.endsWith('人');
     return {
         form: 'list',

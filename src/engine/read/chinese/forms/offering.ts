@@ -1,4 +1,5 @@
 import type { Trait } from '../../../brief';
+import { DURATION } from '../facts';
 import { isObject, thingsIn, topicOf, toThing, type Thing } from '../nounPhrase';
 import { afterTags, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader, Reading } from '../reading';
@@ -7,6 +8,9 @@ const REVIEW_WORD =
     /^(?:(?:今天)?(?:带你们?|带大家|去|来|深度|真实|沉浸式)?(?:探店|打卡|测评|评测|实测|开箱|试吃|试喝|试用|试色|试穿|避雷|踩雷|拔草|探访|初?体验)|食记|(?:使用|入住)(?:感受|体验|心得|报告))$/;
 const WORTH =
     /^(.+?)(,?(?:到底|究竟|真的|还)*(?:值不值得?.{0,3}|值得.{0,3}吗|值吗|好不好[吃用喝玩]?|好[吃用喝玩]吗|怎么样|有那么.{1,3}吗|是不是智商税|是智商税吗|能不能买|能买吗|能吃回本吗))$/;
+const AFTER_USE = new RegExp(
+    `^(.+?)((?:使用|[用穿开住])了?)(${DURATION})(.*(?:感受|体验|心得|评价|报告))$`,
+);
 const PITCH =
     /^(?:(?:给大家|给你们|强烈)?(?:推荐|安利|种草|分享|介绍|宣传|推广)(?:一下|给你们|给大家)?|(?:新品)?(?:上新|上市|到货|上架|开售)[了啦]?|来[了啦]|招生|vlog|日常)$/;
 const NOTICES: [Trait, RegExp][] = [
@@ -31,7 +35,10 @@ function withoutAround(phrase: Phrase, pattern: RegExp): Phrase {
     return dropEnd(dropStart(phrase, pattern), pattern);
 }
 
-export const readReview: FormReader = (clause, labels) => {
+export const readReview: FormReader = (clause, { labels }) => {
+    const used = cut(clause, AFTER_USE);
+    const owned = used && toThing(used[0]);
+    if (owned) return { ...about('review', owned), span: used[2] };
     const asked = cut(clause, WORTH);
     const visited = cut(clause, /^(.{2,4}探店)(.+)$/)?.[1];
     const named = withoutAround(asked?.[0] ?? visited ?? clause, REVIEW_WORD);
@@ -41,7 +48,7 @@ export const readReview: FormReader = (clause, labels) => {
     return thing && { ...about('review', thing), question: asked ? clause : undefined };
 };
 
-export const readNotice: FormReader = (clause, labels) => {
+export const readNotice: FormReader = (clause, { labels }) => {
     const trait = NOTICES.find(([, cue]) => cue.test(clause.key) || cue.test(labels))?.[0];
     if (!trait || /(?:开业|清仓|促销|招聘)的|第.天/.test(clause.key)) return undefined;
     const job = trait === 'notice:hiring' ? (cut(clause, HIRED)?.[1] ?? clause) : undefined;

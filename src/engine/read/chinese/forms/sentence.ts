@@ -1,57 +1,18 @@
 import type { Trait } from '../../../brief';
 import type { Clause } from '../clauses';
-import { spokenLength, thingsIn, TOPIC_LENGTH, topicOf, toThing } from '../nounPhrase';
+import { thingsIn } from '../nounPhrase';
 import { afterTags, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader, Reading } from '../reading';
+import { ADVICE, isShortTopic, mentions } from '../topic';
 import { hasPredicate, toDeliberateTask, toTask } from '../verbPhrase';
 
 const WHEN =
     /^(每?当|每次|)(.+?)(的时候|时|的样子|的瞬间|的那一刻| ?be like|是一?种?(?:什么|怎样)样?的?(?:体验|感觉)|的我|的你|之?后|)$/;
 const IF = /^(假如|如果|要是|假设)(.+?)(会怎么?样|会发生什么|的话|)$/;
-const ADVICE =
-    /^(.*?(?:千万别|千万不要|不要再?|别再?|不建议你?|一定要|建议你?|劝你|应该|没必要))([^别不].*?)(了?)$/;
 const ASKS = /[吗呢]$|(.)[不没]\1|怎么办/;
 const PAST = /昨[天晚]|上周|去年|那天|那年|小时候|上次|当年|曾经|第一次|差点|终于|^我?本?以为/;
 
-function fits(topic?: Phrase): topic is Phrase {
-    return topic !== undefined && topic.key.length > 1 && spokenLength(topic) <= TOPIC_LENGTH;
-}
-
-/** What stands before a sentence's comment, unless it is only a person or a time. */
-function subjectOf(clause: Phrase): Phrase | undefined {
-    const end = Math.max(clause.tags.search(/(?<=[^d])[odgbi]/), 0);
-    const subject = slice(clause, 0, end);
-    if (/^[rhtkmqd]*$|^r[^u]|[l.]|h$/.test(subject.tags)) return undefined;
-    const named = toThing(subject);
-    const isDefined =
-        /^(?:.?是|不?等于|不如)$/.test(clause.words[end]?.key ?? '') &&
-        !/[uc]$|^c/.test(subject.tags);
-    return named ? topicOf(named) : isDefined ? subject : toDeliberateTask(subject);
-}
-
-/** What a sentence is about: its subject, else the act that it advises on, else a noun in it. */
-function mentions(clause: Phrase): Pick<Reading, 'thing' | 'topic'> {
-    const subject = subjectOf(clause);
-    const advised = cut(clause, ADVICE)?.[1];
-    // In 一个拿着扫把的人, the broom only describes someone.
-    const [thing] = [subject, slice(clause, clause.tags.lastIndexOf('u') + 1)]
-        .flatMap((part) => (part ? thingsIn(part) : []))
-        .sort((a, b) => Number(a.kind === 'room') - Number(b.kind === 'room'));
-    const activity = clause.words.findIndex(
-        (word) => /^(?:skill|abstract)$/.test(word.thing?.kind ?? '') && word.tag === 'w',
-    );
-    const topic = [
-        subject,
-        advised && !/^(?:买|试试)/.test(advised.key)
-            ? toDeliberateTask(advised)
-            : advised && toThing(slice(advised, 1))?.name,
-        activity < 0 ? undefined : slice(clause, activity, activity + 1),
-        clause.words.some((word) => word.cast) ? undefined : thing?.name,
-    ].find(fits);
-    return { thing, topic };
-}
-
-export const readSituation: FormReader = (clause, labels) => {
+export const readSituation: FormReader = (clause, { labels }) => {
     const parts = cut(clause, WHEN);
     if (!parts) return undefined;
     const [opener, setup, closer] = parts;
@@ -112,7 +73,13 @@ export const readQuestion: FormReader = (clause) => {
     const { thing, topic } = mentions(afterTags(clause, /^i/));
     // A question with 为什么 or 怎么 can follow 聊聊 as it stands.
     const whole = hasQuestionWord ? dropEnd(clause, /^[呢啊呀]$/) : undefined;
-    return { form: 'question', question: clause, traits, thing, topic: [topic, whole].find(fits) };
+    return {
+        form: 'question',
+        question: clause,
+        traits,
+        thing,
+        topic: [topic, whole].find(isShortTopic),
+    };
 };
 
 function adviceTraits(clause: Phrase): Trait[] {
