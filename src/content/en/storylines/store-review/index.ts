@@ -1,1 +1,4 @@
-export default [];
+import scorecard from './scorecard.json';
+import sealedGuess from './sealed-guess.json';
+
+export default [scorecard, sealedGuess];
