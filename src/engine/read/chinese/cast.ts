@@ -30,6 +30,7 @@ function deedSlots(after: Phrase): BriefSlots {
 /** In 猫粮 or 宝宝辅食, nobody is there. */
 function isCharacter({ words, tags }: Phrase, index: number): boolean {
     const trait = words[index]?.cast?.trait;
+    if (/^(?:.?是|当|成为?)$/.test(words[index - 1]?.key ?? '') && index > 1) return false;
     const namesGoods = trait === 'cast:pet' || trait === 'cast:child';
     const compound = namesGoods ? /^(?:h|a*[nx]+(?:$|[.udogi]))/ : /^(?:h|[nx]+(?:$|[.u]))/;
     return (

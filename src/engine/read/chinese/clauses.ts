@@ -13,12 +13,14 @@ const JOINS_ACROSS_SPACE = /^(?:vs|pk|还是|对比|和|的)$/;
 const OPENS_CLAUSE = /^(?:没想到|万万没想到|谁知|殊不知|结果)$/;
 
 /** A space is a comma, unless it only sets off a Latin word or a number. */
-function isCommaSpace(before?: Word, after?: Word): boolean {
+function isCommaSpace(before?: Word, after?: Word, following?: Word): boolean {
     if (!before || !after) return true;
     if (JOINS_ACROSS_SPACE.test(before.key) || JOINS_ACROSS_SPACE.test(after.key)) return false;
     if (before.tag === 'm') return HAN.test(after.key) && after.tag !== 'q' && after.key.length > 1;
     if (!HAN.test(before.key)) return false;
-    return HAN.test(after.key) || (after.tag === 'm' && 'nqx'.includes(before.tag));
+    // Someone who spaces Latin words does so on both sides.
+    const isLopsided = after.tag === 'x' && HAN.test(following?.key ?? '');
+    return HAN.test(after.key) || isLopsided || (after.tag === 'm' && 'nqxw'.includes(before.tag));
 }
 
 export function splitClauses({ words }: Phrase): Clause[] {
@@ -36,7 +38,8 @@ export function splitClauses({ words }: Phrase): Clause[] {
         const [before, after] = [words[index - 1], words[index + 1]];
         if (word.tag === '"') isQuoted = '“《'.includes(word.key);
         const isStop = word.key === '.' && before?.tag !== 'm' && before?.key !== 'vs';
-        const isBreak = word.tag === '_' ? isCommaSpace(before, after) : BREAK.test(word.key);
+        const isBreak =
+            word.tag === '_' ? isCommaSpace(before, after, words[index + 2]) : BREAK.test(word.key);
         if ((isBreak || isStop) && !isQuoted) return close(word.key);
         const isTurning =
             OPENS_CLAUSE.test(word.key) &&

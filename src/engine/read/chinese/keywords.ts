@@ -1,6 +1,7 @@
 import { chooseKit, type KitIndex } from '../chooseKit';
 import { findRuns, slice, type Phrase } from './phrase';
 
+const LEAST_KEYWORDS = 2;
 const MOST_KEYWORDS = 4;
 const SUBJECT_WEIGHT = 3;
 const ASIDE_WEIGHT = 0.5;
@@ -15,7 +16,9 @@ export function keywordsOf(
 ): string[] {
     const isTag = (phrase?: Phrase): phrase is Phrase =>
         Boolean(phrase && /^[nwxhvast]{1,3}$/.test(phrase.tags));
-    const words = idea.words.filter((_, index) => !/b[vpo]?$/.test(idea.tags.slice(0, index)));
+    const words = idea.words.filter(
+        (word, index) => !word.isGuess && !/b[vpo]?$/.test(idea.tags.slice(0, index)),
+    );
     const candidates = [
         ...subjects.filter(isTag),
         ...words.filter(
@@ -24,11 +27,20 @@ export function keywordsOf(
         ),
         ...findRuns(idea, kits).map(({ start, end }) => slice(idea, start, end)),
         ...words.filter(
-            (word) => 'nwxh'.includes(word.tag) && word.cost >= TELLING_COST - 1 && !word.thing,
+            (word) => 'nwxh'.includes(word.tag) && word.cost >= TELLING_COST && !word.thing,
         ),
     ].map(({ text }) => text);
+    if (new Set(candidates).size < LEAST_KEYWORDS) {
+        const plain = words.filter((word) => 'nwhvzt'.includes(word.tag) && word.key.length > 1);
+        candidates.push(
+            ...plain
+                .sort((a, b) => b.cost - a.cost)
+                .slice(0, LEAST_KEYWORDS)
+                .map(({ text }) => text),
+        );
+    }
     return [...new Set(candidates)]
-        .filter((text) => text.length > 1 && !/^(?:vs|pk)$/i.test(text))
+        .filter((text) => text.length > 1 && !/^(?:我.|人均)$/.test(text))
         .slice(0, MOST_KEYWORDS);
 }
 

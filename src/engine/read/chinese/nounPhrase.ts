@@ -22,7 +22,7 @@ export const TOPIC_LENGTH = 13;
 const PRICE = new RegExp(`^(?:只要|只卖|不到)?${MONEY}(?:起|一.)?$`);
 const PUFF = /^(?:新品|新款|全新|超级?|本店|小店|店里|自家|那些|这些|一些)$/;
 const COMPOUND = /^"?(?:[nwxhsta]|mq)[nwxhstafmqv_"]*$/;
-const NOUN_END = /(?:[nwxh]|[xn]_?m)"?$/;
+const NOUN_END = /(?:[nwxh]|ns|[xn]_?m)"?$/;
 /** Verbs that are too plain to be part of a product's name. */
 const PLAIN_VERB = /^(?:[吃喝买卖去来看送做变偷用到说想让教带找成]|.[到成出好完掉])$/;
 
@@ -50,7 +50,7 @@ function isCompound(phrase: Phrase, isExpected: boolean): boolean {
 
 /** Whether words before 的 describe a noun, and are not a sentence whose object has a 的. */
 function isModifier({ key, tags, words }: Phrase): boolean {
-    if (/^(?:适合|送给?|给|专为|为)/.test(key)) return true;
+    if (/^(?:适合|送给?|给|专为|为)|[说夸]好.?$/.test(key) && !/..v.*r$/.test(tags)) return true;
     if (/[ic.y]/.test(tags) || words.some((word) => /^(?:.?是|别|不要|把|千万)$/.test(word.key))) {
         return false;
     }

@@ -22,6 +22,29 @@ export interface Outline {
 
 const RESOLVE = /说好|每[次天晚]都?说|发誓|本来?想|^我?(?:决定|打算|计划)/;
 
+/** A price makes a sentence about an object an offer. A drawback or a visit makes an offer a review. */
+function inLightOfFacts(reading: Reading, told: Phrase, facts: Fact[]): Reading {
+    const { form, thing } = reading;
+    const isSentence =
+        (form === 'statement' || form === 'event') && !reading.traits?.includes('advice');
+    const isPriced =
+        facts.some(({ kind }) => kind !== 'detail') && !told.words.some((word) => word.cast);
+    if (!thing || !(form === 'thing' || (isSentence && isPriced))) return reading;
+    const isVisit =
+        /人均/.test(told.key) ||
+        (isSentence && /[吃去住试买]|[这那]家/.test(reading.claim?.key ?? ''));
+    const isReview =
+        (isVisit || facts.some(({ kind }) => kind === 'drawback')) &&
+        !/我们|本店|自家/.test(told.key);
+    const topic = isSentence ? thing.name : reading.topic;
+    return {
+        ...reading,
+        form: isReview ? 'review' : 'thing',
+        topic,
+        traits: isSentence ? [] : reading.traits,
+    };
+}
+
 export function outlineOf(idea: Phrase, added: Context['added']): Outline | undefined {
     const { labels, clauses: typed } = setLabelsAside(splitClauses(idea));
     const { clauses: spoken, ending } = takeEnding(typed);
@@ -44,21 +67,16 @@ export function outlineOf(idea: Phrase, added: Context['added']): Outline | unde
         clauses.some((clause) => clause !== main.lead && factKind(clause) === 'price');
     const facts = [...clauses.slice(0, at), ...others].map((clause) => toFact(clause, isForSale));
     const isPriced = FOR_SALE.includes(reading.form) || reading.form === 'change';
-    // No owner lists a drawback or quotes what a visit costs a head.
-    const isReview =
-        reading.form === 'thing' &&
-        !/我们|本店|自家/.test(idea.key) &&
-        (idea.key.includes('人均') || facts.some(({ kind }) => kind === 'drawback'));
     const price = isPriced ? priceInside(main.lead) : null;
+    const told = joinClauses(clauses);
     return {
-        told: joinClauses(clauses),
+        told,
         lead: main.lead,
         labels,
         reading: {
             premise: main.lead,
-            ...reading,
+            ...inLightOfFacts(reading, told, facts),
             twist,
-            form: isReview ? 'review' : reading.form,
         },
         ending,
         items,

@@ -18,6 +18,8 @@ export interface Word extends Entry {
     key: string;
     /** What its last character suggests, which is less sure than `thing`. */
     likeThing?: ThingEntry;
+    /** In no list, so it may be only part of a word. */
+    isGuess?: boolean;
 }
 
 /** A run of whole words. Patterns match `key` and `tags`; slots are made of `text`. */

@@ -74,10 +74,10 @@ function withAsides(reading: Reading, after: Clause[], make: Phrase): Reading {
 export function assignRoles(main: MainClause, after: Clause[], make: Phrase): Roles {
     const { lead } = main;
     const reading = withAsides(main.reading, after, make);
-    if (/^首?先/.test(lead.key) && after.length) {
+    if (/^(?:首?先|第[一1]步)/.test(lead.key) && after.length) {
         const steps = takeItems(lead, [lead, ...after], null);
         const premise = joinClauses([lead, ...after]);
-        if (steps.isSequence)
+        if (steps.items.length)
             return { ...steps, reading: { form: 'statement', premise, traits: ['steps'] } };
     }
     const listed = takeItems(lead, after, reading.count ?? null);

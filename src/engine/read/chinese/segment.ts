@@ -69,6 +69,8 @@ const ALSO_MEASURES =
 const ALSO_VERBS = /^[锁包花招值宅钉漆堆盖]$/;
 // These are prepositions only where another verb follows: 用手机拍照, but 第一次用手机.
 const ALSO_MAIN_VERBS = /^[用靠]$/;
+// These are nouns at the end of a compound: 读书会.
+const ALSO_NOUN_ENDINGS = /^[会欲刷夹贴卷冻干烧控套垫]$/;
 const LONGEST_UNLISTED_WORD = 4;
 
 function tagInContext(word: Word, index: number, words: Word[]): string {
@@ -76,6 +78,16 @@ function tagInContext(word: Word, index: number, words: Word[]): string {
     if (before && 'mk'.includes(before.tag) && ALSO_MEASURES.test(word.key)) return 'q';
     if (before?.key === '个' && /^(?:月|小时|星期)$/.test(word.key)) return 'q';
     if (after && 'lpmi'.includes(after.tag) && ALSO_VERBS.test(word.key)) return 'v';
+    const endsPhrase = !after || 'u._f'.includes(after.tag);
+    if (
+        endsPhrase &&
+        ALSO_NOUN_ENDINGS.test(word.key) &&
+        (before?.key.length ?? 0) > 1 &&
+        /[nvw]/.test(before?.tag ?? '')
+    )
+        return 'n';
+    if (after?.tag === 'n' && before?.tag === 'v' && /^[顿双瓶碗杯]$/.test(word.key)) return 'q';
+    if (after?.tag === 'n' && word.key === '不用') return 'v';
     if (word.key === '过' && !/[vwa]/.test(before?.tag ?? '')) return 'v';
     if (word.tag === 'q' && before && 'nxa'.includes(before.tag)) return 'n';
     if (word.tag !== 'p' || !ALSO_MAIN_VERBS.test(word.key)) return word.tag;
@@ -98,6 +110,7 @@ function joinStrays(words: Word[]): Word[] {
                 text: open.text + word.text,
                 tag: 'n',
                 thing: undefined,
+                isGuess: true,
             });
         } else {
             joined.push(word);

@@ -14,7 +14,7 @@ export function isShortTopic(topic?: Phrase): topic is Phrase {
 function subjectOf(clause: Phrase): Phrase | undefined {
     const end = Math.max(clause.tags.search(/(?<=[^d])[odgbi]|(?<=^[nw]+)p/), 0);
     const subject = slice(clause, 0, end);
-    if (/^[rhtkmqd]*$|^r[^u]|[l.]|h$/.test(subject.tags)) return undefined;
+    if (/^[rhtkmqd]*$|^r[^u]|[l.]|[hp]$/.test(subject.tags)) return undefined;
     const named = toThing(subject);
     const isDefined =
         /^(?:.?是|不?等于|不如)$/.test(clause.words[end]?.key ?? '') &&
@@ -26,7 +26,9 @@ function subjectOf(clause: Phrase): Phrase | undefined {
 function longestNoun(clause: Phrase): Phrase | undefined {
     return [...clause.tags.matchAll(/a?[nx]+/g)]
         .map((run) => slice(clause, run.index, run.index + run[0].length))
-        .filter(({ words }) => words.every(({ key, tag }) => key.length > 1 || tag === 'a'))
+        .filter(({ words }) =>
+            words.every(({ key, tag, isGuess }) => !isGuess && (key.length > 1 || tag === 'a')),
+        )
         .sort((a, b) => b.key.length - a.key.length)[0];
 }
 

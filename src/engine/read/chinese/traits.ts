@@ -21,7 +21,7 @@ export function traitsOf(idea: Phrase, lead: Phrase, form: Form, { cues }: Dicti
     if (/^我/.test(lead.key) && !/^r[dt]*[vp]/.test(lead.tags) && OWN_SHOP.test(lead.key))
         traits.push('owner');
     const actor = lead.words[lead.tags.search(/(?<![vpjl])r(?![uhn])/)]?.key ?? '';
-    const isOwnPast = form === 'event' && !/^[^vwp]*h/.test(lead.tags);
+    const isOwnPast = form === 'event' && /^[tdsa]*[vwpj]/.test(lead.tags);
     if (actor.startsWith('你')) traits.push('you');
     else if (actor.startsWith('我') || isOwnPast || OWN_DOING.includes(form)) traits.push('me');
     return traits.includes('against') ? traits.filter((trait) => trait !== 'praise') : traits;

@@ -22,9 +22,10 @@ export function toTask(phrase: Phrase): Phrase | undefined {
 /** As `toTask`, where no word such as 如何 says that it is one. */
 export function toDeliberateTask(phrase: Phrase): Phrase | undefined {
     const task = toTask(phrase);
-    const isComment = task && /[vw].*[dgb]|[nw][az]$|f$/.test(task.tags.replace(/[dgb]+[av]u/, ''));
+    const isComment =
+        task && /[vw].*[dgb]|[nw][az]$|f$/.test(task.tags.replace(/[dgb]+[av]u|(?<=p)d/g, ''));
     const isUnfit = task?.words.some(
-        (word) => STATIVE.test(word.key) || /^(?:你|大家)/.test(word.key),
+        (word) => STATIVE.test(word.key) || /^(?:你|大家|[都总又就才也还却]$)/.test(word.key),
     );
     return isComment || isUnfit ? undefined : task;
 }

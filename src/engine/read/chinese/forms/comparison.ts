@@ -14,8 +14,16 @@ function isOption(side: Phrase): boolean {
     return !/^[rh]+$|^[tcd]+$|l/.test(side.tags) && Boolean(toThing(side) ?? toTask(side));
 }
 
+/** Two sides that start or end alike are being compared: 婚前的他和婚后的他. */
+function cutParallel(clause: Phrase): ReturnType<typeof cut> {
+    const parts = cut(clause, /^([^,]{3,12})([和与])([^,]{3,12})$/);
+    const [a, b] = [parts?.[0].key ?? '', parts?.[2].key ?? ''];
+    const isAlike = a.slice(0, 2) === b.slice(0, 2) || a.slice(-2) === b.slice(-2);
+    return isAlike && Math.abs(a.length - b.length) < 2 ? parts : null;
+}
+
 export const readComparison: FormReader = (clause) => {
-    const versus = cut(clause, VERSUS) ?? cut(clause, BOTH);
+    const versus = cut(clause, VERSUS) ?? cut(clause, BOTH) ?? cutParallel(clause);
     const parts = versus ?? cut(clause, EITHER);
     if (!parts) return undefined;
     const left = dropEnd(cut(parts[0], CHOOSE)?.[1] ?? parts[0], VERDICT);

@@ -56,6 +56,8 @@ export const readChange: FormReader = (clause) => {
 };
 
 const SPANNED = new RegExp(`^(.*?)(${DURATION})(.*)$`);
+const LIFE_STAGE =
+    /^我?(?:工作|上班|结婚|离婚|毕业|分手|恋爱|北漂|退休|入职|辞职|失业|创业|开店)了?$/;
 const RESOLVE = /^(?:我|坚持了?|挑战|连续|尝试|试着|试了|打卡|记录|体验)$/;
 
 export const readExperiment: FormReader = (clause, { labels }) => {
@@ -74,7 +76,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
     const isRegimen =
         (isBare || /每天|[不只戒]|变化|效果|会怎/.test(clause.key)) &&
         /[天周月年期]/.test(span.key);
-    if (!isTrial && !isRegimen) return undefined;
+    if (!isTrial && (!isRegimen || LIFE_STAGE.test(front.key))) return undefined;
     const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|,|坚持|连续)$/);
     const after = dropStart(dropEnd(back, BEFORE_AFTER), RESOLVE);
     const part = before.key ? before : after;
@@ -84,7 +86,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
 };
 
 const DAY = new RegExp(
-    `^(.+?)(的?(?:真实)?(?:的一天|真实一天|一日|日常|的第?${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
+    `^(.+?)(的?(?:真实)?(?:的一天|真实一天|从早到晚|一日|日常|的第?${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
 );
 const WITH_ME = /^((?:[跟和陪]着?我(?:一起)?|沉浸式))(.+)$/;
 

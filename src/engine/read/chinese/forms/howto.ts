@@ -47,7 +47,7 @@ const readHow: FormReader = (clause) => {
     const about = afterTags(dropStart(front, LEARNER), /^a?[rh]+(?![un])/);
     const action = dropEnd(rest, /^[呢啊呀]$/);
     if (!about.key) return howto(toTask(action));
-    const isBareVerb = /^[vw](?:$|[dgba])/.test(action.tags) && !/[nx]$/.test(action.tags);
+    const isBareVerb = /^[vw](?:$|[dgb]|a$)/.test(action.tags);
     const [object] = thingsIn(about);
     if (isBareVerb) {
         const whole = toThing(about)?.whole;

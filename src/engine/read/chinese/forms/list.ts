@@ -2,7 +2,7 @@ import type { Trait } from '../../../brief';
 import { toCount } from '../items';
 import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
 import { concat, dropEnd, dropStart, slice, type Phrase } from '../phrase';
-import type { FormReader } from '../reading';
+import type { FormReader, Reading } from '../reading';
 import { toTask } from '../verbPhrase';
 
 const UNITS: [Trait, RegExp][] = [
@@ -27,6 +27,23 @@ function topicOfList(list: Phrase): Phrase | undefined {
     return spokenLength(list) <= TOPIC_LENGTH ? list : undefined;
 }
 
+/** What follows the count in 3个习惯改善睡眠, which lists 改善睡眠的习惯. */
+function readRemedies(phrase: Phrase, of: Phrase): Reading | undefined {
+    const length = /^a?n(?=[vw])/.exec(phrase.tags)?.[0].length ?? 0;
+    const unit = slice(phrase, length - 1, length);
+    const trait = UNITS.find(([, pattern]) => pattern.test(unit.key))?.[0];
+    const task = toTask(dropStart(slice(phrase, length), /^[教帮让]你$/));
+    if (trait !== 'list:tips' || !task) return undefined;
+    return {
+        form: 'list',
+        list: concat(task, of, slice(phrase, 0, length)),
+        unit,
+        task,
+        topic: task,
+        traits: [trait],
+    };
+}
+
 /** 省电的3个技巧, 3个省电技巧 or, with no count, 省电小技巧. */
 export const readList: FormReader = (clause, { added }) => {
     const at = clause.words.findIndex(
@@ -36,16 +53,19 @@ export const readList: FormReader = (clause, { added }) => {
             COUNTERS.test(clause.words[index + 1]?.key ?? '') &&
             !/^(?:多|半|月|小时|星期)/.test(clause.words[index + 2]?.key ?? '月'),
     );
-    const before = dropEnd(dropStart(slice(clause, 0, Math.max(at, 0)), INTRO), /^(?:这|有|的这)$/);
+    const before = dropEnd(dropStart(slice(clause, 0, Math.max(at, 0)), INTRO), /^这$/);
     const after = dropEnd(
         dropStart(slice(clause, at < 0 ? 0 : at + 2), INTRO),
         /^(?:分享|推荐|合集|盘点|攻略)$/,
     );
+    const count = toCount(clause.words[at]?.key ?? '');
+    const remedy = at === 0 ? readRemedies(after, added.of) : undefined;
+    if (remedy) return { ...remedy, count };
     if (!/[nwhx]$/.test(after.tags)) return undefined;
     const known = UNITS.find(([, unit]) => unit.test(after.key))?.[0];
     const isPlural = /(?:技巧|妙招|误区|窍门|事项|信号|迹象|的坑|好处)$|^盘点/.test(clause.key);
     // 别犯这3个错 lists 别犯的错.
-    const isObject = clause.words[at - 1]?.key === '这' && /^[^r.]*[vw]$/.test(before.tags);
+    const isObject = clause.words[at - 1]?.key === '这' && /^[^r.]*[vwo]$/.test(before.tags);
     const isHeading =
         !before.key || before.tags.endsWith('u') || (known && !/[rl]/.test(before.tags));
     if (at < 0 ? !isPlural || /[oi]/.test(after.tags) : !isHeading && !isObject) return undefined;
@@ -65,7 +85,7 @@ export const readList: FormReader = (clause, { added }) => {
             slice(after, -1),
         topic: topicOfList(list),
         thing: known ? thingsIn(list)[0] : undefined,
-        count: toCount(clause.words[at]?.key ?? ''),
+        count,
         traits: [known ?? (isPeople ? 'list:types' : 'list:picks')],
     };
 };

@@ -10,12 +10,20 @@ const WHEN =
     /^(每?当|每次|)(.+?)(的时候|时|的样子|的瞬间|的那一刻| ?be like|是一?种?(?:什么|怎样)样?的?(?:体验|感觉)|的我|的你|之?后|)$/;
 const IF = /^(假如|如果|要是|假设)(.+?)(会怎么?样|会发生什么|的话|)$/;
 const ASKS = /[吗呢]$|(.)[不没]\1|怎么办/;
-const PAST = /昨[天晚]|上周|去年|那天|那年|小时候|上次|当年|曾经|第一次|差点|终于|^我?本?以为/;
+const PAST =
+    /昨[天晚]|上周|去年|那天|那年|小时候|上次|当年|曾经|第一次|差点|终于|^我?本?以为|^我.*(?:发现|捡到|遇到|收到)/;
 
 export const readSituation: FormReader = (clause, { labels }) => {
     const parts = cut(clause, WHEN);
     if (!parts) return undefined;
     const [opener, setup, closer] = parts;
+    if (/^的(?:我|你|样子)$/.test(closer.key))
+        return {
+            form: 'situation',
+            setup: clause,
+            ...mentions(setup),
+            topic: [clause].find(isShortTopic),
+        };
     // 当 is also "to work as": 当老师三年.
     const opens = opener.key && (opener.key !== '当' || /[rhnx].*[vwo]/.test(setup.tags));
     const isMarked = opens || /^[^之后]/.test(closer.key) || labels.includes('pov');
@@ -105,7 +113,10 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
     const actor = /^[^vwpj]*h/.test(clause.tags.replace(/v+l?n?u/, ''))
         ? clause.words.find((word) => word.cast)
         : undefined;
-    if (actor && !isMine && (isStory || actor.cast?.trait === 'cast:stranger')) {
+    const isAboutOthers = isStory
+        ? (actor ?? /[他她]/.test(clause.key))
+        : actor?.cast?.trait === 'cast:stranger';
+    if (isAboutOthers && !isMine) {
         return { form: 'plot', ...said, setup: claim };
     }
     if (hasHappened || isStory) {
