@@ -50,9 +50,11 @@ function count(text: string, pattern: RegExp): number {
 
 /** Each writing system in the text is timed at its own rate, so mixed text comes out right. */
 function voicedSeconds(text: string, language: Language): number {
-    const spoken = sayNumbers(toAsciiDigits(text.normalize('NFKC')), language);
+    // The engine times every line that it considers, and most are plain ASCII.
+    const plain = /^[ -~]*$/.test(text);
+    const spoken = sayNumbers(plain ? text : toAsciiDigits(text.normalize('NFKC')), language);
     let seconds = count(spoken, DIGITS_AND_SIGNS) * SECONDS_PER_DIGIT;
-    for (const system of WRITING_SYSTEMS) {
+    for (const system of plain ? WRITING_SYSTEMS.slice(0, 1) : WRITING_SYSTEMS) {
         const spokenAs = system.languages.includes(language) ? language : system.languages[0];
         seconds += countLetters(spoken, system) / SPEAKING_RATES[spokenAs].units;
     }

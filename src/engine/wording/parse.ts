@@ -1,3 +1,4 @@
+import { STYLES } from '@/domain/options';
 import { FRAMINGS, type Framing } from '@/domain/script';
 
 import type { Wording } from '../pack';
@@ -7,6 +8,9 @@ import { seedOf } from '../random';
 export interface Condition {
     negated: boolean;
     names: string[];
+    /** It names a style or a family such as `form:`, so no slot can satisfy it. */
+    onlyFlags: boolean;
+    onStyle: boolean;
 }
 
 export type Part =
@@ -58,7 +62,13 @@ export const parseConditions = remembered((source: string): Condition[] =>
                     family = name.slice(0, name.indexOf(':') + 1);
                     return name;
                 });
-            return { negated: term.startsWith('!'), names };
+            const isStyle = (name: string): boolean => STYLES.some((style) => style === name);
+            return {
+                negated: term.startsWith('!'),
+                names,
+                onlyFlags: names.every((name) => name.includes(':') || isStyle(name)),
+                onStyle: names.every(isStyle),
+            };
         }),
 );
 

@@ -1,5 +1,3 @@
-import { STYLES } from '@/domain/options';
-
 import { BRIEF_SLOTS } from '../brief';
 import { bestFirst, randomFrom } from '../random';
 import type { ParsedWording } from './parse';
@@ -57,6 +55,12 @@ const WORTH = new Map<string, Worth>([
     ...CONTENT_SLOTS.map((slot) => [slot, CONTENT] as const),
 ]);
 
+/** Counts no further than two. */
+function timesIn(text: string, words: string): number {
+    const first = text.indexOf(words);
+    return first < 0 ? 0 : 1 + Number(text.includes(words, first + 1));
+}
+
 /** The most that any of its slots adds, or the cost of one that would only repeat itself. */
 function slotWorth(wording: ParsedWording, scope: Scope, said: string): number {
     let best: number | undefined;
@@ -64,7 +68,7 @@ function slotWorth(wording: ParsedWording, scope: Scope, said: string): number {
         const worth = WORTH.get(slot);
         const value = worth && lookUp(slot, scope);
         if (!worth || typeof value !== 'string') continue;
-        const times = Math.min(2, said.split(value.toLowerCase()).length - 1);
+        const times = timesIn(said, value.toLowerCase());
         best = Math.max(best ?? -Infinity, worth[times] ?? 0);
     }
     return best ?? 0;
@@ -82,9 +86,8 @@ export function newsIn(
 
 export function merit(wording: ParsedWording, scope: Scope, pen: Pen): number {
     let score = slotWorth(wording, scope, pen.said) + (pen.used.has(wording) ? ALREADY_USED : 0);
-    for (const { negated, names } of wording.conditions) {
-        if (!negated)
-            score += STYLES.some((style) => style === names[0]) ? IN_STYLE : PER_CONDITION;
+    for (const { negated, onStyle } of wording.conditions) {
+        if (!negated) score += onStyle ? IN_STYLE : PER_CONDITION;
     }
     return score;
 }

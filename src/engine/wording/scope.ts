@@ -26,17 +26,24 @@ export function lookUp(name: string, scope: Scope): string | ParsedWording[] | u
     return undefined;
 }
 
-function isSet(name: string, scope: Scope): boolean {
+function hasFlag(name: string, scope: Scope): boolean {
     for (let layer: Scope | undefined = scope; layer; layer = layer.parent) {
         if (layer.flags?.has(name)) return true;
     }
-    return lookUp(name, scope) !== undefined;
+    return false;
+}
+
+function anySet({ names, onlyFlags }: Condition, scope: Scope): boolean {
+    for (const name of names) {
+        if (hasFlag(name, scope) || (!onlyFlags && lookUp(name, scope) !== undefined)) return true;
+    }
+    return false;
 }
 
 export function allHold(conditions: readonly Condition[], scope: Scope): boolean {
-    return conditions.every(
-        ({ negated, names }) => names.some((name) => isSet(name, scope)) !== negated,
-    );
+    for (const condition of conditions)
+        if (anySet(condition, scope) === condition.negated) return false;
+    return true;
 }
 
 export function holds(when: string | undefined, scope: Scope): boolean {
@@ -44,7 +51,8 @@ export function holds(when: string | undefined, scope: Scope): boolean {
 }
 
 export function hasSlots(slots: readonly string[], scope: Scope): boolean {
-    return slots.every((slot) => lookUp(slot, scope) !== undefined);
+    for (const slot of slots) if (lookUp(slot, scope) === undefined) return false;
+    return true;
 }
 
 export function isUsable(wording: ParsedWording, scope: Scope): boolean {
