@@ -1,4 +1,4 @@
-import type { Brief, BriefSlots, Fact } from '../../brief';
+import type { Brief, BriefSlots, Fact, Form } from '../../brief';
 import { findPrice } from './facts';
 import type { Draft } from './forms/draft';
 import type { Idea } from './idea';
@@ -17,6 +17,8 @@ import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
 import { isTag, say, type Phrase } from './words/token';
+
+const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
 
 function castingOf({ main }: Idea, { cast, clause }: Draft): Casting {
     return cast
@@ -89,7 +91,9 @@ export function composeBrief(
         placeSlots(opening, thing),
         {
             ending: sayToCreator(idea.ending),
-            span: findSpan(main, 'for', 'in', 'after'),
+            span: TIMED_FORMS.includes(draft.form)
+                ? findSpan(main, 'for', 'in', 'after')
+                : undefined,
             audience: findAudience(opening),
             condition: draft.form === 'whatif' ? undefined : findCondition(main),
         },

@@ -4,10 +4,12 @@ import {
     first,
     hasCue,
     hasTag,
+    hasWord,
     isCue,
     isNegative,
     isTag,
     isWord,
+    last,
     say,
     type Phrase,
     type Token,
@@ -28,7 +30,7 @@ function isDay(token: Token, index: number, phrase: Phrase): boolean {
         [index - 1, index + 1].some((near) => at(phrase, near).tag === 'num');
     return (
         isMonth ||
-        isCue(token, 'day') ||
+        (isCue(token, 'day') && !at(phrase, index + 1).sense?.cast) ||
         /^(?:mon|tues?|wed|thu|fri|sat)\w*-(?:fri|sat|sun)/.test(token.low)
     );
 }
@@ -40,7 +42,14 @@ export function isDated(phrase: Phrase): boolean {
 function isTerms(phrase: Phrase): boolean {
     // "Baked at 6am" and "roasted every Monday" say how it is made, not when to come.
     if (first(phrase).verb?.form === 'past' && !isCue(first(phrase), 'terms')) return false;
+    const isLimited = last(phrase).low === 'only' && hasCue(phrase, 'time');
+    const isFree =
+        hasWord(phrase, 'free') &&
+        (first(phrase).low === 'free' || phrase.length > 2) &&
+        !hasWord(phrase, 'wifi', 'parking', 'range', 'from', 'of');
     return (
+        isLimited ||
+        isFree ||
         isDated(phrase) ||
         phrase.some(
             (token, index) =>

@@ -1,4 +1,4 @@
-import { entriesOf, wordsOf, type Hint, type Lexicon, type WordList } from './lexicon';
+import { anyOf, entriesOf, wordsOf, type Hint, type Lexicon } from './lexicon';
 
 export interface Unlabelled {
     text: string;
@@ -16,12 +16,9 @@ const EXPANSIONS: [RegExp, string][] = [
     [/^tifu\b/i, 'I messed up'],
     [/\bgrwm\b/i, 'get ready with me'],
     [/\bditl(?= of| as)/i, 'a day in the life'],
-    [/\bno one\b/i, 'nobody'],
+    [/\bno one\b/gi, 'nobody'],
+    [/\bvs\./gi, 'vs'],
 ];
-
-function anyOf(list: WordList): string {
-    return `(?:${wordsOf(list).join('|').replace(/-/g, '[ -]')})`;
-}
 
 /** Writes new words in the case of the text around them, which the reader takes as evidence. */
 function inCaseOf(text: string, words: string): string {

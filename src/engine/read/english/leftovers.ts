@@ -5,7 +5,20 @@ import type { Idea } from './idea';
 import { isCommand, readClause } from './syntax/clause';
 import { joinParts, type Part } from './syntax/parts';
 import { sayToCreator } from './syntax/secondPerson';
-import { at, first, isCue, isTag, isWord, last, say, skip, trim, type Phrase } from './words/token';
+import {
+    at,
+    first,
+    hasTag,
+    hasWord,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    say,
+    skip,
+    trim,
+    type Phrase,
+} from './words/token';
 
 /** Everything that an idea says after its first thought. */
 export interface Leftovers {
@@ -67,6 +80,36 @@ function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
     return happenings.map((part) => part.tokens);
 }
 
+/** A shop's brief is a fact to each comma. In prose, a comma may fall inside one remark. */
+function remarksOf(parts: Part[], isOffer: boolean): Phrase[] {
+    const remarks: Part[] = [];
+    for (const part of parts) {
+        const earlier = remarks.at(-1);
+        if (earlier && continuesRemark(part, earlier, isOffer))
+            remarks.splice(-1, 1, joinParts(earlier, part));
+        else remarks.push(part);
+    }
+    return remarks.flatMap(({ tokens }) =>
+        splitAt(tokens, (index) => isOffer && at(tokens, index).low === 'but'),
+    );
+}
+
+/** As "oak or pine" continues "comes in ash". */
+function continuesRemark({ tokens, opener }: Part, earlier: Part, isOffer: boolean): boolean {
+    if (opener.low !== ',' || hasTag(tokens, 'price')) return false;
+    const isListEnd =
+        tokens.length <= 4 &&
+        hasWord(tokens, 'and', 'or') &&
+        hasWord(earlier.tokens.slice(-3), 'in', 'with', 'of', 'includes');
+    return (
+        isListEnd ||
+        (!isOffer &&
+            earlier.tokens.some((token) => token.isFinite) &&
+            !readClause(standingAlone(tokens)) &&
+            !isCommand(tokens))
+    );
+}
+
 function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): Phrase[] {
     const isIntroduced = isWord(parts[0]?.opener ?? last([]), ':');
     const candidates = entries.filter(
@@ -89,12 +132,10 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
         draft.listing === 'story' ? happeningsOf(parts, idea) : entriesOf(parts, draft.count);
     const picked = pickItems(entries, parts, draft);
     const items = picked.length >= 2 ? picked : [];
-    const remarks =
-        items.length > 0 || draft.listing === 'story'
-            ? entries.filter((entry) => !items.includes(entry))
-            : parts.flatMap(({ tokens }) =>
-                  splitAt(tokens, (index) => isOffer && at(tokens, index).low === 'but'),
-              );
+    const isSorted = items.length > 0 || draft.listing === 'story';
+    const remarks = isSorted
+        ? entries.filter((entry) => !items.includes(entry))
+        : remarksOf(parts, isOffer);
     const told =
         items.length > 0 && draft.listing === 'story'
             ? [draft.premise ?? idea.main, ...items]

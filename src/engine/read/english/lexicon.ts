@@ -71,6 +71,9 @@ export type Cue =
     | 'negative'
     | 'hedge'
     | 'superlative'
+    | 'generic'
+    | 'dwelling'
+    | 'faint'
     | 'opinion';
 
 export interface Lexicon {
@@ -93,6 +96,10 @@ export interface Lexicon {
         closed: Record<string, WordList>;
         /** Additions and corrections to `words.classes`. */
         classes: Record<string, WordList>;
+        /** The classes of unlisted words that end so. */
+        endings: Record<string, WordList>;
+        /** Read as one word even when typed with spaces. */
+        joined: WordList;
         /** singular:plural. */
         plurals: WordList;
     };
@@ -119,4 +126,9 @@ export function entriesOf<Name extends string>(
 
 export function pairsOf(list: WordList): [string, string][] {
     return wordsOf(list).map((pair) => pair.split(':') as [string, string]);
+}
+
+/** The source of a pattern that matches any entry, typed with spaces or hyphens. */
+export function anyOf(list: WordList): string {
+    return `(?:${wordsOf(list).join('|').replace(/-/g, '[ -]')})`;
 }

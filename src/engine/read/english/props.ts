@@ -9,6 +9,8 @@ const MOST_PROPS = 6;
 export function findProps(phrase: Phrase, thing: NounPhrase | null): OwnProp[] {
     const present = nounPhrasesIn(phrase).filter((noun) => {
         const lead = at(phrase, noun.start - 1);
+        const isBare = noun.tokens.length === 1;
+        if (isBare && isCue(noun.head, 'terms', 'generic')) return false;
         return (
             isSubstantial(noun) && !isWord(lead, 'without', 'like', 'per') && lead.tag !== 'price'
         );

@@ -120,5 +120,11 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
 export function findMeaning({ clause, task }: Draft): Meaning | null {
     if (clause && isNegative(first(clause.subject))) return null;
     const action = clause ? actionOf(clause.predicate) : (task ?? []);
+    // Nothing is mislaid in "lost 5 kg", or built in "makes me cry".
+    const isIdiom =
+        hasCue(action.slice(1, 3), 'measure') ||
+        (hasWord(action.slice(1, 3), 'weight', 'sure', 'me', 'you') &&
+            ['makes', 'loses'].includes(first(action).meaning ?? ''));
+    if (isIdiom) return null;
     return first(action).meaning ?? first(innerAction(action)).meaning ?? null;
 }

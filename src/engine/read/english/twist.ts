@@ -113,10 +113,20 @@ function splitAtCorrection(tokens: Phrase): Told | null {
         : null;
 }
 
+/** "A first date where the waiter is secretly her ex". */
+function splitSetting(tokens: Phrase, lex: Lex): Told | null {
+    const index = tokens.findLastIndex(
+        (token) => isWord(token, 'where', 'but', '.') && token !== last(tokens),
+    );
+    const told = index > 1 ? splitIdentity(tokens.slice(index + 1), lex) : null;
+    return told && { opening: trim(tokens.slice(0, index)), twist: told.twist };
+}
+
 export function splitTwist(tokens: Phrase, lex: Lex): Told {
     return (
         splitIdentity(tokens, lex) ??
         splitAtCue(tokens, lex) ??
+        splitSetting(tokens, lex) ??
         splitAtCorrection(tokens) ?? { opening: tokens, twist: [] }
     );
 }

@@ -1,9 +1,21 @@
 import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
-import { findThing } from '../slots/thing';
+import { findSpan } from '../slots/span';
 import { actionOf, isPast, isSpeakers } from '../syntax/clause';
-import { isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
-import { at, findCue, first, hasCue, inGroup, isVerb, isWord, say, skip } from '../words/token';
+import { isOneOf, isSubstantial, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
+import {
+    at,
+    findCue,
+    first,
+    hasCue,
+    inGroup,
+    isVerb,
+    isWord,
+    say,
+    skip,
+    type Phrase,
+    type Token,
+} from '../words/token';
 import type { Draft } from './draft';
 import { besideLabel } from './review';
 
@@ -12,6 +24,20 @@ function isLabelled({ hint, rest }: Idea): boolean {
         hint === 'change' ||
         rest.some(({ tokens }) => hasCue(tokens, 'change') && tokens.length <= 4)
     );
+}
+
+function goalAt(phrase: Phrase, index: number): NounPhrase | null {
+    return isWord(at(phrase, index), 'into') ? nounPhraseAt(phrase, index + 1) : null;
+}
+
+/** Cutting hair is a makeover, and cutting an onion is not. */
+function leavesChanged(verb: Token, thing: NounPhrase): boolean {
+    if (['turn', 'cut', 'style', 'flip'].includes(verb.verb?.base ?? ''))
+        return (
+            isOneOf(thing, ['body', 'furniture', 'room']) &&
+            !/finger|hand|foot|leg|knee/.test(thing.head.low)
+        );
+    return isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS, ['unknown']);
 }
 
 /** "Turning the shed into a studio", "I restored a bike". */
@@ -25,14 +51,19 @@ function fromAction(idea: Idea): Draft | null {
     const verb = first(task);
     if (!isDone && (clause || !isVerb(verb, 'ing'))) return null;
     const thing = nounPhraseAt(task, isWord(at(task, 1), 'out', 'up') ? 2 : 1);
-    if (!thing || !isSubstantial(thing)) return null;
-    const goal = isWord(at(task, thing.end), 'into') ? nounPhraseAt(task, thing.end + 1) : null;
+    if (!thing || !isSubstantial(thing) || thing.kind === 'person') return null;
+    const later = task.findIndex(
+        (token, index) => inGroup(token, 'changes') && isWord(at(task, index + 1), 'it', 'them'),
+    );
+    const goal = goalAt(task, later > 0 ? later + 2 : thing.end);
     const isWork =
-        inGroup(verb, 'changes') &&
-        (goal !== null ||
-            (verb.verb?.base !== 'turn' &&
-                isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS, ['unknown'])));
-    if (!isWork && !isLabelled(idea) && !hasCue(task.slice(thing.end), 'change')) return null;
+        later > 0 || (inGroup(verb, 'changes') && (goal !== null || leavesChanged(verb, thing)));
+    if (
+        !isWork &&
+        !isLabelled(idea) &&
+        !task.slice(thing.end).some((token) => token.cues.change && token.tag !== 'verb')
+    )
+        return null;
     return {
         form: 'change',
         thing,
@@ -44,17 +75,39 @@ function fromAction(idea: Idea): Draft | null {
     };
 }
 
-/** "Sofa makeover", "my lawn before and after". */
+/** "Sofa makeover", "my lawn before and after", "the hallway gets a refresh". */
 function fromLabel(idea: Idea): Draft | null {
-    const { main, clause } = idea;
+    const { main, clause, rest } = idea;
     const label = findCue(main, 'change');
-    if (clause || first(main).tag === 'wh' || first(main).isFinite) return null;
-    const thing = label
-        ? besideLabel(main, label)
-        : isLabelled(idea)
-          ? (nounPhraseAt(main) ?? findThing(main))
-          : null;
-    return thing && isSubstantial(thing) ? { form: 'change', thing, listing: 'steps' } : null;
+    if (clause) {
+        const isGiven =
+            label !== null && clause.finite.verb?.base === 'get' && clause.actor !== null;
+        return isGiven
+            ? { form: 'change', thing: clause.actor, slots: { claim: say(main) } }
+            : null;
+    }
+    if (first(main).tag === 'wh' || first(main).isFinite) return null;
+    const sequel = rest[0]?.tokens ?? [];
+    const [source] = [main, ...(label ? [sequel] : [])].filter((phrase) =>
+        goalAt(phrase, nounPhraseAt(phrase)?.end ?? -1),
+    );
+    const thing = source
+        ? nounPhraseAt(source)
+        : label
+          ? (besideLabel(main, label) ?? nounPhraseAt(sequel))
+          : nounPhraseAt(main);
+    if (!thing || !isSubstantial(thing)) return null;
+    const hasGrown =
+        isOneOf(thing, ['body', 'room', 'plant', 'pet', 'skill', 'fixture']) &&
+        findSpan(main, 'after') !== undefined;
+    if (!source && !label && !hasGrown && !isLabelled(idea)) return null;
+    const goal = source && goalAt(source, thing.end);
+    return {
+        form: 'change',
+        thing,
+        listing: 'steps',
+        slots: { goal: goal ? say(goal.tokens) : undefined },
+    };
 }
 
 export function readChange(idea: Idea): Draft | null {

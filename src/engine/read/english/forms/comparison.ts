@@ -1,17 +1,20 @@
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
 import { findThing } from '../slots/thing';
+import { readClause } from '../syntax/clause';
 import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
     hasCue,
+    hasTag,
     isCue,
     isTag,
     isWord,
     last,
     skip,
     trim,
+    until,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
@@ -37,7 +40,7 @@ function asChange(before: Phrase, after: Phrase): Draft | null {
 }
 
 /** "Gas vs induction", "tea or coffee?". */
-export function readComparison({ main, clause, isAsked }: Idea): Draft | null {
+export function readComparison({ main, clause, isAsked, rest }: Idea): Draft | null {
     const isCompared = isWord(first(main), 'comparing', 'compare');
     const words = skip(main, (token) => isWord(token, 'comparing', 'compare', 'testing'));
     const isChoice =
@@ -55,8 +58,17 @@ export function readComparison({ main, clause, isAsked }: Idea): Draft | null {
                       (isCompared && isWord(token, 'and', 'to', 'with')),
               );
     const a = trim(words.slice(0, Math.max(0, index)));
+    const after = words
+        .slice(index + 1)
+        .filter((token) => !isWord(token, 'comparison', 'compared'));
+    // "For beginners" or "in winter" is said of both sides, unless the first has its own.
     const b = trim(
-        words.slice(index + 1).filter((token) => !isWord(token, 'comparison', 'compared')),
+        hasTag(a, 'prep', 'wh')
+            ? after
+            : until(
+                  after,
+                  (token, place) => place > 0 && isWord(token, 'for', 'in', 'which', 'when'),
+              ),
     );
     if (a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change')) return null;
     const [left, right] = [nounPhraseAt(a), nounPhraseAt(b)];
@@ -66,7 +78,10 @@ export function readComparison({ main, clause, isAsked }: Idea): Draft | null {
         asChange(a, b) ?? {
             form: 'comparison',
             slots: { ...clauseSlots('a', a), ...clauseSlots('b', b) },
-            topic: [...a, at(words, index), ...b],
+            topic:
+                isWord(last(b), 'reality') && rest[0] && !readClause(rest[0].tokens)
+                    ? rest[0].tokens
+                    : [...a, at(words, index), ...b],
             cast: isContest ? left : null,
             thing: isContest || isWord(first(a), 'me') ? findThing(b) : null,
         }

@@ -1,4 +1,4 @@
-import { HANDHELD_KINDS } from '../../../brief';
+import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
 import { findTool } from '../slots/setting';
 import { shortAction } from '../slots/task';
@@ -9,12 +9,15 @@ import {
     at,
     findCue,
     first,
+    hasCue,
+    hasTag,
     hasWord,
     inGroup,
     isCue,
     isTag,
     isVerb,
     isWord,
+    say,
     skip,
     until,
     type Phrase,
@@ -62,15 +65,22 @@ function asInstruction(idea: Idea): Phrase | null {
     const { main, hint, clause } = idea;
     const verb = first(main);
     if (clause || main.some((token) => token.cues.routine === 2)) return null;
+    const object = findThing(main);
+    const isHandiwork = ['makes', 'fixes', 'cleans'].includes(verb.meaning ?? '')
+        ? object !== null
+        : inGroup(verb, 'instructs') &&
+          object !== null &&
+          (verb.low === 'remove' || isOneOf(object, HANDHELD_KINDS, FIXED_KINDS));
     const isTaught = hint === 'howto' || hasSteps(idea);
     if (isVerb(verb, 'ing'))
-        return isTaught || (verb.meaning === 'makes' && !hasWord(main, 'my', 'our', 'every'))
+        return isTaught ||
+            (isHandiwork &&
+                !hasWord(main, 'my', 'our', 'every') &&
+                (verb.meaning === 'makes' ||
+                    (isWord(at(main, 1), 'a', 'an') && !inGroup(verb, 'daily'))))
             ? main
             : null;
-    const isHandiwork =
-        ['makes', 'fixes', 'cleans'].includes(verb.meaning ?? '') ||
-        inGroup(verb, 'instructs') ||
-        isWord(verb, 'remove', 'get');
+
     return isVerb(verb, 'base') && (isTaught || (isHandiwork && hint !== 'advice')) ? main : null;
 }
 
@@ -80,7 +90,15 @@ function fromResult(idea: Idea): Phrase | null {
     const cue = findCue(main, 'howto');
     const isLesson =
         cue !== null && isWord(at(main, cue.start), 'tutorial', 'recipe', 'from', 'step');
-    if (clause || !(isLesson || hint === 'howto' || isWord(first(main), 'diy') || hasSteps(idea)))
+    const isRecipe =
+        (isWord(first(main), 'easy', 'quick', 'no-bake', 'one-pan', 'one-pot', 'homemade') ||
+            /^\d+[ -](?:min|ingredient)/.test(say(main))) &&
+        !hasTag(idea.opening, 'price') &&
+        !hasCue(idea.opening, 'terms');
+    if (
+        clause ||
+        !(isLesson || isRecipe || hint === 'howto' || isWord(first(main), 'diy') || hasSteps(idea))
+    )
         return null;
     const named = until(
         skip(main, (token) => isWord(token, 'diy', 'recipe', 'for')),
@@ -88,11 +106,13 @@ function fromResult(idea: Idea): Phrase | null {
     );
     const result = nounPhraseAt(named);
     if (!result || hasWord(result.determiner, "'s")) return null;
+    const isLook =
+        isOneOf(result, ['cosmetic', 'body', 'skill']) && !isWord(first(main), 'diy', 'homemade');
     const isMade =
-        isOneOf(result, HANDHELD_KINDS, ['furniture']) && !isOneOf(result, ['cosmetic', 'gadget']);
-    if (!isMade && !isLesson && !isWord(first(main), 'diy')) return null;
+        isOneOf(result, HANDHELD_KINDS, ['furniture']) && result.kind !== 'gadget' && !isLook;
+    if (!isMade && !isLook && !isLesson && !isWord(first(main), 'diy')) return null;
     const verb =
-        isMade || !isLesson || hasWord(main, 'recipe')
+        isMade || !(isLesson || isLook) || hasWord(main, 'recipe')
             ? 'make'
             : isOneOf(result, ['software', 'gadget', 'appliance'])
               ? 'use'

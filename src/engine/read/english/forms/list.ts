@@ -1,5 +1,6 @@
 import type { Trait } from '../../../brief';
 import type { Idea } from '../idea';
+import { withoutLeadIn } from '../syntax/clause';
 import {
     isAnimate,
     isSubstantial,
@@ -69,7 +70,7 @@ function aboutOf(modifiers: Phrase, after: Phrase): Pick<Draft, 'topic' | 'task'
             isSubstantial(noun) &&
             (!isAnimate(noun) || (noun.start === 1 && first(after).low === 'of')),
     );
-    return { topic: object?.tokens };
+    return { topic: object?.tokens ?? (first(after).low === 'of' ? after.slice(1) : undefined) };
 }
 
 function unitIndexOf({ core }: NounPhrase): number {
@@ -78,7 +79,12 @@ function unitIndexOf({ core }: NounPhrase): number {
 
 /** "4 interview mistakes", "signs you need a break", "my top five snacks". */
 export function readList({ main, clause, rest, opening }: Idea): Draft | null {
-    const words = skip(main, (token) => isWord(token, 'the', 'my', 'our', 'top', 'here', 'are'));
+    const announced = main.findIndex(
+        (token, index) => token.tag === 'be' && isWord(at(main, index - 1), 'here', 'these'),
+    );
+    const words = skip(withoutLeadIn(main.slice(announced + 1)), (token) =>
+        isWord(token, 'the', 'my', 'our', 'top', 'only'),
+    );
     const isMeasure =
         (isCue(at(words, 1), 'unit', 'measure', 'currency') && !isCue(at(words, 1), 'tips')) ||
         isWord(at(words, 1), 'step');
@@ -96,7 +102,8 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
     const after = phrase.slice(index + 1);
     const isSentence =
         clause !== null &&
-        (first(skip(after, (token) => token.tag === 'adv')).isFinite || (!kind && isAnimate(noun)));
+        (first(skip(after, (token) => token.tag === 'adv')).isFinite ||
+            (!kind && (isAnimate(noun) || !count)));
     const isRanked =
         isWord(first(phrase), 'best', 'worst', 'favorite', 'favourite') ||
         isWord(first(main), 'top');
@@ -134,7 +141,7 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
         topic:
             about.topic ??
             (canStandAlone && !about.task
-                ? skip(named, (token) => isCue(token, 'superlative'))
+                ? skip(named, (token) => isCue(token, 'superlative', 'praise'))
                 : undefined),
         listing: 'points',
         count,

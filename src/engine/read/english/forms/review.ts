@@ -1,4 +1,5 @@
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import { kindOfFact } from '../facts';
 import type { Idea } from '../idea';
 import { findSpan } from '../slots/span';
 import { actionOf, isSpeakers } from '../syntax/clause';
@@ -68,7 +69,7 @@ function tried({ main, clause }: Idea): NounPhrase | null {
 }
 
 /** Somebody else's place, or a product "after six months". */
-function visitedOrUsed({ main, clause, opening }: Idea): NounPhrase | null {
+function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null {
     const thing = clause ? null : nounPhraseAt(main);
     if (!thing) return null;
     if (
@@ -82,7 +83,8 @@ function visitedOrUsed({ main, clause, opening }: Idea): NounPhrase | null {
         (hasWord(thing.determiner, 'my') &&
             !hasCue(thing.core, 'praise') &&
             !hasWord(thing.core, 'local'));
-    return isOneOf(thing, VENUE_KINDS) && !isOwn ? thing : null;
+    const isCriticised = rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
+    return (isOneOf(thing, VENUE_KINDS) || isCriticised) && !isOwn ? thing : null;
 }
 
 export function readReview(idea: Idea): Draft | null {

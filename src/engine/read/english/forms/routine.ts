@@ -22,7 +22,11 @@ import { roleSlots } from './notice';
 const LONGEST_TOPIC = 36;
 
 /** Gives a headline its missing determiner: "my night routine", "a slow Sunday". */
-function topicOf({ main }: Idea): string {
+function stintOf(idea: Idea): string {
+    const main = idea.main.filter(
+        (token, index) =>
+            index === 0 || token.low !== 'vlog' || !isCue(at(idea.main, index - 1), 'stint'),
+    );
     const noun = nounPhraseAt(main);
     const words: Phrase =
         say(main).length > LONGEST_TOPIC
@@ -47,6 +51,20 @@ function topicOf({ main }: Idea): string {
         : withArticle(say(words));
 }
 
+/** "Come shopping with me" is to go shopping, and "come bake with me" is to bake. */
+function sharedAction({ main, lex }: Idea): Phrase {
+    const ready = main.findIndex(
+        (token, index) => token.verb?.base === 'get' && at(main, index + 1).low === 'ready',
+    );
+    if (ready >= 0) return lex('to get ready').slice(1);
+    const words = main.slice(at(main, 1).cues.routine === 2 ? 3 : 1);
+    if (!isWord(first(main), 'come') || words.length === 0) return main;
+    if (first(words).tag === 'to' && at(words, 1).tag === 'verb') return words.slice(1);
+    return first(words).verb?.form === 'base'
+        ? [{ ...first(words), tag: 'verb' }, ...words.slice(1)]
+        : [...lex('to go').slice(1), ...words];
+}
+
 /** "A day as a vet", "close the cafe with me", "my night routine". */
 export function readRoutine(idea: Idea): Draft | null {
     const { main, clause, hint, opening } = idea;
@@ -69,10 +87,7 @@ export function readRoutine(idea: Idea): Draft | null {
             isWord(at(main, start - 1), 'as', 'of') &&
             (kind === 'person' || (at(main, start - 1).low === 'as' && kind !== 'pet')),
     );
-    const action =
-        isWord(opener, 'come') && at(main, 1).verb
-            ? [{ ...at(main, 1), tag: 'verb' as const }, ...main.slice(2)]
-            : main;
+    const action = sharedAction(idea);
     const task = isWord(first(action), 'come') ? [] : shortAction(action);
     return {
         form: 'routine',
@@ -81,7 +96,7 @@ export function readRoutine(idea: Idea): Draft | null {
         traits: ['me'],
         slots: {
             ...roleSlots(role),
-            topic: task.length > 0 ? undefined : opener.tag === 'verb' ? 'my day' : topicOf(idea),
+            topic: task.length > 0 ? undefined : opener.tag === 'verb' ? 'my day' : stintOf(idea),
         },
         listing: 'points',
     };

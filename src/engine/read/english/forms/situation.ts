@@ -33,6 +33,14 @@ function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
         const after = main.slice(actor.end);
         if (isDoing(after) && (actor.determiner.length > 0 || actor.head.isPlural))
             return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
+        const isPlaced =
+            isWord(first(after), 'at', 'in', 'on', 'during') &&
+            (actor.head.isPlural
+                ? actor.determiner.length === 0
+                : isWord(first(main), 'my', 'every')) &&
+            !hasTag(main, 'price');
+        if (isPlaced)
+            return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
         if (isWord(first(after), 'who') && !isWord(first(main), 'a', 'an'))
             return [...actor.tokens, ...after.slice(1)];
     }

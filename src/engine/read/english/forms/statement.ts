@@ -15,6 +15,7 @@ import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
+    hasTag,
     hasWord,
     inGroup,
     isNegative,
@@ -124,13 +125,14 @@ function fromHeading({ main }: Idea): Draft | null {
 }
 
 /** "Learning to swim at 40". */
-function fromActivity({ main }: Idea): Draft | null {
-    const action = actionOf(main);
+function fromActivity({ main, lex }: Idea): Draft | null {
+    const isJourney = first(main).low === 'from' && hasTag(main, 'to');
+    const action = isJourney ? [...lex('I am going').slice(2), ...main] : actionOf(main);
     if (!isVerb(first(action), 'ing')) return null;
     return {
         form: 'statement',
         task: action,
-        thing: findThing(action),
+        thing: isJourney ? null : findThing(action),
         traits: ['me'],
         listing: 'points',
     };

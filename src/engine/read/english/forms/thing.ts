@@ -1,5 +1,5 @@
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
-import { isDated } from '../facts';
+import { isDated, kindOfFact } from '../facts';
 import type { Idea } from '../idea';
 import { actionOf, isPast, isSpeakers } from '../syntax/clause';
 import {
@@ -22,8 +22,14 @@ import {
 } from '../words/token';
 import type { Draft } from './draft';
 
-function isOnSale({ opening }: Idea): boolean {
-    return hasTag(opening, 'price') || hasCue(opening, 'terms');
+function isOnSale({ opening, rest }: Idea): boolean {
+    return (
+        hasTag(opening, 'price') ||
+        rest.some(
+            ({ tokens }) =>
+                kindOfFact(tokens, true) === 'terms' || kindOfFact(tokens, true) === 'price',
+        )
+    );
 }
 
 function draftOf(noun: NounPhrase, idea: Idea): Draft {
@@ -95,6 +101,6 @@ function detailOf(after: Phrase, { head }: NounPhrase, { lex }: Idea): Phrase | 
 export function readThing(idea: Idea): Draft | null {
     const noun = nounPhraseAt(idea.main);
     if (!noun || idea.clause || (!isSubstantial(noun) && idea.main.length > 1)) return null;
-    const detail = detailOf(idea.main.slice(noun.end), noun, idea);
+    const detail = noun.core.length > 1 ? detailOf(idea.main.slice(noun.end), noun, idea) : null;
     return { ...draftOf(noun, idea), ...(detail && { premise: noun.tokens, details: [detail] }) };
 }

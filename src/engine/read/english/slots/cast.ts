@@ -14,6 +14,7 @@ import {
     isWord,
     last,
     say,
+    skip,
     trim,
     until,
     type Phrase,
@@ -46,7 +47,7 @@ function nameOf({ determiner, core, head, tokens }: NounPhrase, speak: typeof sa
     if (determiner.length === 0 && head.isName) return say(core);
     return tokens.length === 1 && isCue(head, 'kin') && !head.isPlural
         ? capitalise(head.text)
-        : `the ${say(core)}`;
+        : `the ${say(skip(core, (token) => token.low === 'one'))}`;
 }
 
 export function castAs(noun: NounPhrase): Casting {
@@ -76,7 +77,9 @@ function deedSlots({ predicate }: Clause): BriefSlots {
         return (
             isNewClause ||
             token.tag === 'mark' ||
-            (isWord(token, 'but', 'because', 'so', 'while') && token.tag !== 'adv')
+            (isWord(token, 'but', 'because', 'so', 'while') &&
+                token.tag !== 'adv' &&
+                at(predicate, index + 1).tag !== 'adj')
         );
     };
     const deed = trim(until(predicate, (_, index) => endsDeed(index)));

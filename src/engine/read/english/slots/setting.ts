@@ -38,7 +38,8 @@ function locationOf(noun: NounPhrase): string {
 export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots {
     const slots: BriefSlots = {};
     if (thing && isOneOf(thing, VENUE_KINDS, ['room']) && !thing.head.isPlural) {
-        slots.location = locationOf(thing);
+        if (!isCue(thing.head, 'dwelling') || thing.kind !== 'room')
+            slots.location = locationOf(thing);
         if (thing.kind !== 'room') slots.venue = thingSlots(thing)['thing.the'];
     }
     for (const noun of nounPhrasesIn(phrase)) {
@@ -58,7 +59,7 @@ export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots
         )
             continue;
         slots['place.at'] ??= say([lead, ...noun.tokens]);
-        if (isInside) slots.location ??= locationOf(noun);
+        if (isInside && !isCue(noun.head, 'dwelling')) slots.location ??= locationOf(noun);
         if (isInside && hasWord(noun.determiner, 'our') && noun.kind !== 'room')
             slots.venue ??= say(noun.tokens);
     }

@@ -36,7 +36,7 @@ export function inflect(action: Phrase, form: 'base' | 'ing'): Phrase {
         const isJoined =
             index < own.length &&
             token.tag === 'verb' &&
-            at(action, index - 1).tag === 'conj' &&
+            at(action, index - (at(action, index - 1).tag === 'adv' ? 2 : 1)).tag === 'conj' &&
             token.verb?.form === verb?.form;
         return token.verb && (index === 0 || isJoined)
             ? { ...token, text: token.verb[form] }
@@ -67,7 +67,19 @@ function endsTask(action: Phrase, index: number): boolean {
 
 function canCutAt(action: Phrase, token: Token, index: number): boolean {
     const before = at(action, index - 1);
-    if (before.tag !== 'noun' || isCue(before, 'vague')) return false;
+    const isPurpose =
+        token.tag === 'to' &&
+        at(action, index + 1).tag === 'verb' &&
+        !inGroup(first(action), 'wantsTo') &&
+        first(action).verb?.base !== 'get';
+    if (isPurpose && (before.tag === 'noun' || before.low === 'myself')) return true;
+    if (isWord(token, 'before', 'after') && index > 2) return true;
+    if (
+        before.tag !== 'noun' ||
+        isCue(before, 'vague') ||
+        (inGroup(first(action), 'wantsTo') && hasTag(action.slice(index), 'to'))
+    )
+        return false;
     if (token.tag === 'wh' || isWord(token, 'i', 'we', 'you')) return true;
     const isFirstPlace = !hasTag(action.slice(0, index), 'prep', 'to');
     const isNeeded =

@@ -24,7 +24,7 @@ import {
 } from '../words/token';
 
 /** Leaves room for a few more words in a hook. */
-const LONGEST_THING = 26;
+const LONGEST_THING = 28;
 
 function isMass({ head }: NounPhrase): boolean {
     const isActivity =
@@ -52,7 +52,8 @@ export function labelOf({ core, head }: NounPhrase): Phrase {
     const isCounted =
         first(words).tag === 'num' &&
         (head.isPlural || first(words).low === 'one') &&
-        !(isCue(at(words, 1), 'unit', 'measure') && words.length > 2);
+        !(isCue(at(words, 1), 'unit', 'measure') && words.length > 2) &&
+        !/^\d{4}|\d\D/.test(first(words).low);
     if (isCounted) words = words.slice(1);
     while (
         say(words).length > LONGEST_THING &&
@@ -77,7 +78,9 @@ export function headOf(noun: NounPhrase): Phrase {
 }
 
 export function withArticle(words: string): string {
-    return `${indefinite(words.split(' ')[0] ?? '', { articleOnly: true, numbers: 'colloquial' })} ${words}`;
+    const [word = ''] = words.split(/[ -]/);
+    // A long word in capitals is shouted, not spelt out.
+    return `${indefinite(word.length > 4 ? word.toLowerCase() : word, { articleOnly: true, numbers: 'colloquial' })} ${words}`;
 }
 
 export function thingSlots(noun: NounPhrase): BriefSlots {

@@ -151,9 +151,10 @@ export function innerAction(action: Phrase): Phrase {
             'want',
             'need',
             'have',
+            'get',
         ].includes(verb.verb?.base ?? '')
     )
         return action;
     const after = action.slice(at(action, 1).tag === 'to' ? 2 : 1);
-    return first(after).tag === 'verb' && !inGroup(first(after), 'states') ? after : action;
+    return isVerb(first(after), 'base', 'ing') && !inGroup(first(after), 'states') ? after : action;
 }

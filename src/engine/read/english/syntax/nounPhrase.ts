@@ -30,7 +30,13 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
         case 'adj':
             return !(followsNoun && isWord(token, 'last', 'next'));
         case 'num':
-            return !followsNoun || (before.isName && !isCue(before, 'day'));
+            return (
+                !followsNoun ||
+                (before.isName &&
+                    !before.isPlural &&
+                    !isCue(before, 'day') &&
+                    /^\d+[a-z]?$/.test(token.low))
+            );
         case 'price':
             return !followsNoun;
         case 'poss':
@@ -58,13 +64,14 @@ function joinsModifiers(phrase: Phrase, index: number): boolean {
     );
 }
 
-function kindOf(core: Phrase, head: Token): ObjectKind {
+function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
     const served = at(core, core.indexOf(head) - 1);
     if (isCue(head, 'venueHead') && head.nounLength === 1) {
         if (FOOD_KINDS.includes(served.sense?.kind))
             return served.sense?.kind === 'dish' || head.low === 'bar' ? 'eatery' : 'cafe';
         if (served.isName && isWord(head, 'place', 'spot', 'joint')) return 'eatery';
     }
+    if (head.isName && FOOD_KINDS.includes(head.sense?.kind) && owner.low === "'s") return 'eatery';
     if (head.isName)
         return (
             core.findLast((token) => token.isName && token.sense?.isListed)?.sense?.kind ??
@@ -85,7 +92,8 @@ export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
     while (end > coreStart && !isHead(end - 1)) end--;
     if (end === coreStart) return null;
     for (let index = coreStart; index < end; index++) {
-        if (at(phrase, index).tag === 'poss') coreStart = index + 1;
+        const isInName = at(phrase, index - 1).isName && at(phrase, index + 1).isName;
+        if (at(phrase, index).tag === 'poss' && !isInName) coreStart = index + 1;
     }
     const words = phrase.slice(coreStart, end);
     const head = words.findLast((token) => token.tag === 'noun') ?? last(words);
@@ -99,7 +107,7 @@ export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
         determiner: phrase.slice(start, coreStart),
         core: phrase.slice(coreStart, end),
         head,
-        kind: contents?.kind ?? kindOf(words, head),
+        kind: contents?.kind ?? kindOf(words, head, at(phrase, phrase.indexOf(head) - 1)),
         start,
         end,
     };
@@ -129,7 +137,10 @@ export function isSubstantial({ head, core, determiner, kind }: NounPhrase): boo
     if (isWord(first(determiner), 'no', 'any')) return false;
     if (kind === 'eatery' || kind === 'cafe' || head.nounLength > 1) return true;
     return (
-        !isCue(head, 'time', 'unit', 'day', 'currency') &&
-        !(isCue(head, 'vague') && last(core) === head)
+        !(
+            isCue(head, 'time', 'unit', 'day', 'currency') ||
+            isWord(head, 'march', 'may') ||
+            (isCue(head, 'measure') && first(core).tag === 'num')
+        ) && !(isCue(head, 'vague') && last(core) === head)
     );
 }

@@ -6,6 +6,7 @@ import {
     isTag,
     isWord,
     last,
+    skip,
     trim,
     type Phrase,
     type Token,
@@ -39,7 +40,14 @@ function isBreak(tokens: Phrase, index: number): boolean {
 /** A comma inside one thought: "a soft, warm scarf", "if you rent, ask", "my aunt, who sews". */
 function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
     if (part.opener.low !== ',') return false;
-    const opener = first(earlier.tokens);
+    const opener = first(skip(earlier.tokens, (token) => token.tag === 'conj'));
+    if (
+        part.tokens.length === 1 &&
+        first(part.tokens).isName &&
+        last(earlier.tokens).isName &&
+        at(earlier.tokens, earlier.tokens.length - 2).low === 'in'
+    )
+        return true;
     if (isWord(first(part.tokens), 'who', 'which', 'because')) return true;
     const isAdjectives =
         last(earlier.tokens).tag === 'adj' &&
@@ -66,7 +74,16 @@ export function joinParts(earlier: Part, later: Part): Part {
     };
 }
 
-export function splitParts(tokens: Phrase): Part[] {
+/** Moves a bracket in mid-sentence to the end, so that the sentence around it stays whole. */
+function withAsideLast(tokens: Phrase): Phrase {
+    const start = tokens.findIndex((token) => token.low === '(');
+    const end = tokens.findIndex((token) => token.low === ')') + 1;
+    if (start < 0 || end <= start) return tokens;
+    return [...tokens.slice(0, start), ...tokens.slice(end), ...tokens.slice(start, end)];
+}
+
+export function splitParts(phrase: Phrase): Part[] {
+    const tokens = withAsideLast(phrase);
     const parts: Part[] = [];
     let start = 0;
     for (let index = 0; index <= tokens.length; index++) {

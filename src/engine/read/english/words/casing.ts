@@ -2,6 +2,8 @@ import { at, capitalise, isWord, type Phrase, type Token } from './token';
 
 /** Title Case lets a few words stay small. */
 const TITLE_CASE_SHARE = 0.76;
+const LONG_TITLE_SHARE = 0.62;
+const MOST_NAME_WORDS = 5;
 
 function isKnown(token: Token): boolean {
     return token.classes !== '' || token.closed !== undefined;
@@ -17,7 +19,11 @@ function isShouted(token: Token): boolean {
 
 function isTitleCase(tokens: Phrase): boolean {
     const words = tokens.filter((token) => token.classes !== '');
-    return words.filter(hasCapital).length >= words.length * TITLE_CASE_SHARE;
+    const capitals = words.filter(hasCapital).length;
+    return (
+        capitals >=
+        words.length * (capitals > MOST_NAME_WORDS ? LONG_TITLE_SHARE : TITLE_CASE_SHARE)
+    );
 }
 
 function opensSentence(tokens: Phrase, index: number): boolean {
@@ -32,25 +38,31 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
         at(tokens, index),
         at(tokens, index + 1),
     ];
-    if (isShouted(token)) return token.text.length === 1 && !token.closed;
+    const isInSentence = !inTitle && !opensSentence(tokens, index);
+    if (isShouted(token)) return token.text.length === 1 && (!token.closed || isInSentence);
     const next = isWord(after, '&', "'s") ? at(tokens, index + 2) : after;
     const goesOn = hasCapital(next) && !next.closed && !isShouted(next);
-    if (token.closed)
-        return token.low === 'the' && goesOn && !inTitle && !opensSentence(tokens, index);
+    const followsName = (isWord(before, '&', "'s") ? at(tokens, index - 2) : before).isName;
+    if (token.closed) return isInSentence && (goesOn || followsName);
+    if (isWord(token, 'mount', 'lake', 'saint')) return goesOn && !isKnown(next);
     if (inTitle)
         return (
-            (before.text === 'at' && goesOn) ||
-            (before.isName && at(tokens, index - 2).text === 'at')
+            (before.text === 'at' && goesOn) || (followsName && at(tokens, index - 2).text === 'at')
         );
-    if (opensSentence(tokens, index))
+    if (!isInSentence)
         return (
-            goesOn && isKnown(next) && token.verb?.form !== 'ing' && !token.classes.startsWith('v')
+            goesOn &&
+            isKnown(next) &&
+            token.verb?.form !== 'ing' &&
+            !token.classes.startsWith('v') &&
+            !isWord(token, 'best', 'new', 'easy')
         );
     return (
         goesOn ||
-        before.isName ||
+        followsName ||
         before.closed === 'prep' ||
         isWord(after, "'s") ||
+        isWord(before, 'called', 'named') ||
         before.sense?.cast !== undefined
     );
 }

@@ -1,5 +1,15 @@
-import { at, inGroup, isCue, isTag, isWord, type Phrase, type Tag, type Token } from './token';
-import { canBeSubject, looksNominal, readsAsVerb, type Position } from './verbOrNoun';
+import {
+    at,
+    capitalise,
+    inGroup,
+    isCue,
+    isTag,
+    isWord,
+    type Phrase,
+    type Tag,
+    type Token,
+} from './token';
+import { canBeSubject, looksNominal, openerBefore, readsAsVerb, type Position } from './verbOrNoun';
 
 /** "'s" is "is" in "it's" and "dad's making a mess", and an owner in "dad's shed". */
 function tagOfApostropheS({ before, next, token, tokens, index }: Position): Tag {
@@ -48,6 +58,14 @@ function tagOf(position: Position): Tag {
         !inGroup(before, 'reports')
     )
         return 'det';
+    if (
+        isWord(token, 'most', 'many', 'several') &&
+        !isTag(before, 'det', 'poss', 'wh') &&
+        (next.isPlural || next.classes.startsWith('n'))
+    )
+        return 'det';
+    if (token.low === 'home' && before.tag === 'verb' && !next.classes.startsWith('n'))
+        return 'particle';
     if (token.low === 'so' && /^[ar]/.test(next.classes)) return 'adv';
     if (isWord(token, 'this', 'these') && isTag(next, 'be', 'modal', 'edge', 'mark', 'prep'))
         return 'pron';
@@ -63,19 +81,18 @@ function tagOf(position: Position): Tag {
 }
 
 /** "Mugs made in Leeds" has no tense, and "my oven died at six" has. */
-function isTenselessPast({ token, before, next, tokens, index, clauseVerb }: Position): boolean {
+function isTenselessPast(position: Position): boolean {
+    const { token, before, next, clauseVerb } = position;
     if (isTag(before, 'edge', 'mark'))
         return isTag(next, 'prep', 'edge', 'mark') || isCue(next, 'day');
     if (before.tag !== 'noun' || isTag(next, 'det', 'poss', 'pron')) return false;
     if (clauseVerb || isWord(next, 'by')) return true;
     if (before.sense?.cast)
         return isWord(token, 'named', 'called', 'dressed') && next.tag !== 'edge';
-    const isDefinite = tokens
-        .slice(Math.max(0, index - 4), index)
-        .some((word) => isWord(word, 'my', 'the', 'our', 'his', 'her'));
+    const opener = openerBefore(position);
+    const isDefinite = opener.tag === 'poss' || opener.low === 'the' || before.isName;
     return (
-        !isDefinite ||
-        (next.tag === 'prep' && (token.meaning === 'makes' || inGroup(token, 'instructs')))
+        !isDefinite || (next.tag === 'prep' && (token.meaning === 'makes' || isWord(next, 'with')))
     );
 }
 
@@ -118,6 +135,12 @@ export function tagTokens(tokens: Phrase): void {
         const position = { tokens, index, token, before, next, clauseVerb, lastVerb };
         token.tag = tagOf(position);
         token.isFinite = hasTense(position);
+        if (
+            isCue(token, 'kin') &&
+            !token.isPlural &&
+            isTag(before, 'wh', 'sub', 'conj', 'verb', 'to')
+        )
+            token.text = capitalise(token.text);
         if (token.low === "'s" && token.tag === 'noun') token.isName = before.isName;
         if (isTag(token, 'verb', 'be', 'modal')) clauseVerb = lastVerb = token;
         if (startsClause(token, next)) clauseVerb = null;

@@ -5,19 +5,20 @@ import { tagTokens } from './tagger';
 import { makeToken, type Phrase, type Token, type Word } from './token';
 
 const QUOTATION = /["“][^"“”]{1,120}["”]|(?<!\S)['‘][^'‘’]{2,80}['’](?!\p{L})/u;
-const ABBREVIATION = /(?:mrs?|ms|dr|st|vs|ft|approx)\.|(?:[a-z]\.){2,4}|w\/o?(?= )/u;
+const ABBREVIATION = /(?:mrs?|ms|dr|st|ft|approx|ie|eg)\.|(?:[a-z]\.){2,4}|(?<= )\.\d+/u;
 /** Takes in "$4.50", "9:30am", "$19/hr", "carry-on" and "shop.com". */
 const WORD =
-    /[#@~]?\p{Sc}?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}%°_\p{Sc}]|[-'/&@](?=[\p{L}\p{N}\p{Sc}])|[.,:–](?<=\d.)(?=\d)|\.(?=(?:com|co|uk|org|net|io)\b))*(?:[+#]+(?!\p{L})|(?<=s)['’](?= ))?/u;
+    /(?:[#@]|~(?!\p{L}))?\p{Sc}?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}%°_\p{Sc}]|[-'/&@](?=[\p{L}\p{N}\p{Sc}])|[.,:–](?<=\d.)(?=\d)|\.(?=(?:com|co|uk|org|net|io)\b))*(?:[+#]+(?!\p{L})|(?<=s)['’](?= ))?/u;
 const PIECE = new RegExp(`${QUOTATION.source}|${ABBREVIATION.source}|${WORD.source}|\\S`, 'giu');
 const CONTRACTION = /^(?!let's)(.+)('(?:s|m|re|ve|ll|d))$/i;
 
 /** A hyphenated word that is not listed is a describing word, if its parts are known. */
 function lookUpWhole(low: string, { lookUp }: Dictionary): Word {
     const word = lookUp(low);
-    if (word.classes || !low.includes('-')) return word;
-    if (low.endsWith('-year-old')) return { ...lookUp('year-old'), singular: low };
-    const parts = low.split('-').map(lookUp);
+    if (/-(?:year|month)-old$/.test(low)) return { ...lookUp('year-old'), singular: low };
+    if (word.classes || !/[-/]/.test(low)) return word;
+
+    const parts = low.split(/[-/]/).map(lookUp);
     const isKnown = parts.every((part) => part.classes || part.closed || /\d/.test(part.singular));
     return isKnown ? { ...word, classes: 'an' } : word;
 }
@@ -32,18 +33,11 @@ function toToken(text: string, dictionary: Dictionary): Token {
     return makeToken(text, word.closed ?? 'noun', word);
 }
 
-function corrected(piece: string, { typos }: Dictionary): string[] {
-    const right = typos.get(piece.toLowerCase());
-    const isShouted = piece === piece.toUpperCase();
-    const words = right ? (isShouted ? right.toUpperCase() : right).split('_') : [piece];
-    return words.flatMap((word) => CONTRACTION.exec(word)?.slice(1) ?? [word]);
-}
-
 /** Words and marks with their typos mended, their case settled and their classes tagged. */
 export function tokenise(text: string, dictionary: Dictionary): Phrase {
     const tokens: Phrase = [];
     for (const match of text.matchAll(PIECE)) {
-        corrected(match[0], dictionary).forEach((word, index) => {
+        (CONTRACTION.exec(match[0])?.slice(1) ?? [match[0]]).forEach((word, index) => {
             const token = toToken(word, dictionary);
             const before = text.charAt(match.index - 1);
             token.isGlued = index === 0 ? /[^ ,]/.test(before) : word.startsWith("'");

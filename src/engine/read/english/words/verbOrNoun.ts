@@ -1,4 +1,4 @@
-import { at, inGroup, isCue, isTag, isWord, until, type Phrase, type Token } from './token';
+import { at, first, inGroup, isCue, isTag, isWord, until, type Phrase, type Token } from './token';
 
 /** A word that could be a verb. Tokens after it have only their dictionary tags so far. */
 export interface Position {
@@ -93,7 +93,8 @@ function isCommand(position: Position): boolean {
             /^[ar]/.test(word.classes) ||
             word.verb?.form === 'ing',
     );
-    return head !== undefined && token.classes.startsWith('v');
+    const isEveryday = token.meaning !== undefined || token.verb?.groups.length !== 0;
+    return head !== undefined && token.classes.startsWith('v') && isEveryday;
 }
 
 function isInfinitive(position: Position): boolean {
@@ -110,10 +111,26 @@ function isInfinitive(position: Position): boolean {
     );
 }
 
+/** The first word of the noun phrase that ends just before this position. */
+export function openerBefore({ tokens, index }: Position): Token {
+    let start = index - 1;
+    while (
+        index - start < LOOK_AHEAD &&
+        isTag(at(tokens, start), 'noun', 'adj', 'adv', 'price') &&
+        isTag(at(tokens, start - 1), 'noun', 'adj', 'det', 'poss', 'num', 'price')
+    )
+        start--;
+    return at(tokens, start);
+}
+
 function agreesWith(subject: Token, { token, tokens, index }: Position): boolean {
     if (token.verb?.form === 's') return !subject.isPlural || subject.isName;
     const isPair = tokens.slice(Math.max(0, index - 3), index).some((word) => word.low === 'and');
-    return subject.isPlural || isPair || token.verb?.mayBePast === true;
+    return (
+        subject.isPlural ||
+        (isPair && subject.sense?.cast !== undefined) ||
+        token.verb?.mayBePast === true
+    );
 }
 
 function isPresentAfterNoun(position: Position): boolean {
@@ -128,6 +145,16 @@ function isPresentAfterNoun(position: Position): boolean {
         return next.tag === 'poss';
     if (objectFollows(position) || followsAdverb(position) || next.tag === 'particle') return true;
     if (inGroup(token, 'chains') && next.verb?.form === 'ing') return true;
+    const opener = openerBefore(position);
+    // "A coin rolls" cannot be one plural phrase, and "5 nail designs" must be.
+    if (token.isPlural && isWord(opener, 'a', 'an', 'this', 'every', 'one')) return true;
+    if (token.isPlural && opener.tag === 'num') return false;
+    if (
+        isTag(next, 'edge', 'mark') &&
+        isWord(first(position.tokens), 'how', 'why', 'when', 'if') &&
+        !position.lastVerb
+    )
+        return true;
     const isActor = before.sense?.cast !== undefined;
     if (isTag(next, 'edge', 'mark'))
         return isMostlyVerb(token) && (isActor || before.isPlural || position.index > 1);
@@ -143,7 +170,9 @@ function isPresentAfterNoun(position: Position): boolean {
 function completesQuestion({ before, clauseVerb, token, next, tokens }: Position): boolean {
     if (!clauseVerb || (clauseVerb.tag !== 'modal' && clauseVerb.verb?.base !== 'do')) return false;
     const lead = at(tokens, tokens.lastIndexOf(clauseVerb) - 1);
-    const isAsked = isTag(lead, 'wh', 'edge', 'mark') || isWord(lead, 'much', 'long', 'often');
+    const isAsked =
+        (isTag(lead, 'wh', 'edge', 'mark') && !isWord(lead, 'who', 'that')) ||
+        isWord(lead, 'much', 'long', 'often');
     const nextIsLikelier =
         next.verb?.form === 'base' && next.classes.startsWith('v') && !isMostlyVerb(token);
     return (
@@ -208,15 +237,18 @@ function isPresent(position: Position): boolean {
 function isPast(position: Position): boolean {
     const { token, before, next, clauseVerb } = position;
     if (isTag(before, 'det', 'poss', 'prep', 'to', 'num', 'price')) return false;
+    if (
+        before.tag === 'be' &&
+        isWord(token, 'tired', 'bored', 'scared', 'excited', 'broke', 'stuck', 'done')
+    )
+        return false;
     if (objectFollows(position) || isTag(before, 'be', 'modal') || before.verb?.base === 'have')
         return before.tag !== 'verb' || !looksNominal(next) || !token.classes.includes('a');
     if (before.tag === 'adj') return false;
     if (isTag(before, 'pron', 'wh')) return !isWord(before, 'why', 'how', 'when');
     if (before.tag === 'conj' && position.lastVerb?.verb?.mayBePast) return true;
     if (before.tag === 'noun' && !clauseVerb) {
-        const hasOwner = position.tokens
-            .slice(Math.max(0, position.index - 3), position.index)
-            .some((word) => word.tag === 'poss');
+        const hasOwner = openerBefore(position).tag === 'poss';
         if (
             before.sense?.cast ||
             inGroup(token, 'chains') ||
