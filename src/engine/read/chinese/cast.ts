@@ -21,8 +21,8 @@ function deedSlots(after: Phrase): BriefSlots {
     const base = dropStart(afterTags(dropStart(deed, WHEN_OR_HOW_OFTEN), /^t+/), WHEN_OR_HOW_OFTEN);
     const acts =
         /^(?:[dts]|mq)*(?:[vw]|[pj].*[vw])/.test(base.tags) &&
-        !/[io]|^[^vw]*[vw]+l?u|[uf]$|fu/.test(base.tags) &&
-        !/(?:现场|对比|日常|瞬间|合集)$/.test(base.key);
+        !/[io]|^[^vw]*[vw]+l?u|[uf]$/.test(base.tags) &&
+        !/(?:现场|对比|日常|瞬间|合集|方式|方法)$/.test(base.key);
     if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
     return { deed: deed.text, 'deed.base': base.text, 'deed.ing': base.text };
 }
@@ -49,7 +49,11 @@ export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
     const owner = /ru?$/.exec(before.slice(0, nameStart));
     const isMine = owner && /^[我咱]/.test(phrase.words[owner.index]?.key ?? '');
     const end = phrase.words[at + 1]?.key === '们' ? at + 2 : at + 1;
-    const cast = slice(phrase, isMine ? owner.index : nameStart, end);
+    // 妈 or 哥 cannot stand without an owner.
+    const needsOwner =
+        entry.trait === 'cast:family' && slice(phrase, nameStart, end).key.length === 1;
+    if (needsOwner && !owner) return undefined;
+    const cast = slice(phrase, owner && (isMine || needsOwner) ? owner.index : nameStart, end);
     const isMany = end > at + 1 || entry.pronoun === 'they';
     const isSubject =
         !/[pjvo]/.test(before.replace(/^.*\.|^[adt]*v+u$/, '')) ||
@@ -59,7 +63,7 @@ export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
         name: afterTags(cast, cast.key.length > 2 ? /^ru?/ : /^/),
         traits: isMany ? [entry.trait, 'casts'] : [entry.trait],
         slots: {
-            cast: cast.text,
+            cast: isMine ? cast.text : toYou(cast, added),
             'cast.you': toYou(cast, added),
             'cast.him': added[isMany ? 'they' : entry.pronoun],
             'cast.his': added[isMany ? 'they' : entry.pronoun] + added.of,

@@ -1,3 +1,4 @@
+import { MONEY, NUMBER } from './facts';
 import { cut, dropEnd, dropStart, phraseOf, slice, type Phrase, type Word } from './phrase';
 
 export interface Clause extends Phrase {
@@ -8,6 +9,8 @@ export interface Clause extends Phrase {
 const BREAK = /^[,。!?:;|丨…~—()【】[\]→]$/;
 const HAN = /[\u3400-\u9fff]/;
 const COMMA: Word = { text: '，', key: ',', tag: '.', cost: 0 };
+const COLON: Word = { ...COMMA, text: '：', key: ':' };
+const TRAILING_PRICE = new RegExp(`^(?:${NUMBER}.)?${MONEY}(?:起|一.)?(?:$|[, 。!])`);
 const JOINS_ACROSS_SPACE = /^(?:vs|pk|还是|对比|和|的)$/;
 /** These open a new clause even where no comma was typed. */
 const OPENS_CLAUSE = /^(?:没想到|万万没想到|谁知|殊不知|结果)$/;
@@ -16,7 +19,13 @@ const OPENS_CLAUSE = /^(?:没想到|万万没想到|谁知|殊不知|结果)$/;
 function isCommaSpace(before?: Word, after?: Word, following?: Word): boolean {
     if (!before || !after) return true;
     if (JOINS_ACROSS_SPACE.test(before.key) || JOINS_ACROSS_SPACE.test(after.key)) return false;
-    if (before.tag === 'm') return HAN.test(after.key) && after.tag !== 'q' && after.key.length > 1;
+    if (before.tag === 'm')
+        return (
+            HAN.test(after.key) &&
+            after.tag !== 'q' &&
+            (after.key.length > 1 || 'mv'.includes(after.tag))
+        );
+    if (/^[¥$]/.test(after.key)) return true;
     if (!HAN.test(before.key)) return false;
     // Someone who spaces Latin words does so on both sides.
     const isLopsided = after.tag === 'x' && HAN.test(following?.key ?? '');
@@ -46,14 +55,22 @@ export function splitClauses({ words }: Phrase): Clause[] {
             !/[udg]/.test(before?.tag ?? '') &&
             !/^(?:公布|出来|如何)/.test(after?.key ?? '');
         if (isTurning && open.length > 2 && words.length - index > 2) close(',');
+        if (
+            before?.thing &&
+            word.tag === 'm' &&
+            TRAILING_PRICE.test(phraseOf(words.slice(index, index + 8)).key)
+        )
+            close(',');
         open.push(word);
     });
     close('');
     return clauses;
 }
 
-export function joinClauses(clauses: Phrase[]): Phrase {
-    return phraseOf(clauses.flatMap(({ words }, index) => (index ? [COMMA, ...words] : words)));
+export function joinClauses(clauses: Clause[]): Phrase {
+    const words: Word[] = [];
+    for (const clause of clauses) words.push(...clause.words, clause.mark === ':' ? COLON : COMMA);
+    return phraseOf(words.slice(0, -1));
 }
 
 export function mergeClauses(clauses: Clause[]): Clause {

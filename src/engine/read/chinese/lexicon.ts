@@ -65,21 +65,32 @@ export interface Dictionary {
     fold: (text: string) => string;
 }
 
+export const PERSON: ThingEntry = { kind: 'person', measure: '位' };
+
 const CURATED_COST = 9;
 const GRAMMAR_COST = 7;
 const WIDE = '，！？：；（）～｜／￥「」『』ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const NARROW = ',!?:;()~|/¥“”“”abcdefghijklmnopqrstuvwxyz';
 
-function listed<Key extends string>(lists: Partial<Record<Key, WordList>>): [string, Key][] {
-    return (Object.entries(lists) as [Key, WordList][]).flatMap(([key, list]) =>
-        list.split(' ').map((word): [string, Key] => [word, key]),
-    );
+function forEachWord<Key extends string>(
+    lists: Partial<Record<Key, WordList>>,
+    visit: (word: string, key: Key) => void,
+): void {
+    for (const [key, list] of Object.entries(lists) as [Key, WordList][]) {
+        list.split(' ').forEach((word) => visit(word, key));
+    }
 }
 
 function createFold({ traditional, simplified }: ChineseLexicon['characters']): Dictionary['fold'] {
-    const to = simplified + NARROW;
-    const table = new Map([...(traditional + WIDE)].map((char, index) => [char, to[index]]));
-    return (text) => text.replace(/[^a-z\d]/g, (char) => table.get(char) ?? char);
+    const [from, to] = [traditional + WIDE, simplified + NARROW];
+    const table = new Map<number, string>();
+    for (let at = 0; at < from.length; at += 1) table.set(from.charCodeAt(at), to.charAt(at));
+    return (text) => {
+        let folded = '';
+        for (let at = 0; at < text.length; at += 1)
+            folded += table.get(text.charCodeAt(at)) ?? text.charAt(at);
+        return folded;
+    };
 }
 
 /** Unpacks a family of words when it is first needed, which keeps building a reader quick. */
@@ -114,29 +125,31 @@ export function createDictionary(lexicon: ChineseLexicon): Dictionary {
     const suffixes = new Map<string, ThingEntry>();
 
     for (const [kind, lists] of Object.entries(lexicon.things)) {
-        for (const [word, measure] of listed(lists)) {
+        forEachWord(lists, (word, measure) => {
             const thing = { kind: kind as ObjectKind, measure };
             if (word.startsWith('-')) suffixes.set(word.slice(1), thing);
             else entries.set(word, { tag: 'n', cost: CURATED_COST, thing });
-        }
+        });
     }
     for (const [group, lists] of Object.entries(lexicon.cast)) {
-        const thing: ThingEntry =
-            group === 'pet' ? { kind: 'pet', measure: '只' } : { kind: 'person', measure: '位' };
-        for (const [word, pronoun] of listed(lists)) {
-            const cast = { trait: `cast:${group}` as Trait, pronoun };
-            entries.set(word, { tag: 'h', cost: CURATED_COST, thing, cast });
-        }
+        const thing: ThingEntry = group === 'pet' ? { kind: 'pet', measure: '只' } : PERSON;
+        const trait = `cast:${group}` as Trait;
+        forEachWord(lists, (word, pronoun) =>
+            entries.set(word, { tag: 'h', cost: CURATED_COST, thing, cast: { trait, pronoun } }),
+        );
     }
-    const meanings = new Map(listed(lexicon.meanings));
-    for (const word of meanings.keys()) {
+    const meanings = new Map<string, Meaning>();
+    forEachWord(lexicon.meanings, (word, meaning) => {
+        meanings.set(word, meaning);
         if (!entries.has(word)) entries.set(word, { tag: 'v', cost: CURATED_COST });
-    }
-    for (const [word, tag] of listed(lexicon.grammar)) {
-        const cost = Math.min(entries.get(word)?.cost ?? Infinity, GRAMMAR_COST + word.length - 1);
-        entries.set(word, { ...entries.get(word), tag, cost });
-    }
-    const cues = new Map(listed(lexicon.cues));
+    });
+    forEachWord(lexicon.grammar, (word, tag) => {
+        const listed = entries.get(word);
+        const cost = Math.min(listed?.cost ?? Infinity, GRAMMAR_COST + word.length - 1);
+        entries.set(word, { tag, cost, thing: listed?.thing, cast: listed?.cast });
+    });
+    const cues = new Map<string, Trait>();
+    forEachWord(lexicon.cues, (word, trait) => cues.set(word, trait));
     const fold = createFold(lexicon.characters);
     const wordsFrom = createLookup(lexicon.words.families, entries);
     return { wordsFrom, suffixes, meanings, cues, added: lexicon.added, fold };

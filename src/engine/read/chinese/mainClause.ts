@@ -111,6 +111,11 @@ export function readMainClause(
     const isFeature =
         isProduct && marked?.lead !== first && (isOffer || /^mq/.test(marked?.lead.tags ?? ''));
     if (marked && !isFeature) return marked;
+    // 神器 and 好物 only announce the thing.
+    const announced = /(?:神器|好物)(?:推荐|分享)?$/.test(first.key)
+        ? firstReading(later.slice(0, 1), [readOffer], context)
+        : undefined;
+    if (announced && isObject(announced.reading.thing)) return announced;
     if (named) return named;
     const isAside =
         !hasPredicate(first) || first.key.length < (factKind(first) === 'detail' ? 5 : 8);

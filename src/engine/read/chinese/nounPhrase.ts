@@ -1,6 +1,6 @@
 import type { BriefSlots, ObjectKind } from '../../brief';
 import { MONEY } from './facts';
-import type { Dictionary, ThingEntry } from './lexicon';
+import { PERSON, type Dictionary, type ThingEntry } from './lexicon';
 import { toYou } from './person';
 import { afterTags, concat, dropEnd, dropStart, slice, type Phrase } from './phrase';
 
@@ -64,7 +64,7 @@ function entryOf({ words, tags }: Phrase): ThingEntry | undefined {
         words.length -
         (/[a-z\d]$/.test(words.at(-1)?.key ?? '') ? (/[x_m]*$/.exec(tags)?.[0].length ?? 0) : 0);
     const last = words[Math.max(end - 1, 0)];
-    return last?.thing ?? last?.likeThing;
+    return last?.thing ?? (last?.tag === 'h' ? PERSON : last?.likeThing);
 }
 
 function headOf(name: Phrase): Phrase {

@@ -55,7 +55,12 @@ export function outlineOf(idea: Phrase, added: Context['added']): Outline | unde
     const hasOutcome = rest.some(({ key }) => key.startsWith('结果'));
     const hasCast = first.words.some((word) => word.cast);
     const isStory =
-        Boolean(twist) || (hasCast && rest.some((clause) => dropStart(clause, THEN) !== clause));
+        Boolean(twist) ||
+        (hasCast &&
+            rest.some(
+                (clause) =>
+                    dropStart(clause, THEN) !== clause || /^(?:有一?天|直到)/.test(clause.key),
+            ));
     const main =
         hasOutcome && RESOLVE.test(first.key)
             ? { lead: first, reading: readResolve(first) }

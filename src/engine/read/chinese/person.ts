@@ -1,4 +1,3 @@
-import type { BriefSlots } from '../../brief';
 import type { AddedWords } from './lexicon';
 import type { Phrase } from './phrase';
 
@@ -15,15 +14,4 @@ export function toYou({ words }: Phrase, added: AddedWords): string {
             return SHORT_KIN.test(key) && words[index - 1]?.tag === 'r' ? text + text : text;
         })
         .join('');
-}
-
-export const ADDRESSED_SLOTS = ['premise', 'task', 'setup', 'turn', 'twist', 'a', 'b'] as const;
-
-/** A slot together with its `.you` form. */
-export function withYou(
-    slot: (typeof ADDRESSED_SLOTS)[number],
-    phrase: Phrase | undefined,
-    added: AddedWords,
-): BriefSlots {
-    return phrase?.text ? { [slot]: phrase.text, [`${slot}.you`]: toYou(phrase, added) } : {};
 }

@@ -31,7 +31,9 @@ export interface Phrase {
 }
 
 export function phraseOf(all: Word[]): Phrase {
-    const words = all.slice(all[0]?.tag === '_' ? 1 : 0, all.at(-1)?.tag === '_' ? -1 : undefined);
+    const from = all[0]?.tag === '_' ? 1 : 0;
+    const to = all.at(-1)?.tag === '_' ? -1 : undefined;
+    const words = from || to ? all.slice(from, to) : all;
     const phrase = { words, text: '', key: '', tags: '' };
     for (const word of words) {
         phrase.text += word.text;
@@ -46,7 +48,7 @@ export function slice(phrase: Phrase, from: number, to?: number): Phrase {
 }
 
 export function concat(...phrases: Phrase[]): Phrase {
-    return phraseOf(phrases.flatMap((phrase) => phrase.words));
+    return phraseOf(([] as Word[]).concat(...phrases.map((phrase) => phrase.words)));
 }
 
 type Parts = [Phrase, Phrase, Phrase, Phrase, Phrase];
@@ -87,10 +89,13 @@ export function dropStart(phrase: Phrase, pattern: RegExp): Phrase {
 export function dropEnd(phrase: Phrase, pattern: RegExp): Phrase {
     let run = '';
     let found = 0;
-    for (const [index, word] of phrase.words.slice(-LONGEST_RUN).reverse().entries()) {
-        run = word.key + run;
-        if (pattern.test(run)) found = index + 1;
-    }
+    phrase.words
+        .slice(-LONGEST_RUN)
+        .reverse()
+        .forEach((word, index) => {
+            run = word.key + run;
+            if (pattern.test(run)) found = index + 1;
+        });
     return found ? dropEnd(slice(phrase, 0, -found), pattern) : phrase;
 }
 

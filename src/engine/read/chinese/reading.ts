@@ -16,8 +16,10 @@ export const PLAIN_SLOTS = [
     'unit',
 ] as const;
 
-type PhraseSlot =
-    (typeof PLAIN_SLOTS)[number] | 'premise' | 'task' | 'setup' | 'turn' | 'twist' | 'a' | 'b';
+/** These have a `.you` form. */
+export const ADDRESSED_SLOTS = ['premise', 'task', 'setup', 'turn', 'twist', 'a', 'b'] as const;
+
+type PhraseSlot = (typeof PLAIN_SLOTS)[number] | (typeof ADDRESSED_SLOTS)[number];
 
 /** What one clause says, if it is the idea's main one. */
 export interface Reading extends Partial<Record<PhraseSlot, Phrase>> {

@@ -22,6 +22,7 @@ export const THEN = /^(?:然后|接着|后来|于是|结果|最后)$/;
 const COOKED: ObjectKind[] = ['bread', 'cake', 'dish', 'snack', 'drink'];
 const TEACHES = /^(?:只[要需])?[两三四五六\d]步|教你|教程|做法|一学就会|零失败/;
 const TOOK = new RegExp(`^(历时|耗时|只?用了|花了)(${DURATION})$`);
+const LATER = new RegExp(`^(${DURATION})([之以]?后.*)$`);
 const PREMISE_LENGTH = 24;
 
 function withTrait(reading: Reading, trait: Trait): Reading {
@@ -64,6 +65,11 @@ function asLesson(reading: Reading, make: Phrase): Reading {
 /** Short asides that say more about the main clause: 三步搞定, 历时两周. */
 function withAsides(reading: Reading, after: Clause[], make: Phrase): Reading {
     const span = reading.span ?? after.map((clause) => cut(clause, TOOK)?.[1]).find(Boolean);
+    const later = after.map((clause) => cut(clause, LATER)?.[0]).find(Boolean);
+    if (later && reading.form === 'statement' && reading.task)
+        return { ...reading, form: 'experiment', span: later };
+    if (later && reading.form === 'thing' && after.length === 1 && after[0]?.key.endsWith('后'))
+        return { ...reading, form: 'change', span: later };
     const promise = after.find(({ key }) => TEACHES.test(key));
     if (!promise) return { ...reading, span };
     const count = reading.count ?? toCount(/(.)步/.exec(promise.key)?.[1] ?? '');
@@ -84,8 +90,12 @@ export function assignRoles(main: MainClause, after: Clause[], make: Phrase): Ro
     const isAnnounced = lead.mark === ':' && !FOR_SALE.includes(reading.form);
     const areActions =
         listed.items.filter((item) => /[vw]/.test(item.tags)).length * 2 > listed.items.length;
+    const isDish =
+        COOKED.includes(reading.thing?.kind ?? 'unknown') &&
+        after.every((clause) => factKind(clause) === 'detail' && !/[bg]/.test(clause.tags));
     const isRecipe =
-        listed.isSequence || (lead.mark === ':' && areActions && reading.form === 'thing');
+        listed.isSequence ||
+        ((lead.mark === ':' || isDish) && areActions && reading.form === 'thing');
     if (listed.items.length && (LISTING.includes(reading.form) || isAnnounced || isRecipe)) {
         const areSteps =
             reading.form !== 'list' && (reading.form === 'howto' || areActions || isRecipe);

@@ -68,13 +68,14 @@ const ALSO_MEASURES =
 // These are nouns unless what follows shows them to be verbs: 锁, but 锁在车里.
 const ALSO_VERBS = /^[锁包花招值宅钉漆堆盖]$/;
 // These are prepositions only where another verb follows: 用手机拍照, but 第一次用手机.
-const ALSO_MAIN_VERBS = /^[用靠]$/;
+const ALSO_MAIN_VERBS = /^[用靠当]$/;
 // These are nouns at the end of a compound: 读书会.
 const ALSO_NOUN_ENDINGS = /^[会欲刷夹贴卷冻干烧控套垫]$/;
 const LONGEST_UNLISTED_WORD = 4;
 
 function tagInContext(word: Word, index: number, words: Word[]): string {
-    const [before, after] = [words[index - 1], words[index + 1]];
+    const before = words[index - 1];
+    const after = words[index + 1];
     if (before && 'mk'.includes(before.tag) && ALSO_MEASURES.test(word.key)) return 'q';
     if (before?.key === '个' && /^(?:月|小时|星期)$/.test(word.key)) return 'q';
     if (after && 'lpmi'.includes(after.tag) && ALSO_VERBS.test(word.key)) return 'v';
@@ -139,6 +140,7 @@ export function segment(text: string, dictionary: Dictionary): Phrase {
     found.forEach((word, index) => (word.tag = tagInContext(word, index, found)));
     const words = joinStrays(found);
     for (const word of words) {
+        if (word.tag === 'n' && /.[师员匠]$/.test(word.key)) word.tag = 'h';
         word.likeThing = 'nx'.includes(word.tag)
             ? dictionary.suffixes.get(word.key.slice(-1))
             : undefined;

@@ -1,13 +1,14 @@
-import type { Brief, BriefSlots, Form } from '../../brief';
+import type { Brief, BriefSlot, BriefSlots, Form } from '../../brief';
 import type { KitIndex } from '../chooseKit';
-import { findCast } from './cast';
+import { findCast, type Cast } from './cast';
 import { toTitle } from './clauses';
 import { keywordsOf, kitOf } from './keywords';
 import type { Dictionary } from './lexicon';
 import { thingSlots } from './nounPhrase';
 import type { Outline } from './outline';
-import { ADDRESSED_SLOTS, toYou, withYou } from './person';
-import { PLAIN_SLOTS } from './reading';
+import { toYou } from './person';
+import type { Phrase } from './phrase';
+import { ADDRESSED_SLOTS, PLAIN_SLOTS, type Reading } from './reading';
 import { audienceOf, placeSlots, propsIn } from './setting';
 import { traitsOf } from './traits';
 import { meaningOf } from './verbPhrase';
@@ -24,21 +25,39 @@ const WITH_CAST: Form[] = [
 
 const NAMING: Form[] = ['thing', 'service', 'review', 'notice'];
 
+function castOf(
+    { form, setup, traits = [] }: Reading,
+    premise: Phrase,
+    { added }: Dictionary,
+): Cast | undefined {
+    if (!WITH_CAST.includes(form)) return undefined;
+    const cast = (setup && findCast(setup, added)) ?? findCast(premise, added);
+    // Advice about 同事 in general has nobody to film.
+    const isGeneral =
+        (traits.includes('advice') || traits.includes('why')) && !cast?.traits.includes('cast:pet');
+    return isGeneral && !cast?.slots.cast?.startsWith('我') ? undefined : cast;
+}
+
 function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionary): BriefSlots {
     const { added } = dictionary;
-    const slots: BriefSlots = {
-        ...(reading.thing && thingSlots(reading.thing, dictionary)),
-        ...(reading.form !== 'comparison' &&
-            reading.form !== 'list' &&
-            placeSlots(lead, reading.thing, added)),
-        'task.ing': reading.task?.text,
-        'role.a': reading.role?.text,
-        units: reading.unit?.text,
-        audience: audienceOf(told),
-        ending: ending && toYou(ending, added),
+    const slots = reading.thing ? thingSlots(reading.thing, dictionary) : {};
+    const put = (slot: BriefSlot, value?: string): void => {
+        if (value) slots[slot] = value;
     };
-    for (const slot of PLAIN_SLOTS) slots[slot] = reading[slot]?.text;
-    for (const slot of ADDRESSED_SLOTS) Object.assign(slots, withYou(slot, reading[slot], added));
+    if (reading.form !== 'comparison' && reading.form !== 'list')
+        Object.assign(slots, placeSlots(lead, reading.thing, added));
+    for (const slot of PLAIN_SLOTS) put(slot, reading[slot]?.text);
+    for (const slot of ADDRESSED_SLOTS) {
+        const phrase = reading[slot];
+        if (!phrase) continue;
+        put(slot, phrase.text);
+        put(`${slot}.you`, toYou(phrase, added));
+    }
+    put('task.ing', slots.task);
+    put('role.a', slots.role);
+    put('units', slots.unit);
+    put('audience', audienceOf(told));
+    put('ending', ending && toYou(ending, added));
     if (
         reading.question ||
         (reading.form === 'howto' && lead.tags.includes('i') && !lead.key.includes('教'))
@@ -46,17 +65,14 @@ function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionar
         slots.premise += '？';
         slots['premise.you'] += '？';
     }
-    return Object.fromEntries(Object.entries(slots).filter(([, value]) => value));
+    return slots;
 }
 
 export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex): Brief {
     const { told, lead, labels, reading, items, facts } = outline;
     const { form, thing, premise = lead } = reading;
     const title = toTitle(premise);
-    const cast = WITH_CAST.includes(form)
-        ? (findCast(reading.setup ?? premise, dictionary.added) ??
-          findCast(premise, dictionary.added))
-        : undefined;
+    const cast = castOf(reading, premise, dictionary);
     const subjects = [
         cast?.slots.deed ? cast.name : undefined,
         thing?.name,

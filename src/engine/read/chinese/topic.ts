@@ -1,5 +1,5 @@
 import { spokenLength, thingsIn, TOPIC_LENGTH, topicOf, toThing } from './nounPhrase';
-import { cut, slice, type Phrase } from './phrase';
+import { afterTags, cut, slice, type Phrase } from './phrase';
 import type { Reading } from './reading';
 import { toDeliberateTask } from './verbPhrase';
 
@@ -12,14 +12,17 @@ export function isShortTopic(topic?: Phrase): topic is Phrase {
 
 /** What stands before a sentence's comment, unless it is only a person or a time. */
 function subjectOf(clause: Phrase): Phrase | undefined {
+    const named =
+        cut(clause, /^(关于)([^,]+)(.*)$/)?.[1] ?? cut(clause, /^([^我你他她,]{2,4})(比.+)$/)?.[0];
+    if (named) return named;
     const end = Math.max(clause.tags.search(/(?<=[^d])[odgbi]|(?<=^[nw]+)p/), 0);
     const subject = slice(clause, 0, end);
     if (/^[rhtkmqd]*$|^r[^u]|[l.]|[hp]$/.test(subject.tags)) return undefined;
-    const named = toThing(subject);
+    const thing = toThing(subject);
     const isDefined =
         /^(?:.?是|不?等于|不如)$/.test(clause.words[end]?.key ?? '') &&
         !/[uc]$|^c/.test(subject.tags);
-    return named ? topicOf(named) : isDefined ? subject : toDeliberateTask(subject);
+    return thing ? topicOf(thing) : isDefined ? subject : toDeliberateTask(subject);
 }
 
 /** Only whole words count, and only where no stray character may belong with them. */
@@ -37,8 +40,8 @@ export function mentions(clause: Phrase): Pick<Reading, 'thing' | 'topic'> {
     const subject = subjectOf(clause);
     const advised = cut(clause, ADVICE)?.[1];
     // In 一个拿着扫把的人, the broom only describes someone.
-    const [thing] = [subject, slice(clause, clause.tags.lastIndexOf('u') + 1)]
-        .flatMap((part) => (part ? thingsIn(part) : []))
+    const [thing] = [subject, clause, subject && slice(subject, 0, subject.tags.indexOf('u'))]
+        .flatMap((part) => (part ? thingsIn(afterTags(part, /^.*u/)) : []))
         .sort((a, b) => Number(a.kind === 'room') - Number(b.kind === 'room'));
     const activity = clause.words.findIndex(
         (word) => /^(?:skill|abstract)$/.test(word.thing?.kind ?? '') && word.tag === 'w',

@@ -5,9 +5,9 @@ import { dropStart, findRuns, type Phrase } from './phrase';
 
 const TASK_LENGTH = 15;
 const FILLER =
-    /^(?:我们?|才能|才|就能|就|也能|能|可以|应该|该|要|想|决定|准备|打算|到底|终于|沉浸式)$/;
+    /^(?:我们?|才能|才|就能|就|也能|能|可以|应该|该|要|想|决定|准备|打算|到底|终于|沉浸式|试图)$/;
 const STATIVE =
-    /^(?:喜欢|觉得|以为|发现|知道|像|成为?|适合|看到|遇到|遇见|收到|忘记?|爱|让|叫|说|劝|建议|被)$/;
+    /^(?:喜欢|觉得|以为|发现|知道|像|成为?|适合|看到|遇到|遇见|收到|忘记?|爱|让|叫|说|劝|建议|被|关于)$/;
 
 /** The phrase as something to do, fit to follow 我决定 or 教你. */
 export function toTask(phrase: Phrase): Phrase | undefined {

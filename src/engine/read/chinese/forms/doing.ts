@@ -74,7 +74,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
     const isBare =
         (!front.key && /^[vw]/.test(back.tags)) || (!back.key && /^[vw]n?$/.test(front.tags));
     const isRegimen =
-        (isBare || /每天|[不只戒]|变化|效果|会怎/.test(clause.key)) &&
+        (isBare || /每天|[不只戒]|变化|效果|会怎|前后|对比/.test(clause.key)) &&
         /[天周月年期]/.test(span.key);
     if (!isTrial && (!isRegimen || LIFE_STAGE.test(front.key))) return undefined;
     const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|,|坚持|连续)$/);
@@ -86,7 +86,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
 };
 
 const DAY = new RegExp(
-    `^(.+?)(的?(?:真实)?(?:的一天|真实一天|从早到晚|一日|日常|的第?${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
+    `^(.+?)(的?(?:真实)?(?:的.{0,3}一天|真实一天|24小时|从早到晚|一日|日常|的第?${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
 );
 const WITH_ME = /^((?:[跟和陪]着?我(?:一起)?|沉浸式))(.+)$/;
 

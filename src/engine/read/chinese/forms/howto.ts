@@ -14,7 +14,8 @@ import {
 import type { FormReader, Reading } from '../reading';
 import { toTask } from '../verbPhrase';
 
-const HOW = /^(.*?)((?:到底|应该|该|要)*(?:如何|怎么样|怎样|怎么)(?:才能|才)?)(.+)$/;
+const HOW =
+    /^(.*?)((?:到底|应该|该|要)*(?:如何|怎么样|怎样|怎么|这样(?=.$|.[才更最就]))(?:才能|才)?)(.+)$/;
 const TEACH = /^(.{0,8}?)(教(?:会?你们?|大家)(?:如何|怎么|怎样)?)(.+)$/;
 const STEPS = new RegExp(`^(.*?)(${NUMBER})(个?(?:步骤|步|招)(?:教你|学会)?)(.+)$`);
 const TIMED = new RegExp(`^(${NUMBER}(?:分钟|秒钟?))(学会)?(.+)$`);

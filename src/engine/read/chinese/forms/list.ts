@@ -33,6 +33,8 @@ function readRemedies(phrase: Phrase, of: Phrase): Reading | undefined {
     const unit = slice(phrase, length - 1, length);
     const trait = UNITS.find(([, pattern]) => pattern.test(unit.key))?.[0];
     const task = toTask(dropStart(slice(phrase, length), /^[教帮让]你$/));
+    const sign = cut(slice(phrase, length), /^(说明|告诉你|证明|暗示)(.+?)(了?)$/)?.[1];
+    if (trait && sign) return { form: 'list', list: concat(sign, of, unit), unit, traits: [trait] };
     if (trait !== 'list:tips' || !task) return undefined;
     return {
         form: 'list',

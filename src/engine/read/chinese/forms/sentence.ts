@@ -86,7 +86,12 @@ export const readQuestion: FormReader = (clause) => {
         question: clause,
         traits,
         thing,
-        topic: [topic, whole].find(isShortTopic),
+        topic: (topic &&
+        clause.key.startsWith(topic.key) &&
+        !/^[nvw]/.test(clause.tags.slice(topic.words.length))
+            ? [topic]
+            : [whole, topic]
+        ).find(isShortTopic),
     };
 };
 

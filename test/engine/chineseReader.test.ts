@@ -1,0 +1,178 @@
+import fc from 'fast-check';
+
+import { lexicon } from '@/content/zh-Hans/lexicon';
+import { BRIEF_SLOTS, MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
+import { createChineseReader } from '@/engine/read/chinese';
+import { tidyIdea } from '@/engine/read/tidyIdea';
+
+const kits = [
+    { id: 'coffee', words: ['咖啡', '拿铁'] },
+    { id: 'dance', words: ['跳舞', '广场舞'] },
+];
+const read = createChineseReader(lexicon, kits);
+
+describe('forms', () => {
+    test.each([
+        [
+            '我们家的南瓜馒头',
+            'thing',
+            {
+                'thing.this': '这个南瓜馒头',
+                'thing.the': '我们家的南瓜馒头',
+                'thing.you': '你们家的南瓜馒头',
+                'thing.short': '馒头',
+            },
+        ],
+        ['成人书法课，每周三晚上7点', 'service', { thing: '成人书法课' }],
+        ['探店桥头那家刀削面', 'review', { 'thing.this': '这碗刀削面' }],
+        ['桥头的茶馆值得去吗', 'review', { 'thing.this': '这家茶馆', 'place.at': '在茶馆' }],
+        ['如何用微波炉烤红薯', 'howto', { task: '用微波炉烤红薯', tool: '微波炉', thing: '红薯' }],
+        ['羽绒服怎么洗', 'howto', { task: '洗羽绒服', premise: '羽绒服怎么洗？' }],
+        ['葱油饼的做法', 'howto', { task: '做葱油饼' }],
+        ['背单词的四个误区', 'list', { list: '背单词的误区', unit: '误区', topic: '背单词' }],
+        ['养猫还是养狗', 'comparison', { a: '养猫', b: '养狗' }],
+        ['Kindle和iPad怎么选', 'comparison', { a: 'Kindle', b: 'iPad' }],
+        ['连续21天不点外卖', 'experiment', { task: '不点外卖', span: '21天' }],
+        ['把车库改成画室', 'change', { thing: '车库', goal: '画室' }],
+        ['消防员的一天', 'routine', { role: '消防员' }],
+        [
+            '当我爸学会了网购',
+            'situation',
+            { setup: '我爸学会了网购', cast: '我爸', 'cast.you': '你爸爸', 'cast.him': '他' },
+        ],
+        ['假如冰箱会告状', 'whatif', { claim: '冰箱会告状' }],
+        ['海水为什么是咸的', 'question', { question: '海水为什么是咸的' }],
+        ['我把护照忘在出租车上了', 'event', { claim: '我把护照忘在出租车上了' }],
+        ['我姐总是偷穿我的外套', 'statement', { cast: '我姐', 'deed.base': '偷穿我的外套' }],
+        ['花店招一名学徒', 'notice', { role: '学徒', venue: '花店' }],
+    ])('%s is a %s', (idea, form, slots) => {
+        expect(read(idea)).toMatchObject({ form, slots });
+    });
+
+    test.each(['the quick brown fox', 'qzx vbn', '猫がとても可愛いです'])(
+        '%s is left as typed',
+        (idea) => {
+            expect(read(idea)).toMatchObject({ form: 'unknown', slots: { title: idea } });
+        },
+    );
+});
+
+describe('clauses', () => {
+    test.each(['，', ' ', ', '])('facts keep their kind and qualifier around "%s"', (comma) => {
+        const idea = ['海盐拿铁', '16元起', '豆子是自己烘的', '第二杯半价', '就是有点甜'].join(
+            comma,
+        );
+        expect(read(idea).facts).toEqual([
+            { kind: 'price', text: '16元起' },
+            { kind: 'detail', text: '豆子是自己烘的' },
+            { kind: 'terms', text: '第二杯半价' },
+            { kind: 'drawback', text: '就是有点甜' },
+        ]);
+    });
+
+    test('listed steps become items', () => {
+        const brief = read('凉面：先煮面，再过凉水，最后拌酱');
+        expect(brief).toMatchObject({ form: 'howto', slots: { task: '做凉面' } });
+        expect(brief.items.map((item) => item.said)).toEqual(['煮面', '过凉水', '拌酱']);
+    });
+
+    test('a twist stays out of everything else', () => {
+        const { slots, ...rest } = read('我爸每晚偷偷溜出去，没想到他竟然在跳广场舞');
+        const { twist, 'twist.you': _, ...others } = slots;
+        expect(twist).toBe('他在跳广场舞');
+        expect(JSON.stringify([others, rest])).not.toMatch(/广场舞|dance/);
+    });
+
+    test('a direction is not spoken', () => {
+        const { slots, facts } = read('我弟偷吃我的薯片，结尾拍我的表情');
+        expect(slots).toMatchObject({ premise: '我弟偷吃我的薯片', ending: '拍你的表情' });
+        expect(facts).toEqual([]);
+    });
+
+    test('a negated verb has no meaning', () => {
+        expect(read('室友嫌弃我').meaning).toBe('judges');
+        expect(read('室友从不嫌弃我').meaning).toBeNull();
+    });
+
+    test('props are portable, and are found at the end of a long text', () => {
+        const { props } = read(`${'你在厨房里走来走去。'.repeat(400)}最后拿起剪刀。`);
+        expect(props).toEqual([{ name: '剪刀', word: '剪刀' }]);
+    });
+});
+
+test('Traditional text is read alike and never converted', () => {
+    const added = { ...lexicon.added, these: ['這個', '這隻', '這杯'] };
+    const readTraditional = createChineseReader({ ...lexicon, added }, kits);
+    expect(readTraditional('黑糖拿鐵，買一送一')).toMatchObject({
+        kit: 'coffee',
+        slots: { 'thing.this': '這杯黑糖拿鐵' },
+        facts: [{ kind: 'terms', text: '買一送一' }],
+    });
+    expect(read('我媽總是催我').slots['cast.you']).toBe('你媽媽');
+});
+
+test('the lexicon names only kinds, meanings and traits that exist', () => {
+    const traits = [
+        ...Object.keys(lexicon.cues),
+        ...Object.keys(lexicon.cast).map((group) => `cast:${group}`),
+    ];
+    const measures = Object.values(lexicon.things)
+        .flatMap(Object.keys)
+        .filter((key) => key !== 'none');
+    expect(OBJECT_KINDS).toEqual(expect.arrayContaining(Object.keys(lexicon.things)));
+    expect(MEANINGS).toEqual(expect.arrayContaining(Object.keys(lexicon.meanings)));
+    expect(TRAITS).toEqual(expect.arrayContaining(traits));
+    expect(lexicon.added.these).toEqual(
+        expect.arrayContaining(measures.map((measure) => `这${measure}`)),
+    );
+});
+
+const REQUIRED = {
+    thing: ['thing', 'topic'],
+    service: ['thing', 'topic'],
+    event: ['claim'],
+    plot: ['claim', 'setup'],
+    situation: ['setup'],
+    whatif: ['claim'],
+    question: ['question'],
+    howto: ['task', 'topic'],
+    list: ['list', 'unit', 'units'],
+    comparison: ['a', 'b', 'topic'],
+    review: ['thing', 'topic'],
+    experiment: ['task', 'topic'],
+    change: ['thing', 'topic'],
+    routine: ['topic'],
+};
+const PIECES =
+    '我|我妈|猫|老板|的|了|不|把|如何|还是|vs|当|假如|探店|坚持|改造|改成|没想到|结果|才发现|结尾|先|再|的一天|每天|做|洗|拿铁|厨房|跑步|方法|三步|41个|57天|68元|Zeta|，|，|：|、|？| |【|】|“|𠮷'.split(
+        '|',
+    );
+
+test('any idea gets the slots of its form, and loses no number or name', () => {
+    const ideas = fc.array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 10 });
+    fc.assert(
+        fc.property(ideas, (pieces) => {
+            const { text } = tidyIdea(pieces.join(''));
+            fc.pre(text !== '');
+            const { form, slots, facts, items, subject } = read(text);
+            const dotted = BRIEF_SLOTS.filter((slot) => slots[slot.split('.')[0]]);
+            const needed = [
+                form === 'unknown' ? 'title' : 'premise',
+                ...(REQUIRED[form] ?? []),
+                ...dotted,
+            ];
+            expect(needed.filter((slot) => !slots[slot])).toEqual([]);
+            expect(slots.title).toContain(subject);
+            const kept = JSON.stringify([
+                slots.title,
+                slots.premise,
+                slots.twist,
+                slots.ending,
+                facts,
+                items,
+            ]);
+            for (const value of text.match(/41|57|68|Zeta/g) ?? []) expect(kept).toContain(value);
+        }),
+        { seed: 7, numRuns: 3000 },
+    );
+});
