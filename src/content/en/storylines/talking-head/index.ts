@@ -1,1 +1,4 @@
-export default [];
+import hotSeat from './hot-seat.json';
+import noteToSelf from './note-to-self.json';
+
+export default [hotSeat, noteToSelf];

@@ -1,1 +1,4 @@
-export default [];
+import cheatSheet from './cheat-sheet.json';
+import wrongThenRight from './wrong-then-right.json';
+
+export default [cheatSheet, wrongThenRight];
