@@ -4,10 +4,11 @@ import type { Draft } from './forms/draft';
 import type { Idea } from './idea';
 import { findKeywords, keyPhraseOf } from './keywords';
 import type { Emphasis } from './kit';
-import { sortLeftovers } from './leftovers';
+import { OFFER_FORMS, sortLeftovers } from './leftovers';
 import { findProps } from './props';
 import { castAs, findCast, type Casting } from './slots/cast';
 import { clauseSlots } from './slots/clauses';
+import { findRole, roleSlots } from './slots/role';
 import { findAudience, findCondition, placeSlots } from './slots/setting';
 import { findSpan } from './slots/span';
 import { shortAction, taskSlots } from './slots/task';
@@ -16,7 +17,7 @@ import { isSubstantial, nounPhrasesIn } from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
-import { isTag, say, type Phrase } from './words/token';
+import { isCue, isTag, say, type Phrase } from './words/token';
 
 const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
 
@@ -44,6 +45,16 @@ function subjectOf(
             title.toLowerCase().includes(say(phrase).toLowerCase()),
         ) ?? []
     );
+}
+
+function fallbackTopic({ opening }: Idea): string | undefined {
+    const noun = nounPhrasesIn(opening).find(
+        (found) =>
+            isSubstantial(found) &&
+            found.head.sense?.isListed &&
+            !isCue(found.head, 'generic', 'tips', 'mistakes'),
+    );
+    return noun && topicOf(noun);
 }
 
 function asInTitle(subject: Phrase, title: string): string {
@@ -85,9 +96,10 @@ export function composeBrief(
         clauseSlots('twist', idea.twist),
         thing
             ? { ...thingSlots(thing), topic: topicOf(thing) }
-            : { topic: casting.noun ? casting.slots.cast : undefined },
+            : { topic: casting.noun ? casting.slots.cast : fallbackTopic(idea) },
         { ...doing, topic: draft.topic ? say(draft.topic) : doing['task.ing'] },
         casting.slots,
+        roleSlots(findRole(main, draft.form === 'routine')),
         placeSlots(opening, thing),
         {
             ending: sayToCreator(idea.ending),
@@ -123,7 +135,7 @@ export function composeBrief(
         count:
             draft.count ??
             (draft.form === 'list' && leftovers.items.length > 0 ? leftovers.items.length : null),
-        props: findProps(opening, thing),
+        props: findProps(OFFER_FORMS.includes(draft.form) ? main : opening, thing),
         keywords: findKeywords(subject, main, opening),
     };
 }

@@ -62,10 +62,22 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     return isDiary ? [...lex('I'), ...tokens] : tokens;
 }
 
+/** In "day 12 of tiling my hall", the count is a fact about the thought that follows it. */
+function splitSeries(part: Part, index: number): Part[] {
+    const { tokens } = part;
+    const isNumbered =
+        isWord(first(tokens), 'day', 'week', 'part', 'episode') && at(tokens, 1).tag === 'num';
+    if (index > 0 || !isNumbered || at(tokens, 2).low !== 'of' || tokens.length < 4) return [part];
+    return [
+        { ...part, tokens: tokens.slice(3) },
+        { ...part, tokens: tokens.slice(0, 2) },
+    ];
+}
+
 export function takeApart(tokens: Phrase, hint: Hint, lex: Lex): Idea {
     const { told, ending } = splitEnding(withSpeaker(tokens, lex));
     const { opening, twist } = splitTwist(told, lex);
-    const [lead, ...others] = splitParts(opening);
+    const [lead, ...others] = splitParts(opening).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
     const rest = others.filter((part) => !hasCue(part.tokens.slice(0, 2), 'direction'));
     return {

@@ -1,6 +1,16 @@
 import { headOf, labelOf } from './slots/thing';
 import { isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
-import { first, hasTag, inGroup, isCue, isTag, last, say, type Phrase } from './words/token';
+import {
+    first,
+    hasTag,
+    inGroup,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    say,
+    type Phrase,
+} from './words/token';
 
 const LONGEST_KEYWORD = 22;
 const MOST_KEYWORDS = 4;
@@ -8,16 +18,9 @@ const MOST_WORDS = 3;
 
 function isKeyPhrase(words: Phrase): boolean {
     const opener = first(words);
-    const isTelling = !isCue(
-        opener,
-        'unit',
-        'measure',
-        'superlative',
-        'praise',
-        'opinion',
-        'drawback',
-        'faint',
-    );
+    const isTelling =
+        !isWord(opener, 'minute', 'min', 'hour', 'time') &&
+        !isCue(opener, 'measure', 'superlative', 'praise', 'opinion', 'drawback', 'faint');
     const isNatural =
         opener.tag === 'noun'
             ? opener.nounLength === 1
@@ -65,7 +68,9 @@ export function findKeywords(subject: Phrase, main: Phrase, opening: Phrase): st
     const others = nouns
         .filter(
             (noun) =>
-                main.includes(noun.head) && (noun.head.sense?.isListed || noun.core.length > 1),
+                main.includes(noun.head) &&
+                !subject.includes(first(noun.core)) &&
+                (noun.head.sense?.isListed || noun.core.length > 1),
         )
         .map(keyPhraseOf);
     const phrases = [subject, ...names, head, ...others].filter(isTaggable).map(say);

@@ -18,6 +18,7 @@ const EXPANSIONS: [RegExp, string][] = [
     [/\bditl(?= of| as)/i, 'a day in the life'],
     [/\bno one\b/gi, 'nobody'],
     [/\bvs\./gi, 'vs'],
+    [/^(?:introducing|presenting|announcing):? (?!.* to (?:my|our|the)\b)/i, ''],
 ];
 
 /** Writes new words in the case of the text around them, which the reader takes as evidence. */

@@ -27,7 +27,7 @@ export interface Leftovers {
     traits: Trait[];
 }
 
-const OFFER_FORMS: Form[] = ['thing', 'service', 'review', 'notice'];
+export const OFFER_FORMS: Form[] = ['thing', 'service', 'review', 'notice'];
 
 function splitAt(phrase: Phrase, isJoint: (index: number) => boolean): Phrase[] {
     const index = phrase.findIndex(

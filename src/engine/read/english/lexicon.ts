@@ -74,6 +74,7 @@ export type Cue =
     | 'generic'
     | 'dwelling'
     | 'faint'
+    | 'angle'
     | 'opinion';
 
 export interface Lexicon {

@@ -1,6 +1,7 @@
 import type { Fact, Meaning, Trait } from '../../brief';
 import type { Draft } from './forms/draft';
 import type { Idea } from './idea';
+import { OFFER_FORMS } from './leftovers';
 import type { Cue } from './lexicon';
 import { actionOf, innerAction, isPast, isSpeakers } from './syntax/clause';
 import { nounPhrasesIn } from './syntax/nounPhrase';
@@ -95,7 +96,9 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
         habit:
             hasCue(main, 'habit') ||
             main.some(
-                (token, index) => token.verb?.base === 'keep' && isVerb(at(main, index + 1), 'ing'),
+                (token, index) =>
+                    (token.verb?.base === 'keep' && isVerb(at(main, index + 1), 'ing')) ||
+                    (token.low === 'every' && isCue(at(main, index + 1), 'day', 'time')),
             ),
         secret: hasCue(opening, 'secret'),
         against: isAgainst,
@@ -111,7 +114,12 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
             ),
         sensitive: hasCue(whole, 'sensitive') || tellsOfDeath(whole),
         advice: idea.hint === 'advice',
-        new: affirms(thing ? main.slice(0, main.indexOf(thing.head) + 1) : [], 'new'),
+        new: affirms(
+            OFFER_FORMS.includes(form) && thing
+                ? main.slice(0, main.indexOf(thing.head) + 1)
+                : (thing?.core ?? []),
+            'new',
+        ),
         plural: thing?.head.isPlural && !(thing.head.isName && !thing.head.sense),
     };
     return (Object.keys(holds) as Trait[]).filter((trait) => holds[trait]);

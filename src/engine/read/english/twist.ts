@@ -108,7 +108,15 @@ function splitAtCorrection(tokens: Phrase): Told | null {
     const unmasks =
         reveal.finite.tag === 'be' &&
         (at(words, index).low !== 'but' || twist.some((token) => token.low === 'actually'));
-    return believed || (isStory && unmasks)
+    const isPuzzle =
+        at(words, index).low === '.' &&
+        words
+            .slice(0, index)
+            .some(
+                (token) =>
+                    token.cues.secret === 2 || isWord(token, 'thinks', 'assumes', 'suspects'),
+            );
+    return believed || (isStory && (unmasks || isPuzzle))
         ? { opening: trim(words.slice(0, index)), twist }
         : null;
 }

@@ -51,7 +51,8 @@ function fromAction(idea: Idea): Draft | null {
     const verb = first(task);
     if (!isDone && (clause || !isVerb(verb, 'ing'))) return null;
     const thing = nounPhraseAt(task, isWord(at(task, 1), 'out', 'up') ? 2 : 1);
-    if (!thing || !isSubstantial(thing) || thing.kind === 'person') return null;
+    if (!thing || !isSubstantial(thing)) return null;
+    if (thing.kind === 'person' && verb.verb?.base !== 'give') return null;
     const later = task.findIndex(
         (token, index) => inGroup(token, 'changes') && isWord(at(task, index + 1), 'it', 'them'),
     );
@@ -67,7 +68,7 @@ function fromAction(idea: Idea): Draft | null {
     return {
         form: 'change',
         thing,
-        task,
+        task: later > 0 ? [at(task, later), ...thing.tokens, ...task.slice(later + 2)] : task,
         clause,
         traits: ['me'],
         listing: 'steps',

@@ -1,9 +1,10 @@
-import type { BriefSlots, Trait } from '../../../brief';
+import type { Trait } from '../../../brief';
 import { isDated } from '../facts';
 import type { Idea } from '../idea';
-import { findThing, withArticle } from '../slots/thing';
+import { roleSlots } from '../slots/role';
+import { findThing } from '../slots/thing';
 import { isPast } from '../syntax/clause';
-import { nounPhraseAt, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import { isAnimate, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import {
     at,
     findCue,
@@ -13,23 +14,9 @@ import {
     isTag,
     isVerb,
     isWord,
-    say,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
-
-export function roleSlots(noun: NounPhrase | null | undefined): BriefSlots {
-    if (!noun) return {};
-    const words = noun.core.filter(
-        (token, index) => index > 0 || token.tag !== 'num' || !noun.head.isPlural,
-    );
-    const role = say(
-        words.map((token) =>
-            token === noun.head && token.isPlural ? { ...token, text: token.singular } : token,
-        ),
-    );
-    return { role, 'role.a': withArticle(role) };
-}
 
 function isDiscount(phrase: Phrase): boolean {
     return phrase.some(
@@ -89,10 +76,11 @@ export function readNotice(idea: Idea): Draft | null {
             ),
         };
     }
-    const thing = findThing(main);
-    return {
-        form: 'notice',
-        traits,
-        thing: kind === 'notice:closure' && thing?.start !== 0 ? null : thing,
-    };
+    const thing =
+        kind === 'notice:event'
+            ? findThing(main)
+            : nounPhrasesIn(main).find(
+                  (noun) =>
+                      noun.head.sense?.isListed && noun.kind !== 'abstract' && !isAnimate(noun),
+              );
 }

@@ -59,8 +59,15 @@ function labelled({ main, clause, hint, rest }: Idea): NounPhrase | null {
 function tried({ main, clause }: Idea): NounPhrase | null {
     const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
     const verb = first(action);
+    const place = nounPhraseAt(action, 2);
+    const isNotable = place !== null && isOneOf(place, VENUE_KINDS) && place.core.length > 1;
     const isVisit =
-        ['eat', 'stay'].includes(verb.verb?.base ?? '') && isWord(at(action, 1), 'at', 'in');
+        verb.verb?.base === 'go'
+            ? isNotable && !hasWord(action, 'wrong')
+            : ['eat', 'stay'].includes(verb.verb?.base ?? '') &&
+              isWord(at(action, 1), 'at', 'in') &&
+              place !== null &&
+              isOneOf(place, VENUE_KINDS, ['unknown']);
     if (verb.tag !== 'verb' || !(inGroup(verb, 'reviews') || isVisit) || findSpan(action, 'for'))
         return null;
     const thing = nounPhraseAt(action, isVisit || isWord(at(action, 1), 'out') ? 2 : 1);
@@ -70,7 +77,7 @@ function tried({ main, clause }: Idea): NounPhrase | null {
 
 /** Somebody else's place, or a product "after six months". */
 function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null {
-    const thing = clause ? null : nounPhraseAt(main);
+    const thing = clause && !isWord(first(main), 'this') ? null : nounPhraseAt(main);
     if (!thing) return null;
     if (
         isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS) &&
@@ -90,7 +97,7 @@ function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null
 export function readReview(idea: Idea): Draft | null {
     const asked = questioned(idea);
     const found = asked ?? labelled(idea) ?? tried(idea) ?? visitedOrUsed(idea);
-    if (!found || !isSubstantial(found)) return null;
+    if (!found || !isSubstantial(found) || idea.twist.length > 0) return null;
     const thing: NounPhrase =
         found.kind === 'person'
             ? {
@@ -104,6 +111,9 @@ export function readReview(idea: Idea): Draft | null {
         cast: null,
         clause: idea.clause,
         isAsked: asked !== null,
-        slots: { question: asked ? say(idea.main) : undefined },
+        slots: {
+            question: asked ? say(idea.main) : undefined,
+            claim: idea.clause ? say(idea.main) : undefined,
+        },
     };
 }

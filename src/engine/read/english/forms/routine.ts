@@ -1,7 +1,8 @@
 import type { Idea } from '../idea';
 import { shortAction } from '../slots/task';
 import { findThing, withArticle } from '../slots/thing';
-import { nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
+import { isCommand, isSpeakers, type Clause } from '../syntax/clause';
+import { nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -17,7 +18,6 @@ import {
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
-import { roleSlots } from './notice';
 
 const LONGEST_TOPIC = 36;
 
@@ -65,6 +65,27 @@ function sharedAction({ main, lex }: Idea): Phrase {
         : [...lex('to go').slice(1), ...words];
 }
 
+/** "I get up at 5, walk the dog, open the shop". */
+function fromSchedule({ rest, hint }: Idea, clause: Clause): Draft | null {
+    const [next] = rest;
+    const chores = rest.filter(({ tokens, opener }) => opener.low === ',' && isCommand(tokens));
+    if (
+        !next ||
+        chores.length < 2 ||
+        !isSpeakers(clause) ||
+        !isVerb(clause.finite, 'base') ||
+        hint === 'event'
+    )
+        return null;
+    return {
+        form: 'routine',
+        slots: { topic: 'my day' },
+        clause,
+        rest: [{ ...next, tokens: clause.predicate }, ...rest],
+        listing: 'points',
+    };
+}
+
 /** "A day as a vet", "close the cafe with me", "my night routine". */
 export function readRoutine(idea: Idea): Draft | null {
     const { main, clause, hint, opening } = idea;
@@ -81,12 +102,9 @@ export function readRoutine(idea: Idea): Draft | null {
         (hasCue(main, 'business', 'stint', 'day') ||
             hasWord(main, 'ready') ||
             main.some((token) => /\d[ap]m$/.test(token.low)));
-    if (clause || !(isShared || isStint || isChore || hint === 'routine')) return null;
-    const role = nounPhrasesIn(main).find(
-        ({ start, kind }) =>
-            isWord(at(main, start - 1), 'as', 'of') &&
-            (kind === 'person' || (at(main, start - 1).low === 'as' && kind !== 'pet')),
-    );
+    if (clause) return fromSchedule(idea, clause);
+    if (!(isShared || isStint || isChore || hint === 'routine')) return null;
+
     const action = sharedAction(idea);
     const task = isWord(first(action), 'come') ? [] : shortAction(action);
     return {
@@ -95,7 +113,6 @@ export function readRoutine(idea: Idea): Draft | null {
         thing: findThing(task),
         traits: ['me'],
         slots: {
-            ...roleSlots(role),
             topic: task.length > 0 ? undefined : opener.tag === 'verb' ? 'my day' : stintOf(idea),
         },
         listing: 'points',

@@ -6,6 +6,7 @@ import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
+    hasCue,
     hasTag,
     inGroup,
     isTag,
@@ -19,8 +20,13 @@ import type { Draft } from './draft';
 
 /** The scene as a clause, from "when you…", "me doing…", "my dad doing…" or "people who…". */
 function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
-    const when = main.slice(0, 4).findIndex((token) => isWord(token, 'when', 'whenever'));
-    if (when === 0 || (when > 0 && isWord(at(main, when - 1), 'me', 'moment', 'feeling', 'face'))) {
+    const when = main.slice(0, 7).findIndex((token) => isWord(token, 'when', 'whenever'));
+    const reactor = at(main, when - 1);
+    const isReaction =
+        isWord(reactor, 'moment', 'feeling', 'face', 'acts', 'act', 'feel', 'look') ||
+        (reactor.low === 'me' && when === 1) ||
+        (reactor.sense?.cast !== undefined && nounPhraseAt(main)?.end === when);
+    if (when === 0 || (isReaction && !clause && !hasTag(main.slice(0, when), 'to'))) {
         return hasTag(main, 'mark') && isCommand(main) ? null : main.slice(when + 1);
     }
     if (isWord(first(main), 'every') && isWord(at(main, 1), 'time')) return main.slice(2);
@@ -34,12 +40,14 @@ function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
         if (isDoing(after) && (actor.determiner.length > 0 || actor.head.isPlural))
             return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
         const isPlaced =
-            isWord(first(after), 'at', 'in', 'on', 'during') &&
+            isWord(first(after), 'at', 'in', 'on') &&
             (actor.head.isPlural
                 ? actor.determiner.length === 0
                 : isWord(first(main), 'my', 'every')) &&
             !hasTag(main, 'price');
-        if (isPlaced)
+        if (isPlaced && at(after, 1).tag === 'num' && first(after).low === 'at')
+            return [...lex("it's"), ...after.slice(1)];
+        if (isPlaced && !hasCue(after, 'time', 'day'))
             return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
         if (isWord(first(after), 'who') && !isWord(first(main), 'a', 'an'))
             return [...actor.tokens, ...after.slice(1)];

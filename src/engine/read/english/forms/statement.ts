@@ -11,14 +11,16 @@ import {
     withoutLeadIn,
     type Clause,
 } from '../syntax/clause';
-import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import { isAnimate, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
     hasTag,
     hasWord,
     inGroup,
+    isCue,
     isNegative,
+    isTag,
     isVerb,
     isWord,
     say,
@@ -26,6 +28,8 @@ import {
 } from '../words/token';
 import type { Draft } from './draft';
 import { speakersTask } from './story';
+
+const LONGEST_TOPIC = 44;
 
 /** The activity in "stop ironing jeans" or "don't iron jeans", which is talked about, not done. */
 function activityOf(predicate: Phrase): string | undefined {
@@ -55,16 +59,25 @@ function fromCommand({ main }: Idea): Draft | null {
     };
 }
 
-function topicOfClause(clause: Clause): string | undefined {
-    const { subject, actor, predicate } = clause;
+function topicOfClause({ subject, actor, predicate }: Clause): string | undefined {
     if (isVerb(first(subject), 'ing')) return taskSlots(shortAction(subject))['task.ing'];
     if (actor)
         return isAnimate(actor) &&
-            !isWord(actor.head, 'people') &&
-            !hasWord(actor.determiner, 'every', 'no')
+            actor.determiner.length === 0 &&
+            actor.head.isPlural &&
+            isSubstantial(actor)
             ? say(actor.tokens)
             : undefined;
+    const about = predicate.findIndex((token) => token.low === 'about');
+    if (about > 0 && at(predicate, about + 1).tag !== 'to')
+        return say(asTopic(predicate.slice(about + 1)) ?? []);
     return isWord(first(subject), 'i', 'we', 'you') ? activityOf(predicate) : undefined;
+}
+
+function asTopic(phrase: Phrase): Phrase | undefined {
+    return say(phrase).length <= LONGEST_TOPIC && !isTag(first(phrase), 'pron', 'num', 'price')
+        ? phrase
+        : undefined;
 }
 
 function fromClause({ main, hint }: Idea): Draft | null {
@@ -93,35 +106,43 @@ function fromClause({ main, hint }: Idea): Draft | null {
 
 /** "What nobody says about renting", "how tides work", "the truth about oat milk". */
 function fromHeading({ main }: Idea): Draft | null {
-    const about = main.findIndex(
-        (token, index) =>
+    const noun = nounPhraseAt(main);
+    const about = main.findIndex((token, index) => {
+        const before = at(main, index - 1);
+        return (
             token.low === 'about' ||
-            (isWord(token, 'with', 'behind', 'on', 'of') &&
-                isWord(
-                    at(main, index - 1),
-                    'problem',
-                    'truth',
-                    'science',
-                    'thoughts',
-                    'take',
-                    'history',
-                    'reality',
-                    'cost',
-                )) ||
-            (token.low === 'from' && at(main, index - 1).verb?.base === 'learn'),
-    );
+            (isTag(token, 'prep', 'to') &&
+                (isCue(before, 'angle') || (token.low === 'from' && before.verb?.base === 'learn')))
+        );
+    });
+    const isPoint =
+        noun !== null &&
+        (isCue(noun.head, 'mistakes', 'reasons') ||
+            isWord(noun.head, 'thing', 'advice', 'habit', 'rule')) &&
+        noun.end < main.length;
     const isHeading =
-        first(main).tag === 'wh' || (about > 0 && nounPhraseAt(main)?.kind === 'abstract');
-    if (!isHeading || main.length < 3) return null;
+        first(main).tag === 'wh' ||
+        isWord(first(main), 'being') ||
+        isPoint ||
+        (about > 0 && noun !== null && (noun.kind === 'abstract' || isCue(noun.head, 'angle')));
+    if (!isHeading || main.length < 2) return null;
     const subject = about > 0 ? main.slice(about + 1) : main;
-    const isSayable = say(subject).length <= 40 && first(subject).tag !== 'pron';
     return {
         form: 'statement',
-        thing: findThing(subject),
-        topic: isSayable ? subject : undefined,
+        thing: findThing(isPoint && about < 0 ? main.slice(noun.end) : subject),
+        topic: asTopic(subject),
         traits: isWord(first(main), 'why') ? ['why'] : [],
         listing: 'points',
     };
+}
+
+/** "A freezer hack", "pensions explained". */
+function fromLabel({ main }: Idea): Draft | null {
+    const start = main.findIndex((token) =>
+        isWord(token, 'hack', 'trick', 'tip', 'explained', '101', 'basics', 'guide', 'advice'),
+    );
+    const thing = start > 0 ? findThing(main.slice(0, start)) : null;
+    return thing && { form: 'statement', thing, traits: ['advice'], listing: 'points' };
 }
 
 /** "Learning to swim at 40". */
@@ -139,5 +160,11 @@ function fromActivity({ main, lex }: Idea): Draft | null {
 }
 
 export function readStatement(idea: Idea): Draft | null {
-    return fromCommand(idea) ?? fromClause(idea) ?? fromHeading(idea) ?? fromActivity(idea);
+    return (
+        fromCommand(idea) ??
+        fromClause(idea) ??
+        fromHeading(idea) ??
+        fromLabel(idea) ??
+        fromActivity(idea)
+    );
 }

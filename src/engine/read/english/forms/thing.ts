@@ -56,15 +56,22 @@ export function readPitch(idea: Idea): Draft | null {
     const { clause, main } = idea;
     if (!clause) return null;
     const action = actionOf(clause.predicate);
+    const isOurShop =
+        isWord(first(main), 'our') && clause.actor !== null && isOneOf(clause.actor, VENUE_KINDS);
     const sells =
-        isSpeakers(clause) &&
+        (isSpeakers(clause) || isOurShop) &&
         inGroup(first(action), 'offers') &&
-        (isOnSale(idea) || hasCue(main, 'new') || isWord(first(action), 'sell', 'offer')) &&
+        (isOurShop ||
+            hasWord(main, 'now') ||
+            isOnSale(idea) ||
+            hasCue(main, 'new') ||
+            isWord(first(action), 'sell', 'offer')) &&
         (!isPast(clause) || hasCue(action.slice(0, 1), 'new'));
+    const isOwn = isWord(first(main), 'our') || (isWord(first(main), 'my') && isOnSale(idea));
     const isShown =
-        (isWord(first(main), 'our') ||
-            (isWord(first(main), 'this', 'these', 'my') && hasTag(idea.opening, 'price'))) &&
-        !isPast(clause);
+        (isOwn && !isPast(clause)) ||
+        (isWord(first(main), 'this', 'these') &&
+            (!isPast(clause) || hasCue(main, 'praise') || first(action).meaning === 'fixes'));
     const noun = sells ? nounPhraseAt(action, 1) : isShown ? clause.actor : null;
     if (
         !noun ||
@@ -101,6 +108,15 @@ function detailOf(after: Phrase, { head }: NounPhrase, { lex }: Idea): Phrase | 
 export function readThing(idea: Idea): Draft | null {
     const noun = nounPhraseAt(idea.main);
     if (!noun || idea.clause || (!isSubstantial(noun) && idea.main.length > 1)) return null;
+    // In "Nova, our new desk lamp", the second part says what the name is.
+    const apposition =
+        noun.head.isName && noun.kind === 'unknown'
+            ? nounPhraseAt(idea.rest[0]?.tokens ?? [])
+            : null;
+    const kind = apposition?.determiner.length ? apposition.kind : noun.kind;
     const detail = noun.core.length > 1 ? detailOf(idea.main.slice(noun.end), noun, idea) : null;
-    return { ...draftOf(noun, idea), ...(detail && { premise: noun.tokens, details: [detail] }) };
+    return {
+        ...draftOf({ ...noun, kind }, idea),
+        ...(detail && { premise: noun.tokens, details: [detail] }),
+    };
 }

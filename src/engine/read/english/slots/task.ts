@@ -46,9 +46,12 @@ export function inflect(action: Phrase, form: 'base' | 'ing'): Phrase {
 
 function endsTask(action: Phrase, index: number): boolean {
     const [token, next] = [at(action, index), at(action, index + 1)];
-    if (isTag(token, 'mark', 'sub') || isWord(token, 'but', 'then') || token.cues.routine === 2)
-        return true;
+    if (isTag(token, 'mark', 'sub') || isWord(token, 'but', 'then')) return true;
     if (isWord(token, 'when', 'until')) return index > 1;
+    if (isWord(token, 'just', 'only', 'even') && (next.tag === 'sub' || next.low === 'when'))
+        return true;
+    if (at(action, index + (durationAt(action, index)?.length ?? -index)).low === 'ago')
+        return true;
     if (token.tag === 'conj')
         return (
             index > 1 &&
@@ -96,7 +99,11 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
 }
 
 /** The verb and what it needs, short enough to say. Empty when there is no such phrase. */
-export function shortAction(action: Phrase): Phrase {
+export function shortAction(phrase: Phrase): Phrase {
+    // "With me" invites the viewer along, and is no part of what is done.
+    const action = phrase.filter(
+        (token, index) => token.cues.routine !== 2 && at(phrase, index - 1).cues.routine !== 2,
+    );
     if (first(action).tag !== 'verb' && !isWord(first(action), 'be')) return [];
     let words = trim(until(action, (_, index) => index > 0 && endsTask(action, index)));
     while (say(words).length > COMFORTABLE_TASK) {
@@ -110,7 +117,11 @@ export function shortAction(action: Phrase): Phrase {
         (words.length === 1 &&
             (inGroup(first(words), 'reports') || inGroup(first(words), 'needsPlace')));
     if (isCutShort) words = until(action, (token) => token.tag === 'mark');
-    return say(words).length > LONGEST_TASK ? [] : words;
+    const isVague =
+        words.length <= 3 &&
+        isWord(at(words, 1), 'this', 'it', 'that', 'them') &&
+        last(words).tag !== 'noun';
+    return isVague || say(words).length > LONGEST_TASK ? [] : words;
 }
 
 export function taskSlots(task: Phrase): BriefSlots {

@@ -21,18 +21,23 @@ import {
     last,
     say,
     type Phrase,
+    type Token,
 } from '../words/token';
 
 /** Leaves room for a few more words in a hook. */
 const LONGEST_THING = 28;
 
-function isMass({ head }: NounPhrase): boolean {
+function isMass({ head, determiner, start, kind }: NounPhrase): boolean {
     const isActivity =
-        head.verb?.form === 'ing' &&
-        (!head.sense?.isListed || ['skill', 'service', 'class'].includes(head.sense.kind));
+        /...ing$/.test(head.low) &&
+        (!head.sense?.isListed || ['skill', 'service', 'class'].includes(kind));
+    // Only a headline drops the article of a countable noun, and only at its start.
+    const isUsedBare =
+        start > 0 && determiner.length === 0 && !head.isPlural && !head.sense?.isListed;
     return (
         isCue(head, 'mass') ||
         isActivity ||
+        isUsedBare ||
         (/(?:ness|ism|ology)$/.test(head.low) && !head.sense?.isListed)
     );
 }
@@ -132,19 +137,20 @@ export function topicOf(noun: NounPhrase): string {
 
 /** The first noun phrase that is neither a character nor a mere circumstance. */
 export function findThing(phrase: Phrase): NounPhrase | null {
-    const nouns = nounPhrasesIn(phrase).filter(
-        (noun) =>
+    const leadOf = (noun: NounPhrase): Token => at(phrase, noun.start - 1);
+    const nouns = nounPhrasesIn(phrase).filter((noun) => {
+        const isQuality = leadOf(noun).tag === 'be' && noun.start > 2 && !noun.head.sense?.isListed;
+        return (
             isSubstantial(noun) &&
             !isAnimate(noun) &&
-            !isWord(at(phrase, noun.start - 1), 'without', 'like', 'than', 'as'),
-    );
-    const isObject = (noun: NounPhrase): boolean => isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS);
+            !isQuality &&
+            !isWord(leadOf(noun), 'without', 'like', 'than', 'as')
+        );
+    });
     const isCircumstance = (noun: NounPhrase): boolean =>
-        isTag(at(phrase, noun.start - 1), 'prep', 'to') &&
-        !isWord(at(phrase, noun.start - 1), 'about', 'of');
-    return (
-        nouns.find((noun) => !isCircumstance(noun)) ??
-        nouns.find((noun) => isObject(noun) && noun.kind !== 'room') ??
-        null
-    );
+        isTag(leadOf(noun), 'prep', 'to') &&
+        (!isWord(leadOf(noun), 'about', 'of') || at(phrase, noun.start - 2).low === 'out');
+    const isObject = (noun: NounPhrase): boolean =>
+        isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, ['software']) && noun.kind !== 'room';
+    return nouns.find((noun) => !isCircumstance(noun)) ?? nouns.find(isObject) ?? null;
 }

@@ -50,7 +50,14 @@ function findOwnVerb(words: Phrase, from: number): number {
         const [before, token] = [at(words, index - 1), at(words, index)];
         if (token.tag === 'sub') break;
         const isNewSubject =
-            (canBeSubject(token) || token.tag === 'poss' || isWord(token, 'the')) &&
+            (canBeSubject(token) ||
+                token.tag === 'poss' ||
+                isWord(token, 'the', 'most') ||
+                (index === from &&
+                    isTag(token, 'noun', 'adj') &&
+                    !isWord(token, 'last', 'next') &&
+                    !isCue(token, 'day')) ||
+                (token.low === 'every' && !isCue(at(words, index + 1), 'time', 'day'))) &&
             token.low !== "'s";
         if (token.tag === 'wh' || (isNewSubject && before.tag === 'noun')) openClauses++;
         else if (isWord(token, 'i', 'we', 'he', 'she', 'they') && !isTag(before, 'wh', 'conj'))

@@ -19,7 +19,18 @@ const FOOD_KINDS: (ObjectKind | undefined)[] = ['dish', 'bread', 'cake', 'snack'
 function continuesPhrase(phrase: Phrase, index: number, start: number): boolean {
     const [before, token, next] = [at(phrase, index - 1), at(phrase, index), at(phrase, index + 1)];
     const followsNoun = index > start && before.tag === 'noun';
+    // In "the mistake new drivers make", a clause starts after "mistake".
+    if (
+        followsNoun &&
+        (isCue(before, 'mistakes') ||
+            before.singular === 'thing' ||
+            (before.isPlural && !before.isName && token.isPlural && token.sense?.cast)) &&
+        token.low !== "'s"
+    )
+        return false;
     switch (token.tag) {
+        case 'prep':
+            return isWord(token, 'by', 'of') && before.isName && next.isName;
         case 'noun':
             return !(
                 followsNoun &&

@@ -53,6 +53,7 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
         last(earlier.tokens).tag === 'adj' &&
         !hasTag(earlier.tokens.slice(-2), 'noun', 'be', 'verb', 'adv', 'pron');
     if (isAdjectives && isFirst && first(part.tokens).tag === 'adj') return true;
+    if (isFirst && opener.low === 'as' && !hasTag(earlier.tokens, 'mark')) return true;
     const isLeadIn =
         isTag(opener, 'sub', 'to') ||
         isWord(opener, 'when', 'after', 'before', 'instead') ||

@@ -66,6 +66,7 @@ function tagOf(position: Position): Tag {
         return 'det';
     if (token.low === 'home' && before.tag === 'verb' && !next.classes.startsWith('n'))
         return 'particle';
+    if (token.low === 'only' && isTag(before, 'det', 'poss')) return 'adj';
     if (token.low === 'so' && /^[ar]/.test(next.classes)) return 'adv';
     if (isWord(token, 'this', 'these') && isTag(next, 'be', 'modal', 'edge', 'mark', 'prep'))
         return 'pron';

@@ -1,4 +1,4 @@
-import { at, first, inGroup, isCue, isTag, isWord, until, type Phrase, type Token } from './token';
+import { at, inGroup, isCue, isTag, isWord, until, type Phrase, type Token } from './token';
 
 /** A word that could be a verb. Tokens after it have only their dictionary tags so far. */
 export interface Position {
@@ -111,8 +111,8 @@ function isInfinitive(position: Position): boolean {
     );
 }
 
-/** The first word of the noun phrase that ends just before this position. */
-export function openerBefore({ tokens, index }: Position): Token {
+/** Where the noun phrase that ends just before this position starts. */
+function startBefore({ tokens, index }: Position): number {
     let start = index - 1;
     while (
         index - start < LOOK_AHEAD &&
@@ -120,7 +120,11 @@ export function openerBefore({ tokens, index }: Position): Token {
         isTag(at(tokens, start - 1), 'noun', 'adj', 'det', 'poss', 'num', 'price')
     )
         start--;
-    return at(tokens, start);
+    return start;
+}
+
+export function openerBefore(position: Position): Token {
+    return at(position.tokens, startBefore(position));
 }
 
 function agreesWith(subject: Token, { token, tokens, index }: Position): boolean {
@@ -149,12 +153,28 @@ function isPresentAfterNoun(position: Position): boolean {
     // "A coin rolls" cannot be one plural phrase, and "5 nail designs" must be.
     if (token.isPlural && isWord(opener, 'a', 'an', 'this', 'every', 'one')) return true;
     if (token.isPlural && opener.tag === 'num') return false;
+    const needsVerb = isWord(
+        at(position.tokens, startBefore(position) - 1),
+        'how',
+        'why',
+        'when',
+        'if',
+        'because',
+    );
     if (
-        isTag(next, 'edge', 'mark') &&
-        isWord(first(position.tokens), 'how', 'why', 'when', 'if') &&
-        !position.lastVerb
+        needsVerb &&
+        !position.tokens
+            .slice(position.index + 1, position.index + LOOK_AHEAD)
+            .some(
+                (word) =>
+                    isTag(word, 'be', 'modal') ||
+                    (word.verb &&
+                        word.verb.form !== 'ing' &&
+                        (word === next || next.tag === 'adv' || isMostlyVerb(word))),
+            )
     )
         return true;
+    if (token.verb?.base === 'cost' && !isTag(next, 'edge', 'mark', 'prep')) return true;
     const isActor = before.sense?.cast !== undefined;
     if (isTag(next, 'edge', 'mark'))
         return isMostlyVerb(token) && (isActor || before.isPlural || position.index > 1);
@@ -216,6 +236,12 @@ function isPresent(position: Position): boolean {
                 position.index > 1 &&
                 (!isBase || !token.sense?.isListed))
         );
+    if (
+        opensClause(position) &&
+        token.isPlural &&
+        isCue(token, 'tips', 'mistakes', 'reasons', 'types', 'picks')
+    )
+        return false;
     if (opensClause(position))
         return isBase
             ? isCommand(position)
@@ -276,11 +302,22 @@ function isGerund(position: Position): boolean {
     if (isTag(before, 'be', 'pron') || (before.tag === 'verb' && inGroup(before, 'chains')))
         return true;
     if (before.tag === 'adj' || isThing || modifiesLabel(position)) return false;
-    if (before.tag === 'noun')
+    if (before.tag === 'noun') {
+        const isDefinite = isTag(openerBefore(position), 'det', 'poss');
+        if (before.sense?.cast) return isDefinite || !isTag(next, 'edge', 'mark');
         return (
-            before.sense?.cast !== undefined ||
-            (next.tag === 'prep' && !token.classes.includes('n'))
+            before.isPlural ||
+            isWord(token, 'using', 'starting', 'including', 'featuring', 'selling') ||
+            (isDefinite
+                ? !token.sense?.isListed && !looksNominal(next)
+                : !token.classes.includes('n') && next.tag === 'prep')
         );
+    }
+    if (
+        looksNominal(next) &&
+        (inGroup(token, 'wantsTo') || inGroup(token, 'reviews') || token.meaning === 'quits')
+    )
+        return true;
     if (before.tag === 'verb') return false;
     if (!looksNominal(next))
         return !isTag(next, 'edge', 'mark', 'be') && !isWord(next, 'vs', 'of', 'or');

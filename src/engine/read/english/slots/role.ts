@@ -1,0 +1,34 @@
+import type { BriefSlots } from '../../../brief';
+import { nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import { at, hasWord, say, type Phrase } from '../words/token';
+import { withArticle } from './thing';
+
+export function roleSlots(noun: NounPhrase | null | undefined): BriefSlots {
+    if (!noun) return {};
+    const words = noun.core.filter(
+        (token, index) => index > 0 || token.tag !== 'num' || !noun.head.isPlural,
+    );
+    const role = say(
+        words.map((token) =>
+            token === noun.head && token.isPlural ? { ...token, text: token.singular } : token,
+        ),
+    );
+    return { role, 'role.a': withArticle(role) };
+}
+
+/** The speaker's job: "as a vet", "I'm a vet", "in the life of a vet". */
+export function findRole(phrase: Phrase, isRoutine: boolean): NounPhrase | undefined {
+    return nounPhrasesIn(phrase).find(({ start, kind, determiner }) => {
+        const [before, lead] = [at(phrase, start - 2), at(phrase, start - 1)];
+        if (!hasWord(determiner, 'a', 'an') && !(isRoutine && determiner.length === 0))
+            return false;
+        if (isRoutine && (lead.low === 'as' || (lead.low === 'of' && before.low === 'life')))
+            return kind === 'person' || kind === 'unknown';
+        return (
+            kind === 'person' &&
+            (lead.low === 'as'
+                ? start === 1 || hasWord(phrase, 'i')
+                : lead.tag === 'be' && before.low === 'i')
+        );
+    });
+}
