@@ -16,7 +16,9 @@ const WHEN_OR_HOW_OFTEN =
     /^(?:又|再|总是?|老是?|一直|经常|天天|每.{1,2}|都|也|还|就|却|才|竟然?|居然|突然|终于|已经|正在|第.次|最近|今天|昨天|昨晚|永远|其实|真的|刚刚?|连续.+[天年月周])$/;
 
 function deedSlots(after: Phrase): BriefSlots {
-    const end = after.tags.indexOf('.');
+    const end = after.words.findIndex(
+        ({ tag, key }, index) => tag === '.' || (index > 0 && (tag === 'c' || key === '却')),
+    );
     const deed = end < 0 ? after : slice(after, 0, end);
     const base = dropStart(afterTags(dropStart(deed, WHEN_OR_HOW_OFTEN), /^t+/), WHEN_OR_HOW_OFTEN);
     const acts =

@@ -11,7 +11,7 @@ const HAN = /[\u3400-\u9fff]/;
 const COMMA: Word = { text: '，', key: ',', tag: '.', cost: 0 };
 const COLON: Word = { ...COMMA, text: '：', key: ':' };
 const TRAILING_PRICE = new RegExp(`^(?:${NUMBER}.)?${MONEY}(?:起|一.)?(?:$|[, 。!])`);
-const JOINS_ACROSS_SPACE = /^(?:vs|pk|还是|对比|和|的)$/;
+const JOINS_ACROSS_SPACE = /^(?:vs|pk|还是|对比|和)$/;
 /** These open a new clause even where no comma was typed. */
 const OPENS_CLAUSE = /^(?:没想到|万万没想到|谁知|殊不知|结果)$/;
 
@@ -19,7 +19,7 @@ const OPENS_CLAUSE = /^(?:没想到|万万没想到|谁知|殊不知|结果)$/;
 function isCommaSpace(before?: Word, after?: Word, following?: Word): boolean {
     if (!before || !after) return true;
     if (JOINS_ACROSS_SPACE.test(before.key) || JOINS_ACROSS_SPACE.test(after.key)) return false;
-    if (before.tag === 'm')
+    if (before.tag === 'm' && !HAN.test(before.key))
         return (
             HAN.test(after.key) &&
             after.tag !== 'q' &&

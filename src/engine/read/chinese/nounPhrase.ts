@@ -54,6 +54,7 @@ function isModifier({ key, tags, words }: Phrase): boolean {
     if (/[ic.y]/.test(tags) || words.some((word) => /^(?:.?是|别|不要|把|千万)$/.test(word.key))) {
         return false;
     }
+    if (/^一[家款个间]/.test(key) && /^mq[^nhx]/.test(tags)) return true;
     if (/[vw]l?(?:mq+)?$/.test(tags)) return !/[vo]l?[mk]q./.test(tags);
     return !/[vo]l?(?:r|[mk]?q.|h$)|^[tk]*[rh].*[vop]|^[nxw].*[ol]/.test(tags);
 }

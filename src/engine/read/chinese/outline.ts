@@ -7,6 +7,7 @@ import { takeEnding, takeTwist } from './payoff';
 import { dropStart, type Phrase } from './phrase';
 import type { Context, Reading } from './reading';
 import { assignRoles, FOR_SALE, THEN } from './roles';
+import { isVenue } from './setting';
 
 /** An idea with each of its clauses given a role. */
 export interface Outline {
@@ -69,6 +70,7 @@ export function outlineOf(idea: Phrase, added: Context['added']): Outline | unde
     const { reading, items, others } = assignRoles(main, clauses.slice(at + 1), added.make);
     const isForSale =
         FOR_SALE.includes(reading.form) ||
+        (isVenue(reading.thing) && !isStory) ||
         clauses.some((clause) => clause !== main.lead && factKind(clause) === 'price');
     const facts = [...clauses.slice(0, at), ...others].map((clause) => toFact(clause, isForSale));
     const isPriced = FOR_SALE.includes(reading.form) || reading.form === 'change';

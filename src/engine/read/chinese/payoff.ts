@@ -20,7 +20,7 @@ const REVEAL =
     /^(?:(?:但是?|可是?|却|结果|最后|后来|结尾|直到)?(?:万万没想到|没想到|谁知道?|哪知道?|殊不知|原来|其实|实际上|我?才(?:发现|知道|明白))|(?:却|结果|最后|后来|结尾|打开|回头|..后才?)我?(?:发现|一看)|(?:最后|结尾|结局)?反转是?|真相是|真相|结局是)$/;
 const SURPRISE = /^(?:竟然?|居然|其实|原来)$/;
 const IDENTITY = /(?:竟然?|居然|其实|原来|才发现|才知道)./;
-const OUTCOME = /^(?:结果|最后|但是?|可是?)$/;
+const OUTCOME = /^(?:结果|最后|发现|但是?|可是?)$/;
 
 function opensWith(clause: Phrase, pattern: RegExp): boolean {
     return dropStart(clause, pattern) !== clause;
@@ -29,6 +29,7 @@ function opensWith(clause: Phrase, pattern: RegExp): boolean {
 function isTwist(clause: Clause, before: Clause[]): boolean {
     if (opensWith(clause, REVEAL)) return true;
     const wasMisled = before.some(({ key }) => /以为|怀疑/.test(key));
+    if (wasMisled && opensWith(clause, /^发现$/)) return true;
     if (opensWith(clause, /^结果$/) && (wasMisled || /[^还总老]是/.test(clause.key))) return true;
     return IDENTITY.test(clause.key) && /是|才发现|才知道/.test(clause.key);
 }

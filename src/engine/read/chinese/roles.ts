@@ -5,6 +5,7 @@ import { takeItems, toCount } from './items';
 import type { MainClause } from './mainClause';
 import { concat, cut, dropStart, type Phrase } from './phrase';
 import type { Reading } from './reading';
+import { isVenue } from './setting';
 import { hasPredicate } from './verbPhrase';
 
 interface Roles {
@@ -47,7 +48,9 @@ function narrate({ lead, reading }: MainClause, after: Clause[]): Roles {
         return { reading: { ...reading, form, premise, setup, turn }, items: [], others: later };
     }
     const isOneSentence =
-        /^[, ]$/.test(lead.mark) && factKind(next, false) === 'detail' && !later.length;
+        /^[, ]$/.test(lead.mark) &&
+        factKind(next, isVenue(reading.thing)) === 'detail' &&
+        !later.length;
     if (!isOneSentence || premise.key.length > PREMISE_LENGTH)
         return { reading, items: [], others: after };
     return { reading: { ...reading, premise }, items: [], others: later };

@@ -17,13 +17,17 @@ function isAmong(kinds: readonly ObjectKind[], kind?: ObjectKind): boolean {
     return kind !== undefined && kinds.includes(kind);
 }
 
+export function isVenue(thing?: Thing): boolean {
+    return isAmong(VENUE_KINDS, thing?.kind);
+}
+
 /** Where it happens. Only listed places count, since anyone can film in those. */
 export function placeSlots(lead: Phrase, thing: Thing | undefined, added: AddedWords): BriefSlots {
     const places = [
         ...(thing ? [thing] : []),
         ...thingsIn(phraseOf(lead.words.filter((word) => word.tag !== 'h'))),
     ];
-    const venue = places.find(({ kind }) => isAmong(VENUE_KINDS, kind));
+    const venue = places.find(isVenue);
     const place = venue ?? places.find(({ kind }) => kind === 'room');
     if (!place || place.name.key.length < 2) return {};
     // 火锅 and 烧烤 name the meal as well as the place that serves it.

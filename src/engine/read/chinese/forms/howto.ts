@@ -88,6 +88,15 @@ const readLesson: FormReader = (clause, { labels }) => {
     );
 };
 
+/** 砂锅炖牛腩 names a tool, then what to do with it. */
+const readWithTool: FormReader = (clause) => {
+    const [tool, verb] = clause.words;
+    const isTool = /^(?:appliance|kitchenware)$/.test(tool?.thing?.kind ?? '');
+    if (!isTool || !/^[做烤煮炖蒸焖炸煎]$/.test(verb?.key ?? '') || !/^nva?n+$/.test(clause.tags))
+        return undefined;
+    return howto(slice(clause, 1), { tool: slice(clause, 0, 1), topic: clause });
+};
+
 export const readHowto: FormReader = (clause, context) => {
     const steps = cut(clause, STEPS);
     const target = steps?.[3].words.length === 1 ? toThing(steps[0])?.whole : undefined;
@@ -106,6 +115,7 @@ export const readHowto: FormReader = (clause, context) => {
         (taught ? howto(toTask(taught[2])) : undefined) ??
         readHow(clause, context) ??
         readLesson(clause, context) ??
+        readWithTool(clause, context) ??
         (timed && timed[2].tags !== 'v' ? howto(toTask(timed[2])) : undefined) ??
         (isLesson ? howto(toTask(dropStart(clause, LEARNER))) : undefined)
     );

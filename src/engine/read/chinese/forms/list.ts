@@ -1,7 +1,7 @@
 import type { Trait } from '../../../brief';
 import { toCount } from '../items';
 import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
-import { concat, dropEnd, dropStart, slice, type Phrase } from '../phrase';
+import { concat, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader, Reading } from '../reading';
 import { toTask } from '../verbPhrase';
 

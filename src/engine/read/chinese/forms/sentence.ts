@@ -75,7 +75,7 @@ export const readQuestion: FormReader = (clause) => {
     }
     const hasQuestionWord =
         clause.tags.includes('i') &&
-        !/(?:什么|谁|哪|怎么).{0,3}[都也]|知道|告诉|问|这就是/.test(clause.key);
+        !/(?:(?<!为)什么|谁|哪|怎么).{0,3}[都也]|知道|告诉|问|这就是/.test(clause.key);
     if (!hasQuestionWord && !ASKS.test(clause.key) && !clause.mark.includes('?')) return undefined;
     const traits: Trait[] = /为什么|为啥|为何/.test(clause.key) ? ['why'] : [];
     const { thing, topic } = mentions(afterTags(clause, /^i/));
@@ -120,7 +120,8 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
         : undefined;
     const isAboutOthers = isStory
         ? (actor ?? /[他她]/.test(clause.key))
-        : actor?.cast?.trait === 'cast:stranger';
+        : actor?.cast?.trait === 'cast:stranger' ||
+          (actor && isDone && /h.*v.*h/.test(clause.tags));
     if (isAboutOthers && !isMine) {
         return { form: 'plot', ...said, setup: claim };
     }
