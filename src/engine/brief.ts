@@ -122,6 +122,7 @@ export const TRAITS = [
     'why',
     'advice',
     'new',
+    'priced',
     'plural',
     'steps',
     'story',
