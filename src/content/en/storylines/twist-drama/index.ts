@@ -1,1 +1,4 @@
-export default [];
+import theConfession from './the-confession.json';
+import theWarning from './the-warning.json';
+
+export default [theConfession, theWarning];
