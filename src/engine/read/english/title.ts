@@ -41,6 +41,8 @@ function openingThatFits(phrase: Phrase): Phrase {
 }
 
 export function titleOf(phrase: Phrase, mark: string): string {
-    const text = shorten(say(openingThatFits(phrase)) + mark);
+    const opening = openingThatFits(phrase);
+    const isCutShort = isTag(at(phrase, opening.length), 'prep', 'wh');
+    const text = shorten(say(opening) + (isCutShort ? '…' : mark));
     return first(phrase).isName ? text : capitalise(text);
 }

@@ -1,17 +1,20 @@
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
-import { findThing } from '../slots/thing';
+import { findThing, lacksArticle } from '../slots/thing';
 import { readClause } from '../syntax/clause';
-import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import { isAnimate, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
+import { splitParts, type Part } from '../syntax/parts';
 import {
     at,
     first,
     hasCue,
     hasTag,
+    hasWord,
     isCue,
     isTag,
     isWord,
     last,
+    makeToken,
     skip,
     trim,
     until,
@@ -39,8 +42,25 @@ function asChange(before: Phrase, after: Phrase): Draft | null {
     return { form: 'change', thing, cast: isAnimate(thing) ? thing : null, slots: { span } };
 }
 
+/** Three or more sides are a list. */
+function asLineUp(words: Phrase, rest: Part[]): Draft {
+    const sides = splitParts(
+        words.map((token) => (isWord(token, 'vs', 'versus') ? makeToken(';', 'mark') : token)),
+    );
+    return {
+        form: 'list',
+        slots: { list: 'contenders', unit: 'contender', units: 'contenders' },
+        traits: ['list:picks'],
+        topic: words,
+        rest: sides,
+        details: rest.map((part) => part.tokens),
+        listing: 'points',
+        count: sides.length,
+    };
+}
+
 /** "Gas vs induction", "tea or coffee?". */
-export function readComparison({ main, clause, isAsked, rest }: Idea): Draft | null {
+export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draft | null {
     const isCompared = isWord(first(main), 'comparing', 'compare');
     const words = skip(main, (token) => isWord(token, 'comparing', 'compare', 'testing'));
     const isChoice =
@@ -71,13 +91,16 @@ export function readComparison({ main, clause, isAsked, rest }: Idea): Draft | n
               ),
     );
     if (a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change')) return null;
+    if (hasWord(b, 'vs', 'versus')) return asLineUp(words, rest);
+    const spoken = (side: Phrase, noun: NounPhrase | null): Phrase =>
+        noun && lacksArticle(noun) ? [...lex('the'), ...side] : side;
     const [left, right] = [nounPhraseAt(a), nounPhraseAt(b)];
     const isContest =
         left !== null && isAnimate(left) && !(right && isAnimate(right)) && first(b).tag !== 'pron';
     return (
         asChange(a, b) ?? {
             form: 'comparison',
-            slots: { ...clauseSlots('a', a), ...clauseSlots('b', b) },
+            slots: { ...clauseSlots('a', spoken(a, left)), ...clauseSlots('b', spoken(b, right)) },
             topic:
                 isWord(last(b), 'reality') && rest[0] && !readClause(rest[0].tokens)
                     ? rest[0].tokens

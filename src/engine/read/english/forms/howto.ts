@@ -40,7 +40,12 @@ function afterHow({ main, clause }: Idea): Phrase | null {
     const action = isWord(at(words, subject), 'i', 'we', 'you')
         ? actionOf(words.slice(subject + 1))
         : [];
-    return action.length > 0 ? action : null;
+    const isMethod =
+        subject > 0 ||
+        (isVerb(first(action), 'base') &&
+            (first(words).low === 'i' || findThing(action) !== null)) ||
+        first(action).meaning === 'makes';
+    return action.length > 0 && isMethod ? action : null;
 }
 
 /** "A trick to peel garlic", "the best way to…", "a guide to making…". */

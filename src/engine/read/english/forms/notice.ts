@@ -83,4 +83,9 @@ export function readNotice(idea: Idea): Draft | null {
                   (noun) =>
                       noun.head.sense?.isListed && noun.kind !== 'abstract' && !isAnimate(noun),
               );
+    return {
+        form: 'notice',
+        traits,
+        thing: kind === 'notice:closure' && thing?.start !== 0 ? null : thing,
+    };
 }

@@ -81,7 +81,14 @@ function asTopic(phrase: Phrase): Phrase | undefined {
 }
 
 function fromClause({ main, hint }: Idea): Draft | null {
-    const why = main.slice(0, 4).findIndex((token) => isWord(token, 'why', 'reason'));
+    const why = main
+        .slice(0, 4)
+        .findIndex(
+            (token, index) =>
+                (isWord(token, 'why', 'reason') &&
+                    !main.slice(0, index).some((word) => word.tag === 'verb')) ||
+                (index === 0 && token.low === 'how' && isWord(at(main, 1), 'i', 'we')),
+        );
     const claim = main.slice(why + (isWord(at(main, why + 1), 'why') ? 2 : 1));
     const clause = readClause(claim);
     if (!clause) return null;
@@ -121,7 +128,7 @@ function fromHeading({ main }: Idea): Draft | null {
             isWord(noun.head, 'thing', 'advice', 'habit', 'rule')) &&
         noun.end < main.length;
     const isHeading =
-        first(main).tag === 'wh' ||
+        (first(main).tag === 'wh' && !isWord(first(main), 'that') && !isVerb(at(main, 1), 'ing')) ||
         isWord(first(main), 'being') ||
         isPoint ||
         (about > 0 && noun !== null && (noun.kind === 'abstract' || isCue(noun.head, 'angle')));

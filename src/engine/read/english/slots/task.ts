@@ -121,7 +121,11 @@ export function shortAction(phrase: Phrase): Phrase {
         words.length <= 3 &&
         isWord(at(words, 1), 'this', 'it', 'that', 'them') &&
         last(words).tag !== 'noun';
-    return isVague || say(words).length > LONGEST_TASK ? [] : words;
+    const isReport =
+        inGroup(first(words), 'reports') &&
+        !hasTag(words, 'wh') &&
+        words.slice(1).some((token) => token.isFinite);
+    return isVague || isReport || say(words).length > LONGEST_TASK ? [] : words;
 }
 
 export function taskSlots(task: Phrase): BriefSlots {

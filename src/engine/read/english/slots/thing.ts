@@ -49,10 +49,13 @@ function isProperName({ core, head, determiner }: NounPhrase, isProduct: boolean
 /** The words that name the thing: no price, count or "new", and few enough to say. */
 export function labelOf({ core, head }: NounPhrase): Phrase {
     let words = core.filter(
-        (token, index) =>
+        (token) =>
             token.tag !== 'price' &&
-            !(isWord(token, 'new', 'own', 'brand-new') && !token.isName) &&
-            !(token.cues.new === 2 && index === 0),
+            !(
+                isWord(token, 'new', 'own', 'brand-new', 'lot', 'more', 'many', 'much', 'few') &&
+                !token.isName &&
+                token !== head
+            ),
     );
     const isCounted =
         first(words).tag === 'num' &&
@@ -122,6 +125,21 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
         'thing.short': `${owner} ${short}`,
         'thing.you': `${yours} ${short}`,
     };
+}
+
+/** A headline's "$3 burger" needs an article in a sentence. */
+export function lacksArticle(noun: NounPhrase): boolean {
+    const isCountable =
+        !isMass(noun) &&
+        !isOneOf(noun, ['abstract', 'skill']) &&
+        (noun.kind !== 'unknown' || noun.core.length > 1);
+    return (
+        noun.determiner.length === 0 &&
+        isCountable &&
+        !noun.head.isPlural &&
+        !noun.head.isName &&
+        !isCue(noun.head, 'kin')
+    );
 }
 
 /** The thing as something to talk about: "my sofa", "linen aprons", "the night market". */

@@ -63,7 +63,7 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
     return (
         isLeadIn &&
         !hasTag(earlier.tokens, 'mark') &&
-        (isCommand(part.tokens) || readClause(part.tokens) !== null)
+        (isCommand(part.tokens) || part.closer.low === '?' || readClause(part.tokens) !== null)
     );
 }
 

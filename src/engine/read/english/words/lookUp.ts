@@ -35,7 +35,10 @@ function indexClasses({ words, grammar, verbs }: Lexicon): Map<string, string[]>
             for (const word of wordsOf(list)) table.set(word, entry);
         }
     }
-    for (const verb of wordsOf(verbs.groups.instructs)) {
+    const listedVerbs = [...entriesOf(verbs.groups), ...entriesOf(verbs.meanings)].filter(
+        ([verb]) => !verb.includes('-'),
+    );
+    for (const [verb] of listedVerbs) {
         const [classes = '', ...kind] = table.get(verb) ?? [];
         if (!classes.includes('v')) table.set(verb, [`${classes}v`, ...kind]);
     }
@@ -56,7 +59,7 @@ export function createLookUp(lexicon: Lexicon, senses: Map<string, Sense>): (wor
     }
 
     function senseOf(word: string, kind = table.get(word)?.[1]): Sense | undefined {
-        const cast = kind === 'person' ? 'stranger' : undefined;
+        const cast = kind === 'person' ? 'stranger' : kind === 'pet' ? kind : undefined;
         return (
             senses.get(word) ??
             (kind ? { kind: kind as ObjectKind, cast, isListed: false } : undefined)

@@ -139,8 +139,24 @@ function agreesWith(subject: Token, { token, tokens, index }: Position): boolean
 
 function isPresentAfterNoun(position: Position): boolean {
     const { token, before, next, clauseVerb } = position;
-    if (!/[na]/.test(token.classes)) return true;
-    if (clauseVerb || !agreesWith(before, position)) return false;
+    if (!/[na]/.test(token.classes)) return clauseVerb !== null || agreesWith(before, position);
+    // "Help a stranger use the till", "watch my dad cook".
+    const isLetDo = ['help', 'watch', 'let', 'make', 'see'].includes(clauseVerb?.verb?.base ?? '');
+    if (
+        isLetDo &&
+        before.sense?.cast &&
+        token.verb?.form === 'base' &&
+        (isMostlyVerb(token) || objectFollows(position) || clauseVerb?.verb?.base === 'let')
+    )
+        return true;
+    // The clause's verb so far may have been a relative clause's: "the man I met sells hats".
+    const resumes =
+        clauseVerb !== null &&
+        objectFollows(position) &&
+        !isWord(next, 'every', 'this', 'all') &&
+        token.verb?.form === 's' &&
+        isMostlyVerb(token);
+    if ((clauseVerb && !resumes) || !agreesWith(before, position)) return false;
     if (
         isTag(next, 'be', 'modal') ||
         isWord(next, 'of', 'vs', 'i', 'we') ||
