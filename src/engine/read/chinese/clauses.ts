@@ -37,7 +37,7 @@ export function splitClauses({ words }: Phrase): Clause[] {
     let open: Word[] = [];
     let isQuoted = false;
     const close = (mark: string): void => {
-        const phrase = dropEnd(dropStart(phraseOf(open), /^[-.、]$/), /^[-.、]$/);
+        const phrase = dropEnd(dropStart(phraseOf(open), /^[-.·]$/), /^[-.·]$/);
         const last = clauses.at(-1);
         if (/[^._"]/.test(phrase.tags)) clauses.push({ ...phrase, mark });
         else if (last) last.mark += mark;
@@ -45,7 +45,11 @@ export function splitClauses({ words }: Phrase): Clause[] {
     };
     words.forEach((word, index) => {
         const [before, after] = [words[index - 1], words[index + 1]];
-        if (word.tag === '"') isQuoted = '“《'.includes(word.key);
+        if (word.tag === '"') {
+            isQuoted =
+                '“《'.includes(word.key) &&
+                words.slice(index).some(({ key }) => '”》'.includes(key));
+        }
         const isStop = word.key === '.' && before?.tag !== 'm' && before?.key !== 'vs';
         const isBreak =
             word.tag === '_' ? isCommaSpace(before, after, words[index + 2]) : BREAK.test(word.key);
@@ -70,7 +74,7 @@ export function splitClauses({ words }: Phrase): Clause[] {
 export function joinClauses(clauses: Clause[]): Phrase {
     const words: Word[] = [];
     for (const clause of clauses) words.push(...clause.words, clause.mark === ':' ? COLON : COMMA);
-    return phraseOf(words.slice(0, -1));
+    return phraseOf(words);
 }
 
 export function mergeClauses(clauses: Clause[]): Clause {
@@ -81,6 +85,8 @@ const LABEL =
     /^(?:pov|vlog|ootd|diy|主题|选题|标题|想法|求助|挑战|通知|公告|招聘|新品|上新|避雷|踩雷|种草|开箱|测评|评测|实测|教程|干货|科普|口播|日常|搞笑|段子|反转|剧情|(?:反转|搞笑)?短剧|反转剧|好物(?:分享|推荐)|沉浸式|(?:美食)?探店|收藏|必看|建议收藏)$/;
 const REQUEST =
     /^((?:请|麻烦)?(?:帮我|给我|我想|我要|想)?(?:写|拍|做|生成|来)一?[个条期段支篇]关于|(?:请|麻烦)?(?:帮我|给我|我想|我要|想)(?:写|拍|生成)(?:一?[个条期段支篇下])?)(.+?)(的?(?:短?视频|影片|短片)?(?:脚本|文案)?)$/;
+/** How Xiaohongshu and WeChat paste an emoji: [捂脸]. */
+const STICKER = /^[\u4e00-\u9fff]{1,4}r?$/;
 const EPISODE = /^(?:[上中下一二三]|\d{1,2})$/;
 const TALK = /^(?:(?:今天)?来?(?:聊聊|聊一聊|说说|谈谈|讲讲|聊一下|讲一下)|欢迎收看|pov)$/;
 
@@ -89,7 +95,7 @@ export function setLabelsAside(all: Clause[]): { labels: string; clauses: Clause
     const isLabel = (clause: Clause): boolean =>
         LABEL.test(clause.key) ||
         (clause.mark.startsWith(')') && EPISODE.test(clause.key)) ||
-        (clause.mark.startsWith(']') && clause.key.length <= 4);
+        (clause.mark.startsWith(']') && STICKER.test(clause.key));
     const kept = all.every(isLabel) ? all : all.filter((clause) => !isLabel(clause));
     // A heading in brackets may name something, so it is kept, behind the idea itself.
     const isHeading = (clause: Clause): boolean =>
@@ -111,5 +117,5 @@ export function toTitle(phrase: Phrase): string {
     if (phrase.text.length <= TITLE_LENGTH) return phrase.text;
     let length = 0;
     const end = phrase.words.findIndex((word) => (length += word.text.length) >= TITLE_LENGTH - 2);
-    return `${dropEnd(slice(phrase, 0, Math.max(end, 1)), /^[,、的]$/).text}…`;
+    return `${dropEnd(slice(phrase, 0, Math.max(end, 1)), /^的$/).text}…`;
 }

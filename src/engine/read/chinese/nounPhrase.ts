@@ -17,10 +17,16 @@ export interface Thing {
 const NOT_OBJECTS: ObjectKind[] = ['person', 'pet', 'abstract', 'skill', 'unknown'];
 /** In place of a measure word, for nouns that nobody points at with 这个: 头发. */
 const UNCOUNTED = 'none';
+const SERVED_AT: Partial<Record<ObjectKind, ObjectKind>> = {
+    dish: 'eatery',
+    bread: 'cafe',
+    cake: 'cafe',
+    drink: 'cafe',
+};
 const NAME_LENGTH = 8;
 export const TOPIC_LENGTH = 13;
 const PRICE = new RegExp(`^(?:只要|只卖|不到)?${MONEY}(?:起|一.)?$`);
-const PUFF = /^(?:新品|新款|全新|超级?|本店|小店|店里|自家|那些|这些|一些)$/;
+const PUFF = /^(?:新品|新款|全新|超级?|本店|小店|店里|自家|那些|这些|一些|.{2,4}必[备入])$/;
 const COMPOUND = /^"?(?:[nwxhsta]|mq)[nwxhstafmqv_"]*$/;
 const NOUN_END = /(?:[nwxh]|ns|[xn]_?m)"?$/;
 /** Verbs that are too plain to be part of a product's name. */
@@ -40,7 +46,7 @@ function isCompound(phrase: Phrase, isExpected: boolean): boolean {
     if (verbs.some(({ key }) => PLAIN_VERB.test(key))) return false;
     const isObject = kind !== undefined && !NOT_OBJECTS.includes(kind);
     const isOffered = kind === 'service' || kind === 'class' || (isExpected && isObject);
-    if (isOffered) return !/[rlioycpk.]/.test(tags);
+    if (isOffered) return !/[rlioycpk.]|h[dtb]|[nx][db]+v/.test(tags);
     if (!COMPOUND.test(tags)) return false;
     if (!verbs.length) return !/[hts]w$|h.*w/.test(tags) || isObject || kind === 'skill';
     return (
@@ -55,7 +61,7 @@ function isModifier({ key, tags, words }: Phrase): boolean {
         return false;
     }
     if (/^一[家款个间]/.test(key) && /^mq[^nhx]/.test(tags)) return true;
-    if (/[vw]l?(?:mq+)?$/.test(tags)) return !/[vo]l?[mk]q./.test(tags);
+    if (/[vw]l?(?:mq+)?$/.test(tags)) return !/[vol][mk]q[^q]/.test(tags);
     return !/[vo]l?(?:r|[mk]?q.|h$)|^[tk]*[rh].*[vop]|^[nxw].*[ol]/.test(tags);
 }
 
@@ -65,6 +71,9 @@ function entryOf({ words, tags }: Phrase): ThingEntry | undefined {
         words.length -
         (/[a-z\d]$/.test(words.at(-1)?.key ?? '') ? (/[x_m]*$/.exec(tags)?.[0].length ?? 0) : 0);
     const last = words[Math.max(end - 1, 0)];
+    const sold = /^[店铺馆]$/.test(last?.key ?? '') ? words[end - 2]?.thing?.kind : undefined;
+    const venue = sold && SERVED_AT[sold];
+    if (venue) return { kind: venue, measure: '家' };
     return last?.thing ?? (last?.tag === 'h' ? PERSON : last?.likeThing);
 }
 

@@ -41,8 +41,12 @@ export function takeTwist(clauses: Clause[]): { clauses: Clause[]; twist?: Phras
     );
     if (at < 0) return { clauses };
     const whole = joinClauses(clauses.slice(at));
-    const learnt = cut(whole, /^([^,]{0,8}才(?:发现|知道))(.+)$/)?.[1] ?? whole;
-    const said = dropStart(dropStart(dropStart(learnt, REVEAL), OUTCOME), /^,$/);
+    const [learning, learnt = whole] = cut(whole, /^([^,]{0,8}才(?:发现|知道))(.+)$/) ?? [];
+    // The words before 才发现 stay if they hold a number or a name.
+    const said = dropStart(
+        dropStart(/[mx]/.test(learning?.tags ?? '') ? whole : learnt, REVEAL),
+        OUTCOME,
+    );
     const twist = phraseOf(said.words.filter((word) => !SURPRISE.test(word.key)));
     return { clauses: clauses.slice(0, at), twist: twist.key.length > 1 ? twist : undefined };
 }

@@ -30,10 +30,16 @@ export interface Phrase {
     tags: string;
 }
 
+function isSeparator(word?: Word): boolean {
+    return (
+        word !== undefined && (word.tag === '_' || (word.tag === '.' && ',、:'.includes(word.key)))
+    );
+}
+
 export function phraseOf(all: Word[]): Phrase {
-    const from = all[0]?.tag === '_' ? 1 : 0;
-    const to = all.at(-1)?.tag === '_' ? -1 : undefined;
-    const words = from || to ? all.slice(from, to) : all;
+    let words = all;
+    while (isSeparator(words[0])) words = words.slice(1);
+    while (isSeparator(words[words.length - 1])) words = words.slice(0, -1);
     const phrase = { words, text: '', key: '', tags: '' };
     for (const word of words) {
         phrase.text += word.text;

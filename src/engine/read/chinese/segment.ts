@@ -63,7 +63,7 @@ function cheapestPath(key: string, { wordsFrom }: Dictionary): Step | undefined 
 
 // These are measure words only after a number or 这: 一把伞, but 把伞打开.
 const ALSO_MEASURES =
-    /^(?:[个把只家天年月周块包盒杯碗瓶袋盘锅道对套支根节步招点号折分米平人口顿门面头束盆场种日字晚栋堆批]|小时)$/;
+    /^(?:[个勺桶箱罐串把只家天年月周块包盒杯碗瓶袋盘锅道对套支根节步招点号折分米平人口顿门面头束盆场种日字晚栋堆批]|小时)$/;
 
 // These are nouns unless what follows shows them to be verbs: 锁, but 锁在车里.
 const ALSO_VERBS = /^[锁包花招值宅钉漆堆盖]$/;

@@ -13,7 +13,7 @@ export function traitsOf(idea: Phrase, lead: Phrase, form: Form, { cues }: Dicti
             ({ value, start }) =>
                 value === 'sensitive' || !/b[gdo]?$/.test(idea.tags.slice(0, start)),
         )
-        .filter(({ value }) => value !== 'praise' || !/吗|不/.test(lead.key))
+        .filter(({ value }) => value !== 'praise' || (form !== 'howto' && !/吗|不/.test(lead.key)))
         .map(({ value }) => value);
     const isOffering = form === 'thing' || form === 'service';
     if (isOffering && (isOffer(idea) || /我们|咱家|上新|上市|预约|招生/.test(idea.key)))

@@ -29,7 +29,12 @@ export const readChange: FormReader = (clause) => {
     };
     const into = cut(core, INTO);
     const isDoer = into && /^(?:改造|爆改|改|变)$/.test(into[2].key) && !thingsIn(into[1]).length;
-    if (into && !isDoer && !/h$/.test(into[1].tags) && toThing(into[3])) {
+    if (
+        into &&
+        !isDoer &&
+        !/h$/.test(into[1].tags) &&
+        (toThing(into[3]) ?? /改.*[成为]/.test(into[2].key))
+    ) {
         const reading = change(into[1], toTask(core), into[3]);
         if (reading) return reading;
     }
@@ -77,7 +82,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
         (isBare || /每天|[不只戒]|变化|效果|会怎|前后|对比/.test(clause.key)) &&
         /[天周月年期]/.test(span.key);
     if (!isTrial && (!isRegimen || LIFE_STAGE.test(front.key))) return undefined;
-    const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|,|坚持|连续)$/);
+    const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|坚持|连续)$/);
     const after = dropStart(dropEnd(back, BEFORE_AFTER), RESOLVE);
     const part = before.key ? before : after;
     // In 挑战50元活三天 the duration is the verb's object.
@@ -86,7 +91,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
 };
 
 const DAY = new RegExp(
-    `^(.+?)(的?(?:真实)?(?:的.{0,3}一天|真实一天|24小时|从早到晚|一日|日常|的第?${DURATION}|的(?:周末|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
+    `^(.+?)(的?(?:真实)?(?:的.{0,3}一天|真实一天|24小时|从早到晚|一日|日常|(?:的|的?第)${DURATION}|的(?:周[末一五六日]|工作日|工作日常|早晨|清晨|夜晚|晚上|下午|早上|生活)|(?:晨间|晚间|睡前|早起)(?:流程|日常|routine)|routine|vlog)(?: ?vlog|记录|是.{2,6}的)?)$`,
 );
 const WITH_ME = /^((?:[跟和陪]着?我(?:一起)?|沉浸式))(.+)$/;
 

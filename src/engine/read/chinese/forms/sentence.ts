@@ -17,7 +17,8 @@ export const readSituation: FormReader = (clause, { labels }) => {
     const parts = cut(clause, WHEN);
     if (!parts) return undefined;
     const [opener, setup, closer] = parts;
-    if (/^的(?:我|你|样子)$/.test(closer.key))
+    const isWhole = /^的(?:我|你|样子)$/.test(closer.key) || /^每次.+[都就]/.test(clause.key);
+    if (isWhole)
         return {
             form: 'situation',
             setup: clause,
@@ -58,19 +59,20 @@ export const readWhatIf: FormReader = (clause) => {
         };
     }
     const supposed = comma > 0 ? slice(clause, 1, comma) : claim;
-    return supposed.tags.includes('i')
+    return !supposed.key || supposed.tags.includes('i')
         ? undefined
         : { form: 'whatif', claim: supposed, thing: thingsIn(supposed)[0] };
 };
 
 export const readQuestion: FormReader = (clause) => {
-    const why = cut(clause, /^((?:这就是)?为什么)(我.+)$/)?.[1];
+    const why = cut(clause, /^((?:这就是)?为什么)(我[^们].+)$/)?.[1];
     if (why && !/总|老是|还|这么|不[了到着下]/.test(why.key)) {
         return {
             form: 'statement',
             claim: why,
             traits: ['why', ...adviceTraits(why)],
-            ...mentions(why),
+            thing: mentions(why).thing,
+            topic: [mentions(why).topic, clause].find(isShortTopic),
         };
     }
     const hasQuestionWord =
