@@ -1,1 +1,4 @@
-export default [];
+import batteryCheck from './battery-check.json';
+import oneObject from './one-object.json';
+
+export default [batteryCheck, oneObject];
