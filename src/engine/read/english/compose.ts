@@ -47,12 +47,13 @@ function subjectOf(
     );
 }
 
-function fallbackTopic({ opening }: Idea): string | undefined {
+function fallbackTopic({ opening }: Idea, { form }: Draft): string | undefined {
+    if (form === 'notice') return undefined;
     const noun = nounPhrasesIn(opening).find(
         (found) =>
             isSubstantial(found) &&
             found.head.sense?.isListed &&
-            !isCue(found.head, 'generic', 'tips', 'mistakes'),
+            !isCue(found.head, 'generic', 'tips', 'mistakes', 'reasons', 'types'),
     );
     return noun && topicOf(noun);
 }
@@ -96,7 +97,7 @@ export function composeBrief(
         clauseSlots('twist', idea.twist),
         thing
             ? { ...thingSlots(thing), topic: topicOf(thing) }
-            : { topic: casting.noun ? casting.slots.cast : fallbackTopic(idea) },
+            : { topic: casting.noun ? casting.slots.cast : fallbackTopic(idea, draft) },
         { ...doing, topic: draft.topic ? say(draft.topic) : doing['task.ing'] },
         casting.slots,
         roleSlots(findRole(main, draft.form === 'routine')),
@@ -126,7 +127,8 @@ export function composeBrief(
         subject: asInTitle(subject, title),
         kind: thing?.kind ?? 'unknown',
         kit: findKit(opening, {
-            subject: [...(thing?.core ?? []), ...task, ...(draft.topic ?? [])],
+            kind: thing?.kind ?? 'unknown',
+            subject: [...(thing?.core ?? []), ...task.slice(0, 1), ...(draft.topic ?? [])],
             cast: casting.noun?.core ?? [],
             main,
         }),

@@ -1,3 +1,4 @@
+import type { VerbGroup } from './lexicon';
 import { headOf, labelOf } from './slots/thing';
 import { isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
 import {
@@ -10,6 +11,7 @@ import {
     last,
     say,
     type Phrase,
+    type Token,
 } from './words/token';
 
 const LONGEST_KEYWORD = 22;
@@ -48,7 +50,8 @@ export function keyPhraseOf(noun: NounPhrase): Phrase {
 
 function isTaggable(phrase: Phrase): boolean {
     const isEmpty =
-        phrase.length === 1 && isCue(first(phrase), 'vague', 'generic', 'reasons', 'types', 'unit');
+        phrase.length === 1 &&
+        isCue(first(phrase), 'vague', 'generic', 'reasons', 'types', 'unit', 'mistakes', 'tips');
     return (
         phrase.length > 0 &&
         !isEmpty &&
@@ -57,12 +60,23 @@ function isTaggable(phrase: Phrase): boolean {
     );
 }
 
+/** A verb that names a pastime, unlike "get" or "start". */
+function isActivity(token: Token): boolean {
+    const groups: VerbGroup[] = ['needsPlace', 'chains', 'wantsTo', 'reports', 'states'];
+    return (
+        token.tag === 'verb' &&
+        token.low.length > 3 &&
+        !groups.some((group) => inGroup(token, group)) &&
+        token.verb?.base !== 'do'
+    );
+}
+
 /** The subject first, then names, the subject's head noun, other nouns and the activity. */
 export function findKeywords(subject: Phrase, main: Phrase, opening: Phrase): string[] {
     const nouns = nounPhrasesIn(opening).filter(isSubstantial);
     const names = nouns.filter((noun) => noun.head.isName).map(headOf);
     const head =
-        last(subject).sense?.isListed && !last(subject).isName
+        last(subject).sense?.isListed && !last(subject).isName && !isCue(last(subject), 'venueHead')
             ? subject.slice(-last(subject).nounLength)
             : [];
     const others = nouns
@@ -70,16 +84,12 @@ export function findKeywords(subject: Phrase, main: Phrase, opening: Phrase): st
             (noun) =>
                 main.includes(noun.head) &&
                 !subject.includes(first(noun.core)) &&
-                (noun.head.sense?.isListed || noun.core.length > 1),
+                (noun.head.sense?.isListed || noun.core.length > 1 || nouns.length <= 2),
         )
         .map(keyPhraseOf);
     const phrases = [subject, ...names, head, ...others].filter(isTaggable).map(say);
     const activities = main.filter(
-        (token) =>
-            token.tag === 'verb' &&
-            token.meaning &&
-            (phrases.length < 2 || inGroup(token, 'changes')) &&
-            !inGroup(token, 'needsPlace'),
+        (token) => isActivity(token) && (phrases.length < 2 || inGroup(token, 'changes')),
     );
     const keywords = [...phrases, ...activities.map((token) => token.verb?.ing ?? '')];
     return [...new Set(keywords)]

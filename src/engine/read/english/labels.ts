@@ -29,6 +29,17 @@ function inCaseOf(text: string, words: string): string {
         : words.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
 }
 
+/** "Me: … Also me: …" sets two of the speaker against each other. */
+function withoutSpeakers(text: string): string {
+    const [, one, when, other] =
+        /^me: ?([^:]{1,200}?)[.,]? (?:also )?me([^:]{0,30}): ?(.+)/i.exec(text) ?? [];
+    const doing = (words: string): string =>
+        /^\*?\w+ing\b/.test(words)
+            ? words.replace(/\*/g, '')
+            : `saying "${words.replace(/["“”]/g, '')}"`;
+    return one && other ? `me ${doing(one)} vs me${when} ${doing(other)}` : text;
+}
+
 /** Sets aside what frames an idea: labels, a request for a video, and chatter. */
 export function createLabelStripper(labels: Lexicon['labels']): (text: string) => Unlabelled {
     const hints = new Map(entriesOf(labels.hints));
@@ -85,7 +96,7 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
             text = text.slice(match[0].length);
             if (hint === 'none') hint = found;
         }
-        text = withoutRequest(text)
+        text = withoutRequest(withoutSpeakers(text))
             .replace(openers, '')
             .replace(pitch, '')
             .replace(noise, '')

@@ -72,7 +72,16 @@ function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
             part.closer.low !== '?' &&
             (verb.isFinite || verb.tag === 'verb') &&
             verb.verb?.form === clause?.finite.verb?.form;
-        if (continues) happenings.push({ ...part, tokens: [...subject, ...words] });
+        if (continues)
+            happenings.push({
+                ...part,
+                tokens: [
+                    ...subject,
+                    ...words.map((token) =>
+                        token === verb ? { ...token, isFinite: true } : token,
+                    ),
+                ],
+            });
         else if (earlier && part.opener.low === ',' && !readClause(words))
             happenings.splice(-1, 1, joinParts(earlier, part));
         else happenings.push(part);

@@ -95,6 +95,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
                 form !== 'situation'),
         habit:
             hasCue(main, 'habit') ||
+            (clause && first(clause.predicate).low === 'never' && !isPast(clause)) ||
             main.some(
                 (token, index) =>
                     (token.verb?.base === 'keep' && isVerb(at(main, index + 1), 'ing')) ||

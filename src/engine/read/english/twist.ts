@@ -5,6 +5,7 @@ import {
     at,
     findCue,
     first,
+    hasTag,
     inGroup,
     isTag,
     isWord,
@@ -99,8 +100,9 @@ function splitAtCorrection(tokens: Phrase): Told | null {
         ? isAnimate(clause.actor)
         : !isWord(first(clause.subject), 'i', 'we', 'you', 'it', 'this');
     const words = trim(tokens);
+    const namesKin = last(words).sense?.cast !== undefined && hasTag(words.slice(-3), 'poss');
     const index = words.findLastIndex(
-        (token) => isWord(token, '.', '…', 'but') || (believed && token.low === ','),
+        (token) => isWord(token, '.', '…', 'but') || (token.low === ',' && (believed || namesKin)),
     );
     const twist = words.slice(index + 1);
     const reveal = index > 0 ? readClause(twist) : null;

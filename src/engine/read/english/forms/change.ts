@@ -16,18 +16,32 @@ import {
     type Phrase,
     type Token,
 } from '../words/token';
+import { isThenAndNow } from './comparison';
 import type { Draft } from './draft';
 import { besideLabel } from './review';
 
 function isLabelled({ hint, rest }: Idea): boolean {
     return (
         hint === 'change' ||
-        rest.some(({ tokens }) => hasCue(tokens, 'change') && tokens.length <= 4)
+        rest.some(
+            ({ tokens }) =>
+                (hasCue(tokens, 'change') && tokens.length <= 4) || isThenAndNow(tokens),
+        )
     );
 }
 
 function goalAt(phrase: Phrase, index: number): NounPhrase | null {
-    return isWord(at(phrase, index), 'into') ? nounPhraseAt(phrase, index + 1) : null;
+    const goal = nounPhraseAt(phrase, index + 1);
+    const isPair =
+        at(phrase, index).tag === 'to' &&
+        [goal, nounPhraseAt(phrase)].every(
+            (noun) =>
+                noun &&
+                isOneOf(noun, FIXED_KINDS, ['clothing']) &&
+                noun.kind !== 'vehicle' &&
+                noun.determiner.length === 0,
+        );
+    return isWord(at(phrase, index), 'into') || isPair ? goal : null;
 }
 
 /** Cutting hair is a makeover, and cutting an onion is not. */

@@ -29,6 +29,10 @@ function isMoment(side: Phrase): boolean {
     return isCounted || isWord(last(side), 'later', 'now', 'today', 'after');
 }
 
+export function isThenAndNow(phrase: Phrase): boolean {
+    return hasWord(phrase, 'vs') && isMoment(phrase);
+}
+
 /** "My garden day 1 vs day 90" compares one thing with itself. */
 function asChange(before: Phrase, after: Phrase): Draft | null {
     const thing = nounPhraseAt(before);

@@ -5,6 +5,7 @@ import { findThing } from '../slots/thing';
 import { actionOf, innerAction, isSpeakers } from '../syntax/clause';
 import { nounPhraseAt } from '../syntax/nounPhrase';
 import { at, first, hasWord, inGroup, isVerb, isWord, say, type Phrase } from '../words/token';
+import { isThenAndNow } from './comparison';
 import type { Draft } from './draft';
 
 /** "30 days of yoga", "a week without coffee", "no sugar for a month". */
@@ -25,7 +26,7 @@ function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | nu
         : null;
 }
 
-function fromClause({ clause, main }: Idea): { task: Phrase; span?: string } | null {
+function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string } | null {
     const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
     const verb = first(action);
     const span = findSpan(action, 'for');
@@ -37,7 +38,11 @@ function fromClause({ clause, main }: Idea): { task: Phrase; span?: string } | n
         ['fails', 'forgets', 'loses', 'waits', 'avoids'].includes(verb.meaning ?? '') ||
         hasWord(main, 'accidentally', 'wrong', 'stuck');
     if (verb.tag !== 'verb' || (!clause && !isVerb(verb, 'ing')) || isMishap) return null;
-    return span || isTrial ? { task: innerAction(action), span } : null;
+    return span ||
+        isTrial ||
+        rest.some(({ tokens }) => isThenAndNow(tokens) && verb.meaning === 'learns')
+        ? { task: innerAction(action), span }
+        : null;
 }
 
 /** Something that the speaker tried, usually for a set time. */

@@ -67,7 +67,8 @@ function hasSteps({ rest }: Idea): boolean {
 
 /** A command to do something with the hands, or "making…" with no story around it. */
 function asInstruction(idea: Idea): Phrase | null {
-    const { main, hint, clause } = idea;
+    const { hint, clause } = idea;
+    const main = skip(idea.main, (token) => token.low === "let's");
     const verb = first(main);
     if (clause || main.some((token) => token.cues.routine === 2)) return null;
     const object = findThing(main);
@@ -110,7 +111,9 @@ function fromResult(idea: Idea): Phrase | null {
         (token) => token.cues.howto !== undefined,
     );
     const result = nounPhraseAt(named);
-    if (!result || hasWord(result.determiner, "'s")) return null;
+    if (result && at(named, result.end).low === "'s")
+        return hasWord(main, 'recipe') ? [...lex('to make').slice(1), ...main] : null;
+    if (!result) return null;
     const isLook =
         isOneOf(result, ['cosmetic', 'body', 'skill']) && !isWord(first(main), 'diy', 'homemade');
     const isMade =
@@ -139,7 +142,7 @@ export function readHowTo(idea: Idea): Draft | null {
         form: 'howto',
         task,
         thing: program?.kind === 'software' ? program : findThing(shortAction(task)),
-        slots: { tool: findTool(task) },
+        slots: { tool: findTool(task, idea.rest) },
         isAsked: idea.isAsked || (isWord(first(idea.main), 'how') && at(idea.main, 1).isFinite),
         listing: 'steps',
     };

@@ -113,7 +113,10 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
             isCue(head, 'container'));
     const isPlainThing =
         kind === 'list:picks' && !count && hasTag(opening, 'price') && rest.length > 0;
-    if (isSentence || isOffer || isPlainThing || !(count || kind || isRanked)) return null;
+    const isTuition =
+        head.singular === 'lesson' && !count && !isWord(first(after), 'from', 'i', 'learned', 'my');
+    if (isTuition || isSentence || isOffer || isPlainThing || !(count || kind || isRanked))
+        return null;
     const named = phrase.slice(0, index + 1);
     const whole = until(phrase, (token) => token.tag === 'mark');
     const canStandAlone = named.some((token) => token !== head && token.tag === 'noun') || !kind;

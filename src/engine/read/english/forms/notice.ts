@@ -38,6 +38,7 @@ function noticeKind({ main, opening }: Idea): Trait | null {
     const isOccasion = event !== null && at(main, event.end).sense === undefined;
     if (isOccasion && (isDated(opening) || hasWord(opening, 'join', 'tickets')))
         return 'notice:event';
+    if (isDiscount(opening) && !findThing(main)) return 'notice:sale';
     const sale = findCue(main, 'sale');
     return isDiscount(main) ||
         (sale && !at(main, sale.end).sense?.isListed && !hasCue(main, 'review', 'picks'))

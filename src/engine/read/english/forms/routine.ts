@@ -13,6 +13,7 @@ import {
     isCue,
     isVerb,
     isWord,
+    last,
     say,
     until,
     type Phrase,
@@ -101,19 +102,24 @@ export function readRoutine(idea: Idea): Draft | null {
         inGroup(opener, 'daily') &&
         (hasCue(main, 'business', 'stint', 'day') ||
             hasWord(main, 'ready') ||
+            isWord(opener, 'packing', 'restocking', 'prepping', 'resetting', 'commuting') ||
             main.some((token) => /\d[ap]m$/.test(token.low)));
     if (clause) return fromSchedule(idea, clause);
     if (!(isShared || isStint || isChore || hint === 'routine')) return null;
 
     const action = sharedAction(idea);
-    const task = isWord(first(action), 'come') ? [] : shortAction(action);
+    const task =
+        isWord(first(action), 'come') ||
+        (isCue(last(action), 'routine') && !hasTag(action, 'det', 'poss'))
+            ? []
+            : shortAction(action);
     return {
         form: 'routine',
         task,
         thing: findThing(task),
         traits: ['me'],
         slots: {
-            topic: task.length > 0 ? undefined : opener.tag === 'verb' ? 'my day' : stintOf(idea),
+            topic: task.length > 0 ? undefined : opener.isFinite ? 'my day' : stintOf(idea),
         },
         listing: 'points',
     };

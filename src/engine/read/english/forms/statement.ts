@@ -130,6 +130,7 @@ function fromHeading({ main }: Idea): Draft | null {
     const isHeading =
         (first(main).tag === 'wh' && !isWord(first(main), 'that') && !isVerb(at(main, 1), 'ing')) ||
         isWord(first(main), 'being') ||
+        (about === 1 && first(main).low === 'talking') ||
         isPoint ||
         (about > 0 && noun !== null && (noun.kind === 'abstract' || isCue(noun.head, 'angle')));
     if (!isHeading || main.length < 2) return null;

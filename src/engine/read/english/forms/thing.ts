@@ -24,6 +24,8 @@ import type { Draft } from './draft';
 
 function isOnSale({ opening, rest }: Idea): boolean {
     return (
+        (isDated(opening) && hasTag(opening, 'num')) ||
+        hasWord(opening, 'sale') ||
         hasTag(opening, 'price') ||
         rest.some(
             ({ tokens }) =>

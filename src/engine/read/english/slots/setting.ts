@@ -1,21 +1,22 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type BriefSlots } from '../../../brief';
 import { readClause } from '../syntax/clause';
-import { isOneOf, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import { isOneOf, nounPhraseAt, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import type { Part } from '../syntax/parts';
 import {
     at,
     capitalise,
     first,
-    hasTag,
     hasWord,
     isCue,
     isTag,
     isWord,
     say,
+    skip,
     trim,
     until,
     type Phrase,
 } from '../words/token';
-import { labelOf, thingSlots } from './thing';
+import { findThing, labelOf, thingSlots } from './thing';
 
 const LONGEST_ASIDE = 48;
 
@@ -25,13 +26,7 @@ function isBusinessName(noun: NounPhrase, lead: string): boolean {
 }
 
 function locationOf(noun: NounPhrase): string {
-    return capitalise(
-        say(
-            labelOf(noun).filter(
-                (token, index) => index > 0 || token.tag !== 'adj' || noun.core.length > 2,
-            ),
-        ),
-    );
+    return capitalise(say(skip(labelOf(noun), (token) => token.tag === 'adj' && !token.isName)));
 }
 
 /** Where it happens, where it could be filmed, and the business that it names. */
@@ -104,21 +99,33 @@ export function findCondition(phrase: Phrase): string | undefined {
 }
 
 /** What a task is done with: "with a hair dryer", "using only foil". */
-export function findTool(task: Phrase): string | undefined {
+export function findTool(task: Phrase, rest: Part[]): string | undefined {
+    const withPartner = (phrase: Phrase, noun: NounPhrase): string => {
+        const partner = isWord(at(phrase, noun.end), 'and')
+            ? nounPhraseAt(phrase, noun.end + 1)
+            : null;
+        return say(phrase.slice(noun.start, (partner ?? noun).end));
+    };
     const tool = nounPhrasesIn(task).find((noun) => {
         const isSole = isWord(at(task, noun.start - 1), 'just', 'only');
         const lead = at(task, noun.start - (isSole ? 2 : 1));
         const isInstrument =
             isSole ||
             lead.low === 'using' ||
+            first(task).meaning === 'cleans' ||
             (first(task).meaning !== 'makes' &&
-                isOneOf(noun, ['tool', 'kitchenware', 'goods', 'gadget', 'paper', 'appliance']));
+                isOneOf(noun, ['tool', 'kitchenware', 'goods', 'gadget', 'paper', 'appliance'])) ||
+            first(task).low === 'remove';
         return (
             isWord(lead, 'with', 'using') &&
+            noun.start > 2 &&
             isInstrument &&
-            isOneOf(noun, HANDHELD_KINDS, ['appliance']) &&
-            !hasTag(task.slice(noun.end, noun.end + 1), 'conj')
+            isOneOf(noun, HANDHELD_KINDS, ['appliance'])
         );
     });
-    return tool && say(tool.tokens);
+    if (tool) return withPartner(task, tool);
+    const needs = rest.at(-1)?.tokens ?? [];
+    const needed =
+        hasWord(needs, 'need') && hasWord(needs, 'just', 'only', 'all') ? findThing(needs) : null;
+    return needed ? withPartner(needs, needed) : undefined;
 }

@@ -47,7 +47,8 @@ export function inflect(action: Phrase, form: 'base' | 'ing'): Phrase {
 function endsTask(action: Phrase, index: number): boolean {
     const [token, next] = [at(action, index), at(action, index + 1)];
     if (isTag(token, 'mark', 'sub') || isWord(token, 'but', 'then')) return true;
-    if (isWord(token, 'when', 'until')) return index > 1;
+    if (isWord(token, 'when', 'until', 'using')) return index > 1;
+    if (token.low === 'for' && isWord(next, 'beginners', 'dummies')) return true;
     if (isWord(token, 'just', 'only', 'even') && (next.tag === 'sub' || next.low === 'when'))
         return true;
     if (at(action, index + (durationAt(action, index)?.length ?? -index)).low === 'ago')

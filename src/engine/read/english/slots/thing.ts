@@ -97,7 +97,10 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const [thing, short] = [say(label), say(headOf(noun))];
     const isCountable = hasWord(determiner, 'a', 'an') || !isMass(noun);
     const isIdea = !isCountable && determiner.length === 0 && isOneOf(noun, ['abstract', 'skill']);
-    if (isIdea || isProperName(noun, isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS))) {
+    if (
+        isIdea ||
+        isProperName(noun, isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS) || head.low === 'airbnb')
+    ) {
         return {
             thing,
             'thing.the': thing,
@@ -116,12 +119,19 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
             first(label).low.endsWith('est') &&
             first(label).low !== 'honest');
     const the = `${owner} ${thing}`;
+    // An unlisted noun may be uncountable, and "the" is right either way.
+    const mayBeMass =
+        isCountable &&
+        !head.isPlural &&
+        !head.sense?.isListed &&
+        !isAnimate(noun) &&
+        !hasWord(determiner, 'a', 'an');
     const any = head.isPlural || !isCountable ? thing : withArticle(thing);
     return {
         thing,
         'thing.the': the,
         'thing.this': `${head.isPlural ? 'these' : 'this'} ${isUnique ? short : thing}`,
-        'thing.a': isUnique ? the : any,
+        'thing.a': isUnique || mayBeMass ? the : any,
         'thing.short': `${owner} ${short}`,
         'thing.you': `${yours} ${short}`,
     };

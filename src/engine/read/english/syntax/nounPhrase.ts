@@ -103,8 +103,11 @@ export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
     while (end > coreStart && !isHead(end - 1)) end--;
     if (end === coreStart) return null;
     for (let index = coreStart; index < end; index++) {
-        const isInName = at(phrase, index - 1).isName && at(phrase, index + 1).isName;
-        if (at(phrase, index).tag === 'poss' && !isInName) coreStart = index + 1;
+        // "Mario's Deli" and "a children's book" are whole labels.
+        const isInLabel =
+            (at(phrase, index - 1).isName && at(phrase, index + 1).isName) ||
+            isWord(at(phrase, start), 'a', 'an');
+        if (at(phrase, index).tag === 'poss' && !isInLabel) coreStart = index + 1;
     }
     const words = phrase.slice(coreStart, end);
     const head = words.findLast((token) => token.tag === 'noun') ?? last(words);

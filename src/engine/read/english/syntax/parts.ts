@@ -4,8 +4,10 @@ import {
     hasTag,
     isCue,
     isTag,
+    isVerb,
     isWord,
     last,
+    makeToken,
     skip,
     trim,
     type Phrase,
@@ -84,7 +86,11 @@ function withAsideLast(tokens: Phrase): Phrase {
 }
 
 export function splitParts(phrase: Phrase): Part[] {
-    const tokens = withAsideLast(phrase);
+    const tokens = withAsideLast(phrase).flatMap((token, index, all) => {
+        // "Sunday 9am bring a mat" lacks its comma.
+        const followsTime = isVerb(token, 'base') && /\d[ap]m$/.test(at(all, index - 1).low);
+        return followsTime ? [{ ...makeToken(',', 'mark'), isGlued: true }, token] : token;
+    });
     const parts: Part[] = [];
     let start = 0;
     for (let index = 0; index <= tokens.length; index++) {

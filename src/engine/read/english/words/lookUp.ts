@@ -26,6 +26,23 @@ function plainDegreeGuesses(word: string): string[] {
     return stem ? [stem, `${stem}e`, stem.replace(/i$/, 'y'), stem.replace(/(.)\1$/, '$1')] : [];
 }
 
+/** The table has few British spellings, so "litres" is looked up as "liters". */
+function readAsBritish(word: string, lookUp: (word: string) => Word): Word | undefined {
+    const american = word
+        .replace(/(?<=..)our/, 'or')
+        .replace(/(?<=..[tb])re(?=s?$)/, 'er')
+        .replace(/(?<=...)is(?=(?:e[sdr]?|ing|ation)$)/, 'iz');
+    const found = american === word ? undefined : lookUp(american);
+    if (!found?.classes) return undefined;
+    const respell = (form: string): string => form.replace(/iz(?=e$|ing$)/, 'is');
+    const verb = found.verb && {
+        ...found.verb,
+        base: respell(found.verb.base),
+        ing: respell(found.verb.ing),
+    };
+    return { ...found, verb };
+}
+
 /** Each word's classes, then its kind if the table gives one. */
 function indexClasses({ words, grammar, verbs }: Lexicon): Map<string, string[]> {
     const table = new Map<string, string[]>();
@@ -88,7 +105,7 @@ export function createLookUp(lexicon: Lexicon, senses: Map<string, Sense>): (wor
         return { classes: '', singular, isPlural };
     }
 
-    return (word) => {
+    return function lookUp(word): Word {
         if (closed.has(word)) {
             return {
                 classes: '',
@@ -103,7 +120,7 @@ export function createLookUp(lexicon: Lexicon, senses: Map<string, Sense>): (wor
             singulars.get(word) ??
             singularGuesses(word).find((guess) => classesOf(guess).includes('n'));
         const classes = singular ? classesOf(singular).replace(/[ar]/g, '') : classesOf(word);
-        if (!classes && !verb) return guessFromShape(word);
+        if (!classes && !verb) return readAsBritish(word, lookUp) ?? guessFromShape(word);
         return {
             classes: classes || 'v',
             singular: singular ?? word,

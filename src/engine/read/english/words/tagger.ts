@@ -72,8 +72,8 @@ function tagOf(position: Position): Tag {
         return 'pron';
     if (isWord(token, 'back', 'can', 'will') && isTag(before, 'det', 'poss')) return 'noun';
     if (
-        isWord(token, 'may', 'am') &&
-        (before.tag === 'num' || next.tag === 'num' || before.low === 'in') &&
+        isWord(token, 'may', 'march', 'am') &&
+        (before.tag === 'num' || next.tag === 'num' || before.tag === 'prep') &&
         before.tag !== 'pron'
     )
         return 'noun';
@@ -136,6 +136,8 @@ export function tagTokens(tokens: Phrase): void {
         const position = { tokens, index, token, before, next, clauseVerb, lastVerb };
         token.tag = tagOf(position);
         token.isFinite = hasTense(position);
+        if (isWord(token, 'may', 'march') && token.tag === 'noun' && before.tag !== 'det')
+            token.text = capitalise(token.text);
         if (
             isCue(token, 'kin') &&
             !token.isPlural &&

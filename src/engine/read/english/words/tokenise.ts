@@ -25,7 +25,11 @@ function lookUpWhole(low: string, { lookUp }: Dictionary): Word {
 
 function toToken(text: string, dictionary: Dictionary): Token {
     const low = text.toLowerCase();
-    if (/^["“'‘].{1,120}["”'’]$/.test(low)) return makeToken(text, 'quote');
+    if (/^["“'‘].{1,120}["”'’]$/.test(low)) {
+        // One verb in scare quotes is still the sentence's verb.
+        const quoted = /^.[a-z]+.$/.test(text) ? dictionary.lookUp(low.slice(1, -1)) : undefined;
+        return quoted?.verb ? makeToken(text, 'noun', quoted) : makeToken(text, 'quote');
+    }
     if (!/[\p{L}\p{N}&+]/u.test(low)) return makeToken(text, 'mark');
     if (/\p{Sc}|^\d\d?p$/u.test(low)) return makeToken(text, 'price');
     if (/^[#~]?\d/.test(low) && !/-[a-z]{3}/.test(low)) return makeToken(text, 'num');
