@@ -5,11 +5,12 @@ import { BEHAVIOUR_NAMES, startFakeProvider, testKey } from './index';
 async function main(): Promise<void> {
     const { values } = parseArgs({ options: { port: { type: 'string', default: '8787' } } });
     const { baseUrl } = await startFakeProvider(Number(values.port));
-    console.log(
+    const lines = [
         `In Settings, choose OpenAI-compatible with any model and this address: ${baseUrl}`,
-    );
-    console.log('The key chooses the answer. Any key but these is rejected:');
-    for (const name of BEHAVIOUR_NAMES) console.log(`  ${testKey(name)}`);
+        'The key chooses the answer. Any key but these is rejected:',
+        ...BEHAVIOUR_NAMES.map((name) => `  ${testKey(name)}`),
+    ];
+    console.log(lines.join('\n'));
 }
 
 main().catch((error: Error) => {
