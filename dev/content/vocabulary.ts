@@ -50,7 +50,7 @@ export function flagNames(pack: PackContent): Set<string> {
     return new Set([
         ...exclusiveFlags(pack).flat(),
         ...TRAITS,
-        ...['handheld', 'physical', 'visitable', 'items', 'fiction', 'trimmed'],
+        ...['handheld', 'physical', 'visitable', 'items', 'rich', 'fiction', 'trimmed'],
         ...['opens', 'ends', 'first', 'last', 'grouped', 'blanks', 'moves'],
     ]);
 }
@@ -71,7 +71,18 @@ export function slotNames(pack: PackContent, storyline?: Storyline): Set<string>
         Math.min(most, ...pack.kits.map(count));
     return new Set([
         ...BRIEF_SLOTS,
-        ...['detail', 'details', 'price', 'terms', 'drawback', 'facts', 'emoji', 'count', 'total'],
+        ...[
+            'detail',
+            'fact',
+            'details',
+            'price',
+            'terms',
+            'drawback',
+            'facts',
+            'emoji',
+            'count',
+            'total',
+        ],
         ...['n', 'nth', 'item', 'item.you', 'lead', 'ask'],
         ...numbered('place', 3, ['', '.at']),
         ...numbered(

@@ -77,7 +77,10 @@ export function wordingProblems(source: string, use: Use, around: Surroundings):
         ],
         [wording.extended !== null && use !== 'line', 'only a line can have a tail'],
         [wording.picture !== null && use !== 'line', 'only a line can bring a picture'],
-        [slots.includes('detail') && use !== 'line', '{detail} is for lines only'],
+        [
+            slots.some((slot) => ['detail', 'fact'].includes(slot)) && use !== 'line',
+            '{detail} and {fact} are for lines only',
+        ],
         [
             blanks.length > 0 && (around.fiction || use === 'hook'),
             'no blank may be in fiction or a hook',

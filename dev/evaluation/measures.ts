@@ -8,12 +8,14 @@ import { allWords } from './scriptFaults';
 
 const ABOUT_THE_IDEA: readonly SectionKind[] = ['hook', 'scenes', 'shots', 'caption', 'hashtags'];
 
-/** The sections that lack the subject that the reader found. */
+/** The sections that lack the head word of the subject that the reader found. */
 export function sectionsWithoutSubject(script: Script, pack: Pack): SectionKind[] {
-    const unspaced = (text: string): string => wordsOf(text).join('');
-    const subject = unspaced(pack.read(tidyIdea(script.request.idea).text).subject);
+    const subject = wordsOf(
+        pack.read(tidyIdea(script.request.idea).text).subject.split(' ').at(-1) ?? '',
+    ).join('');
+    // Tags have no spaces or punctuation, so none is compared.
     return ABOUT_THE_IDEA.filter(
-        (kind) => !mentions(unspaced(wordsOfSection(kind, script)), subject),
+        (kind) => !mentions(wordsOf(wordsOfSection(kind, script)).join(''), subject),
     );
 }
 

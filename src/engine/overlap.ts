@@ -9,6 +9,11 @@ export function mentions(text: string, phrase: string): boolean {
     return text.toLowerCase().includes(phrase.toLowerCase());
 }
 
+/** "The cookie" is enough to recall a pistachio cookie. */
+export function mentionsSubject(text: string, subject: string): boolean {
+    return mentions(text, subject.slice(subject.lastIndexOf(' ') + 1));
+}
+
 /** The words of `text` that `other` does not have. */
 export function wordsMissingFrom(other: string, text: string): string[] {
     const known = new Set(wordsOf(other.toLowerCase()));

@@ -1,7 +1,7 @@
 import { CAPTION_LIMITS, captionFits, captionRoom, shortenToFit } from '@/domain/caption';
 import type { Blank, ListItem } from '@/domain/script';
 
-import { mentions, shareChanged } from '../overlap';
+import { mentionsSubject, shareChanged } from '../overlap';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { bestFirst } from '../random';
 import { phrase, write, type Rendered } from '../wording/render';
@@ -25,7 +25,7 @@ export function deriveCaption(
         platform === 'shorts' ? text.replace(/</g, '‹').replace(/>/g, '›') : text;
     const fits = (text: string): boolean => captionFits(text, platform, tags);
     const quality = ({ text }: Rendered): number =>
-        Number(mentions(text, brief.subject)) * 0.4 +
+        Number(mentionsSubject(text, brief.subject)) * 0.4 +
         Math.min(0.6, shareChanged(text, version.replaces));
 
     const written: Rendered[] = [];
@@ -39,7 +39,7 @@ export function deriveCaption(
             written.push(caption);
     }
     const [best] = bestFirst(written, quality);
-    if (best && (version.counter > 0 || mentions(best.text, brief.subject))) {
+    if (best && (version.counter > 0 || mentionsSubject(best.text, brief.subject))) {
         return { caption: postable(best.text), blanks: best.blanks };
     }
     return {

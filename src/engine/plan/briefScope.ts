@@ -46,6 +46,7 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
                 physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
                 visitable: isAmong(VENUE_KINDS),
                 items: brief.items.length > 0,
+                rich: brief.facts.length > 1,
             }),
         ]),
         values: {

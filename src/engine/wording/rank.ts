@@ -20,6 +20,7 @@ const SUBJECT: Worth = [1.4, 0.4, -0.4];
 
 const CONTENT_SLOTS = [
     'detail',
+    'fact',
     'details',
     'price',
     'terms',
@@ -53,6 +54,8 @@ const WORTH = new Map<string, Worth>([
     ),
     ...PREMISE_SLOTS.map((slot) => [slot, PREMISE] as const),
     ...CONTENT_SLOTS.map((slot) => [slot, CONTENT] as const),
+    // A quoted title reads like a form letter, so it is a last resort.
+    ['title', [-0.4, -3, -4]],
 ]);
 
 /** Counts no further than two. */

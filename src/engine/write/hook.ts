@@ -1,7 +1,7 @@
 import { hookFit } from '@/domain/fit';
 import type { Hook } from '@/domain/script';
 
-import { mentions } from '../overlap';
+import { mentionsSubject } from '../overlap';
 import type { HookWording } from '../pack';
 import { FIRST_VERSION, penFor, type Draft, type Version } from '../plan/draft';
 import { bestFirst } from '../random';
@@ -62,7 +62,7 @@ export function writeHook(draft: Draft, version: Version, taken: readonly string
 
     const own = phrase(overlayWording, scope, pen);
     const overlay =
-        own && mentions(`${opening.line} ${own}`, brief.subject)
+        own && mentionsSubject(`${opening.line} ${own}`, brief.subject)
             ? own
             : phrase('{title}', scope, pen);
     const order = { options: [picture], place: draft.storyline.hookPlace, leads: true };

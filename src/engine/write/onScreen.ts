@@ -1,6 +1,6 @@
 import type { Hook, Shot } from '@/domain/script';
 
-import { mentions, wordsMissingFrom, wordsOf } from '../overlap';
+import { mentions, mentionsSubject, wordsMissingFrom, wordsOf } from '../overlap';
 import type { Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import type { Pen } from '../wording/pen';
@@ -68,7 +68,7 @@ export function addOnScreenText(
         ...shots.flatMap((shot) => [shot.action, shot.line]),
         ...placed.map(([text]) => text),
     ];
-    if (!mentions(all.join('\n'), brief.subject)) placed.unshift([title, 0]);
+    if (!mentionsSubject(all.join('\n'), brief.subject)) placed.unshift([title, 0]);
 
     return shots.map((shot, position) => {
         const texts = placed

@@ -11,6 +11,7 @@ import { holds, type Scope } from '../wording/scope';
 import { candidates, firstWhere, shortest, withTail, type Line, type Voice } from './candidates';
 import { speechShare } from './manner';
 
+const SELLING_FACTS = ['detail', 'price', 'terms'] as const;
 const MAX_BLANKS_PER_SCENE = 2;
 /** An optional line may not leave more of a scene's speech than this to blanks. */
 const MAX_BLANK_SHARE = 0.56;
@@ -67,10 +68,10 @@ export class SceneLines {
 
     private scope(): Scope {
         const unsaid = (text: string): boolean => !this.voice.said.includes(text.toLowerCase());
-        return {
-            parent: this.setting.scope,
-            values: { detail: factsOf(this.draft.brief, 'detail').find(unsaid) },
-        };
+        const [detail, price, terms] = SELLING_FACTS.map((kind) =>
+            factsOf(this.draft.brief, kind).find(unsaid),
+        );
+        return { parent: this.setting.scope, values: { detail, fact: detail ?? price ?? terms } };
     }
 
     private momentsOfRank(rank: number): Moment[] {

@@ -1,6 +1,6 @@
 import type { Hook, Scene } from '@/domain/script';
 
-import { mentions } from '../overlap';
+import { mentionsSubject } from '../overlap';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import { phrase } from '../wording/render';
@@ -25,7 +25,7 @@ export function writeSceneTexts(
     };
     if (
         !scenes.some(({ heading, summary }) =>
-            mentions(`${heading} ${summary}`, draft.brief.subject),
+            mentionsSubject(`${heading} ${summary}`, draft.brief.subject),
         )
     ) {
         addTo(scenes[0], phrase('{aboutNote}', draft.scope, pen));

@@ -8,6 +8,9 @@ import { addOnScreenText } from './onScreen';
 import { writePicture } from './pictures';
 import { SceneLines, secondsOf } from './sceneLines';
 
+/** In a longer script every other scene says how the type is filmed, which is reminder enough. */
+const STAGED_SCENES = 4;
+
 export function voiceFor(
     draft: Draft,
     version: Version,
@@ -48,12 +51,13 @@ export function writeShots(
     const settings = settingsOfScenes(script.scenes, draft);
     const shots: Shot[] = [];
     const blanks: Blank[] = [];
-    for (const setting of settings) {
+    for (const [position, setting] of settings.entries()) {
+        const staged = settings.length <= STAGED_SCENES || position % 2 === 0;
         linesWithin(setting.scene.seconds, setting, draft, voice).forEach((line, at) => {
             const own = line.wording.picture;
             const options =
                 own && usable(own, line.scope).length > 0 ? [own] : line.moment.pictures;
-            const order = { options, place: setting.beat.place, leads: at === 0 };
+            const order = { options, place: setting.beat.place, leads: staged && at === 0 };
             const picture = writePicture(order, line.scope, draft, pen);
             pen.said += `${picture.action.toLowerCase()}\n`;
             shots.push({
