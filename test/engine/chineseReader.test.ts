@@ -44,6 +44,8 @@ describe('forms', () => {
         ['海水为什么是咸的', 'question', { question: '海水为什么是咸的' }],
         ['我把护照忘在出租车上了', 'event', { claim: '我把护照忘在出租车上了' }],
         ['我姐总是偷穿我的外套', 'statement', { cast: '我姐', 'deed.base': '偷穿我的外套' }],
+        ['爷爷每天给我写信', 'statement', { 'deed.base': '给我写信' }],
+        ['耳机进水了，千万别用吹风机', 'statement', { claim: '千万别用吹风机' }],
         ['花店招一名学徒', 'notice', { role: '学徒', venue: '花店' }],
     ])('%s is a %s', (idea, form, slots) => {
         expect(read(idea)).toMatchObject({ form, slots });

@@ -13,7 +13,7 @@ export interface Cast {
 
 const DEED_LENGTH = 14;
 const WHEN_OR_HOW_OFTEN =
-    /^(?:又|再|总是?|老是?|一直|经常|天天|每.{1,2}|都|也|还|就|却|才|竟然?|居然|突然|终于|已经|正在|第.次|最近|今天|昨天|昨晚|永远|其实|真的|刚刚?|连续.+[天年月周])$/;
+    /^(?:又|再|总是?|老是?|一直|经常|天天|每个?[天晚周月年次回]|都|也|还|就|却|才|竟然?|居然|突然|终于|已经|正在|第.次|最近|今天|昨天|昨晚|永远|其实|真的|刚刚?|连续.+[天年月周])$/;
 
 function deedSlots(after: Phrase): BriefSlots {
     const end = after.words.findIndex(
@@ -23,8 +23,8 @@ function deedSlots(after: Phrase): BriefSlots {
     const base = dropStart(afterTags(dropStart(deed, WHEN_OR_HOW_OFTEN), /^t+/), WHEN_OR_HOW_OFTEN);
     const acts =
         /^(?:[dts]|mq)*(?:[vw]|[pj].*[vw])/.test(base.tags) &&
-        !/[io]|^[^vw]*[vw]+l?u|[uf]$/.test(base.tags) &&
-        !/(?:现场|对比|日常|瞬间|合集|方式|方法)$/.test(base.key);
+        !/[io]|^[^vw]*[vw]+l?u|u$/.test(base.tags) &&
+        !/(?:现场|对比|日常|瞬间|合集|方式|方法|[^小]时|[前后])$/.test(base.key);
     if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
     return { deed: deed.text, 'deed.base': base.text, 'deed.ing': base.text };
 }

@@ -5,7 +5,13 @@ import { readChange, readExperiment, readRoutine } from './forms/doing';
 import { readHowto } from './forms/howto';
 import { readList } from './forms/list';
 import { readNotice, readOffer, readReview, readThing } from './forms/offering';
-import { readQuestion, readSentence, readSituation, readWhatIf } from './forms/sentence';
+import {
+    readAdvice,
+    readQuestion,
+    readSentence,
+    readSituation,
+    readWhatIf,
+} from './forms/sentence';
 import { isObject, toThing } from './nounPhrase';
 import type { Context, FormReader, Reading } from './reading';
 import { hasPredicate } from './verbPhrase';
@@ -22,6 +28,7 @@ const MARKED_FORMS: FormReader[] = [
     readHowto,
     readSituation,
     readChange,
+    readAdvice,
 ];
 
 const LATER_FORMS = MARKED_FORMS.filter((read) => read !== readSituation && read !== readWhatIf);
@@ -117,8 +124,9 @@ export function readMainClause(
         : undefined;
     if (announced && isObject(announced.reading.thing)) return announced;
     if (named) return named;
-    const isAside =
-        !hasPredicate(first) || first.key.length < (factKind(first) === 'detail' ? 5 : 8);
+    const isBrief =
+        first.key.length < (factKind(first) === 'detail' ? 5 : 8) && !first.key.startsWith('先');
+    const isAside = isBrief || !hasPredicate(first);
     if (!isAside) return { lead: first, reading: readSentence(first, isStory) };
     const lead = leading.find((clause) => hasPredicate(clause) && clause.key.length > 3) ?? first;
     return (

@@ -41,7 +41,7 @@ export function spokenLength({ key }: Phrase): number {
 function isCompound(phrase: Phrase, isExpected: boolean): boolean {
     const { tags, words } = phrase;
     const kind = entryOf(phrase)?.kind;
-    if (!NOUN_END.test(tags)) return false;
+    if (!NOUN_END.test(tags) && !(tags.endsWith('na') && kind)) return false;
     const verbs = words.filter((word) => word.tag === 'v');
     if (verbs.some(({ key }) => PLAIN_VERB.test(key))) return false;
     const isObject = kind !== undefined && !NOT_OBJECTS.includes(kind);
@@ -137,7 +137,10 @@ export function thingsIn(phrase: Phrase): Thing[] {
             !/^a?[nxh]/.test(phrase.tags.slice(index + 1, index + 3)) ||
             after.thing?.kind === 'abstract';
         if (!entry || NOT_OBJECTS.includes(entry.kind) || !isHead) return [];
-        const isWord = before && before.key.length > 1 && /[nx]/.test(before.tag);
+        const isWord =
+            before &&
+            before.key.length > 1 &&
+            (word.key.length > 1 ? /[nx]/ : /[nxw]/).test(before.tag);
         const isDescribed = isWord || /^[旧新白黑]$/.test(before?.key ?? '');
         const name = slice(phrase, isDescribed ? index - 1 : index, index + 1);
         if (name.key.length < 2 && !word.thing) return [];

@@ -13,6 +13,7 @@ const RUNS: [RegExp, Entry][] = [
         { tag: 'm', cost: 6 },
     ],
     [/[a-zà-ɏ][a-zà-ɏ\d]*(?:['&.-][a-z\d]+)*/y, UNKNOWN],
+    [/《[^》]{1,20}》/y, { tag: 'x', cost: 0 }],
     [/ /y, { tag: '_', cost: 0 }],
     [/[“”"《》]/y, { tag: '"', cost: 0 }],
     [/[&+×/]|[^\p{P}~|]/uy, UNKNOWN],

@@ -14,9 +14,9 @@ export function toTask(phrase: Phrase): Phrase | undefined {
     const task = dropStart(phrase, FILLER);
     const main = task.tags.replace(/[vw]l?u/g, 'au');
     const isAction = /^(?:[dats]|mq)*b?(?:[vw]|[pj].*[vw])/.test(main) && !/[icyo.]|u$/.test(main);
-    const isDone = task.words.some((word) => word.key === '了' || word.key === '被');
+    const isReport = task.words.some((word) => /^(?:了|被|不是)$/.test(word.key));
     const fits = task.key.length > 1 && spokenLength(task) <= TASK_LENGTH;
-    return isAction && !isDone && fits ? task : undefined;
+    return isAction && !isReport && fits ? task : undefined;
 }
 
 /** As `toTask`, where no word such as 如何 says that it is one. */

@@ -77,7 +77,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
     }
     const [front, span, back] = parts;
     const isBare =
-        (!front.key && /^[vw]/.test(back.tags)) || (!back.key && /^[vw]n?$/.test(front.tags));
+        (!front.key && /^[vw][^h]*$/.test(back.tags)) || (!back.key && /^[vw]n?$/.test(front.tags));
     const isRegimen =
         (isBare || /每天|[不只戒]|变化|效果|会怎|前后|对比/.test(clause.key)) &&
         /[天周月年期]/.test(span.key);

@@ -1,6 +1,6 @@
 import type { Trait } from '../../../brief';
 import type { Clause } from '../clauses';
-import { thingsIn } from '../nounPhrase';
+import { thingsIn, toThing } from '../nounPhrase';
 import { afterTags, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader, Reading } from '../reading';
 import { ADVICE, isShortTopic, mentions } from '../topic';
@@ -103,6 +103,16 @@ function adviceTraits(clause: Phrase): Trait[] {
     return /[别不没]/.test(urging.key.slice(-4)) ? ['advice', 'against'] : ['advice'];
 }
 
+export const readAdvice: FormReader = (clause) => {
+    const traits = adviceTraits(clause);
+    const isReported = /^r?h.*[v"]/.test(clause.tags) && /[说叫让劝]/.test(clause.key);
+    if (!traits.length || isReported || /[i"]/.test(clause.tags) || ASKS.test(clause.key))
+        return undefined;
+    return toThing(clause)
+        ? undefined
+        : { form: 'statement', claim: clause, traits, ...mentions(clause) };
+};
+
 /** A declarative clause: the speaker's own past, a story about others, or a plain statement. */
 export function readSentence(clause: Clause, isStory: boolean): Reading {
     if (!hasPredicate(clause)) {
@@ -111,8 +121,7 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
     }
     const claim = dropStart(clause, /^(?:其实|说真的|说实话|但是?|所以)$/);
     const said = { claim, ...mentions(claim) };
-    const advice = adviceTraits(clause);
-    if (advice.length && !isStory) return { form: 'statement', ...said, traits: advice };
+
     const isDone = /[vw][^.og]*l/.test(clause.tags.replace(/lu/g, '')) && /[了过]/.test(clause.key);
     const hasHappened =
         isDone || PAST.test(clause.key) || clause.words.some(({ key }) => key === '被');
