@@ -42,7 +42,11 @@ export function isDated(phrase: Phrase): boolean {
 function isTerms(phrase: Phrase): boolean {
     // "Baked at 6am" and "roasted every Monday" say how it is made, not when to come.
     if (first(phrase).verb?.form === 'past' && !isCue(first(phrase), 'terms')) return false;
-    const isLimited = last(phrase).low === 'only' && hasCue(phrase, 'time');
+    const isLimited =
+        (last(phrase).low === 'only' && hasCue(phrase, 'time')) ||
+        (first(phrase).low === 'only' &&
+            at(phrase, 1).tag === 'num' &&
+            !hasCue(phrase, 'measure', 'unit'));
     const isFree =
         hasWord(phrase, 'free') &&
         (first(phrase).low === 'free' || phrase.length > 2) &&
@@ -66,8 +70,13 @@ function isDrawback(phrase: Phrase): boolean {
             token.cues.drawback &&
             !(token.low === 'slow' && phrase.some((word) => word.verb?.form === 'past')),
     );
+    const isRedeemed =
+        at(phrase, index).low === 'but' &&
+        (hasCue(phrase, 'praise') || hasWord(phrase, 'good', 'nice', 'worth')) &&
+        !phrase.some(isNegative);
     return (
         index >= 0 &&
+        !isRedeemed &&
         !phrase
             .slice(0, index)
             .some((token) => isNegative(token) || isWord(token, 'for', 'without'))
@@ -114,7 +123,7 @@ export function findPrice(phrase: Phrase): { price: Phrase; others: Phrase } | n
     // Money that is saved, won or lost is not what anything costs.
     if (
         lead.tag === 'num' ||
-        (isTag(lead, 'verb', 'pron') &&
+        (isTag(lead, 'verb', 'pron', 'particle') &&
             !['cost', 'spend', 'pay', 'start'].includes(lead.verb?.base ?? '') &&
             start === index &&
             at(phrase, index + 1).tag !== 'noun')

@@ -1,5 +1,5 @@
 import type { Brief } from '../../brief';
-import { isTag, type Phrase } from './words/token';
+import { first, isTag, type Phrase } from './words/token';
 
 /** Short words such as "a", "die" and "con" are English by accident, so they count for less. */
 export function isEnglish(tokens: Phrase): boolean {
@@ -12,7 +12,7 @@ export function isEnglish(tokens: Phrase): boolean {
         else if (token.classes || token.closed) known += token.low.length > 3 ? 1 : 0.25;
         else unknown += isLatin ? (token.isName ? 0.5 : 1) : Math.max(1, token.low.length / 2);
     }
-    return known > 0 && known >= unknown;
+    return known > 0 && known >= unknown && (tokens.length > 1 || !first(tokens).closed);
 }
 
 /** Another language, or no language: shown as typed, and never spoken. */

@@ -21,7 +21,7 @@ const MOST_WORDS = 3;
 function isKeyPhrase(words: Phrase): boolean {
     const opener = first(words);
     const isTelling =
-        !isWord(opener, 'minute', 'min', 'hour', 'time') &&
+        !isWord(opener, 'minute', 'minutes', 'min', 'hour', 'month', 'year', 'time') &&
         !isCue(opener, 'measure', 'superlative', 'praise', 'opinion', 'drawback', 'faint');
     const isNatural =
         opener.tag === 'noun'

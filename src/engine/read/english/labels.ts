@@ -75,7 +75,8 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
             namesMedium = media.has(low);
             if (namesMedium && word.endsWith(':')) start = index + 1;
         }
-        const subject = words.slice(start).join(' ');
+        // The question mark was the request's. A question of the idea's own shows in its word order.
+        const subject = words.slice(start).join(' ').replace('?', '.');
         return start > 0
             ? subject.replace(/^how (?=(?:everyone|everybody|nobody|people|my|every)\b)/i, '')
             : text;

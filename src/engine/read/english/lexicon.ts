@@ -75,6 +75,7 @@ export type Cue =
     | 'dwelling'
     | 'faint'
     | 'angle'
+    | 'assortment'
     | 'opinion';
 
 export interface Lexicon {

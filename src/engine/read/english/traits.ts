@@ -109,7 +109,8 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
             !draft.isAsked &&
             affirms(
                 opening.filter(
-                    (_, index) => !isWord(at(opening, index + 1), 'friend', 'man', 'way'),
+                    (_, index) =>
+                        !['friend', 'man', 'way'].includes(at(opening, index + 1).singular),
                 ),
                 'praise',
             ),
@@ -134,6 +135,8 @@ export function findMeaning({ clause, task }: Draft): Meaning | null {
         hasCue(action.slice(1, 3), 'measure') ||
         (hasWord(action.slice(1, 3), 'weight', 'sure', 'me', 'you') &&
             ['makes', 'loses'].includes(first(action).meaning ?? ''));
-    if (isIdiom) return null;
+    // Nobody sets out to fail: to drop an egg in, or to freeze it, is a step.
+    if (isIdiom || (!clause && ['fails', 'ruins'].includes(first(action).meaning ?? '')))
+        return null;
     return first(action).meaning ?? first(innerAction(action)).meaning ?? null;
 }

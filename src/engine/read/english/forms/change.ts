@@ -8,9 +8,11 @@ import {
     findCue,
     first,
     hasCue,
+    hasTag,
     inGroup,
     isVerb,
     isWord,
+    last,
     say,
     skip,
     type Phrase,
@@ -101,7 +103,13 @@ function fromLabel(idea: Idea): Draft | null {
             ? { form: 'change', thing: clause.actor, slots: { claim: say(main) } }
             : null;
     }
-    if (first(main).tag === 'wh' || first(main).isFinite) return null;
+    const isOnOffer = rest.some(
+        ({ tokens }) =>
+            hasCue(tokens, 'terms') || (first(tokens).low === 'from' && hasTag(tokens, 'price')),
+    );
+    if (first(main).tag === 'wh' || first(main).isFinite || isOnOffer) return null;
+    if (last(main).low === 'progress' && nounPhraseAt(main)?.end === main.length)
+        return { form: 'change', thing: nounPhraseAt(main) };
     const sequel = rest[0]?.tokens ?? [];
     const [source] = [main, ...(label ? [sequel] : [])].filter((phrase) =>
         goalAt(phrase, nounPhraseAt(phrase)?.end ?? -1),

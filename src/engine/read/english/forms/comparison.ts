@@ -65,8 +65,13 @@ function asLineUp(words: Phrase, rest: Part[]): Draft {
 
 /** "Gas vs induction", "tea or coffee?". */
 export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draft | null {
-    const isCompared = isWord(first(main), 'comparing', 'compare');
-    const words = skip(main, (token) => isWord(token, 'comparing', 'compare', 'testing'));
+    const between = main.findIndex(
+        (token, index) => token.low === 'between' && at(main, index - 1).singular === 'difference',
+    );
+    const isCompared = between > 0 || isWord(first(main), 'comparing', 'compare');
+    const words = skip(main.slice(between + 1), (token) =>
+        isWord(token, 'comparing', 'compare', 'testing'),
+    );
     const isChoice =
         !clause &&
         !isTag(first(words), 'wh', 'be', 'modal') &&
@@ -94,7 +99,8 @@ export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draf
                   (token, place) => place > 0 && isWord(token, 'for', 'in', 'which', 'when'),
               ),
     );
-    if (a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change')) return null;
+    if ((isCompared && clause) || a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change'))
+        return null;
     if (hasWord(b, 'vs', 'versus')) return asLineUp(words, rest);
     const spoken = (side: Phrase, noun: NounPhrase | null): Phrase =>
         noun && lacksArticle(noun) ? [...lex('the'), ...side] : side;

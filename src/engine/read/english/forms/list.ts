@@ -3,6 +3,7 @@ import type { Idea } from '../idea';
 import { withoutLeadIn } from '../syntax/clause';
 import {
     isAnimate,
+    isOneOf,
     isSubstantial,
     nounPhraseAt,
     nounPhrasesIn,
@@ -115,7 +116,18 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
         kind === 'list:picks' && !count && hasTag(opening, 'price') && rest.length > 0;
     const isTuition =
         head.singular === 'lesson' && !count && !isWord(first(after), 'from', 'i', 'learned', 'my');
-    if (isTuition || isSentence || isOffer || isPlainThing || !(count || kind || isRanked))
+    const isOneDish =
+        !count &&
+        isOneOf(noun, ['dish', 'bread', 'cake']) &&
+        isWord(first(after), 'in', 'near', 'i');
+    if (
+        isOneDish ||
+        isTuition ||
+        isSentence ||
+        isOffer ||
+        isPlainThing ||
+        !(count || kind || isRanked)
+    )
         return null;
     const named = phrase.slice(0, index + 1);
     const whole = until(phrase, (token) => token.tag === 'mark');

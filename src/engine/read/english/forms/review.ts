@@ -68,7 +68,15 @@ function tried({ main, clause }: Idea): NounPhrase | null {
               isWord(at(action, 1), 'at', 'in') &&
               place !== null &&
               isOneOf(place, VENUE_KINDS, ['unknown']);
-    if (verb.tag !== 'verb' || !(inGroup(verb, 'reviews') || isVisit) || findSpan(action, 'for'))
+    if (
+        verb.tag !== 'verb' ||
+        !(
+            inGroup(verb, 'reviews') ||
+            isVisit ||
+            (verb.verb?.base === 'check' && at(action, 1).low === 'out')
+        ) ||
+        findSpan(action, 'for')
+    )
         return null;
     const thing = nounPhraseAt(action, isVisit || isWord(at(action, 1), 'out') ? 2 : 1);
     const isKin = thing?.kind === 'person' && thing.head.sense?.cast !== 'stranger';
@@ -91,7 +99,10 @@ function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null
             !hasCue(thing.core, 'praise') &&
             !hasWord(thing.core, 'local'));
     const isCriticised = rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
-    return (isOneOf(thing, VENUE_KINDS) || isCriticised) && !isOwn ? thing : null;
+    const isRanked =
+        isWord(first(thing.core), 'best', 'worst', 'cheapest') &&
+        isWord(at(main, thing.end), 'in', 'near');
+    return (isOneOf(thing, VENUE_KINDS) || isCriticised || isRanked) && !isOwn ? thing : null;
 }
 
 export function readReview(idea: Idea): Draft | null {

@@ -64,6 +64,7 @@ export function readPitch(idea: Idea): Draft | null {
         (isSpeakers(clause) || isOurShop) &&
         inGroup(first(action), 'offers') &&
         (isOurShop ||
+            first(main).low === 'we' ||
             hasWord(main, 'now') ||
             isOnSale(idea) ||
             hasCue(main, 'new') ||
@@ -74,7 +75,11 @@ export function readPitch(idea: Idea): Draft | null {
         (isOwn && !isPast(clause)) ||
         (isWord(first(main), 'this', 'these') &&
             (!isPast(clause) || hasCue(main, 'praise') || first(action).meaning === 'fixes'));
-    const noun = sells ? nounPhraseAt(action, 1) : isShown ? clause.actor : null;
+    const isUrged =
+        isWord(first(main), 'you', 'everyone') &&
+        first(action).verb?.base === 'need' &&
+        isWord(at(action, 1), 'this', 'these', 'our');
+    const noun = sells || isUrged ? nounPhraseAt(action, 1) : isShown ? clause.actor : null;
     if (
         !noun ||
         !isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, VENUE_KINDS, [

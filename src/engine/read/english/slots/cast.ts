@@ -33,7 +33,7 @@ const SOMEONE: Casting = {
     traits: ['cast:unseen', 'secret'],
     noun: null,
 };
-const LONGEST_DEED = 60;
+const LONGEST_DEED = 64;
 
 function pronounsFor(noun: NounPhrase): [him: string, his: string] {
     if (noun.head.isPlural) return ['them', 'their'];
@@ -82,7 +82,17 @@ function deedSlots({ predicate }: Clause): BriefSlots {
                 at(predicate, index + 1).tag !== 'adj')
         );
     };
-    const deed = trim(until(predicate, (_, index) => endsDeed(index)));
+    const whole = trim(until(predicate, (_, index) => endsDeed(index)));
+    const deed =
+        say(whole).length > LONGEST_DEED
+            ? until(
+                  whole,
+                  (token, index) =>
+                      index > 1 &&
+                      token.tag === 'conj' &&
+                      isTag(at(whole, index + 1), 'verb', 'adv'),
+              )
+            : whole;
     const action = fromMainVerb(deed);
     const helpers = deed.slice(0, deed.length - action.length);
     const isPassive =

@@ -45,6 +45,13 @@ export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots
             isOneOf(noun, VENUE_KINDS, ['room']) &&
             !noun.head.isPlural &&
             (noun.determiner.length > 0 || lead.low === 'at');
+        const isOuting =
+            lead.tag === 'to' &&
+            isSomewhere &&
+            phrase
+                .slice(0, noun.start)
+                .some((token) => ['go', 'take', 'come'].includes(token.verb?.base ?? ''));
+        if (isOuting && !isCue(noun.head, 'dwelling')) slots.location ??= locationOf(noun);
         const isInside =
             isWord(lead, 'at', 'in', 'inside') ||
             (lead.low === 'on' && /balcony|porch|patio|beach|terrace|farm/.test(noun.head.low));

@@ -115,9 +115,7 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const [owner, yours] = isOwned ? [say(determiner), sayToCreator(determiner)] : ['the', 'the'];
     const isUnique =
         hasCue(label.slice(0, 1), 'superlative') ||
-        (first(label).tag === 'adj' &&
-            first(label).low.endsWith('est') &&
-            first(label).low !== 'honest');
+        (first(label).tag === 'adj' && /(?<!hon|mod)est\b|^worst/.test(first(label).low));
     const the = `${owner} ${thing}`;
     // An unlisted noun may be uncountable, and "the" is right either way.
     const mayBeMass =

@@ -1,4 +1,4 @@
-import type { ObjectKind } from '../../../brief';
+import { HANDHELD_KINDS, type ObjectKind } from '../../../brief';
 import { at, first, isCue, isTag, isWord, last, type Phrase, type Token } from '../words/token';
 
 export interface NounPhrase {
@@ -82,6 +82,8 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
             return served.sense?.kind === 'dish' || head.low === 'bar' ? 'eatery' : 'cafe';
         if (served.isName && isWord(head, 'place', 'spot', 'joint')) return 'eatery';
     }
+    if (isCue(head, 'assortment') && HANDHELD_KINDS.some((kind) => kind === served.sense?.kind))
+        return served.sense?.kind ?? 'goods';
     if (head.isName && FOOD_KINDS.includes(head.sense?.kind) && owner.low === "'s") return 'eatery';
     if (head.isName)
         return (

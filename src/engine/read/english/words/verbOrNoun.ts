@@ -273,6 +273,14 @@ function isPresent(position: Position): boolean {
     }
     if (before.tag === 'noun') return isPresentAfterNoun(position);
     if (before.verb?.base === 'do' && followsAdverb(position)) return true;
+    if (
+        before.tag === 'verb' &&
+        isBase &&
+        isMostlyVerb(token) &&
+        objectFollows(position) &&
+        !isWord(next, 'every', 'all', 'this')
+    )
+        return true;
     return !/[na]/.test(token.classes) && !isTag(before, 'det', 'poss');
 }
 
