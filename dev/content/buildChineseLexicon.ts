@@ -27,7 +27,7 @@ const CLASSES: [jiebaTags: string, tag: string, leastFrequency: number][] = [
 ];
 // jieba lists some short phrases as words, which would hide a boundary that the reader cuts at.
 const FUSED =
-    /^[我你他她这那很太把被的了是]|[的了我你他她是在吗]$|^(?:句话|件事|种人)$|^[两三四五六七八九十]+[个天年步种]/;
+    /^[我你他她这那很太把被的了是]|[的了我你他她是在吗]$|^(?:句话|件事|种人|别说|别看)$|^[两三四五六七八九十]+[个天年步种]/;
 
 const convert = Converter({ from: 'tw', to: 'cn' });
 const pairs = new Map([...'妳牠著裏'].map((char, index) => [char, '你它着里'.charAt(index)]));
