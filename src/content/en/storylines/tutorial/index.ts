@@ -1,4 +1,8 @@
 import cheatSheet from './cheat-sheet.json';
+import doItWithMe from './do-it-with-me.json';
+import onScreen from './on-screen.json';
+import resultFirst from './result-first.json';
+import theRescue from './the-rescue.json';
 import wrongThenRight from './wrong-then-right.json';
 
-export default [cheatSheet, wrongThenRight];
+export default [cheatSheet, doItWithMe, onScreen, resultFirst, theRescue, wrongThenRight];
