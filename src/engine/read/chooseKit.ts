@@ -20,9 +20,9 @@ const SURE_SCORE = 1;
 export function indexKits(kits: Kit[], toKey = (word: string): string => word): KitIndex {
     const index: KitIndex = new Map();
     for (const kit of kits) {
-        for (const key of new Set(kit.words.map(toKey))) {
-            index.set(key, [...(index.get(key) ?? []), kit.id]);
-        }
+        new Set(kit.words.map(toKey)).forEach((key) => {
+            index.set(key, index.get(key)?.concat(kit.id) ?? [kit.id]);
+        });
     }
     return index;
 }

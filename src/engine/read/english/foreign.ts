@@ -10,7 +10,12 @@ export function isEnglish(tokens: Phrase): boolean {
         const isLatin = /^[\u0020-\u024f]+$/.test(token.low);
         if (token.sense?.isListed || (token.closed && token.low.length > 2)) known += 2;
         else if (token.classes || token.closed) known += token.low.length > 3 ? 1 : 0.25;
-        else unknown += isLatin ? (token.isName ? 0.5 : 1) : Math.max(1, token.low.length / 2);
+        else
+            unknown += isLatin
+                ? token.isName && /^[ -~]+$/.test(token.low)
+                    ? 0.5
+                    : 1
+                : Math.max(1, token.low.length / 2);
     }
     return known > 0 && known >= unknown && (tokens.length > 1 || !first(tokens).closed);
 }

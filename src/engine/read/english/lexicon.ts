@@ -1,4 +1,5 @@
 import type { Meaning, ObjectKind } from '../../brief';
+import type { WordTable } from './words/table';
 
 /** Entries separated by spaces. Hyphens join the words of a phrase. */
 export type WordList = string;
@@ -79,8 +80,7 @@ export type Cue =
     | 'opinion';
 
 export interface Lexicon {
-    /** Keyed by a word's classes, commonest first, and any kind: "nv person". */
-    words: { classes: Record<string, WordList>; names: WordList };
+    words: WordTable;
     nouns: Partial<Record<ObjectKind, WordList>>;
     cast: Record<CastGroup, WordList>;
     cues: Record<Cue, WordList>;
@@ -96,7 +96,7 @@ export interface Lexicon {
     };
     grammar: {
         closed: Record<string, WordList>;
-        /** Additions and corrections to `words.classes`. */
+        /** Additions and corrections to `words`, by the same keys. */
         classes: Record<string, WordList>;
         /** The classes of unlisted words that end so. */
         endings: Record<string, WordList>;
@@ -133,4 +133,17 @@ export function pairsOf(list: WordList): [string, string][] {
 /** The source of a pattern that matches any entry, typed with spaces or hyphens. */
 export function anyOf(list: WordList): string {
     return `(?:${wordsOf(list).join('|').replace(/-/g, '[ -]')})`;
+}
+
+/** The names of all the lists that each word is in. */
+export function groupsByWord<Name extends string>(
+    table: Record<Name, WordList>,
+): Map<string, Name[]> {
+    const groups = new Map<string, Name[]>();
+    for (const name of Object.keys(table) as Name[]) {
+        wordsOf(table[name]).forEach((word) =>
+            groups.set(word, groups.get(word)?.concat(name) ?? [name]),
+        );
+    }
+    return groups;
 }

@@ -14,6 +14,8 @@ export interface NounPhrase {
     end: number;
 }
 
+const MOST_DETERMINERS = 2;
+const LONGEST_PHRASE = 14;
 const FOOD_KINDS: (ObjectKind | undefined)[] = ['dish', 'bread', 'cake', 'snack', 'drink'];
 
 function continuesPhrase(phrase: Phrase, index: number, start: number): boolean {
@@ -96,9 +98,10 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
 /** The noun phrase that starts at a token, without any modifiers after its head. */
 export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
     let coreStart = start;
-    while (isTag(at(phrase, coreStart), 'det', 'poss')) coreStart++;
+    while (coreStart < start + MOST_DETERMINERS && isTag(at(phrase, coreStart), 'det', 'poss'))
+        coreStart++;
     let end = coreStart;
-    while (continuesPhrase(phrase, end, start)) end++;
+    while (end < start + LONGEST_PHRASE && continuesPhrase(phrase, end, start)) end++;
     const isHead = (index: number): boolean =>
         at(phrase, index).tag === 'noun' ||
         (at(phrase, index).tag === 'num' && at(phrase, index - 1).isName && index > coreStart);

@@ -1,6 +1,15 @@
-import type { Meaning } from '../../../brief';
-import { entriesOf, wordsOf, type Cue, type Lexicon } from '../lexicon';
+import type { Meaning, ObjectKind } from '../../../brief';
+import {
+    entriesOf,
+    groupsByWord,
+    wordsOf,
+    type CastGroup,
+    type Cue,
+    type Lexicon,
+    type WordList,
+} from '../lexicon';
 import { createLookUp } from './lookUp';
+import { NAME_KEY, openTable } from './table';
 import { capitalise, type Sense, type Word } from './token';
 
 /** The lexicon, indexed. A phrase's key is its lower-case words joined by hyphens. */
@@ -9,7 +18,8 @@ export interface Dictionary {
     senses: Map<string, Sense>;
     cues: Map<string, Cue[]>;
     meanings: Map<string, Meaning>;
-    names: Map<string, string>;
+    /** How a well-known name is spelt. */
+    nameOf: (key: string) => string | undefined;
 
     /** The keys that some longer phrase starts with. */
     openings: Set<string>;
@@ -26,31 +36,41 @@ export function openingsOf(keys: string[]): Set<string> {
 
 function indexSenses({ nouns, cast }: Lexicon): Map<string, Sense> {
     const senses = new Map<string, Sense>();
-    for (const [word, kind] of entriesOf(nouns)) senses.set(word, { kind, isListed: true });
-    for (const [word, group] of entriesOf(cast)) {
-        senses.set(word, { kind: group === 'pet' ? 'pet' : 'person', cast: group, isListed: true });
+    const addAll = (list: WordList, sense: Sense): void =>
+        wordsOf(list).forEach((word) => senses.set(word, sense));
+    for (const [kind, list] of Object.entries(nouns))
+        addAll(list, { kind: kind as ObjectKind, isListed: true });
+    for (const [group, list] of Object.entries(cast)) {
+        addAll(list, {
+            kind: group === 'pet' ? 'pet' : 'person',
+            cast: group as CastGroup,
+            isListed: true,
+        });
     }
     return senses;
 }
 
 export function createDictionary(lexicon: Lexicon): Dictionary {
+    const derivedKeyOf = openTable(lexicon.words);
     const senses = indexSenses(lexicon);
     const meanings = new Map(entriesOf(lexicon.verbs.meanings));
-    const cues = new Map<string, Cue[]>();
-    for (const [key, cue] of entriesOf(lexicon.cues))
-        cues.set(key, [...(cues.get(key) ?? []), cue]);
-    const names = new Map<string, string>();
-    for (const name of wordsOf(lexicon.words.names)) {
-        if (!senses.has(name)) names.set(name, capitalise(name));
-    }
-    for (const name of wordsOf(lexicon.spelling.names)) names.set(name.toLowerCase(), name);
+    const cues = groupsByWord(lexicon.cues);
+    const names = new Map(
+        wordsOf(lexicon.spelling.names).map((name) => [name.toLowerCase(), name]),
+    );
+    const isName = (key: string): boolean =>
+        derivedKeyOf(key) === NAME_KEY && !senses.has(key) && !cues.has(key);
     return {
-        lookUp: createLookUp(lexicon, senses),
+        lookUp: createLookUp(lexicon, senses, derivedKeyOf),
+        nameOf: (key) => names.get(key) ?? (isName(key) ? capitalise(key) : undefined),
         senses,
         cues,
         meanings,
-        names,
-
-        openings: openingsOf([senses, cues, meanings, names].flatMap((map) => [...map.keys()])),
+        openings: openingsOf([
+            ...senses.keys(),
+            ...cues.keys(),
+            ...meanings.keys(),
+            ...names.keys(),
+        ]),
     };
 }

@@ -1,10 +1,12 @@
 import type { ObjectKind } from '../../../brief';
 import { entriesOf, pairsOf, wordsOf, type Lexicon } from '../lexicon';
+import { NAME_KEY } from './table';
 import type { Sense, Tag, Word } from './token';
 import { createVerbReader } from './verbForms';
 
 /** Shorter words that end like this, or split like this, are mostly names. */
 const SHORTEST_DERIVED = 7;
+const LONGEST_DERIVED = 22;
 
 function singularGuesses(word: string): string[] {
     if (
@@ -29,7 +31,7 @@ function plainDegreeGuesses(word: string): string[] {
 /** The table has few British spellings, so "litres" is looked up as "liters". */
 function readAsBritish(word: string, lookUp: (word: string) => Word): Word | undefined {
     const american = word
-        .replace(/(?<=..)our/, 'or')
+        .replace(/(?<=..)our/g, 'or')
         .replace(/(?<=..[tb])re(?=s?$)/, 'er')
         .replace(/(?<=...)is(?=(?:e[sdr]?|ing|ation)$)/, 'iz');
     const found = american === word ? undefined : lookUp(american);
@@ -43,39 +45,34 @@ function readAsBritish(word: string, lookUp: (word: string) => Word): Word | und
     return { ...found, verb };
 }
 
-/** Each word's classes, then its kind if the table gives one. */
-function indexClasses({ words, grammar, verbs }: Lexicon): Map<string, string[]> {
-    const table = new Map<string, string[]>();
-    for (const source of [words.classes, grammar.classes]) {
-        for (const [key, list] of Object.entries(source)) {
-            const entry = key.split(' ');
-            for (const word of wordsOf(list)) table.set(word, entry);
-        }
-    }
-    const listedVerbs = [...entriesOf(verbs.groups), ...entriesOf(verbs.meanings)].filter(
-        ([verb]) => !verb.includes('-'),
-    );
-    for (const [verb] of listedVerbs) {
-        const [classes = '', ...kind] = table.get(verb) ?? [];
-        if (!classes.includes('v')) table.set(verb, [`${classes}v`, ...kind]);
-    }
-    return table;
-}
-
 /** Gives all that is known of a lower-case word, from the lists or else from its shape. */
-export function createLookUp(lexicon: Lexicon, senses: Map<string, Sense>): (word: string) => Word {
-    const table = indexClasses(lexicon);
+export function createLookUp(
+    lexicon: Lexicon,
+    senses: Map<string, Sense>,
+    derivedKeyOf: (word: string) => string | undefined,
+): (word: string) => Word {
+    const corrections = new Map(entriesOf(lexicon.grammar.classes));
+    const { groups, meanings } = lexicon.verbs;
+    const listedVerbs = new Set(
+        wordsOf([...Object.values(groups), ...Object.values(meanings)].join(' ')),
+    );
     const closed = new Map(entriesOf<Tag>(lexicon.grammar.closed));
     const endings = entriesOf(lexicon.grammar.endings);
     const singulars = new Map(pairsOf(lexicon.grammar.plurals).map(([one, many]) => [many, one]));
     const readVerb = createVerbReader(lexicon.verbs, (word) => classesOf(word).includes('v'));
 
+    function entryOf(word: string): string[] {
+        const key = corrections.get(word) ?? derivedKeyOf(word);
+        return key && key !== NAME_KEY ? key.split(' ') : [];
+    }
+
     function classesOf(word: string): string {
-        const classes = table.get(word)?.[0] ?? '';
+        const listed = entryOf(word)[0] ?? '';
+        const classes = listedVerbs.has(word) && !listed.includes('v') ? `${listed}v` : listed;
         return senses.has(word) && !classes.includes('n') ? `n${classes}` : classes;
     }
 
-    function senseOf(word: string, kind = table.get(word)?.[1]): Sense | undefined {
+    function senseOf(word: string, kind = entryOf(word)[1]): Sense | undefined {
         const cast = kind === 'person' ? 'stranger' : kind === 'pet' ? kind : undefined;
         return (
             senses.get(word) ??
@@ -92,7 +89,8 @@ export function createLookUp(lexicon: Lexicon, senses: Map<string, Sense>): (wor
         ];
         if (stems.some((stem) => classesOf(stem).includes('a')) || /^[a-z]{5,}ed$/.test(word))
             return { classes: 'a', singular: word, isPlural: false };
-        if (singular.length < SHORTEST_DERIVED) return { classes: '', singular, isPlural };
+        if (singular.length < SHORTEST_DERIVED || singular.length > LONGEST_DERIVED)
+            return { classes: '', singular, isPlural };
         const [classes = '', kind] =
             endings.find(([ending]) => singular.endsWith(ending))?.[1].split(' ') ?? [];
         if (classes) return { classes, singular, isPlural, sense: senseOf(singular, kind) };

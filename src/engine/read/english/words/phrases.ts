@@ -39,14 +39,14 @@ function endsInVerb(head: Token, next: Token): boolean {
 
 /** Marks the names, cues, compound nouns and verb meanings that the lexicon lists. */
 export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
-    const { cues, meanings, names, openings, senses } = dictionary;
+    const { cues, meanings, nameOf, openings, senses } = dictionary;
     tokens.forEach((token, start) => {
         for (const { key, singularKey, end } of runsFrom(tokens, start, openings)) {
             const head = at(tokens, end - 1);
             const length = end - start;
             for (const cue of cues.get(singularKey) ?? []) token.cues[cue] = length;
             for (const cue of cues.get(key) ?? []) token.cues[cue] = length;
-            const name = names.get(key);
+            const name = nameOf(key);
             if (name) spellAsName(tokens.slice(start, end), name);
             const sense = senses.get(key) ?? senses.get(singularKey);
             if (sense && length > head.nounLength && !endsInVerb(head, at(tokens, end))) {

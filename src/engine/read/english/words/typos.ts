@@ -31,7 +31,7 @@ function inCaseOf(typed: string, word: string): string {
 
 /** Mends listed typos and slips in everyday words, and hyphenates words that act as one. */
 export function createSpeller(lexicon: Lexicon, dictionary: Dictionary): (text: string) => string {
-    const { lookUp, names, cues } = dictionary;
+    const { lookUp, nameOf, cues } = dictionary;
     const typos = new Map(pairsOf(lexicon.spelling.typos));
     const verbStarts = openingsOf(wordsOf(lexicon.grammar.classes.vn ?? ''));
     const joined = new RegExp(
@@ -57,7 +57,7 @@ export function createSpeller(lexicon: Lexicon, dictionary: Dictionary): (text: 
         const listed = typos.get(low);
         if (listed) return inCaseOf(typed, listed.replace('_', ' '));
         // A word with a capital may be a name, which keeps its spelling.
-        if (typed !== low || low.length < SHORTEST_MENDED || low.length > 12 || names.has(low))
+        if (typed !== low || low.length < SHORTEST_MENDED || low.length > 12 || nameOf(low))
             return typed;
         const word = lookUp(low);
         return word.classes || word.closed ? typed : (slipsOf(low).find(isEveryday) ?? typed);

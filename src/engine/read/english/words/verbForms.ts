@@ -1,4 +1,4 @@
-import { entriesOf, wordsOf, type Lexicon, type VerbGroup } from '../lexicon';
+import { groupsByWord, wordsOf, type Lexicon } from '../lexicon';
 import type { Verb } from './token';
 
 const ONE_SHORT_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
@@ -26,9 +26,7 @@ export function createVerbReader(
 ): (word: string) => Verb | undefined {
     const unchanged = new Set(wordsOf(verbs.unchanged));
     const doubling = new Set(wordsOf(verbs.doubling));
-    const groups = new Map<string, VerbGroup[]>();
-    for (const [base, group] of entriesOf(verbs.groups))
-        groups.set(base, [...(groups.get(base) ?? []), group]);
+    const groups = groupsByWord(verbs.groups);
 
     function ingOf(base: string): string {
         if (base.endsWith('ie')) return `${base.slice(0, -2)}ying`;

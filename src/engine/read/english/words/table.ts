@@ -1,0 +1,26 @@
+/** The derived word classes, packed to be small and to need no indexing at start-up. */
+export interface WordTable {
+    /** A word's classes, commonest first, then any kind: "nv person". */
+    keys: string[];
+    /** By first two letters: the rest of each word, then the number of its key. */
+    pages: Record<string, string>;
+}
+
+export const NAME_KEY = 'name';
+
+/** Gives a word's key. A page is unpacked when it is first needed. */
+export function openTable({ keys, pages }: WordTable): (word: string) => string | undefined {
+    const packed = new Map(Object.entries(pages));
+    const words = new Map<string, string | undefined>();
+    return (word) => {
+        const start = word.slice(0, 2);
+        const page = packed.get(start);
+        if (page) {
+            packed.delete(start);
+            const pieces = page.split(/(\d+)/);
+            for (let index = 1; index < pieces.length; index += 2)
+                words.set(start + pieces[index - 1], keys[Number(pieces[index])]);
+        }
+        return words.get(word);
+    };
+}
