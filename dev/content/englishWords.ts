@@ -176,7 +176,7 @@ for (const [word, entry] of entries) {
     const kind = kindOf(entry.nounOffset);
     const isEveryday = EVERYDAY_FILES.includes(entry.nounFile ?? 0) || entry.weights.has('v');
     const bonus =
-        (isEveryday && word.length < 8 ? 3 : 0) +
+        (isEveryday && word.length < 8 ? 4 : 0) +
         (kind && entry.nounFile === FOOD_FILE ? 5 : 0) +
         (Object.hasOwn(tags, word) ? 4 : 0);
     if (names.has(word) || entry.uses * 2 + mentionsOf(word) + bonus < MIN_COMMONNESS) continue;

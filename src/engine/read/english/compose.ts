@@ -1,4 +1,4 @@
-import type { Brief, BriefSlots, Fact, Form } from '../../brief';
+import type { Brief, BriefSlot, BriefSlots, Fact, Form } from '../../brief';
 import { findPrice } from './facts';
 import type { Draft } from './forms/draft';
 import type { Idea } from './idea';
@@ -17,7 +17,7 @@ import { isSubstantial, nounPhrasesIn } from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
-import { isCue, isTag, say, type Phrase } from './words/token';
+import { first, isCue, isTag, say, type Phrase } from './words/token';
 
 const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
 
@@ -34,21 +34,23 @@ function subjectOf(
     casting: Casting,
     title: string,
 ): Phrase {
+    const isInTitle = (phrase: Phrase): boolean =>
+        title.toLowerCase().includes(say(phrase).toLowerCase());
     const nouns = [...nounPhrasesIn(topic ?? []), ...nounPhrasesIn(main)];
     const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
-    const phrases = [...leads, ...nouns.filter(isSubstantial), ...nouns].flatMap((noun) =>
-        noun ? [keyPhraseOf(noun)] : [],
+    const noun = [...leads, ...nouns.filter(isSubstantial), ...nouns].find(
+        (found) => found && isInTitle(keyPhraseOf(found)),
     );
-    const words = main.filter((token) => isTag(token, 'verb', 'adj')).reverse();
-    return (
-        [...phrases, ...[...words, ...main].map((token) => [token])].find((phrase) =>
-            title.toLowerCase().includes(say(phrase).toLowerCase()),
-        ) ?? []
-    );
+    if (noun) return keyPhraseOf(noun);
+    return [
+        main.findLast((token) => isTag(token, 'verb', 'adj') && isInTitle([token])) ?? first(main),
+    ];
 }
 
 function fallbackTopic({ opening }: Idea, { form }: Draft): string | undefined {
     if (form === 'notice') return undefined;
+    const role = roleSlots(findRole(opening, false))['role.a'];
+    if (role) return `being ${role}`;
     const noun = nounPhrasesIn(opening).find(
         (found) =>
             isSubstantial(found) &&
@@ -65,9 +67,13 @@ function asInTitle(subject: Phrase, title: string): string {
 
 /** Later sources win, and a slot without a value is left out. */
 function mergeSlots(...sources: BriefSlots[]): BriefSlots {
-    return Object.fromEntries(
-        sources.flatMap((source) => Object.entries(source).filter(([, value]) => value)),
-    );
+    const slots: BriefSlots = {};
+    for (const source of sources) {
+        for (const name of Object.keys(source) as BriefSlot[]) {
+            if (source[name]) slots[name] = source[name];
+        }
+    }
+    return slots;
 }
 
 /** Completes what a form's rule found with all that any form may have. */

@@ -9,7 +9,7 @@ import {
     at,
     first,
     hasTag,
-    hasWord,
+    inGroup,
     isCue,
     isTag,
     isWord,
@@ -94,7 +94,7 @@ function remarksOf(parts: Part[], isOffer: boolean): Phrase[] {
     const remarks: Part[] = [];
     for (const part of parts) {
         const earlier = remarks.at(-1);
-        if (earlier && continuesRemark(part, earlier, isOffer))
+        if (earlier && !isOffer && continuesRemark(part, earlier))
             remarks.splice(-1, 1, joinParts(earlier, part));
         else remarks.push(part);
     }
@@ -103,19 +103,13 @@ function remarksOf(parts: Part[], isOffer: boolean): Phrase[] {
     );
 }
 
-/** As "oak or pine" continues "comes in ash". */
-function continuesRemark({ tokens, opener }: Part, earlier: Part, isOffer: boolean): boolean {
+/** A fragment after a comma belongs to the sentence before it. */
+function continuesRemark({ tokens, opener }: Part, earlier: Part): boolean {
     if (opener.low !== ',' || hasTag(tokens, 'price')) return false;
-    const isListEnd =
-        tokens.length <= 4 &&
-        hasWord(tokens, 'and', 'or') &&
-        hasWord(earlier.tokens.slice(-3), 'in', 'with', 'of', 'includes');
     return (
-        isListEnd ||
-        (!isOffer &&
-            earlier.tokens.some((token) => token.isFinite) &&
-            !readClause(standingAlone(tokens)) &&
-            !isCommand(tokens))
+        earlier.tokens.some((token) => token.isFinite) &&
+        !readClause(standingAlone(tokens)) &&
+        !isCommand(tokens)
     );
 }
 
@@ -127,7 +121,14 @@ function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): 
             (form === 'list' && !isTag(first(entry), 'price', 'prep', 'det')),
     );
     if (listing === 'story') return entries.filter((entry) => readClause(entry));
-    if (listing === 'steps') return isIntroduced ? candidates : candidates.filter(isCommand);
+    if (listing === 'steps')
+        return isIntroduced
+            ? candidates
+            : candidates.filter(
+                  (entry) =>
+                      isCommand(entry) ||
+                      (entry.length === 1 && inGroup(first(entry), 'instructs')),
+              );
     const isPlainList = parts.every(
         (part) => isWord(part.opener, ',', ';', '.', ')') || part === parts[0],
     );
@@ -136,7 +137,7 @@ function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): 
 
 export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const parts = draft.rest ?? idea.rest;
-    const isOffer = OFFER_FORMS.includes(draft.form);
+    const isOffer = OFFER_FORMS.includes(draft.form) || draft.traits?.includes('owner') === true;
     const entries =
         draft.listing === 'story' ? happeningsOf(parts, idea) : entriesOf(parts, draft.count);
     const picked = pickItems(entries, parts, draft);

@@ -77,6 +77,7 @@ export type Cue =
     | 'faint'
     | 'angle'
     | 'assortment'
+    | 'model'
     | 'opinion';
 
 export interface Lexicon {
@@ -121,9 +122,11 @@ export function wordsOf(list: WordList): string[] {
 export function entriesOf<Name extends string>(
     table: Partial<Record<Name, WordList>>,
 ): [word: string, name: Name][] {
-    return (Object.entries(table) as [Name, WordList][]).flatMap(([name, list]) =>
-        wordsOf(list).map((word): [string, Name] => [word, name]),
-    );
+    const entries: [string, Name][] = [];
+    for (const [name, list] of Object.entries(table) as [Name, WordList][]) {
+        wordsOf(list).forEach((word) => entries.push([word, name]));
+    }
+    return entries;
 }
 
 export function pairsOf(list: WordList): [string, string][] {

@@ -20,6 +20,10 @@ import {
 const INVITES_CUSTOM =
     /\b(?:free|off|book|order|dm|code|shipping|ships|apply|sign up|link|left|launch)/i;
 
+export function traitsThatHold(holds: Partial<Record<Trait, boolean | null>>): Trait[] {
+    return (Object.keys(holds) as Trait[]).filter((trait) => holds[trait]);
+}
+
 function affirms(phrase: Phrase, cue: Cue): boolean {
     return phrase.some(
         (token, index) =>
@@ -83,7 +87,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
     const whole = [...opening, ...twist];
     const isAgainst =
         form !== 'list' && !draft.isAsked && form !== 'howto' && affirms(opening, 'against');
-    const holds: Partial<Record<Trait, boolean | null>> = {
+    return traitsThatHold({
         owner: isOwner(idea, draft, facts),
         me: clause ? isSpeakers(clause) : hasWord(main, 'i'),
         you: clause && isWord(first(clause.subject), 'you'),
@@ -123,8 +127,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
             'new',
         ),
         plural: thing?.head.isPlural && !(thing.head.isName && !thing.head.sense),
-    };
-    return (Object.keys(holds) as Trait[]).filter((trait) => holds[trait]);
+    });
 }
 
 export function findMeaning({ clause, task }: Draft): Meaning | null {

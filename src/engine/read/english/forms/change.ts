@@ -9,6 +9,7 @@ import {
     first,
     hasCue,
     hasTag,
+    hasWord,
     inGroup,
     isVerb,
     isWord,
@@ -73,8 +74,16 @@ function fromAction(idea: Idea): Draft | null {
         (token, index) => inGroup(token, 'changes') && isWord(at(task, index + 1), 'it', 'them'),
     );
     const goal = goalAt(task, later > 0 ? later + 2 : thing.end);
+    // "Making my hall less gloomy", "getting my brows done".
+    const isImproved =
+        ['make', 'get'].includes(verb.verb?.base ?? '') &&
+        hasWord(thing.determiner, 'my', 'our') &&
+        isOneOf(thing, ['room', 'body']) &&
+        isWord(at(task, thing.end), 'done', 'less', 'more', 'look', 'feel', 'cozy', 'cosy', 'cut');
     const isWork =
-        later > 0 || (inGroup(verb, 'changes') && (goal !== null || leavesChanged(verb, thing)));
+        isImproved ||
+        later > 0 ||
+        (inGroup(verb, 'changes') && (goal !== null || leavesChanged(verb, thing)));
     if (
         !isWork &&
         !isLabelled(idea) &&

@@ -78,7 +78,11 @@ function asInstruction(idea: Idea): Phrase | null {
         : inGroup(verb, 'instructs') &&
           object !== null &&
           (verb.low === 'remove' || isOneOf(object, HANDHELD_KINDS, FIXED_KINDS));
-    const isTaught = hint === 'howto' || hasSteps(idea);
+    const isPrevention =
+        verb.low === 'stop' &&
+        isTag(at(main, 1), 'poss', 'noun', 'det') &&
+        main.slice(2).some((token) => token.verb?.form === 'ing');
+    const isTaught = isPrevention || hint === 'howto' || hasSteps(idea);
     if (isVerb(verb, 'ing'))
         return isTaught ||
             (isHandiwork &&

@@ -10,7 +10,7 @@ import { readNotice } from './notice';
 import { readQuestion } from './question';
 import { readReview } from './review';
 import { readRoutine } from './routine';
-import { readSituation } from './situation';
+import { readQuotation, readSituation } from './situation';
 import { readStatement } from './statement';
 import { readEvent, readPlot } from './story';
 import { readPitch, readThing } from './thing';
@@ -21,6 +21,7 @@ const RULES: FormRule[] = [
     readWhatIf,
     readComparison,
     readSituation,
+    readQuotation,
     readList,
     readNotice,
     readExperiment,

@@ -50,7 +50,10 @@ function questioned({ main }: Idea): NounPhrase | null {
 function labelled({ main, clause, hint, rest }: Idea): NounPhrase | null {
     const label = findCue(main, 'review');
     if (clause || isTag(first(main), 'wh', 'verb')) return null;
-    if (label) return besideLabel(main, label);
+    if (label)
+        return at(main, label.start).low === 'haul'
+            ? nounPhraseAt(main.slice(0, label.end))
+            : besideLabel(main, label);
     const isJudged =
         hint === 'review' || rest.some(({ tokens }) => hasCue(tokens, 'review', 'verdict'));
     return isJudged ? nounPhraseAt(main) : null;

@@ -1,4 +1,5 @@
 import type { Idea } from '../idea';
+import { roleSlots } from '../slots/role';
 import { shortAction } from '../slots/task';
 import { findThing, withArticle } from '../slots/thing';
 import { isCommand, isSpeakers, type Clause } from '../syntax/clause';
@@ -92,7 +93,9 @@ export function readRoutine(idea: Idea): Draft | null {
     const { main, clause, hint, opening } = idea;
     const opener = first(main);
     const noun = nounPhraseAt(main);
-    const isShared = main.some((token) => (token.cues.routine ?? 0) > 1);
+    const isShared = main.some(
+        (token) => (token.cues.routine ?? 0) > (token.tag === 'num' ? 0 : 1),
+    );
     const isStint =
         noun !== null &&
         isCue(noun.head, 'stint', 'routine') &&
@@ -107,6 +110,7 @@ export function readRoutine(idea: Idea): Draft | null {
     if (clause) return fromSchedule(idea, clause);
     if (!(isShared || isStint || isChore || hint === 'routine')) return null;
 
+    const job = idea.rest.length === 1 ? nounPhraseAt(idea.rest[0]?.tokens ?? []) : null;
     const action = sharedAction(idea);
     const task =
         isWord(first(action), 'come') ||
@@ -119,6 +123,11 @@ export function readRoutine(idea: Idea): Draft | null {
         thing: findThing(task),
         traits: ['me'],
         slots: {
+            ...roleSlots(
+                job?.kind === 'person' && !job.head.isPlural && !hasTag(job.determiner, 'poss')
+                    ? job
+                    : null,
+            ),
             topic: task.length > 0 ? undefined : opener.isFinite ? 'my day' : stintOf(idea),
         },
         listing: 'points',

@@ -1,6 +1,6 @@
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
-import { findThing } from '../slots/thing';
+import { findThing, lacksArticle } from '../slots/thing';
 import { actionOf, innerAction, isCommand, isSpeakers, readClause } from '../syntax/clause';
 import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
@@ -8,10 +8,13 @@ import {
     first,
     hasCue,
     hasTag,
+    hasWord,
     inGroup,
+    isCue,
     isTag,
     isVerb,
     isWord,
+    makeToken,
     skip,
     trim,
     type Phrase,
@@ -43,7 +46,7 @@ function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
             isWord(first(after), 'at', 'in', 'on') &&
             (actor.head.isPlural
                 ? actor.determiner.length === 0
-                : isWord(first(main), 'my', 'every')) &&
+                : isWord(first(main), 'my', 'every') || isCue(first(main), 'kin')) &&
             !hasTag(main, 'price');
         if (isPlaced && at(after, 1).tag === 'num' && first(after).low === 'at')
             return [...lex("it's"), ...after.slice(1)];
@@ -72,6 +75,29 @@ function splitTurn(scene: Phrase, subject: Phrase): [setup: Phrase, turn: Phrase
             return [setup, [...subject, ...after]];
     }
     return [scene, []];
+}
+
+/** A line with its speaker: "landlord: I can fix that myself". */
+export function readQuotation({ main, rest, lex }: Idea): Draft | null {
+    const speaker = nounPhraseAt(main);
+    const [line, ...others] = rest;
+    const isNamed = speaker?.end === main.length && isAnimate(speaker) && !speaker.head.isPlural;
+    if (!isNamed || line?.opener.low !== ':' || !hasWord(line.tokens, 'i', 'we', 'you'))
+        return null;
+    const said = [
+        ...lex(lacksArticle(speaker) ? 'the' : ''),
+        ...main,
+        ...lex('says'),
+        makeToken(`"${say(line.tokens)}"`, 'quote'),
+    ];
+    return {
+        form: 'situation',
+        slots: clauseSlots('setup', said),
+        premise: [...lex('when'), ...said],
+        cast: speaker,
+        rest: others,
+        isAsked: false,
+    };
 }
 
 export function readSituation(idea: Idea): Draft | null {

@@ -1,4 +1,3 @@
-import type { Trait } from '../../../brief';
 import type { Idea } from '../idea';
 import { shortAction, taskSlots } from '../slots/task';
 import { findThing } from '../slots/thing';
@@ -12,9 +11,11 @@ import {
     type Clause,
 } from '../syntax/clause';
 import { isAnimate, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
+import { traitsThatHold } from '../traits';
 import {
     at,
     first,
+    hasCue,
     hasTag,
     hasWord,
     inGroup,
@@ -28,6 +29,7 @@ import {
 } from '../words/token';
 import type { Draft } from './draft';
 import { speakersTask } from './story';
+import { isOnSale } from './thing';
 
 const LONGEST_TOPIC = 44;
 
@@ -80,7 +82,8 @@ function asTopic(phrase: Phrase): Phrase | undefined {
         : undefined;
 }
 
-function fromClause({ main, hint }: Idea): Draft | null {
+function fromClause(idea: Idea): Draft | null {
+    const { main, hint } = idea;
     const why = main
         .slice(0, 4)
         .findIndex(
@@ -96,10 +99,13 @@ function fromClause({ main, hint }: Idea): Draft | null {
         hint === 'advice' ||
         (isWord(first(clause.subject), 'you', 'everyone') &&
             hasWord(clause.predicate.slice(0, 3), 'should', "shouldn't", 'need', 'must'));
-    const traits: Trait[] = [
-        ...(why >= 0 ? (['why'] as const) : []),
-        ...(isAdvice ? (['advice'] as const) : []),
-    ];
+    const isTrade =
+        isWord(first(clause.subject), 'we', 'i') &&
+        isVerb(clause.finite, 'base') &&
+        (idea.rest.some(({ tokens }) => hasCue(tokens, 'terms')) ||
+            (first(clause.subject).low === 'we' &&
+                (isOnSale(idea) || ['fixes', 'cleans'].includes(clause.finite.meaning ?? ''))));
+    const traits = traitsThatHold({ why: why >= 0, advice: isAdvice, owner: isTrade });
     return {
         form: 'statement',
         traits,

@@ -22,7 +22,7 @@ import {
 } from '../words/token';
 import type { Draft } from './draft';
 
-function isOnSale({ opening, rest }: Idea): boolean {
+export function isOnSale({ opening, rest }: Idea): boolean {
     return (
         (isDated(opening) && hasTag(opening, 'num')) ||
         hasWord(opening, 'sale') ||
@@ -59,7 +59,10 @@ export function readPitch(idea: Idea): Draft | null {
     if (!clause) return null;
     const action = actionOf(clause.predicate);
     const isOurShop =
-        isWord(first(main), 'our') && clause.actor !== null && isOneOf(clause.actor, VENUE_KINDS);
+        isWord(first(main), 'our', 'my') &&
+        !hasWord(main, 'local', 'favorite', 'favourite') &&
+        clause.actor !== null &&
+        isOneOf(clause.actor, VENUE_KINDS);
     const sells =
         (isSpeakers(clause) || isOurShop) &&
         inGroup(first(action), 'offers') &&
@@ -70,7 +73,8 @@ export function readPitch(idea: Idea): Draft | null {
             hasCue(main, 'new') ||
             isWord(first(action), 'sell', 'offer')) &&
         (!isPast(clause) || hasCue(action.slice(0, 1), 'new'));
-    const isOwn = isWord(first(main), 'our') || (isWord(first(main), 'my') && isOnSale(idea));
+    const isOwn =
+        isWord(first(main), 'our') || (isWord(first(main), 'my', 'new') && isOnSale(idea));
     const isShown =
         (isOwn && !isPast(clause)) ||
         (isWord(first(main), 'this', 'these') &&

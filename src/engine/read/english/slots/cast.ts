@@ -19,6 +19,7 @@ import {
     until,
     type Phrase,
 } from '../words/token';
+import { canBeSubject } from '../words/verbOrNoun';
 import { inflect } from './task';
 
 export interface Casting {
@@ -74,8 +75,11 @@ function deedSlots({ predicate }: Clause): BriefSlots {
             token.tag === 'conj' &&
             !isTag(at(predicate, index + 1), 'verb', 'noun', 'adj') &&
             predicate.slice(index).some((word) => word.isFinite);
+        const leavesQuotation =
+            token.low === 'then' && predicate.slice(1, index).some((word) => canBeSubject(word));
         return (
             isNewClause ||
+            leavesQuotation ||
             token.tag === 'mark' ||
             (isWord(token, 'but', 'because', 'so', 'while') &&
                 token.tag !== 'adv' &&

@@ -87,6 +87,8 @@ export function headOf(noun: NounPhrase): Phrase {
 
 export function withArticle(words: string): string {
     const [word = ''] = words.split(/[ -]/);
+    // The library misses some words that start with a "you" sound.
+    if (/^(?:us[ei]|uk[eu])/i.test(word)) return `a ${words}`;
     // A long word in capitals is shouted, not spelt out.
     return `${indefinite(word.length > 4 ? word.toLowerCase() : word, { articleOnly: true, numbers: 'colloquial' })} ${words}`;
 }

@@ -132,7 +132,12 @@ export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
     };
 }
 
-export function nounPhrasesIn(phrase: Phrase): NounPhrase[] {
+/** Many rules ask about the same phrase. */
+const foundIn = new WeakMap<Phrase, readonly NounPhrase[]>();
+
+export function nounPhrasesIn(phrase: Phrase): readonly NounPhrase[] {
+    const known = foundIn.get(phrase);
+    if (known) return known;
     const found: NounPhrase[] = [];
     for (let index = 0; index < phrase.length; index++) {
         const noun = nounPhraseAt(phrase, index);
@@ -140,6 +145,7 @@ export function nounPhrasesIn(phrase: Phrase): NounPhrase[] {
         found.push(noun);
         index = noun.end - 1;
     }
+    foundIn.set(phrase, found);
     return found;
 }
 

@@ -1,8 +1,11 @@
 import {
     at,
     first,
+    hasCue,
     hasTag,
+    hasWord,
     isCue,
+    isNegative,
     isTag,
     isVerb,
     isWord,
@@ -51,6 +54,12 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
     )
         return true;
     if (isWord(first(part.tokens), 'who', 'which', 'because')) return true;
+    const isCorrection =
+        isFirst &&
+        opener.tag === 'pron' &&
+        first(part.tokens).low === opener.low &&
+        earlier.tokens.some(isNegative);
+    if (isCorrection && earlier.tokens.length + part.tokens.length <= 14) return true;
     const isAdjectives =
         last(earlier.tokens).tag === 'adj' &&
         !hasTag(earlier.tokens.slice(-2), 'noun', 'be', 'verb', 'adv', 'pron');
@@ -67,6 +76,29 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
         !hasTag(earlier.tokens, 'mark') &&
         (isCommand(part.tokens) || part.closer.low === '?' || readClause(part.tokens) !== null)
     );
+}
+
+function isListEntry({ tokens, opener }: Part): boolean {
+    return (
+        opener.low === ',' &&
+        tokens.length <= 5 &&
+        tokens.every((token) => isTag(token, 'noun', 'adj', 'conj', 'det'))
+    );
+}
+
+/** Where the list that a part ends began: "with a brush, a comb and a case". Otherwise -1. */
+function findListStart(part: Part, parts: Part[]): number {
+    if (!isListEntry(part) || !hasTag(part.tokens, 'conj') || hasWord(part.tokens, 'but'))
+        return -1;
+    const start = parts.findLastIndex((earlier) => !isListEntry(earlier));
+    const lead = parts[start]?.tokens ?? [];
+    const isListed =
+        hasWord(lead.slice(-4), 'with', 'of', 'includes') ||
+        (start > 0 && hasWord(lead.slice(-3), 'in')) ||
+        hasTag(lead.slice(-3, -1), 'verb');
+    return isListed && isTag(last(lead), 'noun', 'adj') && !hasCue(lead, 'stint', 'routine')
+        ? start
+        : -1;
 }
 
 export function joinParts(earlier: Part, later: Part): Part {
@@ -102,6 +134,11 @@ export function splitParts(phrase: Phrase): Part[] {
         };
         start = index + 1;
         if (part.tokens.length === 0) continue;
+        const listStart = findListStart(part, parts);
+        if (listStart >= 0) {
+            parts.push([...parts.splice(listStart), part].reduce(joinParts));
+            continue;
+        }
         const earlier = parts.at(-1);
         if (earlier && belongsTo(part, earlier, parts.length === 1))
             parts.splice(-1, 1, joinParts(earlier, part));

@@ -103,7 +103,7 @@ export function createLookUp(
         return { classes: '', singular, isPlural };
     }
 
-    return function lookUp(word): Word {
+    function lookUp(word: string): Word {
         if (closed.has(word)) {
             return {
                 classes: '',
@@ -126,5 +126,13 @@ export function createLookUp(
             verb,
             sense: senses.get(word) ?? senseOf(singular ?? word),
         };
+    }
+
+    // Only words with a class are kept, so the cache cannot grow with gibberish.
+    const cache = new Map<string, Word>();
+    return (word) => {
+        const found = cache.get(word) ?? lookUp(word);
+        if (found.classes || found.closed) cache.set(word, found);
+        return found;
     };
 }

@@ -55,6 +55,14 @@ export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
                 for (const member of tokens.slice(start, end)) member.isInCompound = true;
             }
         }
+        const before = at(tokens, start - 1);
+        if (isCue(token, 'model') && before.isName && before.sense?.kind === 'gadget')
+            Object.assign(token, {
+                text: capitalise(token.text),
+                isName: true,
+                sense: before.sense,
+                isPlural: before.isPlural,
+            });
         if (isCue(token, 'pluralOnly')) token.isPlural = true;
         else if (isCue(token, 'mass') && token.singular === token.low) token.isPlural = false;
         const base = token.verb?.base;

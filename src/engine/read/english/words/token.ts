@@ -166,9 +166,9 @@ export function trim(phrase: Phrase): Phrase {
 }
 
 export function say(phrase: Phrase): string {
-    return phrase
-        .map((token, index) => (index === 0 || token.isGlued ? token.text : ` ${token.text}`))
-        .join('');
+    let text = '';
+    for (const token of phrase) text += text && !token.isGlued ? ` ${token.text}` : token.text;
+    return text;
 }
 
 export function capitalise(text: string): string {

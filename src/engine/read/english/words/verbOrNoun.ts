@@ -347,6 +347,7 @@ function isGerund(position: Position): boolean {
         return !isTag(next, 'edge', 'mark', 'be') && !isWord(next, 'vs', 'of', 'or');
     return wordsAhead(position).some(
         (word) =>
+            /[^s]s$/.test(word.low) ||
             word.isPlural ||
             word.isName ||
             isCue(word, 'mass') ||

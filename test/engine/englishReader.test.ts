@@ -1,0 +1,311 @@
+import fc from 'fast-check';
+
+import { lexicon } from '@/content/en/lexicon';
+import { BRIEF_SLOTS } from '@/engine/brief';
+import { createEnglishReader } from '@/engine/read/english';
+
+const kits = Object.entries({
+    fruit: ['apple', 'pear'],
+    gadgets: ['gadget'],
+    baking: ['baking', 'scone'],
+    dogs: ['dog', 'puppy'],
+    yoga: ['yoga'],
+    cleaning: ['drain'],
+    dance: ['tango'],
+}).map(([id, words]) => ({ id, words }));
+const read = createEnglishReader(lexicon, kits);
+
+const EXAMPLES = [
+    [
+        'waxed canvas aprons, two pockets, $48',
+        'thing',
+        {
+            thing: 'waxed canvas aprons',
+            'thing.this': 'these waxed canvas aprons',
+            'thing.short': 'the aprons',
+        },
+    ],
+    [
+        'our gutter cleaning service, from $60',
+        'service',
+        { 'thing.the': 'our gutter cleaning service', 'thing.you': 'your service' },
+    ],
+    [
+        'my rabbit chews my charger',
+        'statement',
+        {
+            cast: 'my rabbit',
+            'cast.you': 'your rabbit',
+            deed: 'chews my charger',
+            'deed.base': 'chew my charger',
+            'deed.ing': 'chewing my charger',
+        },
+    ],
+    [
+        'why i sold my motorbike',
+        'statement',
+        { claim: 'I sold my motorbike', task: 'sell my motorbike' },
+    ],
+    ['dropped my passport in a lake', 'event', { claim: 'I dropped my passport in a lake' }],
+    [
+        'sailor finds a letter in his coat',
+        'plot',
+        { setup: 'a sailor finds a letter in his coat', cast: 'the sailor' },
+    ],
+    [
+        'when you hold the door and they start running',
+        'situation',
+        { setup: 'you hold the door', turn: 'they start running' },
+    ],
+    [
+        'me hiding from my emails',
+        'situation',
+        { setup: "I'm hiding from my emails", 'setup.you': "you're hiding from your emails" },
+    ],
+    [
+        'what if pigeons had jobs',
+        'whatif',
+        { claim: 'pigeons had jobs', premise: 'what if pigeons had jobs?' },
+    ],
+    [
+        'why does bread go stale',
+        'question',
+        { question: 'why does bread go stale', topic: 'bread' },
+    ],
+    [
+        'how do i descale my kettle',
+        'howto',
+        {
+            task: 'descale my kettle',
+            'task.ing': 'descaling my kettle',
+            'task.you': 'descale your kettle',
+        },
+    ],
+    ['how to open a jar with a spoon', 'howto', { tool: 'a spoon' }],
+    [
+        'six camping mistakes',
+        'list',
+        { list: 'camping mistakes', unit: 'mistake', units: 'mistakes' },
+    ],
+    ['$4 mascara vs $40 mascara', 'comparison', { a: 'the $4 mascara', b: 'the $40 mascara' }],
+    [
+        'is the new noodle bar worth the queue?',
+        'review',
+        { 'thing.the': 'the noodle bar', location: 'Noodle bar' },
+    ],
+    [
+        'I swam every morning for six weeks',
+        'experiment',
+        { task: 'swim every morning', span: 'six weeks' },
+    ],
+    [
+        'converting our attic into an office',
+        'change',
+        { 'thing.the': 'our attic', goal: 'an office' },
+    ],
+    ['a day as an electrician', 'routine', { role: 'electrician', 'role.a': 'an electrician' }],
+    ['now hiring: evening cook, apply by June 9', 'notice', { 'role.a': 'an evening cook' }],
+];
+
+const ALWAYS = {
+    thing: ['thing', 'topic'],
+    service: ['thing', 'topic'],
+    event: ['claim'],
+    plot: ['claim', 'setup'],
+    situation: ['setup'],
+    whatif: ['claim'],
+    question: ['question'],
+    howto: ['task', 'topic'],
+    list: ['list', 'unit', 'units'],
+    comparison: ['a', 'b', 'topic'],
+    review: ['thing', 'topic'],
+    experiment: ['task', 'topic'],
+    change: ['thing', 'topic'],
+    routine: ['topic'],
+};
+
+describe('forms', () => {
+    test.each(EXAMPLES)('%s', (idea, form, slots) => {
+        expect(read(idea)).toMatchObject({ form, slots });
+    });
+
+    test.each(EXAMPLES)('%s reads the same in capitals and Title Case', (idea) => {
+        const brief = read(idea);
+        expect(read(idea.toUpperCase())).toEqual(brief);
+        expect(read(idea.replace(/(^| )[a-z]/g, (start) => start.toUpperCase()))).toEqual(brief);
+    });
+
+    test.each(['mein Hund frisst meine Socken', '周末去爬山', 'qwfp zxcv'])(
+        '%s is only shown',
+        (idea) => {
+            expect(read(idea)).toMatchObject({ form: 'unknown', kit: null });
+            expect(read(idea).slots).toEqual({ title: idea });
+        },
+    );
+});
+
+describe('what frames an idea', () => {
+    test.each([
+        ['could you make a short video about our candle workshop?', 'Our candle workshop'],
+        ['POV: the kettle is slower than you lol', 'The kettle is slower than you'],
+        ['TIFU by microwaving a fork', 'I messed up by microwaving a fork'],
+        ['hwo to clean a matress', 'How to clean a mattress'],
+        ['my ipad survived lisbon', 'My iPad survived Lisbon'],
+        ['I carried ten litres of paint', 'I carried ten litres of paint'],
+    ])('%s', (idea, title) => {
+        expect(read(idea).slots.title).toBe(title);
+    });
+
+    test('a direction is kept apart from what is said', () => {
+        const { slots, facts } = read(
+            'my uncle gives terrible directions, and end with me in a field',
+        );
+        expect(slots).toMatchObject({
+            premise: 'my uncle gives terrible directions',
+            ending: 'you in a field',
+        });
+        expect(facts).toEqual([]);
+    });
+});
+
+describe('facts and items', () => {
+    test("a shop's brief keeps every value and qualifier", () => {
+        const brief = read(
+            'new cheese scone at Mill House, from £2.80, baked at 7am, Fridays only',
+        );
+        expect(brief.facts).toEqual([
+            { kind: 'price', text: 'from £2.80' },
+            { kind: 'detail', text: 'baked at 7am' },
+            { kind: 'terms', text: 'Fridays only' },
+        ]);
+        expect(brief.slots).toMatchObject({
+            thing: 'cheese scone',
+            venue: 'Mill House',
+            'place.at': 'at Mill House',
+        });
+        expect(brief.traits).toEqual(expect.arrayContaining(['new', 'owner']));
+        expect(brief.keywords).toEqual(['cheese scone', 'Mill House', 'scone']);
+    });
+
+    test('a drawback stays a drawback', () => {
+        expect(read('rooftop cafe, great view but no shade').facts).toEqual([
+            { kind: 'detail', text: 'great view' },
+            { kind: 'drawback', text: 'no shade' },
+        ]);
+    });
+
+    test('a price in the main phrase is a fact, and money saved is not', () => {
+        expect(read('hallway makeover for under $80').facts).toEqual([
+            { kind: 'price', text: 'under $80' },
+        ]);
+        expect(read('how to save $500').facts).toEqual([]);
+    });
+
+    test('steps keep their order, and a list inside a step stays in it', () => {
+        const brief = read('flapjacks: melt butter, sugar and syrup, stir in oats, then bake');
+        expect(brief.items.map((item) => item.said)).toEqual([
+            'melt butter, sugar and syrup',
+            'stir in oats',
+            'bake',
+        ]);
+        expect(brief.traits).toContain('steps');
+    });
+
+    test('the happenings of a story are whole clauses', () => {
+        expect(
+            read('I missed my train, hired a bike, rode into a hedge').items.map(
+                (item) => item.shown,
+            ),
+        ).toEqual(['you missed your train', 'you hired a bike', 'you rode into a hedge']);
+    });
+});
+
+describe('twists', () => {
+    test.each([
+        ['my dad sneaks out every night, turns out he teaches tango', 'he teaches tango'],
+        [
+            'the quiet librarian is actually a tango champion',
+            'the quiet librarian is a tango champion',
+        ],
+        ['I thought my sister was ill but she was learning tango', 'she was learning tango'],
+        ['I opened the garage only to find a tango class', 'there was a tango class'],
+    ])('%s', (idea, twist) => {
+        const {
+            slots: { twist: found, 'twist.you': _, ...slots },
+            ...brief
+        } = read(idea);
+        expect(found).toBe(twist);
+        expect(JSON.stringify([slots, brief])).not.toMatch(/tango|dance/);
+    });
+});
+
+describe('staying true', () => {
+    test('a denied action is no task and has no meaning', () => {
+        for (const idea of ["don't fix your own boiler", 'I never clean my oven']) {
+            expect(read(idea).slots.task).toBeUndefined();
+            expect(read(idea).meaning).toBeNull();
+        }
+        expect(read("my puppy won't eat his dinner").slots['deed.ing']).toBe(
+            'not eating his dinner',
+        );
+    });
+
+    test.each([
+        ['used bike', 'a used bike'],
+        ['oak stool', 'an oak stool'],
+        ['wild honey', 'wild honey'],
+        ['the tallest sunflower', 'the tallest sunflower'],
+    ])('%s takes the right article', (idea, phrase) => {
+        expect(read(idea).slots['thing.a']).toBe(phrase);
+    });
+
+    test('only a living thing is mourned', () => {
+        expect(read('my hamster died on Sunday').traits).toContain('sensitive');
+        expect(read('my laptop died on Sunday').traits).not.toContain('sensitive');
+    });
+
+    test('props are what could be carried to a shoot', () => {
+        const { props } = read(
+            'You sit in the kitchen with your dog and a laptop. The wifi drops, so you hide behind a mug.',
+        );
+        expect(props).toEqual([
+            { name: 'Laptop', word: 'laptop' },
+            { name: 'Mug', word: 'mug' },
+        ]);
+    });
+
+    test.each([
+        ['my dog interrupts my yoga', 'yoga'],
+        ['apple watch for swimmers', 'gadgets'],
+        ['clear a drain with baking soda', 'cleaning'],
+        ['thoughts on jury duty', null],
+    ])('%s leads to the kit %s', (idea, kit) => {
+        expect(read(idea).kit).toBe(kit);
+    });
+});
+
+test('any mix of words gives a brief that keeps the contract', () => {
+    const word = fc.constantFrom(
+        ...EXAMPLES.flatMap(([idea]) => idea.split(' ')),
+        ...'.,:("|'.split(''),
+        'constructor',
+    );
+    const text = fc.oneof(
+        fc.array(word, { minLength: 1, maxLength: 14 }).map((words) => words.join(' ')),
+        fc.string({ unit: 'grapheme', minLength: 1 }).filter((typed) => typed.trim() !== ''),
+    );
+    fc.assert(
+        fc.property(text, (idea) => {
+            const { form, slots } = read(idea);
+            const dotted = BRIEF_SLOTS.filter((name) => name.split('.')[0] in slots);
+            const promised = [
+                'title',
+                ...(form === 'unknown' ? [] : ['premise']),
+                ...(ALWAYS[form] ?? []),
+                ...dotted,
+            ];
+            expect(promised.filter((name) => !slots[name])).toEqual([]);
+        }),
+        { seed: 1, numRuns: 2000 },
+    );
+});
