@@ -87,7 +87,7 @@ const EXAMPLES = [
         'list',
         { list: 'camping mistakes', unit: 'mistake', units: 'mistakes' },
     ],
-    ['$4 mascara vs $40 mascara', 'comparison', { a: 'the $4 mascara', b: 'the $40 mascara' }],
+    ['$4 umbrella vs $40 umbrella', 'comparison', { a: 'the $4 umbrella', b: 'the $40 umbrella' }],
     [
         'is the new noodle bar worth the queue?',
         'review',

@@ -6,7 +6,7 @@ import {
     at,
     findCue,
     first,
-    hasCue,
+    hasTag,
     isTag,
     isVerb,
     isWord,
@@ -52,6 +52,12 @@ function splitEnding(tokens: Phrase): { told: Phrase; ending: Phrase } {
     };
 }
 
+/** "Keep it light" asks for what the style option already decides. */
+function isToneNote(phrase: Phrase): boolean {
+    const cue = findCue(phrase, 'direction');
+    return cue !== null && cue.start <= 1 && !hasTag(phrase.slice(cue.end), 'noun', 'num', 'price');
+}
+
 /** Diary style leaves out the speaker: "built a desk for my son". */
 function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     const words = skip(tokens, (token) => token.tag === 'adv');
@@ -79,7 +85,7 @@ export function takeApart(tokens: Phrase, hint: Hint, lex: Lex): Idea {
     const { opening, twist } = splitTwist(told, lex);
     const [lead, ...others] = splitParts(opening).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
-    const rest = others.filter((part) => !hasCue(part.tokens.slice(0, 2), 'direction'));
+    const rest = others.filter((part) => !isToneNote(part.tokens));
     return {
         hint,
         main,

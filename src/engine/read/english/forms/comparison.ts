@@ -26,7 +26,9 @@ function isMoment(side: Phrase): boolean {
     const isCounted = side.some(
         (token, index) => isCue(token, 'unit') && at(side, index + 1).tag === 'num',
     );
-    return isCounted || isWord(last(side), 'later', 'now', 'today', 'after');
+    const isAge =
+        isWord(first(side), 'at', 'in') && side.length === 2 && /^\d+$/.test(last(side).low);
+    return isCounted || isAge || isWord(last(side), 'later', 'now', 'today', 'after');
 }
 
 export function isThenAndNow(phrase: Phrase): boolean {

@@ -77,7 +77,9 @@ function asInstruction(idea: Idea): Phrase | null {
         ? object !== null
         : inGroup(verb, 'instructs') &&
           object !== null &&
-          (verb.low === 'remove' || isOneOf(object, HANDHELD_KINDS, FIXED_KINDS));
+          (verb.low === 'remove' ||
+              (verb.low === 'get' && hasWord(main, 'off', 'out', 'rid')) ||
+              isOneOf(object, HANDHELD_KINDS, FIXED_KINDS));
     const isPrevention =
         verb.low === 'stop' &&
         isTag(at(main, 1), 'poss', 'noun', 'det') &&

@@ -1,5 +1,6 @@
 import type { Trait } from '../../../brief';
 import type { Idea } from '../idea';
+import { asTopic } from '../slots/clauses';
 import { withoutLeadIn } from '../syntax/clause';
 import {
     isAnimate,
@@ -153,11 +154,12 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
                   (isAnimate(noun) && noun.kind === 'person' ? 'list:types' : 'list:picks')),
         ],
         task: about.task,
-        topic:
-            about.topic ??
-            (canStandAlone && !about.task
-                ? skip(named, (token) => isCue(token, 'superlative', 'praise'))
-                : undefined),
+        topic: about.task
+            ? undefined
+            : (about.topic ??
+              (canStandAlone
+                  ? skip(named, (token) => isCue(token, 'superlative', 'praise'))
+                  : asTopic(whole))),
         listing: 'points',
         count,
     };

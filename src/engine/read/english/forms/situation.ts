@@ -15,6 +15,7 @@ import {
     isVerb,
     isWord,
     makeToken,
+    say,
     skip,
     trim,
     type Phrase,
@@ -37,6 +38,8 @@ function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
         isVerb(first(skip(phrase, (token) => token.tag === 'adv')), 'ing');
     if (isWord(first(main), 'me') && isDoing(main.slice(1)))
         return [...lex("I'm"), ...main.slice(1)];
+    if (isWord(first(main), 'me') && at(main, 1).tag === 'prep' && !clause)
+        return [...lex('this is'), ...main];
     const actor = clause ? null : nounPhraseAt(main);
     if (actor && isAnimate(actor)) {
         const after = main.slice(actor.end);
@@ -84,11 +87,12 @@ export function readQuotation({ main, rest, lex }: Idea): Draft | null {
     const isNamed = speaker?.end === main.length && isAnimate(speaker) && !speaker.head.isPlural;
     if (!isNamed || line?.opener.low !== ':' || !hasWord(line.tokens, 'i', 'we', 'you'))
         return null;
+    const words = say(line.tokens);
     const said = [
         ...lex(lacksArticle(speaker) ? 'the' : ''),
         ...main,
         ...lex('says'),
-        makeToken(`"${say(line.tokens)}"`, 'quote'),
+        makeToken(`"${words}"`, 'quote'),
     ];
     return {
         form: 'situation',

@@ -1,4 +1,5 @@
 import type { Idea } from '../idea';
+import { asTopic } from '../slots/clauses';
 import { shortAction, taskSlots } from '../slots/task';
 import { findThing } from '../slots/thing';
 import {
@@ -30,8 +31,6 @@ import {
 import type { Draft } from './draft';
 import { speakersTask } from './story';
 import { isOnSale } from './thing';
-
-const LONGEST_TOPIC = 44;
 
 /** The activity in "stop ironing jeans" or "don't iron jeans", which is talked about, not done. */
 function activityOf(predicate: Phrase): string | undefined {
@@ -74,12 +73,6 @@ function topicOfClause({ subject, actor, predicate }: Clause): string | undefine
     if (about > 0 && at(predicate, about + 1).tag !== 'to')
         return say(asTopic(predicate.slice(about + 1)) ?? []);
     return isWord(first(subject), 'i', 'we', 'you') ? activityOf(predicate) : undefined;
-}
-
-function asTopic(phrase: Phrase): Phrase | undefined {
-    return say(phrase).length <= LONGEST_TOPIC && !isTag(first(phrase), 'pron', 'num', 'price')
-        ? phrase
-        : undefined;
 }
 
 function fromClause(idea: Idea): Draft | null {

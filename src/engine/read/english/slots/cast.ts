@@ -2,6 +2,7 @@ import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots, type Trait } from '../../
 import { fromMainVerb, isSpeakers, type Clause } from '../syntax/clause';
 import { isAnimate, isOneOf, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
+import { canBeSubject } from '../tagging/position';
 import {
     at,
     capitalise,
@@ -19,7 +20,6 @@ import {
     until,
     type Phrase,
 } from '../words/token';
-import { canBeSubject } from '../words/verbOrNoun';
 import { inflect } from './task';
 
 export interface Casting {
@@ -104,6 +104,17 @@ function deedSlots({ predicate }: Clause): BriefSlots {
     const isSupposed = helpers.some((token) => token.tag === 'modal' && !isNegative(token));
     if (!first(action).verb || isPassive || isSupposed || say(deed).length > LONGEST_DEED)
         return {};
+    if (
+        first(action).low === 'stop' &&
+        helpers.some(isNegative) &&
+        at(action, 1).verb?.form === 'ing'
+    ) {
+        return {
+            deed: say(deed),
+            'deed.base': say(inflect(action.slice(1), 'base')),
+            'deed.ing': say(action.slice(1)),
+        };
+    }
     const manner = helpers.flatMap((token) =>
         token.tag === 'adv' ? [token.text] : isNegative(token) ? ['not'] : [],
     );

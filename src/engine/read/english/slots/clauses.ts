@@ -1,6 +1,6 @@
 import type { BriefSlots } from '../../../brief';
 import { sayToCreator } from '../syntax/secondPerson';
-import { say, type Phrase } from '../words/token';
+import { first, isTag, say, type Phrase } from '../words/token';
 
 /** A slot that holds the user's words whole, with its `.you` form. */
 export function clauseSlots(
@@ -11,4 +11,13 @@ export function clauseSlots(
     return phrase.length === 0
         ? {}
         : { [name]: say(phrase) + mark, [`${name}.you`]: sayToCreator(phrase) + mark };
+}
+
+const LONGEST_TOPIC = 44;
+
+/** The phrase, if "let's talk about…" can be said of it. */
+export function asTopic(phrase: Phrase): Phrase | undefined {
+    return say(phrase).length <= LONGEST_TOPIC && !isTag(first(phrase), 'pron', 'num', 'price')
+        ? phrase
+        : undefined;
 }

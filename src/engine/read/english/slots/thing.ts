@@ -20,6 +20,7 @@ import {
     isWord,
     last,
     say,
+    skip,
     type Phrase,
     type Token,
 } from '../words/token';
@@ -94,7 +95,8 @@ export function withArticle(words: string): string {
 }
 
 export function thingSlots(noun: NounPhrase): BriefSlots {
-    const { determiner, head } = noun;
+    const { head } = noun;
+    const determiner = skip(noun.determiner, (token) => isWord(token, 'all', 'both'));
     const label = labelOf(noun);
     const [thing, short] = [say(label), say(headOf(noun))];
     const isCountable = hasWord(determiner, 'a', 'an') || !isMass(noun);

@@ -1,3 +1,4 @@
+import { canBeSubject } from '../tagging/position';
 import {
     at,
     first,
@@ -11,7 +12,6 @@ import {
     type Phrase,
     type Token,
 } from '../words/token';
-import { canBeSubject } from '../words/verbOrNoun';
 import { nounPhraseAt, type NounPhrase } from './nounPhrase';
 
 /** A subject and what is said of it. */
@@ -85,7 +85,23 @@ export function readClause(phrase: Phrase): Clause | null {
     const verbIndex = findOwnVerb(words, actor?.end ?? 1);
     if (verbIndex < 0) return null;
     let split = verbIndex;
-    while (at(words, split - 1).tag === 'adv') split--;
+    while (
+        at(words, split - 1).tag === 'adv' &&
+        !isWord(at(words, split - 1), 'upstairs', 'downstairs', 'here', 'else', 'abroad', 'alone')
+    )
+        split--;
+    // In "tidying before the guests come", the only verb is the time clause's.
+    if (
+        at(words, verbIndex).tag === 'verb' &&
+        words
+            .slice(1, split)
+            .some(
+                (token, index) =>
+                    isWord(token, 'before', 'after', 'until', 'since', 'like') &&
+                    isTag(at(words, index + 2), 'det', 'poss'),
+            )
+    )
+        return null;
     return {
         subject: words.slice(0, split),
         actor,

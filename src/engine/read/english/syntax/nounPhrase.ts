@@ -97,7 +97,11 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
 
 /** The noun phrase that starts at a token, without any modifiers after its head. */
 export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
-    let coreStart = start;
+    const isSomeones =
+        at(phrase, start).tag === 'pron' &&
+        at(phrase, start + 1).low === "'s" &&
+        at(phrase, start + 1).tag === 'poss';
+    let coreStart = isSomeones ? start + 1 : start;
     while (coreStart < start + MOST_DETERMINERS && isTag(at(phrase, coreStart), 'det', 'poss'))
         coreStart++;
     let end = coreStart;

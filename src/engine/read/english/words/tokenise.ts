@@ -1,7 +1,7 @@
+import { tagTokens } from '../tagging/tagger';
 import { settleCase } from './casing';
 import type { Dictionary } from './dictionary';
 import { markPhrases } from './phrases';
-import { tagTokens } from './tagger';
 import { makeToken, type Phrase, type Token, type Word } from './token';
 
 const QUOTATION = /["“][^"“”]{1,120}["”]|(?<!\S)['‘][^'‘’]{2,80}['’](?!\p{L})/u;

@@ -1,70 +1,23 @@
-import { at, inGroup, isCue, isTag, isWord, until, type Phrase, type Token } from './token';
-
-/** A word that could be a verb. Tokens after it have only their dictionary tags so far. */
-export interface Position {
-    tokens: Phrase;
-    index: number;
-    token: Token;
-    /** The nearest token before it that is not an adverb. */
-    before: Token;
-    next: Token;
-    /** The verb that this clause already has. */
-    clauseVerb: Token | null;
-    /** The latest verb of any clause. */
-    lastVerb: Token | null;
-}
-
-const LOOK_AHEAD = 8;
-
-export function canBeSubject(token: Token): boolean {
-    return token.tag === 'pron' && !/^(?:me|him|us|them|mine)$|sel(?:f|ves)$/.test(token.low);
-}
-
-export function looksNominal(token: Token): boolean {
-    return (
-        token.tag === 'noun' &&
-        (token.classes === '' || (/[na]/.test(token.classes) && !token.classes.startsWith('r')))
-    );
-}
-
-function objectFollows({ next, tokens, index }: Position): boolean {
-    if (next.tag === 'pron') {
-        const afterNext = at(tokens, index + 2);
-        const startsClause = isTag(afterNext, 'modal', 'be') || afterNext.classes.startsWith('v');
-        return (
-            !isWord(next, 'i', 'we', 'he', 'she', 'they') && !(canBeSubject(next) && startsClause)
-        );
-    }
-    return isTag(next, 'det', 'poss', 'quote');
-}
-
-function isMostlyVerb(token: Token): boolean {
-    return token.classes.startsWith('v') && !token.sense?.isListed;
-}
-
-function followsAdverb({ tokens, index }: Position): boolean {
-    return at(tokens, index - 1).tag === 'adv';
-}
+import { at, inGroup, isCue, isTag, isWord, type Token } from '../words/token';
+import {
+    canBeSubject,
+    followsAdverb,
+    isMostlyVerb,
+    LOOK_AHEAD,
+    looksNominal,
+    modifiesLabel,
+    objectFollows,
+    openerBefore,
+    startBefore,
+    wordsAhead,
+    type Position,
+} from './position';
 
 function opensClause({ before }: Position): boolean {
     return isTag(before, 'edge', 'mark', 'sub') || isWord(before, 'then');
 }
 
-function wordsAhead({ tokens, index }: Position): Phrase {
-    return until(tokens.slice(index + 1, index + LOOK_AHEAD), (token) => token.tag !== 'noun');
-}
-
-/** As in "packing tips" or "paint review", where the last word names the kind of video. */
-function modifiesLabel(position: Position): boolean {
-    return wordsAhead(position).some(
-        (word) =>
-            isCue(word, 'tips', 'mistakes', 'howto', 'review', 'change', 'routine') ||
-            word.sense?.kind === 'class' ||
-            isWord(word, 'service', 'services', 'business'),
-    );
-}
-
-function isCommand(position: Position): boolean {
+function opensCommand(position: Position): boolean {
     const { token, next, tokens, index, lastVerb } = position;
     if (objectFollows(position) || isWord(token, 'stop', 'quit') || !/[na]/.test(token.classes))
         return true;
@@ -109,22 +62,6 @@ function isInfinitive(position: Position): boolean {
         isMostlyVerb(token) ||
         (inGroup(token, 'instructs') && looksNominal(next))
     );
-}
-
-/** Where the noun phrase that ends just before this position starts. */
-function startBefore({ tokens, index }: Position): number {
-    let start = index - 1;
-    while (
-        index - start < LOOK_AHEAD &&
-        isTag(at(tokens, start), 'noun', 'adj', 'adv', 'price') &&
-        isTag(at(tokens, start - 1), 'noun', 'adj', 'det', 'poss', 'num', 'price')
-    )
-        start--;
-    return start;
-}
-
-export function openerBefore(position: Position): Token {
-    return at(position.tokens, startBefore(position));
 }
 
 function agreesWith(subject: Token, { token, tokens, index }: Position): boolean {
@@ -190,6 +127,11 @@ function isPresentAfterNoun(position: Position): boolean {
             )
     )
         return true;
+    if (
+        isWord(next, 'more', 'less', 'better', 'most') &&
+        at(position.tokens, position.index + 2).low === 'than'
+    )
+        return true;
     if (token.verb?.base === 'cost' && !isTag(next, 'edge', 'mark', 'prep')) return true;
     const isActor = before.sense?.cast !== undefined;
     if (isTag(next, 'edge', 'mark'))
@@ -222,7 +164,8 @@ function completesQuestion({ before, clauseVerb, token, next, tokens }: Position
     );
 }
 
-function isPresent(position: Position): boolean {
+/** Whether a word such as "plant" or "orders" is a verb where it stands. */
+export function isPresentVerb(position: Position): boolean {
     const { token, before, next, lastVerb, clauseVerb } = position;
     const isBase = token.verb?.form === 'base';
     if (before.tag === 'to') return isBase && isInfinitive(position);
@@ -260,7 +203,7 @@ function isPresent(position: Position): boolean {
         return false;
     if (opensClause(position))
         return isBase
-            ? isCommand(position)
+            ? opensCommand(position)
             : objectFollows(position) ||
                   (isMostlyVerb(token) && position.index > 0 && !isTag(next, 'edge', 'mark', 'be'));
     if (before.tag === 'conj') {
@@ -282,83 +225,4 @@ function isPresent(position: Position): boolean {
     )
         return true;
     return !/[na]/.test(token.classes) && !isTag(before, 'det', 'poss');
-}
-
-function isPast(position: Position): boolean {
-    const { token, before, next, clauseVerb } = position;
-    if (isTag(before, 'det', 'poss', 'prep', 'to', 'num', 'price')) return false;
-    if (
-        before.tag === 'be' &&
-        isWord(token, 'tired', 'bored', 'scared', 'excited', 'broke', 'stuck', 'done')
-    )
-        return false;
-    if (objectFollows(position) || isTag(before, 'be', 'modal') || before.verb?.base === 'have')
-        return before.tag !== 'verb' || !looksNominal(next) || !token.classes.includes('a');
-    if (before.tag === 'adj') return false;
-    if (isTag(before, 'pron', 'wh')) return !isWord(before, 'why', 'how', 'when');
-    if (before.tag === 'conj' && position.lastVerb?.verb?.mayBePast) return true;
-    if (before.tag === 'noun' && !clauseVerb) {
-        const hasOwner = openerBefore(position).tag === 'poss';
-        if (
-            before.sense?.cast ||
-            inGroup(token, 'chains') ||
-            (hasOwner && !token.classes.includes('a'))
-        )
-            return true;
-    }
-    return !looksNominal(next) || (inGroup(token, 'chains') && next.verb?.form === 'ing');
-}
-
-function isGerund(position: Position): boolean {
-    const { token, before, next } = position;
-    if (
-        token.classes === 'a' &&
-        !objectFollows(position) &&
-        (before.tag === 'be' || looksNominal(next)) &&
-        !token.meaning &&
-        token.verb?.groups.length === 0
-    )
-        return false;
-    if (isCue(token, 'time') || isTag(before, 'det', 'poss', 'num', 'price')) return false;
-    if (objectFollows(position) || isTag(next, 'particle', 'to')) return true;
-    const isThing =
-        token.sense?.isListed === true && !token.meaning && token.sense.kind !== 'skill';
-    if (isTag(before, 'be', 'pron') || (before.tag === 'verb' && inGroup(before, 'chains')))
-        return true;
-    if (before.tag === 'adj' || isThing || modifiesLabel(position)) return false;
-    if (before.tag === 'noun') {
-        const isDefinite = isTag(openerBefore(position), 'det', 'poss');
-        if (before.sense?.cast) return isDefinite || !isTag(next, 'edge', 'mark');
-        return (
-            before.isPlural ||
-            isWord(token, 'using', 'starting', 'including', 'featuring', 'selling') ||
-            (isDefinite
-                ? !token.sense?.isListed && !looksNominal(next)
-                : !token.classes.includes('n') && next.tag === 'prep')
-        );
-    }
-    if (
-        looksNominal(next) &&
-        (inGroup(token, 'wantsTo') || inGroup(token, 'reviews') || token.meaning === 'quits')
-    )
-        return true;
-    if (before.tag === 'verb') return false;
-    if (!looksNominal(next))
-        return !isTag(next, 'edge', 'mark', 'be') && !isWord(next, 'vs', 'of', 'or');
-    return wordsAhead(position).some(
-        (word) =>
-            /[^s]s$/.test(word.low) ||
-            word.isPlural ||
-            word.isName ||
-            isCue(word, 'mass') ||
-            /^[ar]/.test(word.classes) ||
-            word.low === 'home',
-    );
-}
-
-export function readsAsVerb(position: Position): boolean {
-    const form = position.token.verb?.form;
-    if (form === 'ing') return isGerund(position);
-    if (form === 'past' || form === 'done') return isPast(position);
-    return form !== undefined && isPresent(position);
 }

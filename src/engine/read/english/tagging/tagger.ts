@@ -8,8 +8,10 @@ import {
     type Phrase,
     type Tag,
     type Token,
-} from './token';
-import { canBeSubject, looksNominal, openerBefore, readsAsVerb, type Position } from './verbOrNoun';
+} from '../words/token';
+import { isGerund, isPastVerb } from './participles';
+import { canBeSubject, looksNominal, openerBefore, type Position } from './position';
+import { isPresentVerb } from './presentVerbs';
 
 /** "'s" is "is" in "it's" and "dad's making a mess", and an owner in "dad's shed". */
 function tagOfApostropheS({ before, next, token, tokens, index }: Position): Tag {
@@ -40,6 +42,13 @@ function tagOfNonVerb({ token, before, next, tokens, index }: Position): Tag {
     return !goesOn && (token.sense?.isListed || (isInPhrase && !isTag(next, 'mark', 'conj')))
         ? 'noun'
         : 'adj';
+}
+
+function readsAsVerb(position: Position): boolean {
+    const form = position.token.verb?.form;
+    if (form === 'ing') return isGerund(position);
+    if (form === 'past' || form === 'done') return isPastVerb(position);
+    return form !== undefined && isPresentVerb(position);
 }
 
 function tagOf(position: Position): Tag {

@@ -1,0 +1,83 @@
+import { inGroup, isCue, isTag, isWord } from '../words/token';
+import {
+    looksNominal,
+    modifiesLabel,
+    objectFollows,
+    openerBefore,
+    wordsAhead,
+    type Position,
+} from './position';
+
+/** An "-ed" word is a verb in "I roasted nuts", and describes in "roasted nuts". */
+export function isPastVerb(position: Position): boolean {
+    const { token, before, next, clauseVerb } = position;
+    if (isTag(before, 'det', 'poss', 'prep', 'to', 'num', 'price')) return false;
+    if (
+        before.tag === 'be' &&
+        isWord(token, 'tired', 'bored', 'scared', 'excited', 'broke', 'stuck', 'done')
+    )
+        return false;
+    if (objectFollows(position) || isTag(before, 'be', 'modal') || before.verb?.base === 'have')
+        return before.tag !== 'verb' || !looksNominal(next) || !token.classes.includes('a');
+    if (before.tag === 'adj') return false;
+    if (isTag(before, 'pron', 'wh')) return !isWord(before, 'why', 'how', 'when');
+    if (before.tag === 'conj' && position.lastVerb?.verb?.mayBePast) return true;
+    if (before.tag === 'noun' && !clauseVerb) {
+        const hasOwner = openerBefore(position).tag === 'poss';
+        if (
+            before.sense?.cast ||
+            inGroup(token, 'chains') ||
+            (hasOwner && !token.classes.includes('a'))
+        )
+            return true;
+    }
+    return !looksNominal(next) || (inGroup(token, 'chains') && next.verb?.form === 'ing');
+}
+
+/** An "-ing" word is a verb in "frying eggs", and describes in "frying pan". */
+export function isGerund(position: Position): boolean {
+    const { token, before, next } = position;
+    if (
+        token.classes === 'a' &&
+        !objectFollows(position) &&
+        (before.tag === 'be' || looksNominal(next)) &&
+        !token.meaning &&
+        token.verb?.groups.length === 0
+    )
+        return false;
+    if (isCue(token, 'time') || isTag(before, 'det', 'poss', 'num', 'price')) return false;
+    if (objectFollows(position) || isTag(next, 'particle', 'to')) return true;
+    const isThing =
+        token.sense?.isListed === true && !token.meaning && token.sense.kind !== 'skill';
+    if (isTag(before, 'be', 'pron') || (before.tag === 'verb' && inGroup(before, 'chains')))
+        return true;
+    if (before.tag === 'adj' || isThing || modifiesLabel(position)) return false;
+    if (before.tag === 'noun') {
+        const isDefinite = isTag(openerBefore(position), 'det', 'poss');
+        if (before.sense?.cast) return isDefinite || !isTag(next, 'edge', 'mark');
+        return (
+            before.isPlural ||
+            isWord(token, 'using', 'starting', 'including', 'featuring', 'selling') ||
+            (isDefinite
+                ? !token.sense?.isListed && !looksNominal(next)
+                : !token.classes.includes('n') && next.tag === 'prep')
+        );
+    }
+    if (
+        looksNominal(next) &&
+        (inGroup(token, 'wantsTo') || inGroup(token, 'reviews') || token.meaning === 'quits')
+    )
+        return true;
+    if (before.tag === 'verb') return false;
+    if (!looksNominal(next))
+        return !isTag(next, 'edge', 'mark', 'be') && !isWord(next, 'vs', 'of', 'or');
+    return wordsAhead(position).some(
+        (word) =>
+            /[^s]s$/.test(word.low) ||
+            word.isPlural ||
+            word.isName ||
+            isCue(word, 'mass') ||
+            /^[ar]/.test(word.classes) ||
+            word.low === 'home',
+    );
+}
