@@ -62,6 +62,7 @@ const EXAMPLES = [
         'situation',
         { setup: "I'm hiding from my emails", 'setup.you': "you're hiding from your emails" },
     ],
+    ['priya hides a key in the piano', 'plot', { cast: 'Priya', thing: 'key' }],
     [
         'what if pigeons had jobs',
         'whatif',

@@ -60,7 +60,7 @@ export function createKitFinder(
         kits.filter((kit) => kit.id !== 'general'),
         (word) => word.replace(/ /g, '-'),
     );
-    const openings = openingsOf([...index.keys()]);
+    const openings = openingsOf(index);
     return (phrase, emphasis) => {
         const matches = phrase.flatMap((token, start) =>
             runsFrom(phrase, start, openings).flatMap(({ key, singularKey, end }): KitMatch[] => {

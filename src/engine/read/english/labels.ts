@@ -18,6 +18,7 @@ const EXPANSIONS: [RegExp, string][] = [
     [/\bditl(?= of| as)/i, 'a day in the life'],
     [/\bno one\b/gi, 'nobody'],
     [/\bvs\./gi, 'vs'],
+    [/^(?:new|new in|just in)(?:[:!]+| -) /i, 'new '],
     [/(?<=[,.?!]) thank(?:s| you)[.!]*$/i, ''],
     [/^(?:introducing|presenting|announcing):? (?!.* to (?:my|our|the)\b)/i, ''],
 ];

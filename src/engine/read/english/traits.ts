@@ -136,7 +136,19 @@ export function findMeaning({ clause, task }: Draft): Meaning | null {
     // Nothing is mislaid in "lost 5 kg", or built in "makes me cry".
     const isIdiom =
         hasCue(action.slice(1, 3), 'measure') ||
-        (hasWord(action.slice(1, 3), 'weight', 'sure', 'me', 'you') &&
+        (hasWord(
+            action.slice(1, 3),
+            'weight',
+            'sure',
+            'me',
+            'you',
+            'plans',
+            'friends',
+            'money',
+            'sense',
+            'fun',
+            'excuses',
+        ) &&
             ['makes', 'loses'].includes(first(action).meaning ?? ''));
     // Nobody sets out to fail: to drop an egg in, or to freeze it, is a step.
     if (isIdiom || (!clause && ['fails', 'ruins'].includes(first(action).meaning ?? '')))

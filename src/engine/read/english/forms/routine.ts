@@ -49,7 +49,7 @@ function stintOf(idea: Idea): string {
     return isCue(noun.head, 'routine') ||
         isWord(noun.head, 'life') ||
         hasCue(noun.core, 'superlative')
-        ? `my ${say(words)}`
+        ? `${hasTag(words, 'poss') ? 'the' : 'my'} ${say(words)}`
         : withArticle(say(words));
 }
 

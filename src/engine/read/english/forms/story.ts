@@ -41,7 +41,12 @@ function isInvented({ actor, subject, finite }: Clause, main: Phrase): boolean {
     )
         return false;
     if (!actor) return isWord(first(subject), 'he', 'she', 'they', 'someone', 'somebody');
-    if (isWord(first(subject), 'every', 'most', 'all')) return false;
+    // A name with "is" may well be a town's or a brand's.
+    if (
+        isWord(first(subject), 'every', 'most', 'all') ||
+        (actor.head.isName && finite.tag !== 'verb')
+    )
+        return false;
     const isParticular =
         !actor.head.isPlural || actor.determiner.length > 0 || first(actor.core).tag === 'num';
     return isAnimate(actor)

@@ -76,7 +76,7 @@ export function readPitch(idea: Idea): Draft | null {
     const isOwn =
         isWord(first(main), 'our') || (isWord(first(main), 'my', 'new') && isOnSale(idea));
     const isShown =
-        (isOwn && !isPast(clause)) ||
+        (isOwn && (!isPast(clause) || inGroup(first(action), 'offers'))) ||
         (isWord(first(main), 'this', 'these') &&
             (!isPast(clause) || hasCue(main, 'praise') || first(action).meaning === 'fixes'));
     const isUrged =

@@ -86,6 +86,7 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
     }
     if (isCue(head, 'assortment') && HANDHELD_KINDS.some((kind) => kind === served.sense?.kind))
         return served.sense?.kind ?? 'goods';
+    if (head.isName && core.length === 1 && head.sense?.kind === 'person') return 'person';
     if (head.isName && FOOD_KINDS.includes(head.sense?.kind) && owner.low === "'s") return 'eatery';
     if (head.isName)
         return (

@@ -9,7 +9,7 @@ import {
     type WordList,
 } from '../lexicon';
 import { createLookUp } from './lookUp';
-import { NAME_KEY, openTable } from './table';
+import { FIRST_NAME_KEY, NAME_KEY, openTable } from './table';
 import { capitalise, type Sense, type Word } from './token';
 
 /** The lexicon, indexed. A phrase's key is its lower-case words joined by hyphens. */
@@ -20,16 +20,19 @@ export interface Dictionary {
     meanings: Map<string, Meaning>;
     /** How a well-known name is spelt. */
     nameOf: (key: string) => string | undefined;
+    isFirstName: (key: string) => boolean;
 
     /** The keys that some longer phrase starts with. */
     openings: Set<string>;
 }
 
-export function openingsOf(keys: string[]): Set<string> {
+export function openingsOf(...indexes: Map<string, unknown>[]): Set<string> {
     const openings = new Set<string>();
-    for (const key of keys) {
-        for (let end = key.indexOf('-'); end > 0; end = key.indexOf('-', end + 1))
-            openings.add(key.slice(0, end));
+    for (const index of indexes) {
+        index.forEach((_, key) => {
+            for (let end = key.indexOf('-'); end > 0; end = key.indexOf('-', end + 1))
+                openings.add(key.slice(0, end));
+        });
     }
     return openings;
 }
@@ -59,18 +62,14 @@ export function createDictionary(lexicon: Lexicon): Dictionary {
         wordsOf(lexicon.spelling.names).map((name) => [name.toLowerCase(), name]),
     );
     const isName = (key: string): boolean =>
-        derivedKeyOf(key) === NAME_KEY && !senses.has(key) && !cues.has(key);
+        derivedKeyOf(key)?.startsWith(NAME_KEY) === true && !senses.has(key) && !cues.has(key);
     return {
         lookUp: createLookUp(lexicon, senses, derivedKeyOf),
         nameOf: (key) => names.get(key) ?? (isName(key) ? capitalise(key) : undefined),
+        isFirstName: (key) => derivedKeyOf(key) === FIRST_NAME_KEY && !names.has(key),
         senses,
         cues,
         meanings,
-        openings: openingsOf([
-            ...senses.keys(),
-            ...cues.keys(),
-            ...meanings.keys(),
-            ...names.keys(),
-        ]),
+        openings: openingsOf(senses, cues, meanings, names),
     };
 }

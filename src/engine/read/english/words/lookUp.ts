@@ -63,7 +63,7 @@ export function createLookUp(
 
     function entryOf(word: string): string[] {
         const key = corrections.get(word) ?? derivedKeyOf(word);
-        return key && key !== NAME_KEY ? key.split(' ') : [];
+        return key && !key.startsWith(NAME_KEY) ? key.split(' ') : [];
     }
 
     function classesOf(word: string): string {

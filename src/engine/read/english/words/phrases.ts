@@ -48,6 +48,8 @@ export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
             for (const cue of cues.get(key) ?? []) token.cues[cue] = length;
             const name = nameOf(key);
             if (name) spellAsName(tokens.slice(start, end), name);
+            if (name && dictionary.isFirstName(key))
+                token.sense = { kind: 'person', cast: 'stranger', isListed: false };
             const sense = senses.get(key) ?? senses.get(singularKey);
             if (sense && length > head.nounLength && !endsInVerb(head, at(tokens, end))) {
                 head.sense = sense;

@@ -7,6 +7,7 @@ export interface WordTable {
 }
 
 export const NAME_KEY = 'name';
+export const FIRST_NAME_KEY = 'name person';
 
 /** Gives a word's key. A page is unpacked when it is first needed. */
 export function openTable({ keys, pages }: WordTable): (word: string) => string | undefined {

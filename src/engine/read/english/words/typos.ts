@@ -1,5 +1,5 @@
-import { anyOf, pairsOf, wordsOf, type Lexicon } from '../lexicon';
-import { openingsOf, type Dictionary } from './dictionary';
+import { anyOf, pairsOf, type Lexicon } from '../lexicon';
+import type { Dictionary } from './dictionary';
 import { capitalise } from './token';
 
 /** In shorter words, one slip too often makes another real word. */
@@ -33,7 +33,7 @@ function inCaseOf(typed: string, word: string): string {
 export function createSpeller(lexicon: Lexicon, dictionary: Dictionary): (text: string) => string {
     const { lookUp, nameOf, cues } = dictionary;
     const typos = new Map(pairsOf(lexicon.spelling.typos));
-    const verbStarts = openingsOf(wordsOf(lexicon.grammar.classes.vn ?? ''));
+    const verbStarts = new Set(lexicon.grammar.classes.vn?.match(/\w+(?=-)/g));
     const joined = new RegExp(
         `\\b(?:\\d+ (?=(?:year|month).old))?${anyOf(lexicon.grammar.joined)}(?=s?\\b)`,
         'gi',
