@@ -64,15 +64,19 @@ function timesIn(text: string, words: string): number {
     return first < 0 ? 0 : 1 + Number(text.includes(words, first + 1));
 }
 
+function worthOf(slot: string, scope: Scope, said: string): number | undefined {
+    const value = lookUp(slot, scope);
+    if (typeof value === 'string') return WORTH.get(slot)?.[timesIn(said, value.toLowerCase())];
+    // A phrase is worth as much as the best wording that it can become.
+    return Math.max(...(value ?? []).map((inner) => slotWorth(inner, scope, said)), 0) || undefined;
+}
+
 /** The most that any of its slots adds, or the cost of one that would only repeat itself. */
 function slotWorth(wording: ParsedWording, scope: Scope, said: string): number {
     let best: number | undefined;
     for (const slot of wording.slots) {
-        const worth = WORTH.get(slot);
-        const value = worth && lookUp(slot, scope);
-        if (!worth || typeof value !== 'string') continue;
-        const times = timesIn(said, value.toLowerCase());
-        best = Math.max(best ?? -Infinity, worth[times] ?? 0);
+        const worth = worthOf(slot, scope, said);
+        if (worth !== undefined) best = Math.max(best ?? worth, worth);
     }
     return best ?? 0;
 }
