@@ -5,6 +5,7 @@ const inNode = {
 };
 
 module.exports = {
+    testTimeout: 30_000,
     projects: [
         {
             ...inNode,

@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { enableScreens } from 'react-native-screens';
 
 import { Appearance } from '@/components/shell/Appearance';
 import { AppShell } from '@/components/shell/AppShell';
@@ -11,6 +12,8 @@ import { Failure } from '@/components/shell/Failure';
 import { queryClient } from '@/lib/queryClient';
 
 void preventAutoHideAsync();
+// In a browser this is off by default, which leaves hidden tabs within the keyboard's reach.
+enableScreens();
 
 export const unstable_settings = { anchor: '(tabs)' };
 

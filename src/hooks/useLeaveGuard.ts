@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
 import { returnToScript } from '@/lib/navigation';
-import { warnBeforeClosing } from '@/services/closing';
+import { guardOtherExits } from '@/services/exits';
 import { ask } from '@/stores/prompts';
 
 import { useTranslation } from './useTranslation';
@@ -28,7 +28,10 @@ export function useLeaveGuard(unsaved: boolean): (projectId: string) => void {
             }));
         if (confirmed) navigation.dispatch(data.action);
     });
-    useEffect(() => (unsaved ? warnBeforeClosing() : undefined), [unsaved]);
+    useEffect(
+        () => (unsaved ? guardOtherExits(() => navigation.goBack()) : undefined),
+        [unsaved, navigation],
+    );
 
     return (projectId) => {
         allowed.current = true;

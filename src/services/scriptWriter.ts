@@ -1,8 +1,13 @@
 import { rewriteSection, writeScript } from '@/ai';
 import { loadPack } from '@/content/packs';
 import { defaultTitle } from '@/domain/idea';
-import type { Language } from '@/domain/languages';
-import type { Engine, ScriptRequest } from '@/domain/options';
+import { LANGUAGE_NAMES, type Language } from '@/domain/languages';
+import {
+    DEFAULT_STYLE,
+    DEFAULT_VIDEO_TYPE,
+    type Engine,
+    type ScriptRequest,
+} from '@/domain/options';
 import { requestOf, type SavedScript } from '@/domain/project';
 import { newlyWritten, withRewrite, type Replaced } from '@/domain/savedScript';
 import type { Script, SectionKind } from '@/domain/script';
@@ -23,9 +28,18 @@ async function withPack<T>(language: Language, write: (pack: Pack) => T): Promis
     }
 }
 
-/** Loads the pack and runs the engine once, so that the user's first script is as quick as the rest. */
-export async function warmUp(request: ScriptRequest): Promise<void> {
-    await withPack(request.language, (pack) => generate(request, pack));
+/** Loads the pack and writes a throwaway script, so that the user's first is as quick as the rest. */
+export function warmUp(language: Language): Promise<Script> {
+    const request: ScriptRequest = {
+        idea: LANGUAGE_NAMES[language],
+        templateId: null,
+        videoType: DEFAULT_VIDEO_TYPE,
+        style: DEFAULT_STYLE,
+        lengthSec: 30,
+        platform: 'tiktok',
+        language,
+    };
+    return withPack(language, (pack) => generate(request, pack));
 }
 
 function settle(id: string, saved: SavedScript | null, failure: Problem | null): Promise<unknown> {

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -10,6 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ToastContent } from '@/hooks/useToast';
 
 const ABOVE_TAB_BAR = 68;
+const ABOVE_GENERATE = 132;
 
 function ToastBubble({ message, failed, action }: ToastContent): ReactNode {
     const { tw } = useTheme();
@@ -39,5 +41,9 @@ const CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
     const { bottom } = useSafeAreaInsets();
-    return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + ABOVE_TAB_BAR} />;
+    const path = usePathname();
+    // A toast, and above all its Undo, belongs to the screen that raised it.
+    useEffect(() => Toast.hide(), [path]);
+    const clearance = path === '/new' ? ABOVE_GENERATE : ABOVE_TAB_BAR;
+    return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + clearance} />;
 }

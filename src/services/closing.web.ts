@@ -1,5 +1,0 @@
-export function warnBeforeClosing(): () => void {
-    const object = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', object);
-    return () => window.removeEventListener('beforeunload', object);
-}

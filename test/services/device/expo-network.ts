@@ -1,0 +1,1 @@
+export const getNetworkStateAsync = jest.fn(async () => ({ isConnected: true }));

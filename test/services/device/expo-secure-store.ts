@@ -1,0 +1,5 @@
+const items = new Map();
+
+export const getItemAsync = jest.fn(async (name) => items.get(name) ?? null);
+export const setItemAsync = async (name, value) => void items.set(name, value);
+export const deleteItemAsync = async (name) => void items.delete(name);

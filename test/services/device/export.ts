@@ -1,0 +1,1 @@
+export const removeExports = jest.fn(async () => {});
