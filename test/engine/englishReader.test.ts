@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { lexicon } from '@/content/en/lexicon';
 import { BRIEF_SLOTS } from '@/engine/brief';
@@ -62,7 +62,7 @@ const EXAMPLES = [
         'situation',
         { setup: "I'm hiding from my emails", 'setup.you': "you're hiding from your emails" },
     ],
-    ['priya hides a key in the piano', 'plot', { cast: 'Priya', thing: 'key' }],
+    ['omar hides a key in the piano', 'plot', { cast: 'Omar', thing: 'key' }],
     [
         'what if pigeons had jobs',
         'whatif',
@@ -212,6 +212,14 @@ describe('facts and items', () => {
         expect(brief.traits).toContain('steps');
     });
 
+    test('steps with no heading start with the first of them', () => {
+        expect(
+            read('1. soak the beans 2. drain them 3. boil for an hour').items.map(
+                (item) => item.said,
+            ),
+        ).toEqual(['soak the beans', 'drain them', 'boil for an hour']);
+    });
+
     test('the happenings of a story are whole clauses', () => {
         expect(
             read('I missed my train, hired a bike, rode into a hedge').items.map(
@@ -258,6 +266,10 @@ describe('staying true', () => {
         ['the tallest sunflower', 'the tallest sunflower'],
     ])('%s takes the right article', (idea, phrase) => {
         expect(read(idea).slots['thing.a']).toBe(phrase);
+    });
+
+    test('an unlisted name that acts is not the thing', () => {
+        expect(read('Zorvel hides a key').slots.thing).toBe('key');
     });
 
     test('only a living thing is mourned', () => {

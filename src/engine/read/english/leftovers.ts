@@ -146,10 +146,11 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const remarks = isSorted
         ? entries.filter((entry) => !items.includes(entry))
         : remarksOf(parts, isOffer);
-    const told =
-        items.length > 0 && draft.listing === 'story'
-            ? [draft.premise ?? idea.main, ...items]
-            : items;
+    // With no heading before them, the first thought is the first step.
+    const opensSteps =
+        isCommand(idea.main) && (parts[0]?.opener.low === ',' || first(idea.opening).low === '1');
+    const isFirstItem = draft.listing === 'story' || (draft.listing === 'steps' && opensSteps);
+    const told = items.length > 0 && isFirstItem ? [draft.premise ?? idea.main, ...items] : items;
     return {
         facts: [...(draft.details ?? []), ...remarks].map((phrase) => toFact(phrase, isOffer)),
         items: told

@@ -169,6 +169,15 @@ export function topicOf(noun: NounPhrase): string {
 export function findThing(phrase: Phrase): NounPhrase | null {
     const leadOf = (noun: NounPhrase): Token => at(phrase, noun.start - 1);
     const nouns = nounPhrasesIn(phrase).filter((noun) => {
+        const verb = at(phrase, noun.end);
+        if (
+            noun.head.isName &&
+            noun.kind === 'unknown' &&
+            noun.determiner.length === 0 &&
+            verb.isFinite &&
+            verb.meaning
+        )
+            return false;
         const isQuality = leadOf(noun).tag === 'be' && noun.start > 2 && !noun.head.sense?.isListed;
         return (
             isSubstantial(noun) &&
