@@ -44,6 +44,7 @@ export const storylineSchema = z.strictObject({
     fit: z.number().min(0).max(5),
     likes: text.optional(),
     fiction: z.boolean().optional(),
+    hidesPrice: z.boolean().optional(),
     sets: z.record(z.array(phrases).min(1)).optional(),
     phrases,
     blanks: blanks.optional(),

@@ -50,7 +50,17 @@ export function flagNames(pack: PackContent): Set<string> {
     return new Set([
         ...exclusiveFlags(pack).flat(),
         ...TRAITS,
-        ...['handheld', 'physical', 'visitable', 'items', 'rich', 'fiction', 'trimmed'],
+        ...[
+            'handheld',
+            'physical',
+            'visitable',
+            'items',
+            'rich',
+            'fiction',
+            'hidesPrice',
+            'priceInTitle',
+            'trimmed',
+        ],
         ...['opens', 'ends', 'first', 'last', 'grouped', 'blanks', 'moves'],
     ]);
 }

@@ -51,6 +51,8 @@ export interface Storyline {
     likes?: string;
     /** Fiction may invent its plot, and has no blanks. */
     fiction?: boolean;
+    /** The price is the ending, so the caption leaves it out. */
+    hidesPrice?: boolean;
     /** One entry of each set is chosen for the whole script. An entry's `when` limits it. */
     sets?: Record<string, Phrases[]>;
     phrases: Phrases;

@@ -8,6 +8,7 @@ import {
     type FactKind,
     type ObjectKind,
 } from '../brief';
+import { mentions } from '../overlap';
 import type { Pack, Phrases } from '../pack';
 import { flagsWhere, type Scope } from '../wording/scope';
 
@@ -33,6 +34,7 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
         phrases: prefixed('kind', pack.kinds[brief.kind]),
         flags: new Set([
             request.style,
+            `template:${request.templateId}`,
             `type:${request.videoType}`,
             `on:${request.platform}`,
             `length:${request.lengthSec}`,
@@ -46,6 +48,9 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
                 physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
                 visitable: isAmong(VENUE_KINDS),
                 items: brief.items.length > 0,
+                priceInTitle: factsOf(brief, 'price').some((price) =>
+                    mentions(brief.slots.title, price),
+                ),
                 rich: brief.facts.length > 1,
             }),
         ]),

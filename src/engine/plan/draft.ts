@@ -86,9 +86,8 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     );
     const random = randomFrom(seed);
 
-    const read = briefScope(brief, request, pack);
-    const template = pack.templates[templateId ?? chooseTemplate(read)];
-    const chosen: Scope = { ...read, flags: new Set(read.flags).add(`template:${template.id}`) };
+    const template = pack.templates[templateId ?? chooseTemplate(briefScope(brief, request, pack))];
+    const chosen = briefScope(brief, { ...request, templateId: template.id }, pack);
     const kit = kitOf(brief, pack);
     const kept = pack.storylines.find(
         ({ id, when }) => id === stored?.storyline && holds(when, chosen),
@@ -111,7 +110,11 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     const scope: Scope = {
         ...bound,
         values,
-        flags: flagsWhere({ trimmed, fiction: storyline.fiction === true }),
+        flags: flagsWhere({
+            trimmed,
+            fiction: storyline.fiction,
+            hidesPrice: storyline.hidesPrice,
+        }),
     };
     if (trimmed) {
         // The idea's own words would promise more items than follow.

@@ -10,7 +10,7 @@ export interface Scope {
     phrases?: Phrases;
 }
 
-export function flagsWhere(states: Record<string, boolean>): Set<string> {
+export function flagsWhere(states: Record<string, boolean | undefined>): Set<string> {
     return new Set(Object.keys(states).filter((flag) => states[flag]));
 }
 
