@@ -1,10 +1,13 @@
 import type { CueFinder, PlainLexicon } from './cues';
 
-// A comma or colon between digits belongs to a number, and a stop after a short word to "Dr.".
+// A comma between digits belongs to a number, and a stop after a short word to "Dr." or "3. Mai".
 const BREAK =
-    /((?<!\d)[,，、،;؛；]\s*|[,，、،;؛；](?!\d)\s*|(?<=\S{4}|\d)\.\s+|[。।]\s*|(?<=[!?！？؟])\s+|\s[|–—-]\s|｜)/;
+    /((?<!\d)[,،]\s*|[,،](?!\d)\s*|[，、;؛；。।]\s*|(?<!(?:^|[\s.])(?:[A-Za-z\u0400-\u04ff]{1,3}|\d{1,2}))\.\s+|(?<=[!?؟])\s+|(?<=[！？])(?![！？])\s*|\s[|–—-]\s|\s*[｜→]\s*)/;
 const THAI_BREAK = /((?<=[\u0e00-\u0e7f])\s(?=[\u0e00-\u0e45]))/;
-const EDGES = /^[\s,，、،;؛；:：.。…|–—-]+|[\s,，、،;؛；:：.。।…|–—-]+$/g;
+const EDGES = /^[\s,，、،;؛；:：.。…|–—]+|^-+(?!\d)\s*|[\s,，、،;؛；:：.。।…|–—-]+$/g;
+const UNCLOSED = /[(（][^)）]*$|«[^»]*$|「[^」]*$|„[^“”]*$|^[^„]*“[^”]*$|¿[^?]*$|^[^"]*"[^"]*$/;
+const ITEM_NUMBER = /[\s,;:]+\d[.)]\s+/;
+const NUMBERED = /[\s:]1[.)]\s.+\s2[.)]\s/;
 
 export const LIST_COLON = /(?<!\d)[:：]|[:：](?!\d)/;
 
@@ -12,14 +15,24 @@ export function trimmed(text: string): string {
     return text.replace(EDGES, '');
 }
 
+/** Rewrites "Tea 1. boil 2. pour" as "Tea: boil; pour". */
+export function withoutItemNumbers(text: string): string {
+    if (!NUMBERED.test(text)) return text;
+    const [head, ...items] = text.split(ITEM_NUMBER);
+    return `${head}: ${items.join('; ')}`;
+}
+
 /** The parts that can each be said alone. One that opens with "that" or "because" cannot. */
 export function clausesOf(text: string, lexicon: PlainLexicon, find: CueFinder): string[] {
     const pieces = text.split(lexicon.spacesEndClauses && !BREAK.test(text) ? THAI_BREAK : BREAK);
+    const leans = (piece: string): boolean => find('connector', piece.trim())[0]?.start === 0;
+    const runsOn = (piece: string): boolean =>
+        UNCLOSED.test(piece) || find('connector', piece).at(-1)?.end === piece.length;
     const clauses: string[] = [];
     for (let at = 0; at < pieces.length; at += 2) {
         const piece = pieces[at] ?? '';
-        const leans = (clause: string): boolean => find('connector', clause.trim())[0]?.start === 0;
-        const joins = at > 0 && (leans(piece) || (at === 2 && leans(pieces[0] ?? '')));
+        const before = clauses.at(-1);
+        const joins = before && (leans(piece) || runsOn(before) || (at === 2 && leans(before)));
         clauses.push(joins ? `${clauses.pop()}${pieces[at - 1]}${piece}` : piece);
     }
     return clauses.map(trimmed).filter(Boolean);

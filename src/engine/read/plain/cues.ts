@@ -1,9 +1,14 @@
 import { foldCase } from '@/domain/text';
 
 export const CUE_KINDS = [
+    // "Make a video about", at either end of the idea. It is dropped.
     'label',
+    // "Turns out". It is dropped, and what follows is the twist.
     'twist',
     'versus',
+    // It joins the last two items of a counted list.
+    'and',
+    // It opens a clause that cannot stand alone or, with `$`, ends one that runs into the next.
     'connector',
     'howto',
     'routine',
@@ -12,6 +17,7 @@ export const CUE_KINDS = [
     'notice',
     'situation',
     'question',
+    // The noun or counter that follows a list's number.
     'listUnit',
     'owner',
     'against',
@@ -19,14 +25,18 @@ export const CUE_KINDS = [
     'money',
     'terms',
     'drawback',
+    // Everyday nouns, which make the best hashtags.
     'topic',
 ] as const;
 
 export type CueKind = (typeof CUE_KINDS)[number];
 
-/** What a language with no grammar module tells the plain reader. docs/engine.md explains each. */
+/** What a language with no grammar module tells the plain reader. */
 export interface PlainLexicon {
-    /** Comma-separated words and phrases. A `*` at either end lets the word run on there. */
+    /**
+     * Comma-separated words and phrases. A `*` at either end lets the word run on there. One that
+     * starts with `^` counts only at the start of the text, and one that ends in `$` at its end.
+     */
     cues: Record<CueKind, string>;
     /** For languages that do not space their words, or that attach particles to them. */
     cuesMatchInsideWords: boolean;
@@ -48,13 +58,25 @@ export interface Found {
 
 export type CueFinder = (kind: CueKind, text: string) => Found[];
 
-const LETTER = /[\p{L}\p{M}]/u;
+interface Cue {
+    word: string;
+    key: string;
+    opens: boolean;
+    runsOn: boolean;
+    leads: boolean;
+    trails: boolean;
+}
 
-/** Without case or Latin accents, and as long as the original, so that positions carry over. */
+const LETTER = /[\p{L}\p{M}]/u;
+const LATIN = /[a-z]/;
+// Of the Cyrillic letters, only ё is commonly typed without its mark.
+const KEEPS_ITS_MARK = /(?![Ёё])[\u0400-\u052f]/;
+
+/** Without case or accents, and as long as the original, so that positions carry over. */
 export function folded(text: string): string {
     return text.replace(/[A-Z\u00c0-\u052f\u0622-\u0625\u1e00-\u1eff]/g, (letter) =>
         foldCase(letter)
-            .normalize(/[\u0400-\u052f]/.test(letter) ? 'NFC' : 'NFD')
+            .normalize(KEEPS_ITS_MARK.test(letter) ? 'NFC' : 'NFD')
             .charAt(0),
     );
 }
@@ -65,44 +87,54 @@ function spelledAs(typed: string, cue: string): boolean {
     return lower === foldCase(cue) || lower === folded(cue);
 }
 
+function parseCue(source: string): Cue {
+    const word = source.replace(/[*^$]/g, '');
+    return {
+        word,
+        key: folded(word),
+        opens: /^\^?\*/.test(source),
+        runsOn: /\*\$?$/.test(source),
+        leads: source.startsWith('^'),
+        trails: source.endsWith('$'),
+    };
+}
+
+/** A match covers the whole word that it runs on into, so that no half word is ever cut out. */
+function matchesOf(cue: Cue, text: string, haystack: string, insideWords: boolean): Found[] {
+    const loose = insideWords && !LATIN.test(cue.key.charAt(0));
+    const inWord = (at: number): boolean =>
+        !loose && (insideWords ? LATIN : LETTER).test(haystack.charAt(at));
+    const found: Found[] = [];
+    for (let at = haystack.indexOf(cue.key); at >= 0; at = haystack.indexOf(cue.key, at + 1)) {
+        let start = at;
+        let end = at + cue.key.length;
+        if (!spelledAs(text.slice(start, end), cue.word)) continue;
+        while (cue.opens && inWord(start - 1)) start--;
+        while (cue.runsOn && inWord(end)) end++;
+        const cutsWord = [start, end].some((edge) => inWord(edge - 1) && inWord(edge));
+        const misplaced =
+            (cue.leads && LETTER.test(text.slice(0, start))) ||
+            (cue.trails && LETTER.test(text.slice(end)));
+        if (!cutsWord && !misplaced) found.push({ start, end, text: text.slice(start, end) });
+    }
+    return found;
+}
+
 export function cueFinder({ cues, cuesMatchInsideWords }: PlainLexicon): CueFinder {
     const lists = new Map(
         CUE_KINDS.map((kind) => [
             kind,
             cues[kind]
                 .split(/, ?/)
-                .filter(Boolean)
-                .map((cue) => {
-                    const word = cue.replace(/\*/g, '');
-                    return {
-                        word,
-                        key: folded(word),
-                        opens: cue.startsWith('*'),
-                        runsOn: cue.endsWith('*'),
-                    };
-                }),
+                .map(parseCue)
+                .filter(({ key }) => key),
         ]),
     );
     return (kind, text) => {
         const haystack = folded(text);
-        const found: Found[] = [];
-        for (const { word, key, opens, runsOn } of lists.get(kind) ?? []) {
-            const loose = cuesMatchInsideWords && !/^[a-z]/.test(key);
-            const letter = cuesMatchInsideWords ? /[a-z]/ : LETTER;
-            for (
-                let start = haystack.indexOf(key);
-                start >= 0;
-                start = haystack.indexOf(key, start + 1)
-            ) {
-                const end = start + key.length;
-                const whole =
-                    (opens || !letter.test(haystack.charAt(start - 1))) &&
-                    (runsOn || !letter.test(haystack.charAt(end)));
-                const typed = text.slice(start, end);
-                if ((loose || whole) && spelledAs(typed, word))
-                    found.push({ start, end, text: typed });
-            }
-        }
+        const found = (lists.get(kind) ?? []).flatMap((cue) =>
+            matchesOf(cue, text, haystack, cuesMatchInsideWords),
+        );
         const liesInside = (inner: Found): boolean =>
             found.some(
                 (outer) =>

@@ -1,5 +1,6 @@
 import type { Fact, FactKind } from '../../brief';
-import { clausesOf, LIST_COLON, trimmed } from './clauses';
+import { clausesOf, LIST_COLON, trimmed, withoutItemNumbers } from './clauses';
+import { promisedCount } from './count';
 import type { CueFinder, PlainLexicon } from './cues';
 
 /** An idea taken apart, every piece in the user's own words. */
@@ -16,8 +17,11 @@ function withoutLabel(text: string, find: CueFinder): string {
     const bare = text.replace(/^(\[[^\]]{1,12}\]|【[^】]{1,12}】)/, (label) =>
         /\d/.test(label) ? label : '',
     );
-    const [label] = find('label', trimmed(bare));
-    return trimmed(label?.start === 0 ? trimmed(bare).slice(label.end) : bare) || text;
+    const words = trimmed(bare);
+    const labels = find('label', words);
+    const from = labels.find(({ start }) => start === 0)?.end;
+    const to = labels.find(({ end }) => end === words.length)?.start;
+    return trimmed(words.slice(from, to)) || text;
 }
 
 function factKind(clause: string, find: CueFinder): FactKind {
@@ -27,30 +31,51 @@ function factKind(clause: string, find: CueFinder): FactKind {
     return find('terms', clause).length > 0 ? 'terms' : 'detail';
 }
 
-/** `enumerates` says whether clauses after this main one would be its items. */
-export function takeApart(
-    idea: string,
-    lexicon: PlainLexicon,
-    find: CueFinder,
-    enumerates: (main: string) => boolean,
-): Parts {
-    const text = withoutLabel(idea, find);
-    const turn = find('twist', text).find(
-        ({ start, end }) => trimmed(text.slice(0, start)) && trimmed(text.slice(end)),
-    );
+/** "A, b and c" is three items only when three were promised: "salt and pepper" may be one. */
+function asPromised(items: string[], count: number | null, find: CueFinder): string[] {
+    const last = items.at(-1) ?? '';
+    const and = find('and', last).find(({ start, end }) => start > 0 && end < last.length);
+    return and && count === items.length + 1
+        ? [...items.slice(0, -1), trimmed(last.slice(0, and.start)), trimmed(last.slice(and.end))]
+        : items;
+}
+
+export function takeApart(idea: string, lexicon: PlainLexicon, find: CueFinder): Parts {
+    const text = withoutItemNumbers(withoutLabel(idea, find));
+    const countIn = (words: string): number | null => promisedCount(words, lexicon, find);
+    const instructs = (words: string): boolean =>
+        countIn(words) !== null || find('howto', words).length > 0;
+    const enumerates = (words: string): boolean =>
+        instructs(words) || find('routine', words).length > 0;
+
+    // In a list of steps, "and in the end" brings the last step and no twist.
+    const turn = find('twist', text).find(({ start, end }) => {
+        const before = trimmed(text.slice(0, start));
+        return before && !instructs(before) && trimmed(text.slice(end));
+    });
     const told = turn ? text.slice(0, turn.start) : text;
     const twist = turn && trimmed(text.slice(turn.end));
+    const list = (main: string, items: string[]): Parts => ({
+        main,
+        twist,
+        facts: [],
+        items: asPromised(items, countIn(main), find),
+    });
 
     const [head = '', ...tail] = told.split(LIST_COLON);
     const listed = clausesOf(tail.join(':'), lexicon, find);
     const [main = told, ...rest] = [...clausesOf(head, lexicon, find), ...listed];
     const facts = rest.map((clause) => ({ kind: factKind(clause, find), text: clause }));
-    const isBrief = facts.some(({ kind }) => kind !== 'detail');
-    if (listed.length >= 2 && (enumerates(head) || !isBrief))
-        return { main: trimmed(head) || main, twist, facts: [], items: listed };
-    if (rest.length >= 2 && enumerates(main)) return { main, twist, facts: [], items: rest };
-    // One comma and no fact after it is an ordinary sentence.
-    if (rest.length === 1 && !isBrief) return { main: trimmed(told), twist, facts: [], items: [] };
+    const priced = facts.some(({ kind }) => kind === 'price');
+    if (listed.length >= 2 && (enumerates(head) || find('listUnit', head).length > 0))
+        return list(trimmed(head), listed);
+    if (rest.length >= 2 && enumerates(main) && !priced) return list(main, rest);
+
+    // One comma with no fact after it, or with "but", makes an ordinary sentence.
+    const continues = ({ kind, text: clause }: Fact): boolean =>
+        kind === 'detail' || find('drawback', clause)[0]?.start === 0;
+    const compares = rest.some((clause) => find('versus', clause).length > 0);
+    if (compares || (facts.length === 1 && facts.every(continues))) return list(trimmed(told), []);
     return { main, twist, facts, items: [] };
 }
 

@@ -1,0 +1,174 @@
+import spanish from '@/content/es/lexicon.json';
+import { createPlainReader } from '@/engine/read/plain';
+import { CUE_KINDS } from '@/engine/read/plain/cues';
+
+const read = createPlainReader(spanish);
+const said = ({ items }) => items.map((item) => item.said);
+const kinds = ({ facts }) => facts.map(({ kind }) => kind);
+
+function readerWith(cues, settings = {}) {
+    return createPlainReader({
+        cues: { ...Object.fromEntries(CUE_KINDS.map((kind) => [kind, ''])), ...cues },
+        cuesMatchInsideWords: false,
+        spacesEndClauses: false,
+        numbers: '',
+        tagWord: '[A-Z][a-z]{3,}',
+        stopWords: '',
+        ...settings,
+    });
+}
+
+describe('with the Spanish lexicon', () => {
+    test.each([
+        ['cómo coser un botón', 'howto'],
+        ['COMO COSER UN BOTON', 'howto'],
+        ['un día como cartero', 'routine'],
+        ['cuatro grandes errores al regar', 'list'],
+        ['POV: se acaba el papel', 'situation'],
+        ['mi loro canta cuando llueve', 'unknown'],
+        ['¿los peces duermen?', 'question'],
+        ['cerrado por inventario', 'notice'],
+        ['bar La Ola, terraza al sol, cerramos los lunes', 'unknown'],
+    ])('%s is a %s', (idea, form) => {
+        expect(read(idea).form).toBe(form);
+    });
+
+    test('sorts facts and keeps them as typed', () => {
+        const brief = read(
+            'nuestra miel, sin filtrar, 8,50 €, -10% hasta el jueves, pero hay poca',
+        );
+        expect(brief.traits).toEqual(['owner', 'priced']);
+        expect(brief.facts).toEqual([
+            { kind: 'detail', text: 'sin filtrar' },
+            { kind: 'price', text: '8,50 €' },
+            { kind: 'terms', text: '-10% hasta el jueves' },
+            { kind: 'drawback', text: 'pero hay poca' },
+        ]);
+    });
+
+    test.each([
+        'quiero madrugar, pero la cama no me suelta',
+        'mi tía dice «ven, siéntate, come» sin parar',
+        'el Dr. Ruiz pierde las llaves',
+    ])('keeps one sentence whole: %s', (idea) => {
+        expect(read(idea)).toMatchObject({ slots: { premise: idea }, facts: [], items: [] });
+    });
+
+    test('keeps the twist out of the title and the tags', () => {
+        expect(read('oigo ruidos en el balcón y resulta que era mi gato')).toMatchObject({
+            slots: { title: 'oigo ruidos en el balcón', twist: 'era mi gato' },
+            keywords: ['balcón', 'ruidos'],
+        });
+    });
+
+    test.each([
+        ['3 hábitos: leer, caminar y dormir', ['leer', 'caminar', 'dormir']],
+        ['cómo aliñar: pon aceite, echa sal y pimienta', ['pon aceite', 'echa sal y pimienta']],
+        ['cómo hacer té 1. hierve agua 2. sirve', ['hierve agua', 'sirve']],
+        ['cómo pintar: lija, pinta y al final barniza', ['lija', 'pinta y al final barniza']],
+    ])('lists the items of %s', (idea, items) => {
+        expect(said(read(idea))).toEqual(items);
+    });
+
+    test('finds the two sides inside a longer question', () => {
+        expect(read('para viajar: tren vs. avión, ¿cuál gana?').slots).toMatchObject({
+            a: 'tren',
+            b: 'avión',
+        });
+    });
+
+    test('does not take a function word for a topic without its accent', () => {
+        expect(read('te hago unas uñas').keywords).toEqual(['uñas']);
+    });
+
+    test.each(['?', ':', '...', 'pov', '🤷', ': a, b'])('gives %j a title', (idea) => {
+        expect(read(idea).slots.title).not.toBe('');
+    });
+});
+
+describe('in other languages', () => {
+    const unspaced = { cuesMatchInsideWords: true };
+
+    test('German dates, subordinate clauses and compounds stay whole', () => {
+        const brief = readerWith({ connector: 'der', topic: '*markt', money: 'Euro' })(
+            'Flohmarkt am 3. Mai, der bis abends geht, Stand ca. 7,50 Euro',
+        );
+        expect(brief.slots.title).toBe('Flohmarkt am 3. Mai, der bis abends geht');
+        expect(brief.facts).toEqual([{ kind: 'price', text: 'Stand ca. 7,50 Euro' }]);
+        expect(brief.keywords).toEqual(['Flohmarkt']);
+    });
+
+    test('Russian stems give whole words, with or without the dots on ё', () => {
+        const russian = readerWith(
+            { topic: 'ребёнк*', listUnit: 'ошиб*' },
+            { numbers: 'два/две, три' },
+        );
+        expect(russian('Две ошибки в поездке с ребенком')).toMatchObject({
+            count: 2,
+            keywords: ['ребенком'],
+        });
+    });
+
+    test('Japanese counts follow their noun, and labels and connectors end their clause', () => {
+        const japanese = readerWith(
+            {
+                listUnit: 'コツ, 選, つの',
+                label: 'の動画を作って',
+                connector: 'たら$',
+                money: '円',
+                twist: '実は',
+            },
+            { ...unspaced, numbers: '二, 三' },
+        );
+        expect(japanese('掃除のコツ5選の動画を作って')).toMatchObject({
+            count: 5,
+            slots: { title: '掃除のコツ5選' },
+        });
+        expect(japanese('早起きの三つのコツ').count).toBe(3);
+        expect(japanese('疲れたら、このプリン、1,200円')).toMatchObject({
+            slots: { title: '疲れたら、このプリン' },
+            facts: [{ kind: 'price', text: '1,200円' }],
+        });
+        expect(japanese('夜中に足音がする。実は猫だった').slots.twist).toBe('猫だった');
+    });
+
+    test('Korean topics come without their particles', () => {
+        const korean = readerWith(
+            { topic: '강아지', listUnit: '가지', money: '원' },
+            { ...unspaced, numbers: '두, 세' },
+        );
+        expect(korean('강아지가 싫어하는 세 가지')).toMatchObject({
+            count: 3,
+            keywords: ['강아지'],
+        });
+        expect(kinds(korean('동네 국밥집. 양이 많다. 9,000원'))).toEqual(['detail', 'price']);
+    });
+
+    test('Thai clauses end at spaces, but not those around a number', () => {
+        const thai = readerWith(
+            { money: 'บาท', drawback: 'แต่' },
+            { ...unspaced, spacesEndClauses: true },
+        );
+        expect(thai('ร้านข้าวซอย ชามละ 60 บาท แต่รอนาน').facts).toEqual([
+            { kind: 'price', text: 'ชามละ 60 บาท' },
+            { kind: 'drawback', text: 'แต่รอนาน' },
+        ]);
+    });
+
+    test('Arabic cues match after an article and without their hamza', () => {
+        const brief = readerWith({ listUnit: 'أخطاء', topic: '*قهوة' })(
+            '3 اخطاء في القهوة: ماء مغلي، طحن قديم، سكر كثير',
+        );
+        expect(brief).toMatchObject({ form: 'list', keywords: ['القهوة'] });
+        expect(said(brief)).toEqual(['ماء مغلي', 'طحن قديم', 'سكر كثير']);
+    });
+
+    test('Turkish cues match in capitals and at the end of a question', () => {
+        const turkish = readerWith({ howto: 'nasıl yapılır', question: 'mı$', topic: 'pilav' });
+        expect(turkish('PİLAV NASIL YAPILIR')).toMatchObject({
+            form: 'howto',
+            keywords: ['PİLAV'],
+        });
+        expect(turkish('pilav ısıtılır mı').form).toBe('question');
+    });
+});
