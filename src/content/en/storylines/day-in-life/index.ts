@@ -1,8 +1,9 @@
-import batteryCheck from './battery-check.json';
+import bestAndWorst from './best-and-worst.json';
 import onShift from './on-shift.json';
-import oneObject from './one-object.json';
+import startToFinish from './start-to-finish.json';
 import theBigDay from './the-big-day.json';
 import thePlan from './the-plan.json';
+import whatIEat from './what-i-eat.json';
 import withMe from './with-me.json';
 
-export default [batteryCheck, onShift, oneObject, theBigDay, thePlan, withMe];
+export default [bestAndWorst, onShift, startToFinish, theBigDay, thePlan, whatIEat, withMe];
