@@ -20,7 +20,7 @@ module.exports = {
             displayName: 'services',
             testMatch: ['<rootDir>/test/services/**/*.test.ts'],
             moduleNameMapper: {
-                '^expo-(sqlite|crypto|network|secure-store)$': '<rootDir>/test/services/device/$1',
+                '^expo-(sqlite|crypto|network|secure-store)$': '<rootDir>/test/services/device/expo-$1',
                 '^@/services/export$': '<rootDir>/test/services/device/export',
                 ...moduleNameMapper,
             },

@@ -17,11 +17,12 @@ function toTenths(seconds: number): number {
     return Math.max(0, Math.ceil(seconds * 10 - 1e-6)) / 10;
 }
 
-function measure(seconds: number, available: number, language: Language): SpeechFit {
+/** `pace` is how much faster than usual the lines are said. */
+function measure(seconds: number, available: number, language: Language, pace = 1): SpeechFit {
     const spoken = toTenths(seconds);
     if (spoken <= available) return { spoken, available, cut: null };
     const { units, words } = SPEAKING_RATES[language];
-    const amount = Math.ceil((seconds - available) * (words ?? units));
+    const amount = Math.ceil((seconds - available) * pace * (words ?? units) - 1e-9);
     return { spoken, available, cut: { amount, unit: words ? 'words' : 'characters' } };
 }
 
@@ -45,7 +46,8 @@ export function hookFit(
     blanks: readonly Blank[] = [],
 ): SpeechFit {
     const share = hookUnits(line, language, blanks) / hookCap(language);
-    return measure(share * HOOK_SECONDS, HOOK_SECONDS, language);
+    const pace = hookCap(language) / HOOK_SECONDS / SPEAKING_RATES[language].units;
+    return measure(share * HOOK_SECONDS, HOOK_SECONDS, language, pace);
 }
 
 type Spoken = Pick<Script, 'shots' | 'blanks' | 'request'>;

@@ -2,7 +2,7 @@ import { create, plugin, type TailwindFn } from 'twrnc';
 
 import { PALETTES, type Palette } from '@/constants/palette';
 
-import { fontFamily } from './typesetting';
+import { font } from './typesetting';
 
 export interface Theme {
     /** Its colour classes are the palette's tokens: `bg-surface`, `text-muted`. */
@@ -14,9 +14,9 @@ export const COLUMN_WIDTH = 640;
 
 const utilities = plugin(({ addUtilities }) =>
     addUtilities({
-        regular: { fontFamily: fontFamily('Inter_400Regular') },
-        medium: { fontFamily: fontFamily('Inter_500Medium') },
-        bold: { fontFamily: fontFamily('Inter_700Bold') },
+        regular: font('Inter_400Regular', '400'),
+        medium: font('Inter_500Medium', '500'),
+        bold: font('Inter_700Bold', '700'),
         column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
         // Lines up an icon's glyph, not its touch target, with the gutter.
         'pull-start': { marginStart: -10 },

@@ -2,9 +2,9 @@ import type { TextStyle, ViewProps } from 'react-native';
 
 import type { Direction, Language } from '@/domain/languages';
 
-/** The system supplies the scripts that the font lacks. */
-export function fontFamily(name: string): string {
-    return name;
+/** The system supplies the scripts that the font lacks, in the font's own weight. */
+export function font(fontFamily: string, _weight: string): Record<string, string> {
+    return { fontFamily };
 }
 
 /** What makes a view lay out its children in `direction`. */

@@ -3,8 +3,9 @@ import type { TextStyle } from 'react-native';
 
 import { directionOf, type Direction, type Language } from '@/domain/languages';
 
-export function fontFamily(name: string): string {
-    return `${name}, system-ui, sans-serif`;
+/** The weight is for the fallback font. The named one already has it, and must not be thickened. */
+export function font(name: string, fontWeight: string): Record<string, string> {
+    return { fontFamily: `${name}, system-ui, sans-serif`, fontWeight, fontSynthesis: 'none' };
 }
 
 export function layoutProps(direction: Direction): { dir: Direction } {

@@ -2,14 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, IDEA, test } from './fixtures';
 
-/** The list reuses its rows, so their order on screen is not their order in the page. */
-function titles(app) {
-    return app.projects.evaluateAll((rows) =>
-        rows
-            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-            .map((row) => row.innerText.split('\n')[1]),
-    );
-}
+const titles = async (app) => (await app.projects.allInnerTexts()).map((row) => row.split('\n')[1]);
 
 test('the list is newest first, and only a change moves a project up', async ({ app, page }) => {
     for (const idea of ['My goat audits the garden', 'My hen runs the household']) {

@@ -46,6 +46,7 @@ export function BlanksEditor({ projectId, script: current }: EditorProps): React
                                     hideLabel
                                     multiline
                                     label={question}
+                                    placeholder={token.slice(1, -1)}
                                     language={language}
                                     value={answers[token] ?? ''}
                                     onChangeText={(answer) =>

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -6,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { LongList, type ListHandle } from '@/components/ui/LongList';
 import type { Project } from '@/domain/project';
 import { searchProjects, searchText } from '@/domain/search';
 import { useProjectActions } from '@/hooks/useProjectActions';
@@ -14,14 +14,11 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 import { SwipeableProject } from './SwipeableProject';
 
-// By default the list would hold its place, and a new project would arrive above the top, unseen.
-const FOLLOW_THE_TOP = { disabled: true };
-
 export function ProjectList({ projects }: { projects: Project[] }): ReactNode {
     const { tw } = useTheme();
     const { t } = useTranslation();
     const actions = useProjectActions();
-    const list = useRef<FlashListRef<Project>>(null);
+    const list = useRef<ListHandle>(null);
     const [query, setQuery] = useState('');
     const matches = searchProjects(projects, query);
 
@@ -65,14 +62,13 @@ export function ProjectList({ projects }: { projects: Project[] }): ReactNode {
                     <Button label={t('projects.showAll')} onPress={() => search('')} />
                 </EmptyState>
             ) : (
-                <FlashList
-                    ref={list}
+                <LongList
+                    ref={(handle) => {
+                        list.current = handle;
+                    }}
                     data={matches}
-                    keyExtractor={(project) => project.id}
+
                     renderItem={({ item }) => <SwipeableProject project={item} actions={actions} />}
-                    maintainVisibleContentPosition={FOLLOW_THE_TOP}
-                    keyboardShouldPersistTaps="handled"
-                    automaticallyAdjustKeyboardInsets
                 />
             )}
         </>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 
 import type { OverlayProps } from './Overlay';
 
@@ -7,6 +7,8 @@ import type { OverlayProps } from './Overlay';
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
     return (
         <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+            {/* Takes the first focus, which on a sheet still sliding in would scroll it askew. */}
+            <View tabIndex={-1} />
             {children}
         </Modal>
     );
