@@ -1,8 +1,8 @@
 import firstPatch from './first-patch.json';
 import sameSpot from './same-spot.json';
-import spotTheDifference from './spot-the-difference.json';
 import theDiary from './the-diary.json';
+import theReveal from './the-reveal.json';
 import thenAndNow from './then-and-now.json';
-import threeWishes from './three-wishes.json';
+import whatChanged from './what-changed.json';
 
-export default [firstPatch, sameSpot, spotTheDifference, theDiary, thenAndNow, threeWishes];
+export default [firstPatch, sameSpot, theDiary, theReveal, thenAndNow, whatChanged];
