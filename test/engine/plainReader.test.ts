@@ -77,6 +77,16 @@ describe('with the Spanish lexicon', () => {
         });
     });
 
+    test('cuts a long idea with no punctuation into parts that can be said', () => {
+        const parts = [
+            'salimos temprano hacia el río con las cañas',
+            'y no picó ni un solo pez en toda la mañana',
+            'porque el cebo se había quedado en la nevera',
+        ];
+        const { slots, facts } = read(parts.join(' '));
+        expect([slots.premise, ...facts.map(({ text }) => text)]).toEqual(parts);
+    });
+
     test('does not take a function word for a topic without its accent', () => {
         expect(read('te hago unas uñas').keywords).toEqual(['uñas']);
     });

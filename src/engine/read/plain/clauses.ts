@@ -9,6 +9,9 @@ const UNCLOSED = /[(（][^)）]*$|«[^»]*$|「[^」]*$|„[^“”]*$|^[^„]*�
 const ITEM_NUMBER = /[\s,;:]+\d[.)]\s+/;
 const NUMBERED = /[\s:]1[.)]\s.+\s2[.)]\s/;
 
+const LONGEST_CLAUSE = 120;
+const PART = { least: 30, most: 90 };
+
 export const LIST_COLON = /(?<!\d)[:：]|[:：](?!\d)/;
 
 export function trimmed(text: string): string {
@@ -20,6 +23,18 @@ export function withoutItemNumbers(text: string): string {
     if (!NUMBERED.test(text)) return text;
     const [head, ...items] = text.split(ITEM_NUMBER);
     return `${head}: ${items.join('; ')}`;
+}
+
+/** Typed with no punctuation, it is cut before a joining word, or else between two words. */
+function inSayableParts(clause: string, find: CueFinder): string[] {
+    if (clause.length <= LONGEST_CLAUSE) return [clause];
+    const joints = [...find('and', clause), ...find('connector', clause)].map(
+        ({ start }) => start - 1,
+    );
+    const cut = [...joints, clause.lastIndexOf(' ', PART.most)].find(
+        (at) => at >= PART.least && at <= PART.most && clause[at] === ' ',
+    );
+    return cut ? [clause.slice(0, cut), ...inSayableParts(clause.slice(cut + 1), find)] : [clause];
 }
 
 /** The parts that can each be said alone. One that opens with "that" or "because" cannot. */
@@ -35,5 +50,8 @@ export function clausesOf(text: string, lexicon: PlainLexicon, find: CueFinder):
         const joins = before && (leans(piece) || runsOn(before) || (at === 2 && leans(before)));
         clauses.push(joins ? `${clauses.pop()}${pieces[at - 1]}${piece}` : piece);
     }
-    return clauses.map(trimmed).filter(Boolean);
+    return clauses
+        .flatMap((clause) => inSayableParts(clause, find))
+        .map(trimmed)
+        .filter(Boolean);
 }
