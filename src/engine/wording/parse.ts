@@ -113,7 +113,7 @@ export function neededSlots(parts: readonly Part[]): string[] {
     });
 }
 
-const HEAD = new RegExp(`^(?:\\(([a-z0-9 !:/.-]+)\\) )?(?:(${FRAMINGS.join('|')})( face)?: )?`);
+const HEAD = new RegExp(`^(?:\\(([A-Za-z0-9 !:/.-]+)\\) )?(?:(${FRAMINGS.join('|')})( face)?: )?`);
 
 export const parseWording = remembered((wording: Wording): ParsedWording => {
     const [own = '', picture = null] = wording.split(' @@ ');
