@@ -15,12 +15,12 @@ import { readIdeaFile } from '../evaluation/ideaFile';
 import { mixedRequest } from '../evaluation/mixedOptions';
 import { optionsLine, readingCopy } from '../evaluation/readingCopy';
 import { brokenRules } from '../evaluation/scriptFaults';
-import { countVersions } from '../evaluation/variety';
+import { countVersions, VARIED_KINDS } from '../evaluation/variety';
 import { storylineProblems } from './contentProblems';
 
 const USAGE = 'npm run rehearse -- STORYLINE.json IDEAS [--show 4] [--from 0] [--broken]';
-const TURNS = 120;
-const REGENERATED = 10;
+const TURNS = 96;
+const REGENERATED = 4;
 
 /** The storyline under mixed options, for those of the ideas that it takes. */
 function perform(storyline: Storyline, ideas: string[], language: Language, pack: Pack): Script[] {
@@ -80,10 +80,10 @@ async function main(): Promise<void> {
             `Breaks "${rule}" in ${broken.filter((name) => name === rule).length} of ${scripts.length}`,
         );
     }
-    const versions = (['hook', 'scenes', 'shots', 'caption'] as const).map((kind) => {
+    const versions = VARIED_KINDS.map((kind) => {
         const counts = scripts
             .slice(0, REGENERATED)
-            .map((script) => countVersions(kind, script, 10, pack));
+            .map((script) => countVersions(kind, script, pack));
         return `${kind} ${Math.min(...counts)}`;
     });
     console.log(`Fewest versions in ten regenerations: ${versions.join(', ')}`);

@@ -5,7 +5,7 @@ import { generate, type Pack } from '@/engine';
 
 import { lostParticulars, particulars, sectionsWithoutSubject, sharedLines } from './measures';
 import { RULES } from './scriptFaults';
-import { countVersions } from './variety';
+import { countVersions, VARIED_KINDS, VERSIONS_WANTED } from './variety';
 
 export interface Sample {
     script: Script;
@@ -13,13 +13,6 @@ export interface Sample {
 }
 
 const COMPARED_WITH = 5;
-const REGENERATIONS = 10;
-const VERSIONS_WANTED = [
-    ['hook', 8],
-    ['scenes', 5],
-    ['shots', 5],
-    ['caption', 5],
-] as const;
 
 function percent(share: number): string {
     return Number.isNaN(share) ? 'none to count' : `${(share * 100).toFixed(1)}%`;
@@ -78,12 +71,12 @@ export function report(samples: readonly Sample[]): string[] {
             ),
         ),
         `Spoken lines that two ideas share: ${percent(sum(shared) / shared.length)} over ${shared.length} pairs`,
-        ...VERSIONS_WANTED.map(([kind, wanted]) =>
+        ...VARIED_KINDS.map((kind) =>
             tallyOf(
-                `${wanted} versions of the ${kind} in ${REGENERATIONS} regenerations`,
+                `${VERSIONS_WANTED[kind]} versions of the ${kind} in ten regenerations`,
                 samples.map(
                     ({ script, pack }) =>
-                        countVersions(kind, script, REGENERATIONS, pack) >= wanted,
+                        countVersions(kind, script, pack) === VERSIONS_WANTED[kind],
                 ),
             ),
         ),

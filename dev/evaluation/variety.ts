@@ -1,21 +1,22 @@
-import type { Script, SectionKind } from '@/domain/script';
+import type { Script } from '@/domain/script';
 import { regenerate, type Pack } from '@/engine';
 import { shareChanged, wordsOf } from '@/engine/overlap';
 import { wordsOfSection } from '@/engine/regenerate';
 
+export const VARIED_KINDS = ['hook', 'scenes', 'shots', 'caption'] as const;
+export const VERSIONS_WANTED = { hook: 8, scenes: 5, shots: 5, caption: 5 };
+const REGENERATIONS = 10;
+
 /**
- * How many versions a run of regenerations gives. To count, one must change half the text that it
- * replaces, and `apart` of every version counted before it. The idea's own words and the blanks
- * have to stay, so they count for neither.
+ * How many versions ten regenerations give, up to the number wanted. To count, one must change half
+ * of the text that it replaces and a third of every version counted before it. The idea's own words
+ * and the blanks have to stay, so they count for neither.
  */
 export function countVersions(
-    kind: SectionKind,
+    kind: (typeof VARIED_KINDS)[number],
     first: Script,
-    regenerations: number,
     pack: Pack,
-    apart = 1 / 3,
 ): number {
-    const versions: string[] = [];
     const own = new Set(wordsOf(first.request.idea.toLowerCase()));
     const engineWords = (script: Script): string =>
         (kind === 'hook' ? script.hook.line : wordsOfSection(kind, script))
@@ -28,12 +29,18 @@ export function countVersions(
                         .join(' ') || 'own',
             )
             .join('\n');
+
+    const versions: string[] = [];
     let script = first;
-    for (let counter = 1; counter <= regenerations; counter++) {
+    for (
+        let counter = 1;
+        counter <= REGENERATIONS && versions.length < VERSIONS_WANTED[kind];
+        counter++
+    ) {
         const replaced = engineWords(script);
         script = regenerate(kind, script, counter, pack);
         const words = engineWords(script);
-        const isNew = versions.every((version) => shareChanged(words, version) >= apart);
+        const isNew = versions.every((version) => shareChanged(words, version) >= 1 / 3);
         if (isNew && shareChanged(words, replaced) >= 0.5) versions.push(words);
     }
     return versions.length;

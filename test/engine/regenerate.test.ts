@@ -49,7 +49,7 @@ test.each([
 ])('ten regenerations of the %s give %i versions', (kind, wanted) => {
     const short = SAMPLE_IDEAS.filter(({ language }) => language === 'en')
         .map(({ idea, template }, turn) => generate(mixedRequest(idea, template, 'en', turn), pack))
-        .filter((script) => countVersions(kind, script, 10, pack) < wanted);
+        .filter((script) => countVersions(kind, script, pack) < wanted);
     expect(short.map(({ request }) => request.idea)).toEqual([]);
 });
 
