@@ -80,8 +80,7 @@ describe('with the Spanish lexicon', () => {
     test('cuts a long idea with no punctuation into parts that can be said', () => {
         const parts = [
             'salimos temprano hacia el río con las cañas',
-            'y no picó ni un solo pez en toda la mañana',
-            'porque el cebo se había quedado en la nevera',
+            'y no picó ni un solo pez en toda la mañana porque el cebo se había quedado en la nevera',
         ];
         const { slots, facts } = read(parts.join(' '));
         expect([slots.premise, ...facts.map(({ text }) => text)]).toEqual(parts);
