@@ -1,8 +1,9 @@
+import allStaged from './all-staged.json';
+import halfThePicture from './half-the-picture.json';
 import ownTwist from './own-twist.json';
 import stakeout from './stakeout.json';
-import theConfession from './the-confession.json';
 import theFind from './the-find.json';
 import theWarning from './the-warning.json';
 import wrongAboutYou from './wrong-about-you.json';
 
-export default [ownTwist, stakeout, theConfession, theFind, theWarning, wrongAboutYou];
+export default [allStaged, halfThePicture, ownTwist, stakeout, theFind, theWarning, wrongAboutYou];
