@@ -22,10 +22,20 @@ export function randomFrom(seed: number): Random {
 
 /** Highest score first. Ties keep their order, which Hermes' own sort does not promise. */
 export function bestFirst<T>(options: readonly T[], score: (option: T) => number): T[] {
-    return options
-        .map((option, position) => ({ option, position, score: score(option) }))
-        .sort((a, b) => b.score - a.score || a.position - b.position)
-        .map(({ option }) => option);
+    // The lists are short and many, so inserting beats sorting.
+    const ordered: T[] = [];
+    const scores: number[] = [];
+    for (const option of options) {
+        const own = score(option);
+        let at = ordered.length;
+        for (; at > 0 && (scores[at - 1] as number) < own; at--) {
+            ordered[at] = ordered[at - 1] as T;
+            scores[at] = scores[at - 1] as number;
+        }
+        ordered[at] = option;
+        scores[at] = own;
+    }
+    return ordered;
 }
 
 export function shuffled<T>(options: readonly T[], random: Random): T[] {

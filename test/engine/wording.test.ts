@@ -1,5 +1,6 @@
 import { parseWording } from '@/engine/wording/parse';
 import { write } from '@/engine/wording/render';
+import { EMPTY_SCOPE, withValues } from '@/engine/wording/scope';
 
 const pen = (more = {}) => ({
     language: 'en',
@@ -8,10 +9,10 @@ const pen = (more = {}) => ({
     idea: '',
     used: new Set(),
     said: '',
-    blanks: { 'step {n}': ['What is step {n}?', 2] },
+    blanks: [{ 'step {n}': ['What is step {n}?', 2] }],
     ...more,
 });
-const scope = (values, ...flags) => ({ values, flags: new Set(flags) });
+const scope = (values, ...flags) => withValues({ ...EMPTY_SCOPE, flags: new Set(flags) }, values);
 
 test('a slot gets a capital where it starts a sentence, unless it is a name like iPhone', () => {
     const text = write(

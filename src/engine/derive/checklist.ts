@@ -2,7 +2,7 @@ import { toListItems, type ListItem, type Script } from '@/domain/script';
 
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { phrase } from '../wording/render';
-import { flagsWhere, type Scope } from '../wording/scope';
+import { withFlags, withValues } from '../wording/scope';
 
 const FROM_STORYLINE = 2;
 const PROPS_NAMED = 3;
@@ -20,24 +20,18 @@ export function deriveChecklist(
     const places = new Set(takes.flatMap((take) => take.place ?? []));
     const inKitsWorld =
         kit.places.some(({ name }) => places.has(name)) || draft.brief.slots.location !== undefined;
-    const scope: Scope = {
-        parent: draft.scope,
-        flags: flagsWhere({
-            blanks: script.blanks.some(({ token }) =>
-                takes.some((take) => take.line.includes(token)),
-            ),
-            moves: places.size > 1,
-        }),
-        values: {
-            props:
-                props.length > 1
-                    ? props.slice(0, PROPS_NAMED).join(pack.common.joiners.list)
-                    : undefined,
-        },
-    };
+    const blanks = script.blanks.some(({ token }) =>
+        takes.some((take) => take.line.includes(token)),
+    );
+    const scope = withValues(withFlags(draft.scope, { blanks, moves: places.size > 1 }), {
+        props:
+            props.length > 1
+                ? props.slice(0, PROPS_NAMED).join(pack.common.joiners.list)
+                : undefined,
+    });
     const groups = [
         ...Array.from({ length: FROM_STORYLINE }, () => storyline.checklist),
-        inKitsWorld ? kit.checklist : [],
+        ...(inKitsWorld ? [kit.checklist] : []),
         ...Object.values(pack.common.checklist),
     ];
     const texts = groups.flatMap((group) => phrase(group, scope, pen) ?? []);

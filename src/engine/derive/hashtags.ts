@@ -16,6 +16,9 @@ const ROOM_ON_SHORTS = 42;
 
 /** The best tags that fit `room`. Short ones make up the minimum when the best leave no space. */
 function within(room: number, most: number, candidates: readonly string[]): string[] {
+    const best = writtenHashtags(candidates).slice(0, most);
+    if (best.join(' ').length < room) return best;
+
     const shortest = bestFirst(candidates, (tag) => -tag.length);
     const completed = (tags: string[]): string[] =>
         writtenHashtags([...tags, ...shortest]).slice(0, Math.max(tags.length, MIN_HASHTAGS));

@@ -3,8 +3,7 @@ import type { StoredPlan } from '@/domain/script';
 import type { Brief } from '../brief';
 import type { Kit, Phrases, Storyline } from '../pack';
 import { bestFirst, shuffled, type Random } from '../random';
-import { holds, type Scope } from '../wording/scope';
-import { prefixed } from './briefScope';
+import { holds, withPhrases, withValues, type Scope } from '../wording/scope';
 
 type Bindings = StoredPlan['bindings'];
 
@@ -45,28 +44,26 @@ export function boundScope(
 ): Scope {
     const { location, 'place.at': at } = brief.slots;
     const values: Record<string, string | undefined> = {};
-    const phrases: Phrases = { ...storyline.phrases };
+    const tables: [string, Phrases | undefined][] = [['', storyline.phrases]];
 
     kit.places.forEach((place, index) => {
         values[`place${index + 1}`] = location ?? place.name;
         values[`place${index + 1}.at`] = location ? at : place.at;
     });
-    kit.mishaps.forEach((mishap, index) =>
-        Object.assign(phrases, prefixed(`mishap${index + 1}`, mishap)),
-    );
+    kit.mishaps.forEach((mishap, index) => tables.push([`mishap${index + 1}.`, mishap]));
     for (const [name, index] of Object.entries(bindings)) {
         const action = /^act\d$/.test(name) && kit.actions[index];
         if (action) {
             const { place, ...forms } = action;
-            Object.assign(phrases, prefixed(name, forms));
+            tables.push([`${name}.`, forms]);
             values[`${name}.do.place`] = values[`place${place + 1}`];
         } else if (/^prop\d$/.test(name)) {
-            if (kit.props[index]) phrases[name] = `<${kit.props[index]}>`;
+            if (kit.props[index]) tables.push(['', { [name]: `<${kit.props[index]}>` }]);
         } else if (/^sight\d$/.test(name)) {
             values[name] = kit.sights[index];
         } else {
-            Object.assign(phrases, prefixed(name, storyline.sets?.[name]?.[index]));
+            tables.push([`${name}.`, storyline.sets?.[name]?.[index]]);
         }
     }
-    return { parent, values, phrases };
+    return withPhrases(withValues(parent, values), tables);
 }

@@ -9,14 +9,8 @@ import {
     type ObjectKind,
 } from '../brief';
 import { mentions } from '../overlap';
-import type { Pack, Phrases } from '../pack';
-import { flagsWhere, type Scope } from '../wording/scope';
-
-export function prefixed(prefix: string, phrases: Phrases = {}): Phrases {
-    return Object.fromEntries(
-        Object.entries(phrases).map(([name, phrase]) => [`${prefix}.${name}`, phrase]),
-    );
-}
+import type { Pack } from '../pack';
+import { EMPTY_SCOPE, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 
 export function factsOf(brief: Brief, kind: FactKind): string[] {
     return brief.facts.filter((fact) => fact.kind === kind).map((fact) => fact.text);
@@ -26,41 +20,43 @@ export function factsOf(brief: Brief, kind: FactKind): string[] {
 export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Scope {
     const isAmong = (kinds: readonly ObjectKind[]): boolean => kinds.includes(brief.kind);
     const listed = (texts: string[]): string => texts.join(pack.common.joiners.list);
-    return {
-        parent: {
-            parent: { phrases: pack.common.phrases },
-            phrases: prefixed('kind', pack.kinds.unknown),
+    const flags = new Set([
+        request.style,
+        `template:${request.templateId}`,
+        `type:${request.videoType}`,
+        `on:${request.platform}`,
+        `length:${request.lengthSec}`,
+        `form:${brief.form}`,
+        `means:${brief.meaning}`,
+        `kind:${brief.kind}`,
+        `kit:${brief.kit ?? 'general'}`,
+        ...brief.traits,
+    ]);
+    const flagged = withFlags(
+        { ...EMPTY_SCOPE, flags },
+        {
+            handheld: isAmong(HANDHELD_KINDS),
+            physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
+            visitable: isAmong(VENUE_KINDS),
+            items: brief.items.length > 0,
+            priceInTitle: factsOf(brief, 'price').some((price) =>
+                mentions(brief.slots.title, price),
+            ),
+            rich: brief.facts.length > 1,
         },
-        phrases: prefixed('kind', pack.kinds[brief.kind]),
-        flags: new Set([
-            request.style,
-            `template:${request.templateId}`,
-            `type:${request.videoType}`,
-            `on:${request.platform}`,
-            `length:${request.lengthSec}`,
-            `form:${brief.form}`,
-            `means:${brief.meaning}`,
-            `kind:${brief.kind}`,
-            `kit:${brief.kit ?? 'general'}`,
-            ...brief.traits,
-            ...flagsWhere({
-                handheld: isAmong(HANDHELD_KINDS),
-                physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
-                visitable: isAmong(VENUE_KINDS),
-                items: brief.items.length > 0,
-                priceInTitle: factsOf(brief, 'price').some((price) =>
-                    mentions(brief.slots.title, price),
-                ),
-                rich: brief.facts.length > 1,
-            }),
-        ]),
-        values: {
-            ...brief.slots,
-            details: listed(factsOf(brief, 'detail')),
-            price: listed(factsOf(brief, 'price')),
-            terms: listed(factsOf(brief, 'terms')),
-            drawback: listed(factsOf(brief, 'drawback')),
-            facts: listed(brief.facts.map((fact) => fact.text)),
-        },
-    };
+    );
+    const filled = withValues(flagged, {
+        ...brief.slots,
+        details: listed(factsOf(brief, 'detail')),
+        price: listed(factsOf(brief, 'price')),
+        terms: listed(factsOf(brief, 'terms')),
+        drawback: listed(factsOf(brief, 'drawback')),
+        facts: listed(brief.facts.map((fact) => fact.text)),
+        total: brief.count?.toString(),
+    });
+    return withPhrases(filled, [
+        ['', pack.common.phrases],
+        ['kind.', pack.kinds.unknown],
+        ['kind.', pack.kinds[brief.kind]],
+    ]);
 }

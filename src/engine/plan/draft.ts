@@ -8,7 +8,7 @@ import { randomFrom, seedOf } from '../random';
 import { tidyIdea, type TidyIdea } from '../read/tidyIdea';
 import type { Pen } from '../wording/pen';
 import { phrase } from '../wording/render';
-import { flagsWhere, holds, type Scope } from '../wording/scope';
+import { holds, withFlags, withValues, type Scope } from '../wording/scope';
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
@@ -43,7 +43,7 @@ export function penFor(
         language: draft.request.language,
         seed: seedOf(purpose, draft.seed),
         counter,
-        blanks: { ...draft.pack.common.blanks, ...draft.storyline.blanks },
+        blanks: [draft.storyline.blanks ?? {}, draft.pack.common.blanks],
         idea: draft.request.idea,
         used: new Set(),
         said: '',
@@ -101,28 +101,16 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     const bound = boundScope(storyline, kit, brief, plan.bindings, chosen);
     const cut = outline(storyline, brief, lengthSec, bound);
     const trimmed = cut.count > 0 && cut.count < (brief.count ?? 0);
-    const values: Record<string, string | undefined> = {
-        ...bound.values,
+    const { fiction, hidesPrice } = storyline;
+    let scope = withValues(withFlags(bound, { trimmed, fiction, hidesPrice }), {
         emoji: idea.emoji,
         count: cut.count > 0 ? String(cut.count) : undefined,
-        total: brief.count?.toString(),
-    };
-    const scope: Scope = {
-        ...bound,
-        values,
-        flags: flagsWhere({
-            trimmed,
-            fiction: storyline.fiction,
-            hidesPrice: storyline.hidesPrice,
-        }),
-    };
+    });
     if (trimmed) {
         // The idea's own words would promise more items than follow.
         const pen = penFor({ request, pack, storyline, seed }, 'title', FIRST_VERSION);
-        values.title =
-            values.premise =
-            values['premise.you'] =
-                phrase('{trimmedTitle}', scope, pen);
+        const title = phrase('{trimmedTitle}', scope, pen);
+        scope = withValues(scope, { title, premise: title, 'premise.you': title });
     }
     const steps = toFullLength(cut.steps, { pack, template, request });
     return {

@@ -1,7 +1,7 @@
 import type { Scene } from '@/domain/script';
 import { toSingleLine } from '@/domain/text';
 
-import { flagsWhere, type Scope } from '../wording/scope';
+import { withFlags, withValues, type Scope } from '../wording/scope';
 import { generalBeat, type Draft } from './draft';
 import { singleStep, type Step } from './outline';
 
@@ -22,7 +22,7 @@ function settingAt(
     const { joiners, ordinals } = draft.pack.common;
     const from = step.numbers[0] ?? 0;
     const to = step.numbers.at(-1) ?? 0;
-    const flags = flagsWhere({
+    const flagged = withFlags(parent, {
         opens: position === 0,
         ends: position === total - 1,
         first: from === 1,
@@ -31,14 +31,14 @@ function settingAt(
     });
     const values =
         from === 0
-            ? undefined
+            ? {}
             : {
                   n: to > from ? `${from}–${to}` : String(from),
                   nth: to > from ? undefined : ordinals[from - 1],
                   item: step.items.map((item) => item.said).join(joiners.list),
                   'item.you': step.items.map((item) => item.shown).join(joiners.list),
               };
-    return { ...step, scope: { parent, flags, values } };
+    return { ...step, scope: withValues(flagged, values) };
 }
 
 export function settingsOf(steps: readonly Step[], draft: Draft): Setting[] {
@@ -54,10 +54,11 @@ export function stepOf(scene: Scene, draft: Draft): Step | undefined {
 /** A scene that the user or an AI wrote speaks for itself: its own words become the action. */
 function ownWords({ heading, summary }: Scene, draft: Draft): Scope {
     const scene = toSingleLine(summary) || toSingleLine(heading);
-    return {
-        parent: draft.scope,
-        values: { scene, heading: toSingleLine(heading), quote: QUOTED.exec(scene)?.[1] },
-    };
+    return withValues(draft.scope, {
+        scene,
+        heading: toSingleLine(heading),
+        quote: QUOTED.exec(scene)?.[1],
+    });
 }
 
 /** The settings of scenes as they stand, in whatever order and by whoever they were written. */

@@ -36,8 +36,8 @@ export interface ParsedWording {
 }
 
 /** Content is parsed on first use, so loading a pack costs no more than reading its JSON. */
-function remembered<T>(parse: (source: string) => T): (source: string) => T {
-    const parsed = new Map<string, T>();
+function remembered<Source, T>(parse: (source: Source) => T): (source: Source) => T {
+    const parsed = new Map<Source, T>();
     return (source) => {
         const known = parsed.get(source);
         if (known !== undefined) return known;
@@ -132,3 +132,8 @@ export const parseWording = remembered((wording: Wording): ParsedWording => {
         picture,
     };
 });
+
+/** For the pack's own lists, which are remembered by identity. */
+export const parseWordings = remembered((wordings: Wording | readonly Wording[]): ParsedWording[] =>
+    [wordings].flat().map(parseWording),
+);

@@ -9,7 +9,8 @@ export interface Pen {
     seed: number;
     /** How often the section has been regenerated. */
     counter: number;
-    blanks: BlankTable;
+    /** The storyline's table, then the language's. */
+    blanks: BlankTable[];
     /** The idea as typed, whose own brackets must not be taken for blanks. */
     idea: string;
     /** The wordings already in this section. */

@@ -28,7 +28,7 @@ export function capitalised(text: string, language: Language): string {
 }
 
 function addBlank(key: string, label: string, into: Rendered, scope: Scope, pen: Pen): void {
-    const entry = pen.blanks[key];
+    const entry = pen.blanks.find((table) => key in table)?.[key];
     if (!entry) throw new Error(`No question for the blank [${key}]`);
     const token = pen.idea.includes(`[${label}]`) ? `[${label}…]` : `[${label}]`;
     const question = phrase(entry[0], scope, pen) ?? label;
@@ -54,7 +54,7 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
         const before = into.text;
         if (part.type === 'text') {
             // The user's words may bring their own question mark or full stop.
-            const doubled = LEADING_STOP.test(part.text) && END_MARK.test(before);
+            const doubled = before !== '' && LEADING_STOP.test(part.text) && END_MARK.test(before);
             into.text += doubled ? part.text.slice(1) : part.text;
         } else if (part.type === 'choice') {
             addParts(

@@ -1,48 +1,78 @@
 import type { Phrases, Wording } from '../pack';
-import { parseConditions, parseWording, type Condition, type ParsedWording } from './parse';
+import { parseConditions, parseWordings, type Condition, type ParsedWording } from './parse';
 
-/** What wordings can refer to. A name is looked up here first, then in `parent`. */
+/** What wordings can refer to. */
 export interface Scope {
-    parent?: Scope;
-    flags?: ReadonlySet<string>;
-    /** Plain text, such as the user's words. It is never parsed. */
-    values?: Readonly<Record<string, string | undefined>>;
-    phrases?: Phrases;
+    flags: ReadonlySet<string>;
+    /** Each phrase's wordings, followed by those that it stands in front of. */
+    phrases: ReadonlyMap<string, (Wording | Wording[])[]>;
+    /** Plain text, such as the user's words, which is never parsed. The nearest comes first. */
+    values: readonly ReadonlyMap<string, string>[];
 }
 
-export function flagsWhere(states: Record<string, boolean | undefined>): Set<string> {
-    return new Set(Object.keys(states).filter((flag) => states[flag]));
+export const EMPTY_SCOPE: Scope = { flags: new Set(), phrases: new Map(), values: [] };
+
+export function withFlags(scope: Scope, states: Record<string, boolean | undefined>): Scope {
+    const added = Object.keys(states).filter((flag) => states[flag]);
+    if (added.length === 0) return scope;
+    const flags = new Set(scope.flags);
+    for (const flag of added) flags.add(flag);
+    return { flags, phrases: scope.phrases, values: scope.values };
 }
 
-/** A slot's text, or the wordings that can fill it here. */
-export function lookUp(name: string, scope: Scope): string | ParsedWording[] | undefined {
-    for (let layer: Scope | undefined = scope; layer; layer = layer.parent) {
-        const value = layer.values?.[name];
-        if (value) return value;
-        const phrase = layer.phrases?.[name];
-        const wordings = phrase === undefined ? undefined : usable(phrase, scope);
-        if (wordings?.length) return wordings;
+/** An empty value leaves its slot unfilled. */
+export function withValues(scope: Scope, texts: Record<string, string | undefined>): Scope {
+    const added = new Map<string, string>();
+    for (const name in texts) if (texts[name]) added.set(name, texts[name]);
+    if (added.size === 0) return scope;
+    return { flags: scope.flags, phrases: scope.phrases, values: [added, ...scope.values] };
+}
+
+/** Each table's names get its prefix. A later table stands in front of an earlier one. */
+export function withPhrases(
+    scope: Scope,
+    tables: readonly [prefix: string, table: Phrases | undefined][],
+): Scope {
+    const phrases = new Map(scope.phrases);
+    for (const [prefix, table] of tables) {
+        for (const [field, wordings] of Object.entries(table ?? {})) {
+            const name = prefix + field;
+            phrases.set(name, [wordings, ...(phrases.get(name) ?? [])]);
+        }
+    }
+    return { flags: scope.flags, phrases, values: scope.values };
+}
+
+export function valueOf(name: string, scope: Scope): string | undefined {
+    for (const values of scope.values) {
+        const value = values.get(name);
+        if (value !== undefined) return value;
     }
     return undefined;
 }
 
-function hasFlag(name: string, scope: Scope): boolean {
-    for (let layer: Scope | undefined = scope; layer; layer = layer.parent) {
-        if (layer.flags?.has(name)) return true;
-    }
-    return false;
+/** A slot's text, or the wordings that can fill it here. */
+export function lookUp(name: string, scope: Scope): string | ParsedWording[] | undefined {
+    const wordings = scope.phrases.get(name)?.find((phrase) => anyUsable(phrase, scope));
+    return wordings === undefined ? valueOf(name, scope) : usable(wordings, scope);
+}
+
+function isFilled(name: string, scope: Scope): boolean {
+    if (valueOf(name, scope) !== undefined) return true;
+    return scope.phrases.get(name)?.some((phrase) => anyUsable(phrase, scope)) ?? false;
 }
 
 function anySet({ names, onlyFlags }: Condition, scope: Scope): boolean {
     for (const name of names) {
-        if (hasFlag(name, scope) || (!onlyFlags && lookUp(name, scope) !== undefined)) return true;
+        if (scope.flags.has(name) || (!onlyFlags && isFilled(name, scope))) return true;
     }
     return false;
 }
 
 export function allHold(conditions: readonly Condition[], scope: Scope): boolean {
-    for (const condition of conditions)
+    for (const condition of conditions) {
         if (anySet(condition, scope) === condition.negated) return false;
+    }
     return true;
 }
 
@@ -51,7 +81,7 @@ export function holds(when: string | undefined, scope: Scope): boolean {
 }
 
 export function hasSlots(slots: readonly string[], scope: Scope): boolean {
-    for (const slot of slots) if (lookUp(slot, scope) === undefined) return false;
+    for (const slot of slots) if (!isFilled(slot, scope)) return false;
     return true;
 }
 
@@ -59,7 +89,10 @@ export function isUsable(wording: ParsedWording, scope: Scope): boolean {
     return allHold(wording.conditions, scope) && hasSlots(wording.slots, scope);
 }
 
+function anyUsable(wordings: Wording | readonly Wording[], scope: Scope): boolean {
+    return parseWordings(wordings).some((wording) => isUsable(wording, scope));
+}
+
 export function usable(wordings: Wording | readonly Wording[], scope: Scope): ParsedWording[] {
-    const all = typeof wordings === 'string' ? [wordings] : wordings;
-    return all.map(parseWording).filter((wording) => isUsable(wording, scope));
+    return parseWordings(wordings).filter((wording) => isUsable(wording, scope));
 }

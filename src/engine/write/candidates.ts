@@ -25,6 +25,25 @@ export interface Voice extends Pen {
     answered: readonly Blank[];
 }
 
+/** Most wordings have no slot, so they always take the same time in a language. */
+const fixedSeconds = new WeakMap<readonly Part[], { language: string; seconds: number }>();
+
+function secondsToSay(
+    { text, blanks }: Rendered,
+    parts: readonly Part[],
+    { language, answered }: Voice,
+): number {
+    const known = fixedSeconds.get(parts);
+    if (known?.language === language) return known.seconds;
+    const asSaid = answered.reduce(
+        (line, { token, answer }) => line.split(token).join(answer ?? token),
+        text,
+    );
+    const seconds = speechSeconds(asSaid, language, blanks);
+    if (parts.every((part) => part.type === 'text')) fixedSeconds.set(parts, { language, seconds });
+    return seconds;
+}
+
 function spoken(
     line: Pick<Line, 'moment' | 'wording' | 'scope' | 'carries' | 'repeats'>,
     parts: readonly Part[],
@@ -32,12 +51,21 @@ function spoken(
 ): Line {
     const { moment, wording, scope, carries, repeats } = line;
     const rendered = render(wording, scope, voice, parts);
-    const asSaid = voice.answered.reduce(
-        (text, { token, answer }) => text.split(token).join(answer ?? token),
-        rendered.text,
-    );
-    const seconds = speechSeconds(asSaid, voice.language, rendered.blanks);
-    return Object.assign(rendered, { moment, wording, scope, carries, repeats, seconds });
+    const { text, props, blanks, slots, wordings } = rendered;
+    const seconds = secondsToSay(rendered, parts, voice);
+    return {
+        text,
+        props,
+        blanks,
+        slots,
+        wordings,
+        moment,
+        wording,
+        scope,
+        carries,
+        repeats,
+        seconds,
+    };
 }
 
 /** A moment's lines, best first. Each is written out only when it is asked for. */

@@ -65,7 +65,7 @@ export function writeHook(draft: Draft, version: Version, taken: readonly string
         own && mentionsSubject(`${opening.line} ${own}`, brief.subject)
             ? own
             : phrase('{title}', scope, pen);
-    const order = { options: [picture], place: draft.storyline.hookPlace, leads: true };
+    const order = { options: picture, place: draft.storyline.hookPlace, leads: true };
     const delivery = phrase(pack.common.delivery[request.style], scope, pen);
     return {
         ...withNote(writePicture(order, scope, draft, pen), delivery, draft),

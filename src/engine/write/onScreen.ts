@@ -5,6 +5,7 @@ import type { Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import type { Pen } from '../wording/pen';
 import { capitalised, phrase } from '../wording/render';
+import { withValues } from '../wording/scope';
 import { withNote } from './pictures';
 
 const NAME_OR_NUMBER = /^\p{Lu}.|\d/u;
@@ -36,8 +37,9 @@ function unsaid(
     const last = shots.length - 1;
     const spread = (at: number, of: number): number => Math.round(((at + 1) * last) / (of + 1));
 
-    const premise = draft.scope.flags?.has('trimmed') ? title : (slots.premise ?? title);
-    for (const headline of [premise, title]) if (!comesAcross(headline, told)) place(headline, 0);
+    const premise = draft.scope.flags.has('trimmed') ? title : (slots.premise ?? title);
+    for (const headline of [premise, title])
+        if (!mentions(told, headline) && !comesAcross(headline, told)) place(headline, 0);
     items.forEach((item, at) => {
         const own = shots.findIndex((shot) => scenes.get(shot.sceneId)?.items.includes(item));
         place(item.said, own >= 0 ? own : spread(at, items.length));
@@ -74,7 +76,7 @@ export function addOnScreenText(
         const texts = placed
             .filter(([, at]) => at === position)
             .map(([text]) => capitalised(text, request.language));
-        const scope = { parent: draft.scope, values: { text: texts.join(' · ') } };
+        const scope = withValues(draft.scope, { text: texts.join(' · ') });
         const shown = withNote(shot, phrase('{onScreenNote}', scope, pen), draft);
         return position === shots.length - 1
             ? withNote(shown, phrase('{endingNote}', scope, pen), draft)

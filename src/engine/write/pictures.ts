@@ -7,7 +7,7 @@ import type { ParsedWording } from '../wording/parse';
 import type { Pen } from '../wording/pen';
 import { ranked } from '../wording/rank';
 import { capitalised, keep, phrase, render, write } from '../wording/render';
-import { lookUp, usable, type Scope } from '../wording/scope';
+import { usable, valueOf, withFlags, withValues, type Scope } from '../wording/scope';
 import { CAMERAWORK } from './manner';
 
 const FAVOURED_FRAMING = 0.7;
@@ -17,7 +17,7 @@ const STRONG_PREFERENCE = 3;
 export type Picture = Omit<Take, 'line'>;
 
 export interface PictureOrder {
-    options: readonly Wording[];
+    options: Wording | readonly Wording[];
     place: Wording | undefined;
     /** The first shot of a scene says how this type of video is filmed. */
     leads: boolean;
@@ -30,26 +30,21 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
         (option.face === face > 0 ? Math.abs(face) : 0) +
         (option.framing && framings.includes(option.framing) ? FAVOURED_FRAMING : 0);
     const [wording] = ranked(usable(order.options, scope), scope, pen, suitsType);
-    if (!wording?.framing) throw new Error(`No usable picture among: ${order.options.join(' | ')}`);
+    if (!wording?.framing) throw new Error(`No usable picture among: ${String(order.options)}`);
 
     const seen = keep(render(wording, scope, pen), pen);
     const againstType = Math.abs(face) >= STRONG_PREFERENCE && face > 0 !== wording.face;
-    const stage: Scope = {
-        parent: scope,
-        flags: new Set([`shot:${wording.framing}`]),
-        values: { action: seen.text },
-    };
+    const stage = (): Scope =>
+        withValues(withFlags(scope, { [`shot:${wording.framing}`]: true }), { action: seen.text });
     const stagings = draft.pack.common.staging[videoType][wording.face ? 'face' : 'away'];
-    const staged = order.leads || againstType ? write(stagings, stage, pen) : undefined;
+    const staged = order.leads || againstType ? write(stagings, stage(), pen) : undefined;
 
     const ownProps = draft.brief.props.filter(({ word }) => mentions(seen.text, word));
     const props = [...ownProps.map(({ name }) => name), ...seen.props, ...(staged?.props ?? [])];
     // A kit's action happens where the kit says, whatever the beat's own place.
-    const actionPlace = seen.slots.map((slot) => lookUp(`${slot}.place`, scope)).find(Boolean);
+    const actionPlace = seen.slots.map((slot) => valueOf(`${slot}.place`, scope)).find(Boolean);
     const place =
-        typeof actionPlace === 'string'
-            ? actionPlace
-            : (phrase(order.place ?? [], scope, pen) ?? phrase('{place1}', scope, pen));
+        actionPlace ?? (order.place && phrase(order.place, scope, pen)) ?? valueOf('place1', scope);
     return {
         framing: wording.framing,
         action: (staged ?? seen).text,

@@ -7,7 +7,7 @@ import type { Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import { bestFirst } from '../random';
 import { keep } from '../wording/render';
-import { holds, type Scope } from '../wording/scope';
+import { holds, withValues, type Scope } from '../wording/scope';
 import { candidates, firstWhere, shortest, withTail, type Line, type Voice } from './candidates';
 import { speechShare } from './manner';
 
@@ -71,7 +71,7 @@ export class SceneLines {
         const [detail, price, terms] = SELLING_FACTS.map((kind) =>
             factsOf(this.draft.brief, kind).find(unsaid),
         );
-        return { parent: this.setting.scope, values: { detail, fact: detail ?? price ?? terms } };
+        return withValues(this.setting.scope, { detail, fact: detail ?? price ?? terms });
     }
 
     private momentsOfRank(rank: number): Moment[] {

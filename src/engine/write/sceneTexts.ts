@@ -4,6 +4,7 @@ import { mentionsSubject } from '../overlap';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import { phrase } from '../wording/render';
+import { withValues } from '../wording/scope';
 
 export type SceneText = Pick<Scene, 'heading' | 'summary' | 'beat'>;
 
@@ -31,7 +32,7 @@ export function writeSceneTexts(
         addTo(scenes[0], phrase('{aboutNote}', draft.scope, pen));
     }
     if (hook.promise !== draft.storyline.id) {
-        const scope = { parent: draft.scope, values: { text: hook.line.trim() } };
+        const scope = withValues(draft.scope, { text: hook.line.trim() });
         addTo(scenes.at(-1), phrase('{payoffNote}', scope, pen));
     }
     return scenes;

@@ -1,5 +1,6 @@
 import type { Blank, Script, Shot } from '@/domain/script';
 
+import type { Wording } from '../pack';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { settingsOfScenes, type Setting } from '../plan/settings';
 import { usable } from '../wording/scope';
@@ -30,7 +31,7 @@ function linesWithin(seconds: number, setting: Setting, draft: Draft, voice: Voi
     const moment = lines[0]?.moment ?? setting.beat.moments[0];
     if (!moment || (lines.length > 0 && secondsOf(lines) <= seconds)) return lines;
 
-    const brief = { ...moment, lines: [draft.pack.common.phrases.briefLine ?? []].flat() };
+    const brief = { ...moment, lines: draft.pack.common.phrases.briefLine as Wording[] };
     const fits = (line: Line): boolean => line.seconds <= seconds;
     const line =
         firstWhere(candidates(brief, setting.scope, { ...voice, said }), fits) ??
@@ -55,8 +56,7 @@ export function writeShots(
         const staged = settings.length <= STAGED_SCENES || position % 2 === 0;
         linesWithin(setting.scene.seconds, setting, draft, voice).forEach((line, at) => {
             const own = line.wording.picture;
-            const options =
-                own && usable(own, line.scope).length > 0 ? [own] : line.moment.pictures;
+            const options = own && usable(own, line.scope).length > 0 ? own : line.moment.pictures;
             const order = { options, place: setting.beat.place, leads: staged && at === 0 };
             const picture = writePicture(order, line.scope, draft, pen);
             pen.said += `${picture.action.toLowerCase()}\n`;
