@@ -9,7 +9,7 @@ const UNCLOSED = /[(（][^)）]*$|«[^»]*$|「[^」]*$|„[^“”]*$|^[^„]*�
 const ITEM_NUMBER = /[\s,;:]+\d[.)]\s+/;
 const NUMBERED = /[\s:]1[.)]\s.+\s2[.)]\s/;
 
-const LONGEST_CLAUSE = 120;
+export const LONGEST_CLAUSE = 120;
 const PART = { least: 30, most: 90 };
 
 export const LIST_COLON = /(?<!\d)[:：]|[:：](?!\d)/;

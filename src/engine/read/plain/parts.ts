@@ -1,5 +1,5 @@
 import type { Fact, FactKind } from '../../brief';
-import { clausesOf, LIST_COLON, trimmed, withoutItemNumbers } from './clauses';
+import { clausesOf, LIST_COLON, LONGEST_CLAUSE, trimmed, withoutItemNumbers } from './clauses';
 import { promisedCount } from './count';
 import type { CueFinder, PlainLexicon } from './cues';
 
@@ -75,7 +75,8 @@ export function takeApart(idea: string, lexicon: PlainLexicon, find: CueFinder):
     const continues = ({ kind, text: clause }: Fact): boolean =>
         kind === 'detail' || find('drawback', clause)[0]?.start === 0;
     const compares = rest.some((clause) => find('versus', clause).length > 0);
-    if (compares || (facts.length === 1 && facts.every(continues))) return list(trimmed(told), []);
+    const isOneSentence = compares || (facts.length === 1 && facts.every(continues));
+    if (isOneSentence && told.length <= LONGEST_CLAUSE) return list(trimmed(told), []);
     return { main, twist, facts, items: [] };
 }
 
