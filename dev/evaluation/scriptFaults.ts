@@ -13,7 +13,7 @@ import {
 } from '@/domain/script';
 import { wordsOfSection } from '@/engine/regenerate';
 
-const SYNTAX = ['{', '}', '<', '>', ' ~ ', '@@', 'undefined'];
+const SYNTAX = ['{', '}', '<', '>', ' ~ ', '@@', '(!', 'undefined'];
 
 export function allWords(script: Script): string {
     return SECTION_KINDS.map((kind) => wordsOfSection(kind, script)).join('\n');

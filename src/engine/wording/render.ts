@@ -23,8 +23,7 @@ const LEADING_STOP = /^[.?。？؟।](?!\.)/;
 
 /** Leaves a name such as iPhone as it is spelled. */
 export function capitalised(text: string, language: Language): string {
-    if (/^\p{Ll}\p{Lu}/u.test(text)) return text;
-    return text.charAt(0).toLocaleUpperCase(language) + text.slice(1);
+    return text.replace(/^[¿¡"“«]*\p{Ll}(?!\p{Lu})/u, (start) => start.toLocaleUpperCase(language));
 }
 
 function addBlank(key: string, label: string, into: Rendered, scope: Scope, pen: Pen): void {

@@ -68,6 +68,10 @@ function spoken(
     };
 }
 
+function wasSaid(line: Line, said: string): boolean {
+    return said.includes(`\n${line.text.toLowerCase()}\n`);
+}
+
 /** A moment's lines, best first. Each is written out only when it is asked for. */
 export function* candidates(moment: Moment, scope: Scope, voice: Voice): Generator<Line> {
     const { said } = voice;
@@ -77,16 +81,16 @@ export function* candidates(moment: Moment, scope: Scope, voice: Voice): Generat
             wording.parts,
             voice,
         );
-        if (!said.includes(`\n${line.text.toLowerCase()}\n`)) yield line;
+        if (!wasSaid(line, said)) yield line;
     }
 }
 
 /** The line with its optional tail, if it has one. */
 export function withTail(line: Line, voice: Voice): Line | undefined {
     const { extended } = line.wording;
-    return extended && hasSlots(neededSlots(extended), line.scope)
-        ? spoken(line, extended, voice)
-        : undefined;
+    if (!extended || !hasSlots(neededSlots(extended), line.scope)) return undefined;
+    const longer = spoken(line, extended, voice);
+    return wasSaid(longer, voice.said) ? undefined : longer;
 }
 
 export function firstWhere(lines: Iterable<Line>, test: (line: Line) => boolean): Line | undefined {
