@@ -7,7 +7,14 @@ import type { Beat, HookWording, Kit, PackContent, Storyline } from '@/engine/pa
 import { parseConditions } from '@/engine/wording/parse';
 
 import { commonSchema, kindsSchema, kitSchema, storylineSchema } from './packSchema';
-import { ENGINE_PHRASES, exclusiveFlags, flagNames, ownNames, slotNames } from './vocabulary';
+import {
+    ENGINE_PHRASES,
+    IDEA_SLOTS,
+    exclusiveFlags,
+    flagNames,
+    ownNames,
+    slotNames,
+} from './vocabulary';
 import { unknownNames, wordingProblems, type Surroundings, type Use } from './wordingProblems';
 
 /** A list has two items or more, which leaves this many scenes of the longest cut to other beats. */
@@ -124,6 +131,9 @@ export function storylineProblems(
         );
         return [
             ...structureProblems(storyline),
+            ...ownNames(storyline)
+                .filter((name) => IDEA_SLOTS.includes(name))
+                .map((name) => `{${name}} is taken by the idea`),
             ...unknownNames(parseConditions(conditions), around),
             ...each(phrases, 'phrase', { ...around, repeats: true }),
             ...hookProblems(storyline.hooks, around),

@@ -1,6 +1,6 @@
 import { LENGTHS, PLATFORMS, STYLES, TEMPLATE_IDS, VIDEO_TYPES } from '@/domain/options';
 import { FRAMINGS } from '@/domain/script';
-import { BRIEF_SLOTS, FORMS, MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
+import { BRIEF_SLOTS, FACT_KINDS, FORMS, MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
 import type { PackContent, Storyline } from '@/engine/pack';
 
 /** Phrases that the engine asks for by name. */
@@ -16,6 +16,12 @@ export const ENGINE_PHRASES = [
 
 /** These have a value only inside a repeated beat. */
 export const ITEM_NAMES = ['n', 'nth', 'item', 'item.you', 'first', 'last', 'grouped'];
+
+export const IDEA_SLOTS: string[] = [
+    ...BRIEF_SLOTS,
+    ...FACT_KINDS,
+    ...['details', 'fact', 'facts', 'emoji', 'count', 'total'],
+];
 
 function family(name: string, members: readonly (string | number)[]): string[] {
     return members.map((member) => `${name}:${member}`);
@@ -80,19 +86,7 @@ export function slotNames(pack: PackContent, storyline?: Storyline): Set<string>
     const drawn = (count: (kit: PackContent['kits'][number]) => number, most: number): number =>
         Math.min(most, ...pack.kits.map(count));
     return new Set([
-        ...BRIEF_SLOTS,
-        ...[
-            'detail',
-            'fact',
-            'details',
-            'price',
-            'terms',
-            'drawback',
-            'facts',
-            'emoji',
-            'count',
-            'total',
-        ],
+        ...IDEA_SLOTS,
         ...['n', 'nth', 'item', 'item.you', 'lead', 'ask'],
         ...numbered('place', 3, ['', '.at']),
         ...numbered(

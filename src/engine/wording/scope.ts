@@ -53,8 +53,10 @@ export function valueOf(name: string, scope: Scope): string | undefined {
 
 /** A slot's text, or the wordings that can fill it here. */
 export function lookUp(name: string, scope: Scope): string | ParsedWording[] | undefined {
+    const value = valueOf(name, scope);
+    if (value !== undefined) return value;
     const wordings = scope.phrases.get(name)?.find((phrase) => anyUsable(phrase, scope));
-    return wordings === undefined ? valueOf(name, scope) : usable(wordings, scope);
+    return wordings === undefined ? undefined : usable(wordings, scope);
 }
 
 function isFilled(name: string, scope: Scope): boolean {
