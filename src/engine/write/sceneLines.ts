@@ -41,7 +41,6 @@ export class SceneLines {
     }
 
     write(): Line[] {
-        const { moments } = this.setting.beat;
         const { least, most } = speechShare(this.draft.request);
         const calm = this.draft.request.style === 'calm';
 
@@ -53,7 +52,11 @@ export class SceneLines {
         this.addTails(most);
         this.lengthen(least);
 
-        return bestFirst(this.lines, (line) => -moments.indexOf(line.moment));
+        return this.inOrder();
+    }
+
+    private inOrder(): Line[] {
+        return bestFirst(this.lines, (line) => -this.setting.beat.moments.indexOf(line.moment));
     }
 
     private isUnder(share: number): boolean {
@@ -94,7 +97,10 @@ export class SceneLines {
         this.shorten((line, other) => other.carries === line.carries);
         this.shorten(() => true);
         while (this.lines.length > 1 && secondsOf(this.lines) > this.seconds) {
-            this.settle(this.lines.slice(0, -1));
+            // A moment that only some ideas have is never the one that tells the beat.
+            this.settle(
+                bestFirst(this.inOrder(), ({ moment }) => Number(!moment.when)).slice(0, -1),
+            );
         }
     }
 
