@@ -55,7 +55,7 @@ export class App {
     async fillForm(idea: string, options: string[] = []): Promise<void> {
         await this.tab('New').click();
         await this.field('Idea').fill(idea);
-        for (const option of options) await this.option(option).click();
+        for (const option of options) await this.option(option).first().click();
     }
 
     async generate(idea: string, options: string[] = []): Promise<void> {

@@ -55,7 +55,7 @@ const blanksSchema = z.array(
 
 function fromJson(json: string | null | undefined): unknown {
     try {
-        return JSON.parse(json ?? '');
+        return JSON.parse(json ?? 'null');
     } catch {
         return undefined;
     }

@@ -1,10 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Problem } from '@/locales/keys';
 import { problemOf } from '@/services/problems';
 
 import { useToast } from './useToast';
+
+/** Most work is over before this, and a spinner that flashes by would only slow it down. */
+const BUSY_AFTER_MS = 150;
 
 export interface Task<Input extends unknown[] = []> {
     /** Does nothing while an earlier run is unfinished. */
@@ -19,19 +21,17 @@ export function useTask<Input extends unknown[]>(
 ): Task<Input> {
     const toast = useToast();
     const running = useRef(false);
-    const { mutate, isPending } = useMutation({
-        mutationFn: (input: Input) => work(...input),
-        onError: (error) => toast.showProblem(problemOf(error, otherwise)),
-        onSettled: () => {
-            running.current = false;
-        },
-    });
+    const [busy, setBusy] = useState(false);
 
-    function run(...input: Input): void {
+    async function run(...input: Input): Promise<void> {
         if (running.current) return;
         running.current = true;
-        mutate(input);
+        const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
+        await work(...input).catch((error) => toast.showProblem(problemOf(error, otherwise)));
+        clearTimeout(timer);
+        setBusy(false);
+        running.current = false;
     }
 
-    return { run, busy: isPending };
+    return { run, busy };
 }

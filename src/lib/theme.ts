@@ -1,4 +1,5 @@
-import { create, plugin, type TailwindFn } from 'twrnc';
+import { StyleSheet } from 'react-native';
+import { create, plugin, type Style, type TailwindFn } from 'twrnc';
 
 import { PALETTES, type Palette } from '@/constants/palette';
 
@@ -6,7 +7,7 @@ import { font } from './typesetting';
 
 export interface Theme {
     /** Its colour classes are the palette's tokens: `bg-surface`, `text-muted`. */
-    tw: TailwindFn;
+    tw: (classes: TemplateStringsArray, ...values: string[]) => Style;
     colors: Palette;
 }
 
@@ -17,12 +18,28 @@ const utilities = plugin(({ addUtilities }) =>
         regular: font('Inter_400Regular', '400'),
         medium: font('Inter_500Medium', '500'),
         bold: font('Inter_700Bold', '700'),
+        ltr: { writingDirection: 'ltr' },
+        rtl: { writingDirection: 'rtl' },
         column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
         // Lines up an icon's glyph, not its touch target, with the gutter.
         'pull-start': { marginStart: -10 },
         'pull-end': { marginEnd: -10 },
     }),
 );
+
+/** Hands each style to StyleSheet once. A browser then draws it from CSS classes, which is faster. */
+function withStyleSheet(parse: TailwindFn): Theme['tw'] {
+    const styles = new Map<string, Style>();
+    return (classes, ...values) => {
+        const key = String.raw(classes, ...values);
+        let style = styles.get(key);
+        if (!style) {
+            ({ style } = StyleSheet.create({ style: parse(classes, ...values) }));
+            styles.set(key, style);
+        }
+        return style;
+    };
+}
 
 function createTheme(colors: Palette): Theme {
     const tw = create({
@@ -39,7 +56,7 @@ function createTheme(colors: Palette): Theme {
         },
         plugins: [utilities],
     });
-    return { tw, colors };
+    return { tw: withStyleSheet(tw), colors };
 }
 
 export const THEMES = { light: createTheme(PALETTES.light), dark: createTheme(PALETTES.dark) };

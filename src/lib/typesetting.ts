@@ -13,10 +13,7 @@ export function layoutProps(direction: Direction): ViewProps {
 }
 
 /** Phones swap left for right by themselves inside a right-to-left view. */
-export const ALIGN_TO_START: Record<Direction, TextStyle> = {
-    ltr: { textAlign: 'left' },
-    rtl: { textAlign: 'left' },
-};
+export const START_SIDE: Record<Direction, string> = { ltr: 'left', rtl: 'left' };
 
 /** A text input with no look of its own, which grows with its text when it is multiline. */
 export const BARE_INPUT: TextStyle = { includeFontPadding: false };

@@ -1,5 +1,4 @@
 import type { CSSProperties } from 'react';
-import type { TextStyle } from 'react-native';
 
 import { directionOf, type Direction, type Language } from '@/domain/languages';
 
@@ -12,10 +11,7 @@ export function layoutProps(direction: Direction): { dir: Direction } {
     return { dir: direction };
 }
 
-export const ALIGN_TO_START: Record<Direction, TextStyle> = {
-    ltr: { textAlign: 'left' },
-    rtl: { textAlign: 'right' },
-};
+export const START_SIDE: Record<Direction, string> = { ltr: 'left', rtl: 'right' };
 
 export const BARE_INPUT: CSSProperties = { fieldSizing: 'content', outlineStyle: 'none' };
 

@@ -35,6 +35,33 @@ for (const colorScheme of ['light', 'dark'] as const) {
     });
 }
 
+test('the main flow works by keyboard', async ({ app, page }) => {
+    async function tabTo(target) {
+        for (let presses = 0; presses < 80; presses++) {
+            if (await target.evaluate((element) => element === document.activeElement)) break;
+            await page.keyboard.press('Tab');
+        }
+        await expect(target).toBeFocused();
+    }
+    async function press(target, key = 'Enter') {
+        await tabTo(target);
+        await page.keyboard.press(key);
+    }
+
+    await press(app.button('New script'));
+    await tabTo(app.field('Idea'));
+    await page.keyboard.type(IDEA);
+    await press(app.option('Comedy'), 'Space');
+    await press(app.button('Generate'));
+    await expect(app.text('Comedy · Funny · TikTok')).toBeVisible();
+    await press(app.button('Export'));
+    const [file] = await Promise.all([
+        page.waitForEvent('download'),
+        press(app.button(/^Markdown/)),
+    ]);
+    expect(file.suggestedFilename()).toBe(`${IDEA}.md`);
+});
+
 test('Arabic mirrors the layout at once, and an English script still runs left to right', async ({
     app,
     page,

@@ -6,6 +6,7 @@ import {
     readSections,
     sceneSeconds,
     SECTIONS,
+    tamper,
     test,
 } from './fixtures';
 
@@ -50,11 +51,11 @@ test('Cancel discards, and a save without changes is not an edit', async ({ app 
 test('going back with unsaved changes asks first', async ({ app, page }) => {
     await app.button('Edit Caption').click();
     await app.field('Caption').fill('Half a thought');
-    await page.goBack();
+    await page.evaluate(() => history.back());
     await app.button('Keep editing').click();
     await expect(app.field('Caption')).toHaveValue('Half a thought');
     await expect(page).toHaveURL(/edit\/caption/);
-    await page.goBack();
+    await page.evaluate(() => history.back());
     await app.button('Discard').click();
     await expect(app.section('Caption')).not.toContainText('Half a thought');
     await expect(page).toHaveURL(/script\/[\w-]+$/);
@@ -171,6 +172,21 @@ for (const name of ['Props', 'Locations', 'Checklist']) {
         expect((await readSections(app))[name]).toBe(`${name} Gamma Beta`);
     });
 }
+
+test('a list refuses a 101st item', async ({ app, page }) => {
+    const items = Array.from({ length: 100 }, (_, at) => ({
+        id: `${at}`,
+        text: 'Peg',
+        done: false,
+    }));
+    await tamper(page, `UPDATE Section SET items = ? WHERE kind = 'props'`, [
+        JSON.stringify(items),
+    ]);
+    await app.button('Edit Props').click();
+    await app.button('Add item').click();
+    await expect(app.alert('A list holds 100 items at most.')).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveCount(100);
+});
 
 test('ticks last, and are not edits', async ({ app, page }) => {
     await page.getByRole('checkbox').nth(0).click();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, IDEA, test } from './fixtures';
+import { expect, IDEA, tamper, test } from './fixtures';
 
 const titles = async (app) => (await app.projects.allInnerTexts()).map((row) => row.split('\n')[1]);
 
@@ -59,6 +59,28 @@ test('a long press offers Delete, and Cancel keeps the project', async ({ app })
     await app.button('Cancel').click();
     await app.launch();
     await expect(app.projects).toHaveCount(1);
+});
+
+test('of 5,000 projects only those in view are drawn, also while the list is covered', async ({
+    app,
+    page,
+}) => {
+    await tamper(
+        page,
+        `WITH RECURSIVE up(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM up WHERE n < 5000)
+        INSERT INTO Project SELECT n, 'Take ' || n, 'Soup', NULL, 'vlog', 30, 'reels', 'calm', 'ai',
+            'en', 'failed', '2020-05-04T12:00:00Z', '2020-05-04T12:00:00Z', NULL, NULL, NULL FROM up`,
+    );
+    await app.projects.first().hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 400);
+        expect(await titles(app)).toContain('Take 4970');
+    }).toPass({ intervals: [250] });
+    await app.generate(IDEA);
+    expect(await app.projects.count()).toBeLessThan(60);
+    await app.button('Back').click();
+    await page.getByRole('searchbox').fill('take 1234');
+    await expect.poll(() => titles(app)).toEqual(['Take 1234']);
 });
 
 test('plain text downloads under a safe name', async ({ app, page }) => {

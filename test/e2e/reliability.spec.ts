@@ -18,6 +18,12 @@ test('a failed write says so, keeps the text and saves nothing by halves', async
     await expect(app.alert('Couldn’t save.')).toBeVisible();
     await expect(app.field('Caption')).toHaveValue('Words worth keeping');
     await app.button('Cancel').click();
+
+    await app.button(/^Rename/).click();
+    await app.answer('A better title');
+    await expect(app.text('Couldn’t save.')).toBeVisible();
+    await expect(app.field('Title')).toHaveValue('A better title');
+    await app.button('Cancel').click();
     await app.button('Back').click();
 
     await app.fillForm('My goat audits the garden');

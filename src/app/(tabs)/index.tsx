@@ -1,1 +1,7 @@
-export { ProjectsPage as default } from '@/components/projects/ProjectsPage';
+import type { ReactNode } from 'react';
+
+import { ProjectsPage } from '@/components/projects/ProjectsPage';
+
+export default function ProjectsRoute(): ReactNode {
+    return <ProjectsPage />;
+}

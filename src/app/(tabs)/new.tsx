@@ -1,1 +1,7 @@
-export { NewScriptPage as default } from '@/components/newScript/NewScriptPage';
+import type { ReactNode } from 'react';
+
+import { NewScriptPage } from '@/components/newScript/NewScriptPage';
+
+export default function NewScriptRoute(): ReactNode {
+    return <NewScriptPage />;
+}

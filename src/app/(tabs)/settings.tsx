@@ -1,1 +1,7 @@
-export { SettingsPage as default } from '@/components/settings/SettingsPage';
+import type { ReactNode } from 'react';
+
+import { SettingsPage } from '@/components/settings/SettingsPage';
+
+export default function SettingsRoute(): ReactNode {
+    return <SettingsPage />;
+}

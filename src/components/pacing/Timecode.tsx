@@ -6,9 +6,5 @@ import { useTheme } from '@/hooks/useTheme';
 
 export function Timecode({ span, style }: { span: Span; style?: TextProps['style'] }): ReactNode {
     const { tw } = useTheme();
-    return (
-        <Text style={[tw`text-note text-muted`, { writingDirection: 'ltr' }, style]}>
-            {formatSpan(span)}
-        </Text>
-    );
+    return <Text style={[tw`ltr text-note text-muted`, style]}>{formatSpan(span)}</Text>;
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -21,6 +21,9 @@ import { SectionHeading } from './SectionHeading';
 /** On a shorter screen, or with large text, the banners scroll away to leave room for reading. */
 const HEIGHT_TO_PIN_BANNERS = 740;
 
+/** Drawn first. The cards below the fold follow a frame later. */
+const FIRST_CARDS: readonly SectionKind[] = ['hook', 'scenes'];
+
 interface ScriptPageProps {
     project: Project;
     saved: SavedScript;
@@ -37,6 +40,7 @@ export function ScriptPage({
     const { scrollerRef, contentRef, anchor, scrollTo } = useAnchors();
     const { id, engine, language } = project;
     const { height, fontScale } = useWindowDimensions();
+    const kinds = useDeferredValue(SECTION_KINDS, FIRST_CARDS);
     useWarmEngine(language);
 
     const pinned = height / fontScale >= HEIGHT_TO_PIN_BANNERS;
@@ -53,7 +57,7 @@ export function ScriptPage({
                         <View style={tw`px-4 pb-8 pt-1`}>
                             <Message tone="info">{t('document.draftNotice')}</Message>
                             <View ref={(view) => anchor(HOOK_ID, view)} collapsable={false} />
-                            {SECTION_KINDS.map((kind) => (
+                            {kinds.map((kind) => (
                                 <View
                                     key={kind}
                                     role="region"

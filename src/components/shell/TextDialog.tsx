@@ -8,6 +8,7 @@ import { countCharacters, toSingleLine } from '@/domain/text';
 import { useTask } from '@/hooks/useTask';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { Problem } from '@/locales/keys';
 import type { TextQuestion } from '@/stores/prompts';
 
 import { Dialog } from './Dialog';
@@ -21,19 +22,18 @@ export function TextDialog({ question, close }: TextDialogProps): ReactNode {
     const { tw } = useTheme();
     const { t } = useTranslation();
     const [typed, setTyped] = useState(question.value);
-    const [tried, setTried] = useState(false);
+    const [problem, setProblem] = useState<Problem | null>(null);
 
     const { title, limit, hint, input } = question;
     const text = looksEmpty(typed) ? '' : toSingleLine(typed);
     const used = countCharacters(text);
-    const problem = question.check?.(text);
-    const shownProblem = tried && problem ? t(`errors.${problem}`) : null;
+    const error = used > limit ? t('fields.tooLong', { limit }) : problem && t(`errors.${problem}`);
 
     const save = useTask(async () => {
-        setTried(true);
-        if (problem || used > limit) return;
-        await question.save(text);
-        close();
+        const refusal = question.check?.(text) ?? null;
+        setProblem(refusal);
+        if (refusal || used > limit) return;
+        await question.save(text).then(close, () => setProblem('save-failed'));
     });
 
     return (
@@ -45,11 +45,14 @@ export function TextDialog({ question, close }: TextDialogProps): ReactNode {
                 label={title}
                 value={typed}
                 language={question.language}
-                onChangeText={setTyped}
+                onChangeText={(next) => {
+                    setTyped(next);
+                    setProblem(null);
+                }}
                 enterKeyHint="done"
                 onSubmitEditing={() => save.run()}
                 counter={{ used, limit }}
-                error={used > limit ? t('fields.tooLong', { limit }) : shownProblem}
+                error={error}
                 style={tw`py-2`}
                 {...input}
             />

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { directionOf, type Language } from '@/domain/languages';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { ALIGN_TO_START } from '@/lib/typesetting';
+import { START_SIDE } from '@/lib/typesetting';
 
 import { useDirection } from './DirectionView';
 
@@ -16,18 +16,13 @@ export interface TextProps extends NativeTextProps {
 export function Text({ language: own, style, ...props }: TextProps): ReactNode {
     const { tw } = useTheme();
     const translation = useTranslation();
-    const alignment = ALIGN_TO_START[useDirection()];
+    const side = START_SIDE[useDirection()];
     const language = own ?? translation.language;
     return (
         <NativeText
-            lang={language}
+            lang={language === translation.language ? undefined : language}
             accessibilityLanguage={language}
-            style={[
-                tw`regular text-body text-ink`,
-                alignment,
-                { writingDirection: directionOf(language) },
-                style,
-            ]}
+            style={[tw`regular text-body text-ink text-${side} ${directionOf(language)}`, style]}
             {...props}
         />
     );
