@@ -3,5 +3,10 @@ import type { Language } from '@/domain/languages';
 /** One line for each interface language. A file is read when its language is first used. */
 export const LOCALES: Partial<Record<Language, () => object>> = {
     en: () => require('./en.json'),
+    'zh-Hans': () => require('./zh-Hans.json'),
+    'zh-Hant': () => require('./zh-Hant.json'),
+    ja: () => require('./ja.json'),
+    ko: () => require('./ko.json'),
+    es: () => require('./es.json'),
     de: () => require('./de.json'),
 };
