@@ -4,7 +4,11 @@ import type { Pack } from '@/engine/pack';
 type Loader = () => Promise<{ pack: Pack }>;
 
 const english: Loader = () => import('./en');
-const LOADERS: Partial<Record<Language, Loader>> = { en: english, es: () => import('./es') };
+const LOADERS: Partial<Record<Language, Loader>> = {
+    en: english,
+    'zh-Hans': () => import('./zh-Hans'),
+    es: () => import('./es'),
+};
 
 /** A pack is parsed only when its language is first asked for. */
 export async function loadPack(language: Language): Promise<Pack> {
