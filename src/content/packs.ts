@@ -7,6 +7,7 @@ const english: Loader = () => import('./en');
 const LOADERS: Partial<Record<Language, Loader>> = {
     en: english,
     'zh-Hans': () => import('./zh-Hans'),
+    'zh-Hant': () => import('./zh-Hant'),
     es: () => import('./es'),
 };
 
