@@ -17,8 +17,9 @@ import { isSubstantial, nounPhrasesIn } from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
-import { first, isCue, isTag, say, type Phrase } from './words/token';
+import { first, isCue, say, type Phrase } from './words/token';
 
+const MOST_SUBJECT_WORDS = 3;
 const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
 
 function castingOf({ main }: Idea, { cast, clause }: Draft): Casting {
@@ -27,24 +28,32 @@ function castingOf({ main }: Idea, { cast, clause }: Draft): Casting {
         : findCast(cast === null ? [] : main, cast === null ? null : (clause ?? null));
 }
 
-/** The word or two of the title that the video is about. */
+/** The word or two of the title that the video is about, and that its slots will speak. */
 function subjectOf(
-    { main }: Idea,
+    main: Phrase,
     { thing, topic }: Draft,
     casting: Casting,
-    title: string,
+    slots: Brief['slots'],
 ): Phrase {
-    const isInTitle = (phrase: Phrase): boolean =>
-        title.toLowerCase().includes(say(phrase).toLowerCase());
+    const title = slots.title.toLowerCase();
+    const spoken = [slots.topic, slots.thing, slots.task, slots.cast].join('|').toLowerCase();
     const nouns = [...nounPhrasesIn(topic ?? []), ...nounPhrasesIn(main)];
     const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
-    const noun = [...leads, ...nouns.filter(isSubstantial), ...nouns].find(
-        (found) => found && isInTitle(keyPhraseOf(found)),
+    const candidates = [
+        ...[...leads, ...nouns.filter(isSubstantial), ...nouns].flatMap((noun) =>
+            noun ? [keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS)] : [],
+        ),
+        ...nouns.map((noun) => [noun.head]),
+        ...main
+            .filter((token) => token.tag === 'verb')
+            .reverse()
+            .map((token) => [token]),
+        ...main.filter((token) => token.tag === 'adj').map((token) => [token]),
+    ].filter((phrase) => title.includes(say(phrase).toLowerCase()));
+    return (
+        candidates.find((phrase) => spoken.includes(say(phrase).toLowerCase())) ??
+        candidates[0] ?? [first(main)]
     );
-    if (noun) return keyPhraseOf(noun);
-    return [
-        main.findLast((token) => isTag(token, 'verb', 'adj') && isInTitle([token])) ?? first(main),
-    ];
 }
 
 function fallbackTopic({ opening }: Idea, { form }: Draft): string | undefined {
@@ -96,7 +105,6 @@ export function composeBrief(
         : leftovers.facts;
     const mark = (draft.isAsked ?? idea.isAsked) ? '?' : '';
     const title = titleOf(draft.details ? main : premise, mark);
-    const subject = subjectOf(idea, draft, casting, title);
     const doing = taskSlots(task);
     const slots = mergeSlots(
         clauseSlots('premise', priced && !mark ? priced.others : premise, mark),
@@ -118,9 +126,11 @@ export function composeBrief(
         },
         draft.slots ?? {},
     );
+    const subject = subjectOf(draft.details ? main : premise, draft, casting, { ...slots, title });
+    const meaning = findMeaning(idea, draft);
     return {
         form: draft.form,
-        meaning: findMeaning(draft),
+        meaning,
         traits: [
             ...new Set([
                 ...(draft.traits ?? []),
@@ -134,6 +144,8 @@ export function composeBrief(
         kind: thing?.kind ?? 'unknown',
         kit: findKit(opening, {
             kind: thing?.kind ?? 'unknown',
+            form: draft.form,
+            meaning,
             subject: [...(thing?.core ?? []), ...task.slice(0, 1), ...(draft.topic ?? [])],
             cast: casting.noun?.core ?? [],
             main,

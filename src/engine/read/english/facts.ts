@@ -42,6 +42,7 @@ export function isDated(phrase: Phrase): boolean {
 function isTerms(phrase: Phrase): boolean {
     // "Baked at 6am" and "roasted every Monday" say how it is made, not when to come.
     if (first(phrase).verb?.form === 'past' && !isCue(first(phrase), 'terms')) return false;
+    if (at(phrase, 1).verb?.form === 'past' && at(phrase, 1).meaning === 'makes') return false;
     const isLimited =
         (last(phrase).low === 'only' && hasCue(phrase, 'time')) ||
         (first(phrase).low === 'only' &&
@@ -58,6 +59,7 @@ function isTerms(phrase: Phrase): boolean {
         phrase.some(
             (token, index) =>
                 token.cues.terms &&
+                token.low !== 'books' &&
                 !isTag(at(phrase, index - 1), 'det', 'poss') &&
                 (token.low !== 'off' || isTag(at(phrase, index - 1), 'num', 'price')),
         )

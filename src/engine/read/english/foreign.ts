@@ -8,7 +8,12 @@ export function isEnglish(tokens: Phrase): boolean {
     for (const token of tokens) {
         if (isTag(token, 'mark', 'num', 'price', 'quote')) continue;
         const isLatin = /^[\u0020-\u024f]+$/.test(token.low);
-        if (token.sense?.isListed || (token.closed && token.low.length > 2)) known += 2;
+        if (
+            token.sense?.isListed ||
+            (token.cues.day && token.low.length > 5) ||
+            (token.closed && token.low.length > 2)
+        )
+            known += 2;
         else if (token.classes || token.closed) known += token.low.length > 3 ? 1 : 0.25;
         else
             unknown += isLatin

@@ -1,15 +1,20 @@
 import type { Hint } from './lexicon';
 import { readClause, type Clause } from './syntax/clause';
 import { splitParts, type Part } from './syntax/parts';
+import { withMissingCommas } from './syntax/runOns';
 import { splitTwist } from './twist';
 import {
     at,
     findCue,
     first,
+    hasCue,
     hasTag,
+    inGroup,
+    isCue,
     isTag,
     isVerb,
     isWord,
+    last,
     skip,
     trim,
     until,
@@ -58,10 +63,22 @@ function isToneNote(phrase: Phrase): boolean {
     return cue !== null && cue.start <= 1 && !hasTag(phrase.slice(cue.end), 'noun', 'num', 'price');
 }
 
+/** What a published title adds about itself: "AMA", "part 2", "winter edition". */
+function isClutter(phrase: Phrase): boolean {
+    const words = phrase.filter((token) => token.tag !== 'num');
+    return (
+        words.length <= 3 &&
+        !hasCue(words, 'terms') &&
+        (isCue(last(words), 'clutter') || /^r\/\w/.test(first(words).low))
+    );
+}
+
 /** Diary style leaves out the speaker: "built a desk for my son". */
 function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     const words = skip(tokens, (token) => token.tag === 'adv');
     const verb = first(words);
+    // "Slept in a yurt" is told, and "made in a yurt" describes.
+    if (isVerb(verb, 'past') && inGroup(verb, 'visits')) verb.isFinite = true;
     const isDiary =
         (isVerb(verb, 'past') && verb.isFinite) ||
         (verb.low === 'was' && isVerb(at(words, 1), 'ing'));
@@ -81,11 +98,11 @@ function splitSeries(part: Part, index: number): Part[] {
 }
 
 export function takeApart(tokens: Phrase, hint: Hint, lex: Lex): Idea {
-    const { told, ending } = splitEnding(withSpeaker(tokens, lex));
+    const { told, ending } = splitEnding(withMissingCommas(withSpeaker(tokens, lex)));
     const { opening, twist } = splitTwist(told, lex);
     const [lead, ...others] = splitParts(opening).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
-    const rest = others.filter((part) => !isToneNote(part.tokens));
+    const rest = others.filter((part) => !isToneNote(part.tokens) && !isClutter(part.tokens));
     return {
         hint,
         main,

@@ -15,7 +15,7 @@ export function createEnglishReader(lexicon: Lexicon, kits: Kit[]): Reader {
     const dictionary = createDictionary(lexicon);
     const stripLabels = createLabelStripper(lexicon.labels);
     const spell = createSpeller(lexicon, dictionary);
-    const findKit = createKitFinder(kits, lexicon.nouns);
+    const findKit = createKitFinder(kits);
     const lex: Lex = (text) => tokenise(text, dictionary);
 
     return (typed) => {

@@ -2,6 +2,7 @@ import type { VerbGroup } from './lexicon';
 import { headOf, labelOf } from './slots/thing';
 import { isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
 import {
+    at,
     first,
     hasTag,
     inGroup,
@@ -67,7 +68,7 @@ function isActivity(token: Token): boolean {
         token.tag === 'verb' &&
         token.low.length > 3 &&
         !groups.some((group) => inGroup(token, group)) &&
-        token.verb?.base !== 'do'
+        !['do', 'come'].includes(token.verb?.base ?? '')
     );
 }
 
@@ -83,6 +84,7 @@ export function findKeywords(subject: Phrase, main: Phrase, opening: Phrase): st
         .filter(
             (noun) =>
                 main.includes(noun.head) &&
+                !isWord(at(opening, noun.start - 1), 'by', 'near') &&
                 !subject.includes(first(noun.core)) &&
                 (noun.head.sense?.isListed || noun.core.length > 1 || nouns.length <= 2),
         )
@@ -92,7 +94,11 @@ export function findKeywords(subject: Phrase, main: Phrase, opening: Phrase): st
         (token) => isActivity(token) && (phrases.length < 2 || inGroup(token, 'changes')),
     );
     const keywords = [...phrases, ...activities.map((token) => token.verb?.ing ?? '')];
-    return [...new Set(keywords)]
-        .filter((keyword) => keyword.length > 1 && keyword.length <= LONGEST_KEYWORD + 2)
-        .slice(0, MOST_KEYWORDS);
+    const fitting = [...new Set(keywords)].filter(
+        (keyword) => keyword.length > 1 && keyword.length <= LONGEST_KEYWORD + 2,
+    );
+    const word = last(subject);
+    const isCovered =
+        word.closed || fitting.some((keyword) => keyword.toLowerCase().includes(word.low));
+    return (isCovered ? fitting : [word.text, ...fitting]).slice(0, MOST_KEYWORDS);
 }

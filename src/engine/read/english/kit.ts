@@ -1,14 +1,16 @@
-import { HANDHELD_KINDS, type ObjectKind } from '../../brief';
+import type { Form, Meaning, ObjectKind } from '../../brief';
 import type { Kit } from '../../pack';
 import { chooseKit, indexKits, type KitMatch } from '../chooseKit';
-import type { Lexicon } from './lexicon';
+import { isOneOf, nounPhrasesIn } from './syntax/nounPhrase';
 import { openingsOf } from './words/dictionary';
 import { runsFrom } from './words/phrases';
-import { at, isCue, type Phrase, type Token } from './words/token';
+import { at, hasWord, isCue, type Phrase, type Token } from './words/token';
 
 /** Which of an idea's words say most about its topic. */
 export interface Emphasis {
     kind: ObjectKind;
+    form: Form;
+    meaning: Meaning | null;
     subject: Phrase;
     cast: Phrase;
     main: Phrase;
@@ -20,20 +22,68 @@ const VERB_SHARE = 0.4;
 const MODIFIER_SHARE = 0.7;
 /** For the owner in "my aunt's jam", the first half of "baking soda", and words like "lunch". */
 const PASSING_SHARE = 0.3;
-/** An unlisted gadget is still a gadget, and a burger place is a restaurant before all else. */
-const KIND_WEIGHTS: Partial<Record<ObjectKind, number>> = {
-    ...Object.fromEntries(HANDHELD_KINDS.map((kind) => [kind, 1])),
-    goods: 0,
-    furniture: 1,
-    software: 1,
-    eatery: 3,
-    cafe: 2,
-    shop: 1,
-    salon: 1,
-    stay: 3,
-};
+/** A kit's word that an idea implies without saying it, and its weight. */
+type Lead = [word: string, weight: number];
 
-function weightOf(token: Token, next: Token, { subject, cast, main }: Emphasis): number {
+/** An unlisted loaf is still bread, and a burger place is a restaurant before all else. */
+const KIND_LEADS: Partial<Record<ObjectKind, Lead>> = {
+    bread: ['bread', 1],
+    cake: ['cake', 1],
+    dish: ['cooking', 1],
+    produce: ['cooking', 1],
+    clothing: ['clothes', 1],
+    shoes: ['shoe', 1],
+    cosmetic: ['skincare', 1],
+    gadget: ['gadget', 1],
+    decor: ['decor', 1],
+    plant: ['plant', 1],
+    software: ['app', 1],
+    eatery: ['restaurant', 3],
+    cafe: ['cafe', 2],
+    shop: ['retail', 1],
+    stay: ['hotel', 3],
+};
+const FOODS: ObjectKind[] = ['dish', 'produce', 'snack'];
+const HOUSEHOLD: ObjectKind[] = ['room', 'fixture', 'furniture'];
+const DECISIVE = 9;
+
+/** What is done to a thing says more than the thing: washing a shirt is laundry, not fashion. */
+function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
+    const names = (...kinds: ObjectKind[]): boolean =>
+        nounPhrasesIn(main).some((noun) => kinds.includes(noun.kind));
+    const does = (...verbs: string[]): boolean =>
+        main.some((token) => token.tag === 'verb' && verbs.includes(token.verb?.base ?? ''));
+    if (meaning === 'cleans') {
+        const groomed = nounPhrasesIn(main).find((noun) =>
+            isOneOf(noun, ['vehicle', 'body', 'pet']),
+        );
+        if (groomed) return [groomed.head.singular, DECISIVE];
+        if (does('tidy', 'declutter', 'organize', 'organise', 'clear'))
+            return ['tidying', WEIGHTS.subject];
+        return [names('clothing') ? 'laundry' : 'cleaning', DECISIVE];
+    }
+    if (HOUSEHOLD.includes(kind)) {
+        if (meaning === 'fixes' || does('paint', 'repaint', 'build', 'install', 'hang', 'tile'))
+            return ['diy', DECISIVE];
+        if (form === 'change' || (form === 'thing' && kind === 'furniture'))
+            return [kind === 'fixture' ? 'diy' : 'decor', 1];
+    }
+    if (form === 'howto' && FOODS.includes(kind)) return ['cooking', DECISIVE];
+    if (form === 'howto' && kind === 'bread') return ['baking', DECISIVE];
+    if (form === 'review' && kind === 'dish') return ['restaurant', 1];
+    if (form === 'routine' && meaning === 'eats') return ['cooking', DECISIVE];
+    if (form === 'howto' && kind === 'tool') return ['diy', 1];
+    if (kind === 'eatery' && hasWord(main, 'truck', 'stall', 'cart', 'stand', 'van'))
+        return ['street-food', DECISIVE];
+    return KIND_LEADS[kind];
+}
+
+function weightOf(
+    token: Token,
+    next: Token,
+    { subject, cast, main }: Emphasis,
+    isSingle: boolean,
+): number {
     const role = cast.includes(token)
         ? 'cast'
         : subject.includes(token)
@@ -43,7 +93,7 @@ function weightOf(token: Token, next: Token, { subject, cast, main }: Emphasis):
             : 'aside';
     if (
         next.low === "'s" ||
-        isCue(token, 'generic') ||
+        (isSingle && isCue(token, 'generic')) ||
         (token.isInCompound && token.nounLength === 1)
     )
         return WEIGHTS[role] * PASSING_SHARE;
@@ -54,12 +104,8 @@ function weightOf(token: Token, next: Token, { subject, cast, main }: Emphasis):
 
 export function createKitFinder(
     kits: Kit[],
-    nouns: Lexicon['nouns'],
 ): (phrase: Phrase, emphasis: Emphasis) => string | null {
-    const index = indexKits(
-        kits.filter((kit) => kit.id !== 'general'),
-        (word) => word.replace(/ /g, '-'),
-    );
+    const index = indexKits(kits, (word) => word.replace(/ /g, '-'));
     const openings = openingsOf(index);
     return (phrase, emphasis) => {
         const matches = phrase.flatMap((token, start) =>
@@ -74,16 +120,20 @@ export function createKitFinder(
                         ? [token.verb.ing, token.verb.base]
                         : [];
                 const word = [key, singularKey, ...stems].find((candidate) => index.has(candidate));
-                return word
-                    ? [{ word, start, end, weight: weightOf(head, at(phrase, end), emphasis) }]
-                    : [];
+                if (!word) return [];
+                // The general kit lists idioms, which only hide the words inside them.
+                const isIdiom = index.get(word)?.includes('general');
+                return [
+                    {
+                        word,
+                        start,
+                        end,
+                        weight: isIdiom ? 0 : weightOf(head, at(phrase, end), emphasis, isSingle),
+                    },
+                ];
             }),
         );
-        // Each kind's list of nouns starts with its most typical.
-        const typical = nouns[emphasis.kind]?.split(' ', 1)[0] ?? '';
-        return chooseKit(index, [
-            ...matches,
-            { word: typical, start: -1, end: -1, weight: KIND_WEIGHTS[emphasis.kind] ?? 0 },
-        ]);
+        const [word, weight] = leadOf(emphasis) ?? ['', 0];
+        return chooseKit(index, [...matches, { word, start: -1, end: -1, weight }]);
     };
 }

@@ -8,7 +8,7 @@ export interface Unlabelled {
 const LABEL = /^(?:[[(]([^\])]{1,24})[\])]:?|([^:]{1,24}?)(?::| [-–—|] ))\s*/;
 const LONGEST_REQUEST = 24;
 
-/** Short forms that stand for words of the idea itself. */
+/** Short forms and habits of typing, with the words that they stand for. */
 const EXPANSIONS: [RegExp, string][] = [
     [/^tifu\W+(?:and |when i |i )/i, 'I '],
     [/^tifu\W+(?:by )?(?=(?:not |\w+ly )?\w+ing\b)/i, 'I messed up by '],
@@ -17,6 +17,21 @@ const EXPANSIONS: [RegExp, string][] = [
     [/\bgrwm\b/i, 'get ready with me'],
     [/\bditl(?= of| as)/i, 'a day in the life'],
     [/\bno one\b/gi, 'nobody'],
+    [
+        /\bits(?= (?:an?|the|my|his|her|their|our|your|not|so|ok|okay|just|actually|been|too|really)\b)/gi,
+        "it's",
+    ],
+    [/^(?:the|that) (?:one )?time (?:when |that )?(?=(?:i|we|my) )/i, 'storytime: '],
+    [
+        /^(?:teach|show)(?:ing)? (?:people|ppl|everyone|viewers|beginners|you) (?:how )?to /i,
+        'how to ',
+    ],
+    [/ (?:lol|lmao|haha) (?=(?:i|he|she|they|we|it|my)\b)/gi, ', '],
+    [
+        /,? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise))\b[^.,]*/i,
+        '',
+    ],
+    [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [/\bvs\./gi, 'vs'],
     [/^(?:new|new in|just in)(?:[:!]+| -) /i, 'new '],
     [/(?<=[,.?!]) thank(?:s| you)[.!]*$/i, ''],

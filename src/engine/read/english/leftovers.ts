@@ -44,10 +44,14 @@ function entriesOf(parts: Part[], count: number | undefined): Phrase[] {
     );
     const final = entries.at(-1) ?? [];
     if (entries.length === count || first(final).tag === 'conj') return entries;
+    const isOneDish = (index: number): boolean =>
+        [index - 1, index + 1].every((near) => at(final, near).sense?.kind === 'dish');
     const isAlike = (index: number): boolean =>
         count
             ? entries.length === count - 1
-            : isCommand(final) === isCommand(final.slice(index + 1)) && !readClause(final);
+            : isCommand(final) === isCommand(final.slice(index + 1)) &&
+              !readClause(final) &&
+              !isOneDish(index);
     return [
         ...entries.slice(0, -1),
         ...splitAt(
@@ -71,7 +75,8 @@ function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
         const continues =
             part.closer.low !== '?' &&
             (verb.isFinite || verb.tag === 'verb') &&
-            verb.verb?.form === clause?.finite.verb?.form;
+            (verb.verb?.form === clause?.finite.verb?.form ||
+                (verb.verb?.mayBePast && clause?.finite.verb?.mayBePast));
         if (continues)
             happenings.push({
                 ...part,
@@ -82,7 +87,12 @@ function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
                     ),
                 ],
             });
-        else if (earlier && part.opener.low === ',' && !readClause(words))
+        else if (
+            earlier &&
+            part.opener.low === ',' &&
+            !readClause(words) &&
+            !hasTag(words, 'price')
+        )
             happenings.splice(-1, 1, joinParts(earlier, part));
         else happenings.push(part);
     }

@@ -16,6 +16,7 @@ export type VerbGroup =
     | 'changes'
     | 'reviews'
     | 'daily'
+    | 'visits'
     | 'chains'
     | 'wantsTo'
     | 'needsPlace'
@@ -78,6 +79,14 @@ export type Cue =
     | 'angle'
     | 'assortment'
     | 'model'
+    | 'afterthought'
+    | 'clutter'
+    | 'colour'
+    | 'dirt'
+    | 'beginning'
+    | 'celebration'
+    | 'journey'
+    | 'diet'
     | 'opinion';
 
 export interface Lexicon {

@@ -36,7 +36,7 @@ function affirms(phrase: Phrase, cue: Cue): boolean {
 function isOwner({ opening }: Idea, { form, thing }: Draft, facts: Fact[]): boolean {
     const ownsBusiness = nounPhrasesIn(opening).some(
         (noun) =>
-            noun.determiner.length === 1 &&
+            (noun.determiner.length === 1 || hasWord(noun.determiner, 'family')) &&
             hasWord(noun.determiner, 'my', 'our') &&
             isCue(noun.head, 'business') &&
             !hasCue(noun.core, 'praise') &&
@@ -49,7 +49,7 @@ function isOwner({ opening }: Idea, { form, thing }: Draft, facts: Fact[]): bool
     const isPriced = facts.some(({ kind }) => kind === 'price');
     const isShopBrief =
         isPriced &&
-        !hasWord(opening, 'i') &&
+        !hasWord(opening, 'i', 'than') &&
         !facts.some(({ kind }) => kind === 'drawback') &&
         (facts.length > 1 || form === 'service');
     return (
@@ -130,7 +130,39 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
     });
 }
 
-export function findMeaning({ clause, task }: Draft): Meaning | null {
+const OCCASIONS: [Cue, Meaning][] = [
+    ['diet', 'eats'],
+    ['beginning', 'starts'],
+    ['celebration', 'celebrates'],
+    ['journey', 'travels'],
+];
+
+/** "Remove a stain", "get wax off a table". */
+function removesDirt(task: Phrase): boolean {
+    const verb = first(task).verb?.base;
+    const isSpilt =
+        verb === 'get' &&
+        hasWord(task, 'off', 'out') &&
+        ['clothing', 'shoes', 'furniture', 'fixture', 'decor'].includes(
+            nounPhrasesIn(task)[1]?.kind ?? '',
+        ) &&
+        !at(task, 2).sense?.cast;
+    return isSpilt || ((verb === 'remove' || verb === 'get') && hasCue(task, 'dirt'));
+}
+
+export function findMeaning({ main }: Idea, draft: Draft): Meaning | null {
+    if (removesDirt(draft.task ?? [])) return 'cleans';
+    const isOccasion =
+        draft.form === 'routine' || (draft.form === 'thing' && draft.thing?.kind === 'abstract');
+    const occasion = isOccasion ? OCCASIONS.find(([cue]) => hasCue(main, cue)) : undefined;
+    return (
+        occasion?.[1] ??
+        meaningOfVerb(draft) ??
+        (draft.clause && hasWord(main, 'haunted') ? 'haunts' : null)
+    );
+}
+
+function meaningOfVerb({ clause, task }: Draft): Meaning | null {
     if (clause && isNegative(first(clause.subject))) return null;
     const action = clause ? actionOf(clause.predicate) : (task ?? []);
     // Nothing is mislaid in "lost 5 kg", or built in "makes me cry".
@@ -150,6 +182,12 @@ export function findMeaning({ clause, task }: Draft): Meaning | null {
             'excuses',
         ) &&
             ['makes', 'loses'].includes(first(action).meaning ?? ''));
+    if (
+        first(action).meaning === 'oversleeps' &&
+        at(action, 1).low === 'in' &&
+        at(action, 2).tag === 'det'
+    )
+        return null;
     // Nobody sets out to fail: to drop an egg in, or to freeze it, is a step.
     if (isIdiom || (!clause && ['fails', 'ruins'].includes(first(action).meaning ?? '')))
         return null;

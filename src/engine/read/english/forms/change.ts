@@ -1,7 +1,7 @@
-import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
+import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
 import { findSpan } from '../slots/span';
-import { actionOf, isPast, isSpeakers } from '../syntax/clause';
+import { actionOf, isPast, isSpeakers, readClause } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
@@ -40,7 +40,7 @@ function goalAt(phrase: Phrase, index: number): NounPhrase | null {
         [goal, nounPhraseAt(phrase)].every(
             (noun) =>
                 noun &&
-                isOneOf(noun, FIXED_KINDS, ['clothing']) &&
+                isOneOf(noun, FIXED_KINDS, noun === goal ? VENUE_KINDS : [], ['clothing', 'bag']) &&
                 noun.kind !== 'vehicle' &&
                 noun.determiner.length === 0,
         );
@@ -66,7 +66,7 @@ function fromAction(idea: Idea): Draft | null {
         ? actionOf(clause.predicate)
         : skip(main, (token) => isWord(token, 'finally', 'slowly'));
     const verb = first(task);
-    if (!isDone && (clause || !isVerb(verb, 'ing'))) return null;
+    if ((!isDone && (clause || !isVerb(verb, 'ing'))) || hasWord(main, 'accidentally')) return null;
     const thing = nounPhraseAt(task, isWord(at(task, 1), 'out', 'up') ? 2 : 1);
     if (!thing || !isSubstantial(thing)) return null;
     if (thing.kind === 'person' && verb.verb?.base !== 'give') return null;
@@ -106,9 +106,12 @@ function fromLabel(idea: Idea): Draft | null {
     const { main, clause, rest } = idea;
     const label = findCue(main, 'change');
     if (clause) {
+        const verb = clause.finite.verb?.base;
         const isGiven =
-            label !== null && clause.finite.verb?.base === 'get' && clause.actor !== null;
-        return isGiven
+            verb === 'get' && (label !== null || isWord(last(main), 'groom', 'haircut', 'trim'));
+        const hasBecome =
+            verb === 'go' && at(clause.predicate, 1).low === 'from' && hasTag(main, 'to');
+        return clause.actor && (isGiven || hasBecome)
             ? { form: 'change', thing: clause.actor, slots: { claim: say(main) } }
             : null;
     }
@@ -142,6 +145,21 @@ function fromLabel(idea: Idea): Draft | null {
     };
 }
 
+/** "Furniture flip: turning a crate into a stool". */
+function fromHeading(idea: Idea): Draft | null {
+    const [sequel, ...rest] = idea.rest;
+    if (
+        sequel?.opener.low !== ':' ||
+        !hasCue(idea.main, 'change') ||
+        !hasWord(sequel.tokens, 'into')
+    )
+        return null;
+    const draft = fromAction({ ...idea, main: sequel.tokens, clause: readClause(sequel.tokens) });
+    return draft && { ...draft, premise: sequel.tokens, rest };
+}
+
 export function readChange(idea: Idea): Draft | null {
-    return idea.twist.length > 0 ? null : (fromAction(idea) ?? fromLabel(idea));
+    return idea.twist.length > 0
+        ? null
+        : (fromAction(idea) ?? fromHeading(idea) ?? fromLabel(idea));
 }

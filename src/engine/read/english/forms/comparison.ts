@@ -98,7 +98,10 @@ export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draf
             ? after
             : until(
                   after,
-                  (token, place) => place > 0 && isWord(token, 'for', 'in', 'which', 'when'),
+                  (token, place) =>
+                      place > 0 &&
+                      (isWord(token, 'for', 'in', 'which', 'when') ||
+                          (token.tag === 'conj' && readClause(after.slice(place + 1)) !== null)),
               ),
     );
     if ((isCompared && clause) || a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change'))

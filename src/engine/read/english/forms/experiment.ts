@@ -4,14 +4,35 @@ import { shortAction } from '../slots/task';
 import { findThing } from '../slots/thing';
 import { actionOf, innerAction, isSpeakers } from '../syntax/clause';
 import { nounPhraseAt } from '../syntax/nounPhrase';
-import { at, first, hasWord, inGroup, isVerb, isWord, say, type Phrase } from '../words/token';
+import {
+    at,
+    first,
+    hasWord,
+    inGroup,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+    say,
+    until,
+    type Phrase,
+} from '../words/token';
 import { isThenAndNow } from './comparison';
 import type { Draft } from './draft';
 
 /** "30 days of yoga", "a week without coffee", "no sugar for a month". */
 function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | null {
+    if (last(main).low === 'challenge' && main.length > 2 && first(main).tag !== 'verb')
+        return {
+            task: [
+                ...lex(isTag(first(main), 'det', 'poss') ? 'to try' : 'to try the').slice(1),
+                ...main,
+            ],
+        };
     const duration = durationAt(main, 0);
-    const words = main.slice(duration?.length ?? 0);
+    const words = until(main.slice(duration?.length ?? 0), (token) =>
+        isWord(token, 'results', 'progress'),
+    );
     const span = duration ? say(duration) : findSpan(main, 'for');
     if (!span) return null;
     const subject = isWord(first(words), 'of') ? words.slice(1) : words;
@@ -29,7 +50,8 @@ function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | nu
 function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string } | null {
     const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
     const verb = first(action);
-    const span = findSpan(action, 'for');
+    const span =
+        verb.meaning === 'learns' ? findSpan(action, 'for', 'in') : findSpan(action, 'for');
     const isTrial =
         verb.verb?.base === 'try' &&
         (isVerb(at(action, 1), 'ing') || at(action, 1).sense?.kind === 'skill');

@@ -1,10 +1,11 @@
 import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
 import { findTool } from '../slots/setting';
+import { findSpan } from '../slots/span';
 import { shortAction } from '../slots/task';
 import { findThing, thingSlots } from '../slots/thing';
 import { actionOf, isCommand } from '../syntax/clause';
-import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
+import { isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import {
     at,
     findCue,
@@ -17,12 +18,14 @@ import {
     isTag,
     isVerb,
     isWord,
+    last,
     say,
     skip,
     until,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
+import { countOf } from './list';
 
 /** "How to…", "how do I…", "how I…". */
 function afterHow({ main, clause }: Idea): Phrase | null {
@@ -79,12 +82,13 @@ function asInstruction(idea: Idea): Phrase | null {
           object !== null &&
           (verb.low === 'remove' ||
               (verb.low === 'get' && hasWord(main, 'off', 'out', 'rid')) ||
-              isOneOf(object, HANDHELD_KINDS, FIXED_KINDS));
+              isOneOf(object, HANDHELD_KINDS, FIXED_KINDS) ||
+              nounPhrasesIn(main).some((noun) => noun.kind === 'software'));
     const isPrevention =
         verb.low === 'stop' &&
         isTag(at(main, 1), 'poss', 'noun', 'det') &&
         main.slice(2).some((token) => token.verb?.form === 'ing');
-    const isTaught = isPrevention || hint === 'howto' || hasSteps(idea);
+    const isTaught = isPrevention || hint === 'howto' || hasSteps(idea) || hasWord(main, 'steps');
     if (isVerb(verb, 'ing'))
         return isTaught ||
             (isHandiwork &&
@@ -101,10 +105,25 @@ function asInstruction(idea: Idea): Phrase | null {
 function fromResult(idea: Idea): Phrase | null {
     const { main, hint, clause, lex } = idea;
     const cue = findCue(main, 'howto');
+    const isPrimer =
+        ['software', 'skill'].includes(nounPhraseAt(main)?.kind ?? '') &&
+        idea.rest.length === 0 &&
+        (hasWord(main, 'beginner', 'beginners') || /sec|min/.test(findSpan(main, 'in') ?? ''));
     const isLesson =
-        cue !== null && isWord(at(main, cue.start), 'tutorial', 'recipe', 'from', 'step');
+        isPrimer ||
+        (cue !== null && isWord(at(main, cue.start), 'tutorial', 'recipe', 'from', 'step'));
     const isRecipe =
-        (isWord(first(main), 'easy', 'quick', 'no-bake', 'one-pan', 'one-pot', 'homemade') ||
+        (isWord(
+            first(main),
+            'easy',
+            'quick',
+            'no-bake',
+            'one-pan',
+            'one-pot',
+            'homemade',
+            'foolproof',
+        ) ||
+            (first(main).low === 'perfect' && hasCue(main, 'habit')) ||
             /^\d+[ -](?:min|ingredient)/.test(say(main))) &&
         !hasTag(idea.opening, 'price') &&
         !hasCue(idea.opening, 'terms');
@@ -152,5 +171,6 @@ export function readHowTo(idea: Idea): Draft | null {
         slots: { tool: findTool(task, idea.rest) },
         isAsked: idea.isAsked || (isWord(first(idea.main), 'how') && at(idea.main, 1).isFinite),
         listing: 'steps',
+        count: last(task).low === 'steps' ? task.slice(-3).map(countOf).find(Boolean) : undefined,
     };
 }

@@ -18,6 +18,7 @@ import {
     isTag,
     isVerb,
     isWord,
+    last,
     say,
     skip,
     until,
@@ -32,7 +33,7 @@ const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten elev
 const LARGEST_COUNT = 101;
 const LONGEST_LIST = 44;
 
-function countOf(token: Token): number | undefined {
+export function countOf(token: Token): number | undefined {
     const count = /^\d+$/.test(token.low) ? Number(token.low) : NUMBER_WORDS.indexOf(token.low);
     return count >= 2 && count <= LARGEST_COUNT ? count : undefined;
 }
@@ -123,6 +124,7 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
         isWord(first(after), 'in', 'near', 'i');
     if (
         isOneDish ||
+        last(main).low === 'challenge' ||
         isTuition ||
         isSentence ||
         isOffer ||

@@ -11,9 +11,11 @@ import {
     first,
     hasCue,
     hasWord,
+    isCue,
     isTag,
     isVerb,
     isWord,
+    last,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
@@ -35,7 +37,9 @@ function noticeKind({ main, opening }: Idea): Trait | null {
         return 'notice:hiring';
     if (hasCue(main, 'closure')) return 'notice:closure';
     const event = findCue(main, 'event');
-    const isOccasion = event !== null && at(main, event.end).sense === undefined;
+    const isOccasion =
+        event !== null &&
+        (at(main, event.end).sense === undefined || isCue(at(main, event.end), 'day', 'time'));
     if (isOccasion && (isDated(opening) || hasWord(opening, 'join', 'tickets')))
         return 'notice:event';
     if (isDiscount(opening) && !findThing(main)) return 'notice:sale';
@@ -51,6 +55,7 @@ export function readNotice(idea: Idea): Draft | null {
     const { main, opening, clause, hint } = idea;
     const isTold =
         clause !== null &&
+        !(isWord(last(main), 'wanted', 'needed') && clause.actor?.end === main.length - 1) &&
         (isPast(clause) ||
             !(
                 hasWord(clause.subject, 'we', 'our') ||
@@ -64,7 +69,9 @@ export function readNotice(idea: Idea): Draft | null {
             !isWord(first(main), 'looking'));
     const kind = hint !== 'none' || isTold || isTopic || idea.isAsked ? null : noticeKind(idea);
     if (!kind) return null;
-    const traits: Trait[] = [kind, 'owner'];
+    const isPublic =
+        hasWord(main, 'market', 'festival', 'fair') && !hasWord(opening, 'our', 'we', 'us', 'my');
+    const traits: Trait[] = isPublic ? [kind] : [kind, 'owner'];
     if (kind === 'notice:hiring') {
         const role = nounPhrasesIn(opening).find(
             (noun) => noun.kind === 'person' && !isWord(noun.head, 'team', 'staff', 'people'),

@@ -1,6 +1,6 @@
 import type { Idea } from '../idea';
 import { findThing } from '../slots/thing';
-import { nounPhrasesIn } from '../syntax/nounPhrase';
+import { nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -60,6 +60,8 @@ export function readQuestion({ main, isAsked }: Idea): Draft | null {
         isAsked: true,
         thing,
         task: isChoice ? until(main.slice(2), (token) => token.low === 'or') : [],
-        topic: thing ? undefined : group?.tokens,
+        topic: thing
+            ? undefined
+            : (group ?? (first(main).low === 'why' ? nounPhraseAt(main, 2) : null))?.tokens,
     };
 }

@@ -21,6 +21,7 @@ import {
 } from '../words/token';
 import type { Draft } from './draft';
 import { isQuestion } from './question';
+import { isAgenda } from './routine';
 
 /** The noun phrase that a word such as "review" or "makeover" is about, on either side of it. */
 export function besideLabel(
@@ -67,7 +68,7 @@ function tried({ main, clause }: Idea): NounPhrase | null {
     const isVisit =
         verb.verb?.base === 'go'
             ? isNotable && !hasWord(action, 'wrong')
-            : ['eat', 'stay'].includes(verb.verb?.base ?? '') &&
+            : ['eat', 'stay', 'sleep', 'dine'].includes(verb.verb?.base ?? '') &&
               isWord(at(action, 1), 'at', 'in') &&
               place !== null &&
               isOneOf(place, VENUE_KINDS, ['unknown']);
@@ -88,8 +89,13 @@ function tried({ main, clause }: Idea): NounPhrase | null {
 
 /** Somebody else's place, or a product "after six months". */
 function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null {
-    const thing = clause && !isWord(first(main), 'this') ? null : nounPhraseAt(main);
-    if (!thing) return null;
+    const isPointedOut =
+        isWord(first(main), 'this', 'that') ||
+        (first(main).low === 'the' &&
+            clause?.finite.tag === 'be' &&
+            hasCue(main, 'praise', 'drawback', 'against'));
+    const thing = clause && !isPointedOut ? null : nounPhraseAt(main);
+    if (!thing || isAgenda(main, rest)) return null;
     if (
         isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS) &&
         !isOneOf(thing, ['body', 'room', 'plant']) &&
@@ -103,8 +109,15 @@ function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null
             !hasWord(thing.core, 'local'));
     const isCriticised = rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
     const isRanked =
-        isWord(first(thing.core), 'best', 'worst', 'cheapest') &&
-        isWord(at(main, thing.end), 'in', 'near');
+        isWord(
+            first(thing.core),
+            'best',
+            'worst',
+            'cheapest',
+            'worst-rated',
+            'best-rated',
+            'top-rated',
+        ) && isWord(at(main, thing.end), 'in', 'near');
     return (isOneOf(thing, VENUE_KINDS) || isCriticised || isRanked) && !isOwn ? thing : null;
 }
 

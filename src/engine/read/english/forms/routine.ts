@@ -3,7 +3,8 @@ import { roleSlots } from '../slots/role';
 import { shortAction } from '../slots/task';
 import { findThing, withArticle } from '../slots/thing';
 import { isCommand, isSpeakers, type Clause } from '../syntax/clause';
-import { nounPhraseAt } from '../syntax/nounPhrase';
+import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
+import type { Part } from '../syntax/parts';
 import {
     at,
     first,
@@ -16,16 +17,20 @@ import {
     isWord,
     last,
     say,
+    skip,
     until,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
 
-const LONGEST_TOPIC = 36;
+const LONGEST_TOPIC = 44;
 
 /** Gives a headline its missing determiner: "my night routine", "a slow Sunday". */
 function stintOf(idea: Idea): string {
-    const main = idea.main.filter(
+    const main = until(
+        idea.main,
+        (token, index) => index > 0 && token.low === 'with' && token.cues.routine === 2,
+    ).filter(
         (token, index) =>
             index === 0 || token.low !== 'vlog' || !isCue(at(idea.main, index - 1), 'stint'),
     );
@@ -35,7 +40,8 @@ function stintOf(idea: Idea): string {
             ? until(
                   main,
                   (token, index) =>
-                      index > 1 &&
+                      index > 2 &&
+                      at(main, index - 1).low !== 'life' &&
                       isWord(token, 'as', 'of', 'for', 'with', 'while', 'when', 'that', 'at', 'on'),
               )
             : main;
@@ -43,12 +49,13 @@ function stintOf(idea: Idea): string {
         !noun ||
         noun.determiner.length > 0 ||
         noun.head.isPlural ||
+        (isCue(noun.head, 'mass') && !isCue(noun.head, 'stint')) ||
         (noun.core.length === 1 && noun.head.isName)
     )
         return say(words);
     return isCue(noun.head, 'routine') ||
         isWord(noun.head, 'life') ||
-        hasCue(noun.core, 'superlative')
+        hasCue(noun.core, 'superlative', 'beginning', 'celebration')
         ? `${hasTag(words, 'poss') ? 'the' : 'my'} ${say(words)}`
         : withArticle(say(words));
 }
@@ -58,7 +65,17 @@ function sharedAction({ main, lex }: Idea): Phrase {
     const ready = main.findIndex(
         (token, index) => token.verb?.base === 'get' && at(main, index + 1).low === 'ready',
     );
-    if (ready >= 0) return lex('to get ready').slice(1);
+    if (ready >= 0)
+        return [
+            ...lex('to get ready').slice(1),
+            ...skip(main.slice(ready), (token) => token.low !== 'for'),
+        ];
+    // "Meal prep with me" opens with a verb of two words.
+    const joined =
+        at(main, 2).cues.routine === 2
+            ? lex(`to ${first(main).low}-${at(main, 1).low}`).slice(1)
+            : [];
+    if (first(joined).tag === 'verb') return [...joined, ...main.slice(2)];
     const words = main.slice(at(main, 1).cues.routine === 2 ? 3 : 1);
     if (!isWord(first(main), 'come') || words.length === 0) return main;
     if (first(words).tag === 'to' && at(words, 1).tag === 'verb') return words.slice(1);
@@ -88,6 +105,25 @@ function fromSchedule({ rest, hint }: Idea, clause: Clause): Draft | null {
     };
 }
 
+/** "Gym, calls, errands, dinner": a day told as a bare list. */
+export function isAgenda(main: Phrase, rest: Part[]): boolean {
+    const entries = [main, ...rest.map((part) => part.tokens)];
+    return (
+        rest.length >= 3 &&
+        rest.every(({ opener }) => opener.low === ',') &&
+        entries.every(
+            (entry) =>
+                entry.length <= 3 &&
+                !hasTag(entry, 'price', 'adj', 'det') &&
+                !hasCue(entry, 'terms'),
+        ) &&
+        entries.some(
+            (entry) =>
+                hasCue(entry, 'stint', 'routine', 'generic') || /\d[ap]m$/.test(first(entry).low),
+        )
+    );
+}
+
 /** "A day as a vet", "close the cafe with me", "my night routine". */
 export function readRoutine(idea: Idea): Draft | null {
     const { main, clause, hint, opening } = idea;
@@ -96,9 +132,14 @@ export function readRoutine(idea: Idea): Draft | null {
     const isShared = main.some(
         (token) => (token.cues.routine ?? 0) > (token.tag === 'num' ? 0 : 1),
     );
+    const weekday = at(main, noun?.end ?? -1);
     const isStint =
         noun !== null &&
-        isCue(noun.head, 'stint', 'routine') &&
+        (isCue(noun.head, 'stint', 'routine') ||
+            (isOneOf(noun, ['person', 'abstract']) &&
+                isCue(weekday, 'stint') &&
+                !weekday.isPlural &&
+                !hasTag(opening, 'num', 'price'))) &&
         !(hasTag(opening, 'price') && hasCue(opening, 'terms'));
     const isChore =
         isVerb(opener, 'ing') &&
@@ -108,6 +149,16 @@ export function readRoutine(idea: Idea): Draft | null {
             isWord(opener, 'packing', 'restocking', 'prepping', 'resetting', 'commuting') ||
             main.some((token) => /\d[ap]m$/.test(token.low)));
     if (clause) return fromSchedule(idea, clause);
+    const [next] = idea.rest;
+    if (next && !isShared && !isStint && isAgenda(main, idea.rest))
+        return {
+            form: 'routine',
+            premise: idea.lex('a day in my life'),
+            slots: { topic: 'my day' },
+            traits: ['me'],
+            rest: [{ ...next, tokens: main }, ...idea.rest],
+            listing: 'points',
+        };
     if (!(isShared || isStint || isChore || hint === 'routine')) return null;
 
     const job = idea.rest.length === 1 ? nounPhraseAt(idea.rest[0]?.tokens ?? []) : null;

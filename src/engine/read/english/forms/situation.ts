@@ -1,7 +1,7 @@
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
 import { findThing, lacksArticle } from '../slots/thing';
-import { actionOf, innerAction, isCommand, isSpeakers, readClause } from '../syntax/clause';
+import { actionOf, innerAction, isCommand, isPast, isSpeakers, readClause } from '../syntax/clause';
 import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
@@ -14,6 +14,7 @@ import {
     isTag,
     isVerb,
     isWord,
+    last,
     makeToken,
     say,
     skip,
@@ -23,7 +24,7 @@ import {
 import type { Draft } from './draft';
 
 /** The scene as a clause, from "when you…", "me doing…", "my dad doing…" or "people who…". */
-function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
+function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
     const when = main.slice(0, 7).findIndex((token) => isWord(token, 'when', 'whenever'));
     const reactor = at(main, when - 1);
     const isReaction =
@@ -34,16 +35,30 @@ function sceneOf({ main, hint, clause, lex }: Idea): Phrase | null {
         return hasTag(main, 'mark') && isCommand(main) ? null : main.slice(when + 1);
     }
     if (isWord(first(main), 'every') && isWord(at(main, 1), 'time')) return main.slice(2);
+    if (first(main).low === 'every' && last(main).low === 'ever' && !clause)
+        return [...lex('this is'), ...main];
     const isDoing = (phrase: Phrase): boolean =>
         isVerb(first(skip(phrase, (token) => token.tag === 'adv')), 'ing');
     if (isWord(first(main), 'me') && isDoing(main.slice(1)))
         return [...lex("I'm"), ...main.slice(1)];
     if (isWord(first(main), 'me') && at(main, 1).tag === 'prep' && !clause)
         return [...lex('this is'), ...main];
+    // "How my gran answers the door" asks for an impression.
+    const imitated = first(main).low === 'how' ? readClause(main.slice(1)) : null;
+    if (
+        imitated?.actor &&
+        isAnimate(imitated.actor) &&
+        at(main, 1).low === 'my' &&
+        !isPast(imitated)
+    )
+        return main.slice(1);
     const actor = clause ? null : nounPhraseAt(main);
-    if (actor && isAnimate(actor)) {
+    if (actor && (isAnimate(actor) || at(main, actor.end).low === 'trying')) {
         const after = main.slice(actor.end);
-        if (isDoing(after) && (actor.determiner.length > 0 || actor.head.isPlural))
+        if (
+            isDoing(after) &&
+            (actor.determiner.length > 0 || actor.head.isPlural || !hasTag(opening, 'price'))
+        )
             return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
         const isPlaced =
             isWord(first(after), 'at', 'in', 'on') &&

@@ -25,7 +25,9 @@ import {
     isTag,
     isVerb,
     isWord,
+    last,
     say,
+    skip,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
@@ -72,7 +74,14 @@ function topicOfClause({ subject, actor, predicate }: Clause): string | undefine
     const about = predicate.findIndex((token) => token.low === 'about');
     if (about > 0 && at(predicate, about + 1).tag !== 'to')
         return say(asTopic(predicate.slice(about + 1)) ?? []);
-    return isWord(first(subject), 'i', 'we', 'you') ? activityOf(predicate) : undefined;
+    if (first(subject).low === 'it')
+        return activityOf(skip(predicate, (token) => token.tag !== 'to').slice(1));
+    if (!isWord(first(subject), 'i', 'we', 'you')) return undefined;
+    const isState =
+        first(predicate).tag === 'be' &&
+        last(predicate).tag === 'adj' &&
+        predicate.slice(1, -1).every((token) => token.tag === 'adv');
+    return isState ? `being ${last(predicate).text}` : activityOf(predicate);
 }
 
 function fromClause(idea: Idea): Draft | null {

@@ -16,6 +16,7 @@ import {
     hasTag,
     hasWord,
     inGroup,
+    isCue,
     isWord,
     say,
     type Phrase,
@@ -56,7 +57,12 @@ function draftOf(noun: NounPhrase, idea: Idea): Draft {
 /** "Our mug keeps tea hot", "we sell oak shelves": a sentence whose point is the product. */
 export function readPitch(idea: Idea): Draft | null {
     const { clause, main } = idea;
-    if (!clause) return null;
+    if (!clause) {
+        const wares = first(main).low === 'selling' ? nounPhraseAt(main, 1) : null;
+        return wares && isOneOf(wares, HANDHELD_KINDS)
+            ? { ...draftOf(wares, idea), traits: ['owner'] }
+            : null;
+    }
     const action = actionOf(clause.predicate);
     const isOurShop =
         isWord(first(main), 'our', 'my') &&
@@ -78,7 +84,10 @@ export function readPitch(idea: Idea): Draft | null {
     const isShown =
         (isOwn && (!isPast(clause) || inGroup(first(action), 'offers'))) ||
         (isWord(first(main), 'this', 'these') &&
-            (!isPast(clause) || hasCue(main, 'praise') || first(action).meaning === 'fixes'));
+            (!isPast(clause) || hasCue(main, 'praise') || first(action).meaning === 'fixes')) ||
+        (isWord(first(action), 'saved', 'changed') &&
+            at(action, 1).low === 'my' &&
+            clause.actor?.kind !== 'unknown');
     const isUrged =
         isWord(first(main), 'you', 'everyone') &&
         first(action).verb?.base === 'need' &&
@@ -117,7 +126,17 @@ function detailOf(after: Phrase, { head }: NounPhrase, { lex }: Idea): Phrase | 
 
 /** A noun phrase, with whatever is said about it. */
 export function readThing(idea: Idea): Draft | null {
-    const noun = nounPhraseAt(idea.main);
+    const lead = nounPhraseAt(idea.main);
+    const isTour =
+        lead?.head.low === 'tour' && at(idea.main, lead.end).low === 'of' && lead.core.length === 1;
+    const isPraised = isCue(first(idea.main), 'praise') && at(idea.main, 1).low === 'with';
+    const noun = isTour
+        ? nounPhraseAt(idea.main, lead.end + 1)
+        : isPraised
+          ? nounPhraseAt(idea.main, 2)
+          : first(idea.main).low === 'inside'
+            ? nounPhraseAt(idea.main, 1)
+            : lead;
     if (!noun || idea.clause || (!isSubstantial(noun) && idea.main.length > 1)) return null;
     // In "Nova, our new desk lamp", the second part says what the name is.
     const apposition =

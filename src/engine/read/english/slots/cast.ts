@@ -1,5 +1,5 @@
 import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots, type Trait } from '../../../brief';
-import { fromMainVerb, isSpeakers, type Clause } from '../syntax/clause';
+import { actionOf, fromMainVerb, isSpeakers, type Clause } from '../syntax/clause';
 import { isAnimate, isOneOf, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import { canBeSubject } from '../tagging/position';
@@ -133,7 +133,7 @@ function isCharacter(noun: NounPhrase): boolean {
 
 /** A thing that behaves like a person: "my printer hates me". */
 function isActingObject({ actor, predicate }: Clause): boolean {
-    const action = fromMainVerb(predicate);
+    const action = first(predicate).tag === 'be' ? actionOf(predicate) : fromMainVerb(predicate);
     const isWilful =
         [
             'judges',

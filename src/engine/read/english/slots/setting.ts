@@ -122,7 +122,7 @@ export function findTool(task: Phrase, rest: Part[]): string | undefined {
             first(task).meaning === 'cleans' ||
             (first(task).meaning !== 'makes' &&
                 isOneOf(noun, ['tool', 'kitchenware', 'goods', 'gadget', 'paper', 'appliance'])) ||
-            first(task).low === 'remove';
+            isWord(first(task), 'remove', 'get');
         return (
             isWord(lead, 'with', 'using') &&
             noun.start > 2 &&

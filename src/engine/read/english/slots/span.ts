@@ -15,7 +15,11 @@ export function durationAt(phrase: Phrase, start: number): Phrase | null {
 /** How long something took or lasted, after one of the given prepositions. */
 export function findSpan(phrase: Phrase, ...leads: string[]): string | undefined {
     const spans = phrase.map((token, index) =>
-        isWord(token, ...leads) ? durationAt(phrase, index + 1) : null,
+        isWord(token, ...leads)
+            ? durationAt(phrase, index + 1)
+            : token.low === 'later' && leads.includes('after')
+              ? durationAt(phrase, index - 2)
+              : null,
     );
     const span = spans.findLast((found) => found !== null);
     return span ? say(span) : undefined;

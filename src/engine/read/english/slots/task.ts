@@ -48,6 +48,7 @@ function endsTask(action: Phrase, index: number): boolean {
     const [token, next] = [at(action, index), at(action, index + 1)];
     if (isTag(token, 'mark', 'sub') || isWord(token, 'but', 'then')) return true;
     if (isWord(token, 'when', 'until', 'using')) return index > 1;
+    if (token.low === 'in' && next.tag === 'num' && last(action).low === 'steps') return true;
     if (token.low === 'for' && isWord(next, 'beginners', 'dummies')) return true;
     if (isWord(token, 'just', 'only', 'even') && (next.tag === 'sub' || next.low === 'when'))
         return true;
@@ -77,7 +78,7 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
         !inGroup(first(action), 'wantsTo') &&
         first(action).verb?.base !== 'get';
     if (isPurpose && (before.tag === 'noun' || before.low === 'myself')) return true;
-    if (isWord(token, 'before', 'after') && index > 2) return true;
+    if (isWord(token, 'before', 'after') && index > 2) return at(action, index + 1).tag !== 'num';
     if (
         before.tag !== 'noun' ||
         isCue(before, 'vague') ||

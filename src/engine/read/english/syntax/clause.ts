@@ -80,7 +80,7 @@ export function readClause(phrase: Phrase): Clause | null {
     const isPronoun =
         canBeSubject(opener) ||
         (opener.low === 'me' && at(words, 1).low === 'and') ||
-        (opener.low === 'that' && at(words, 1).isFinite);
+        (isWord(opener, 'that', 'both', 'all') && at(words, 1).isFinite);
     if (!actor && !isPronoun && !isVerb(opener, 'ing')) return null;
     const verbIndex = findOwnVerb(words, actor?.end ?? 1);
     if (verbIndex < 0) return null;

@@ -34,6 +34,8 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
         case 'prep':
             return isWord(token, 'by', 'of') && before.isName && next.isName;
         case 'noun':
+            // In "paint the doors sage green", the colour is what they become.
+            if (followsNoun && before.isPlural && isCue(token, 'colour')) return false;
             return !(
                 followsNoun &&
                 isCue(token, 'day', 'unit') &&
@@ -41,7 +43,10 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
                 !before.isName
             );
         case 'adj':
-            return !(followsNoun && isWord(token, 'last', 'next'));
+            return !(
+                followsNoun &&
+                (isWord(token, 'last', 'next', 'new', 'available') || next.low === 'thing')
+            );
         case 'num':
             return (
                 !followsNoun ||
@@ -86,6 +91,7 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
     }
     if (isCue(head, 'assortment') && HANDHELD_KINDS.some((kind) => kind === served.sense?.kind))
         return served.sense?.kind ?? 'goods';
+    if (head.isName && served.isName && isWord(head, 'books', 'records', 'flowers')) return 'shop';
     if (head.isName && core.length === 1 && head.sense?.kind === 'person') return 'person';
     if (head.isName && FOOD_KINDS.includes(head.sense?.kind) && owner.low === "'s") return 'eatery';
     if (head.isName)

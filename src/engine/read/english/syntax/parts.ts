@@ -7,10 +7,8 @@ import {
     isCue,
     isNegative,
     isTag,
-    isVerb,
     isWord,
     last,
-    makeToken,
     skip,
     trim,
     type Phrase,
@@ -118,11 +116,7 @@ function withAsideLast(tokens: Phrase): Phrase {
 }
 
 export function splitParts(phrase: Phrase): Part[] {
-    const tokens = withAsideLast(phrase).flatMap((token, index, all) => {
-        // "Sunday 9am bring a mat" lacks its comma.
-        const followsTime = isVerb(token, 'base') && /\d[ap]m$/.test(at(all, index - 1).low);
-        return followsTime ? [{ ...makeToken(',', 'mark'), isGlued: true }, token] : token;
-    });
+    const tokens = withAsideLast(phrase);
     const parts: Part[] = [];
     let start = 0;
     for (let index = 0; index <= tokens.length; index++) {

@@ -20,12 +20,14 @@ export function isPastVerb(position: Position): boolean {
     if (objectFollows(position) || isTag(before, 'be', 'modal') || before.verb?.base === 'have')
         return before.tag !== 'verb' || !looksNominal(next) || !token.classes.includes('a');
     if (before.tag === 'adj') return false;
+    if (next.low === 'of' && token.classes.includes('a')) return false;
     if (isTag(before, 'pron', 'wh')) return !isWord(before, 'why', 'how', 'when');
     if (before.tag === 'conj' && position.lastVerb?.verb?.mayBePast) return true;
     if (before.tag === 'noun' && !clauseVerb) {
         const hasOwner = openerBefore(position).tag === 'poss';
         if (
             before.sense?.cast ||
+            (before.isPlural && token.classes === 'v') ||
             inGroup(token, 'chains') ||
             (hasOwner && !token.classes.includes('a'))
         )

@@ -46,6 +46,9 @@ function opensCommand(position: Position): boolean {
             /^[ar]/.test(word.classes) ||
             word.verb?.form === 'ing',
     );
+    if (token.meaning === 'fixes' && token.classes.startsWith('v') && token.low.startsWith('un'))
+        return true;
+    if (token.meaning === 'cleans' && isWord(after, 'with', 'without', 'in')) return true;
     const isEveryday = token.meaning !== undefined || token.verb?.groups.length !== 0;
     return head !== undefined && token.classes.startsWith('v') && isEveryday;
 }

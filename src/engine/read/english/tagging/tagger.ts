@@ -10,7 +10,7 @@ import {
     type Token,
 } from '../words/token';
 import { isGerund, isPastVerb } from './participles';
-import { canBeSubject, looksNominal, openerBefore, type Position } from './position';
+import { canBeSubject, looksNominal, openerBefore, startBefore, type Position } from './position';
 import { isPresentVerb } from './presentVerbs';
 
 /** "'s" is "is" in "it's" and "dad's making a mess", and an owner in "dad's shed". */
@@ -99,6 +99,7 @@ function isTenselessPast(position: Position): boolean {
     if (clauseVerb || isWord(next, 'by')) return true;
     if (before.sense?.cast)
         return isWord(token, 'named', 'called', 'dressed') && next.tag !== 'edge';
+    if (isWord(at(position.tokens, startBefore(position) - 1), 'if', 'when', 'why')) return false;
     const opener = openerBefore(position);
     const isDefinite = opener.tag === 'poss' || opener.low === 'the' || before.isName;
     return (

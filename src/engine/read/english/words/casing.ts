@@ -39,7 +39,11 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
         at(tokens, index + 1),
     ];
     const isInSentence = !inTitle && !opensSentence(tokens, index);
-    if (isShouted(token)) return token.text.length === 1 && (!token.closed || isInSentence);
+    if (isShouted(token))
+        return (
+            token.text.length === 1 &&
+            (!token.closed || (isInSentence && !isShouted(after) && before.tag !== 'mark'))
+        );
     const next = isWord(after, '&', "'s") ? at(tokens, index + 2) : after;
     const goesOn = hasCapital(next) && !next.closed && !isShouted(next);
     const followsName = (isWord(before, '&', "'s") ? at(tokens, index - 2) : before).isName;
