@@ -2,9 +2,15 @@ import { createEnglishReader } from '@/engine/read/english';
 
 import { toPack } from '../toPack';
 import common from './common.json';
+import itemPhrases from './itemPhrases.json';
 import kinds from './kinds.json';
 import { kits } from './kits';
 import { lexicon } from './lexicon';
 import { storylines } from './storylines';
 
-export const pack = toPack({ common, kinds, kits, storylines }, createEnglishReader(lexicon, kits));
+const phrases = { ...common.phrases, ...itemPhrases };
+
+export const pack = toPack(
+    { common: { ...common, phrases }, kinds, kits, storylines },
+    createEnglishReader(lexicon, kits),
+);

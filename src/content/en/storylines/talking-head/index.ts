@@ -1,7 +1,7 @@
-import flashCards from './flash-cards.json';
 import gently from './gently.json';
-import hotSeat from './hot-seat.json';
+import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
+import keepScore from './keep-score.json';
 import myReason from './my-reason.json';
 import noteToSelf from './note-to-self.json';
 import straightAnswer from './straight-answer.json';
@@ -9,10 +9,10 @@ import theList from './the-list.json';
 import thisOrThat from './this-or-that.json';
 
 export default [
-    flashCards,
     gently,
-    hotSeat,
+    honestAnswers,
     hotTake,
+    keepScore,
     myReason,
     noteToSelf,
     straightAnswer,

@@ -1,8 +1,8 @@
-import cheatSheet from './cheat-sheet.json';
 import doItWithMe from './do-it-with-me.json';
 import onScreen from './on-screen.json';
 import resultFirst from './result-first.json';
+import theBasics from './the-basics.json';
 import theRescue from './the-rescue.json';
 import wrongThenRight from './wrong-then-right.json';
 
-export default [cheatSheet, doItWithMe, onScreen, resultFirst, theRescue, wrongThenRight];
+export default [doItWithMe, onScreen, resultFirst, theBasics, theRescue, wrongThenRight];
