@@ -8,5 +8,10 @@ export const LOCALES: Partial<Record<Language, () => object>> = {
     ja: () => require('./ja.json'),
     ko: () => require('./ko.json'),
     es: () => require('./es.json'),
+    'pt-BR': () => require('./pt-BR.json'),
+    fr: () => require('./fr.json'),
     de: () => require('./de.json'),
+    it: () => require('./it.json'),
+    ru: () => require('./ru.json'),
+    ar: () => require('./ar.json'),
 };
