@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/languages';
 
 /** One line for each interface language. A file is read when its language is first used. */
-export const LOCALES: Partial<Record<Language, () => object>> = {
+export const LOCALES: Record<Language, () => object> = {
     en: () => require('./en.json'),
     'zh-Hans': () => require('./zh-Hans.json'),
     'zh-Hant': () => require('./zh-Hant.json'),
@@ -14,4 +14,9 @@ export const LOCALES: Partial<Record<Language, () => object>> = {
     it: () => require('./it.json'),
     ru: () => require('./ru.json'),
     ar: () => require('./ar.json'),
+    hi: () => require('./hi.json'),
+    id: () => require('./id.json'),
+    vi: () => require('./vi.json'),
+    th: () => require('./th.json'),
+    tr: () => require('./tr.json'),
 };
