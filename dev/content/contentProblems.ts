@@ -3,10 +3,10 @@ import type { ZodTypeAny } from 'zod/v3';
 import { TEMPLATES } from '@/content/templates';
 import type { Language } from '@/domain/languages';
 import { SCENE_COUNTS } from '@/domain/pacing';
-import type { Beat, HookWording, Kit, PackContent, Storyline } from '@/engine/pack';
+import type { Beat, HookWording, Kit, NicheTable, PackContent, Storyline } from '@/engine/pack';
 import { parseConditions } from '@/engine/wording/parse';
 
-import { commonSchema, kindsSchema, kitSchema, storylineSchema } from './packSchema';
+import { commonSchema, kindsSchema, kitSchema, nicheSchema, storylineSchema } from './packSchema';
 import {
     ENGINE_PHRASES,
     IDEA_SLOTS,
@@ -158,6 +158,19 @@ function kitProblems(kit: Kit, around: Surroundings): string[] {
     );
 }
 
+function nicheProblems(table: NicheTable, kits: readonly Kit[], around: Surroundings): string[] {
+    const deeper = (): string[] => [
+        ...unknownNames(parseConditions(table.when), around),
+        ...table.rows.flatMap(([triggers, kit, , , ...cells]) => [
+            ...(kit === '' || kits.some(({ id }) => id === kit)
+                ? []
+                : [`"${triggers}" names no kit`]),
+            ...each(cells.filter(Boolean), 'phrase', { ...around, fiction: true }),
+        ]),
+    ];
+    return within(`niches ${table.id}`, checked(nicheSchema, table, deeper));
+}
+
 /** Problems in all but the storylines. */
 export function sharedProblems(language: Language, pack: PackContent): string[] {
     const { common, kinds, kits } = pack;
@@ -196,5 +209,6 @@ export function sharedProblems(language: Language, pack: PackContent): string[] 
             checked(kindsSchema, kinds, () => each(handlings(), 'phrase', around)),
         ),
         ...kits.flatMap((kit) => kitProblems(kit, around)),
+        ...pack.niches.flatMap((table) => nicheProblems(table, kits, around)),
     ];
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { STYLES, TEMPLATE_IDS, VIDEO_TYPES } from '@/domain/options';
-import { OBJECT_KINDS } from '@/engine/brief';
+import { BRIEF_SLOTS, OBJECT_KINDS } from '@/engine/brief';
 
 const text = z.string().min(1);
 const texts = z.array(text);
@@ -74,6 +74,20 @@ export const kitSchema = z.strictObject({
     checklist: texts,
     tags: texts,
 });
+
+export const nicheSchema = z
+    .strictObject({
+        id: text,
+        when: text,
+        about: z.array(z.enum(BRIEF_SLOTS)).min(1),
+        fields: some,
+        rows: z.array(z.array(z.string())),
+    })
+    .superRefine(({ fields, rows }, context) => {
+        for (const row of rows.filter(({ length }) => length !== fields.length + 4)) {
+            context.addIssue({ code: 'custom', message: `"${row[0]}" has ${row.length} cells` });
+        }
+    });
 
 export const kindsSchema = z.record(z.enum(OBJECT_KINDS), phrases);
 

@@ -7,9 +7,6 @@ import { LANGUAGES, type Language } from '@/domain/languages';
 import type { Script } from '@/domain/script';
 import { generate, type Pack } from '@/engine';
 import type { Storyline } from '@/engine/pack';
-import { briefScope } from '@/engine/plan/briefScope';
-import { tidyIdea } from '@/engine/read/tidyIdea';
-import { holds } from '@/engine/wording/scope';
 
 import { readIdeaFile } from '../evaluation/ideaFile';
 import { mixedRequest } from '../evaluation/mixedOptions';
@@ -32,13 +29,8 @@ function perform(storyline: Storyline, ideas: string[], language: Language, pack
             turn,
         ),
     )
-        .filter((request) =>
-            holds(
-                storyline.when,
-                briefScope(pack.read(tidyIdea(request.idea).text), request, pack),
-            ),
-        )
-        .map((request) => generate(request, pack));
+        .map((request) => generate(request, pack))
+        .filter(({ plan }) => plan?.storyline === storyline.id);
 }
 
 /** A writer's check of one storyline: its problems, some scripts to read, and its variety. */
@@ -58,7 +50,10 @@ async function main(): Promise<void> {
     if (!file || !ideaFile || !language) throw new Error(USAGE);
 
     const storyline = JSON.parse(readFileSync(file, 'utf8')) as Storyline;
-    const pack = { ...(await loadPack(language)), storylines: [storyline] };
+    const whole = await loadPack(language);
+    // It wins wherever it applies. The others take the ideas that it does not.
+    const others = whole.storylines.filter(({ id }) => id !== storyline.id);
+    const pack = { ...whole, storylines: [{ ...storyline, fit: 9 }, ...others] };
     const problems = storylineProblems(storyline, language, pack);
     if (problems.length > 0) throw new Error(problems.join('\n'));
 

@@ -62,6 +62,7 @@ export function flagNames(pack: PackContent): Set<string> {
             'visitable',
             'items',
             'rich',
+            'niche',
             'fiction',
             'hidesPrice',
             'priceInTitle',
@@ -110,6 +111,7 @@ export function slotNames(pack: PackContent, storyline?: Storyline): Set<string>
             ['.do', '.say'],
         ),
         ...Object.keys(pack.kinds.unknown ?? {}).map((name) => `kind.${name}`),
+        ...pack.niches.flatMap((table) => table.fields),
         ...Object.keys(pack.common.phrases),
         ...(storyline
             ? ownNames(storyline)

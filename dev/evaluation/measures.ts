@@ -11,7 +11,10 @@ const ABOUT_THE_IDEA: readonly SectionKind[] = ['hook', 'scenes', 'shots', 'capt
 /** The sections that lack the head word of the subject that the reader found. */
 export function sectionsWithoutSubject(script: Script, pack: Pack): SectionKind[] {
     const subject = wordsOf(
-        pack.read(tidyIdea(script.request.idea).text).subject.split(' ').at(-1) ?? '',
+        pack
+            .read(tidyIdea(script.request.idea).text, script.request.templateId)
+            .subject.split(' ')
+            .at(-1) ?? '',
     ).join('');
     // Tags have no spaces or punctuation, so none is compared.
     return ABOUT_THE_IDEA.filter(

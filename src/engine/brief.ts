@@ -1,3 +1,5 @@
+import type { TemplateId } from '@/domain/options';
+
 /** What a reader finds in an idea. docs/content-reference.md describes every flag and slot. */
 
 export const FORMS = [
@@ -145,10 +147,18 @@ export const TRAITS = [
     'notice:event',
     'notice:sale',
     'notice:closure',
+    'notice:appeal',
+    'notice:thanks',
+    'list:phrases',
+    'lesson',
 ] as const;
 
 export const BRIEF_SLOTS = [
     'title',
+    'gist',
+    'stat',
+    'object',
+    'object.you',
     'premise',
     'premise.you',
     'claim',
@@ -210,6 +220,8 @@ export type BriefSlots = Partial<Record<BriefSlot, string>>;
 export interface Fact {
     kind: FactKind;
     text: string;
+    /** A fragment made into a sentence that contains it: "it has pockets". */
+    said?: string;
 }
 
 /** A step, point or happening that the idea itself lists. */
@@ -247,5 +259,5 @@ export interface Brief {
     keywords: string[];
 }
 
-/** Takes an idea that `tidyIdea` has cleaned, which is never empty. */
-export type Reader = (text: string) => Brief;
+/** Takes an idea that `tidyIdea` has cleaned, which is never empty. The template settles doubts. */
+export type Reader = (text: string, template?: TemplateId | null) => Brief;

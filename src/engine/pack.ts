@@ -1,6 +1,6 @@
 import type { Style, Template, TemplateId, VideoType } from '@/domain/options';
 
-import type { ObjectKind, Reader } from './brief';
+import type { BriefSlot, ObjectKind, Reader } from './brief';
 
 /** Text with conditions, slots, props and blanks. docs/content-reference.md gives the syntax. */
 export type Wording = string;
@@ -81,6 +81,26 @@ export interface Kit {
     tags: Wording[];
 }
 
+/** `triggers` is a comma-separated list. An empty cell leaves its field to the kit or the kind. */
+export type NicheRow = [
+    triggers: string,
+    kit: string,
+    place: string,
+    tags: string,
+    ...cells: Wording[],
+];
+
+/** What can be filmed for narrow subjects of one sort: a row for each job, say, or each product. */
+export interface NicheTable {
+    id: string;
+    when: string;
+    /** The first of these slots that the idea has must hold one of a trigger's words. */
+    about: BriefSlot[];
+    /** The slots that a row's cells fill. */
+    fields: string[];
+    rows: NicheRow[];
+}
+
 /** What every storyline of a language draws on. */
 export interface Common {
     /** What stands between two sentences, and between two items of a list. */
@@ -111,9 +131,12 @@ export interface PackContent {
     kits: Kit[];
     /** What can be done with each kind of object. `unknown` fills in for whatever a kind lacks. */
     kinds: Partial<Record<ObjectKind, Phrases>>;
+    niches: NicheTable[];
 }
 
 export interface Pack extends PackContent {
     templates: Record<TemplateId, Template>;
     read: Reader;
+    /** The words of a text in the form that niche triggers have them. */
+    stemsOf: (text: string) => string[];
 }

@@ -1,4 +1,5 @@
 import { createEnglishReader } from '@/engine/read/english';
+import { englishStems } from '@/engine/read/stems';
 
 import { toPack } from '../toPack';
 import common from './common.json';
@@ -6,11 +7,13 @@ import itemPhrases from './itemPhrases.json';
 import kinds from './kinds.json';
 import { kits } from './kits';
 import { lexicon } from './lexicon';
+import { niches } from './niches';
 import { storylines } from './storylines';
 
 const phrases = { ...common.phrases, ...itemPhrases };
 
 export const pack = toPack(
-    { common: { ...common, phrases }, kinds, kits, storylines },
+    { common: { ...common, phrases }, kinds, kits, niches, storylines },
     createEnglishReader(lexicon, kits),
+    englishStems,
 );

@@ -31,6 +31,7 @@ export function deriveChecklist(
     });
     const groups = [
         ...Array.from({ length: FROM_STORYLINE }, () => storyline.checklist),
+        '{own.check}',
         ...(inKitsWorld ? [kit.checklist] : []),
         ...Object.values(pack.common.checklist),
     ];

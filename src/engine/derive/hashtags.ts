@@ -48,7 +48,10 @@ export function deriveHashtags(caption: string | null, draft: Draft, version: Ve
     const most = onShorts ? MIN_HASHTAGS : MAX_WRITTEN_HASHTAGS;
     const keywords = asTags(brief.keywords);
     const fixed = writtenHashtags([...keywords.slice(0, 1), ...asTags(idea.tags)]);
-    const [topic, format] = [from(kit.tags), from(storyline.tags)];
+    const [topic, format] = [
+        [...asTags(draft.niche?.tags ?? []), ...from(kit.tags)],
+        from(storyline.tags),
+    ];
     const turns = [
         keywords[1],
         topic[0],

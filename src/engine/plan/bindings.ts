@@ -4,6 +4,7 @@ import type { Brief } from '../brief';
 import type { Kit, Phrases, Storyline } from '../pack';
 import { bestFirst, shuffled, type Random } from '../random';
 import { holds, withPhrases, withValues, type Scope } from '../wording/scope';
+import type { Niche } from './niches';
 
 type Bindings = StoredPlan['bindings'];
 
@@ -38,11 +39,13 @@ export function chooseBindings(
 export function boundScope(
     storyline: Storyline,
     kit: Kit,
-    brief: Brief,
+    { slots }: Brief,
+    niche: Niche | undefined,
     bindings: Bindings,
     parent: Scope,
 ): Scope {
-    const { location, 'place.at': at } = brief.slots;
+    const location = slots.location ?? (niche?.place || undefined);
+    const at = slots['place.at'];
     const values: Record<string, string | undefined> = {};
     const tables: [string, Phrases | undefined][] = [['', storyline.phrases]];
 
@@ -60,10 +63,10 @@ export function boundScope(
         } else if (/^prop\d$/.test(name)) {
             if (kit.props[index]) tables.push(['', { [name]: `<${kit.props[index]}>` }]);
         } else if (/^sight\d$/.test(name)) {
-            values[name] = kit.sights[index];
+            if (kit.sights[index]) tables.push(['', { [name]: kit.sights[index] }]);
         } else {
             tables.push([`${name}.`, storyline.sets?.[name]?.[index]]);
         }
     }
-    return withPhrases(withValues(parent, values), tables);
+    return withPhrases(withValues(parent, values), [...tables, ['', niche?.phrases]]);
 }

@@ -12,6 +12,7 @@ import { holds, withFlags, withValues, type Scope } from '../wording/scope';
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
+import { findNiche, type Niche } from './niches';
 import { outline, singleStep, type Outline, type Step } from './outline';
 
 /** All that is settled before a word is written. */
@@ -23,6 +24,7 @@ export interface Draft extends Outline {
     template: Template;
     storyline: Storyline;
     kit: Kit;
+    niche: Niche | undefined;
     plan: StoredPlan;
     scope: Scope;
     seed: number;
@@ -63,9 +65,9 @@ export function generalBeat(
     return beat;
 }
 
-function kitOf(brief: Brief, pack: Pack): Kit {
-    const kit = pack.kits.find(({ id }) => id === (brief.kit ?? 'general'));
-    if (!kit) throw new Error(`The pack has no kit "${brief.kit ?? 'general'}"`);
+function kitOf(id: string, pack: Pack): Kit {
+    const kit = pack.kits.find((candidate) => candidate.id === id);
+    if (!kit) throw new Error(`The pack has no kit "${id}"`);
     return kit;
 }
 
@@ -79,16 +81,22 @@ function toFullLength(steps: Step[], draft: Pick<Draft, 'pack' | 'template' | 'r
 /** Reads and plans. A stored plan is followed as long as its storyline is still in the pack. */
 export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan | null): Draft {
     const idea = tidyIdea(request.idea);
-    const brief = pack.read(idea.text);
+    const read = pack.read(idea.text, request.templateId);
     const { templateId, videoType, lengthSec, platform, style } = request;
     const seed = seedOf(
         [idea.text.toLowerCase(), templateId, videoType, lengthSec, platform, style].join(),
     );
     const random = randomFrom(seed);
 
-    const template = pack.templates[templateId ?? chooseTemplate(briefScope(brief, request, pack))];
-    const chosen = briefScope(brief, { ...request, templateId: template.id }, pack);
-    const kit = kitOf(brief, pack);
+    const template = pack.templates[templateId ?? chooseTemplate(briefScope(read, request, pack))];
+    const asked = { ...request, templateId: template.id };
+    const niche = findNiche(read, briefScope(read, asked, pack), pack);
+    const brief = niche?.kit ? { ...read, kit: niche.kit } : read;
+    const kit = kitOf(brief.kit ?? 'general', pack);
+    const chosen = withPhrases(
+        withFlags(briefScope(brief, asked, pack), { niche: niche !== undefined }),
+        [['', niche?.phrases]],
+    );
     const kept = pack.storylines.find(
         ({ id, when }) => id === stored?.storyline && holds(when, chosen),
     );
@@ -98,7 +106,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
             ? stored
             : { storyline: storyline.id, bindings: chooseBindings(storyline, kit, chosen, random) };
 
-    const bound = boundScope(storyline, kit, brief, plan.bindings, chosen);
+    const bound = boundScope(storyline, kit, brief, niche, plan.bindings, chosen);
     const cut = outline(storyline, brief, lengthSec, bound);
     const trimmed = cut.count > 0 && cut.count < (brief.count ?? 0);
     const { fiction, hidesPrice } = storyline;
@@ -123,6 +131,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
         template,
         storyline,
         kit,
+        niche,
         plan,
         scope,
         seed,

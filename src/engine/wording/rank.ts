@@ -8,6 +8,7 @@ import { lookUp, type Scope } from './scope';
 const CHANCE = 2.2;
 const IN_STYLE = 1.2;
 const PER_CONDITION = 0.9;
+const NICHE = 3.8;
 const ALREADY_USED = -6;
 /** Wordings this close to the best take turns when a section is regenerated. */
 const NEARLY_AS_GOOD = 4;
@@ -39,6 +40,8 @@ const CONTENT_SLOTS = [
 const PREMISE_SLOTS = [
     'premise',
     'claim',
+    'gist',
+    'stat',
     'question',
     'deed',
     'audience',
@@ -67,6 +70,8 @@ function timesIn(text: string, words: string): number {
 function worthOf(slot: string, scope: Scope, said: string): number | undefined {
     const value = lookUp(slot, scope);
     if (typeof value === 'string') return WORTH.get(slot)?.[timesIn(said, value.toLowerCase())];
+    // A niche's own shots and lines say more about the idea than any general wording can.
+    if (slot.startsWith('own.')) return NICHE;
     // A phrase is worth as much as the best wording that it can become.
     return Math.max(...(value ?? []).map((inner) => slotWorth(inner, scope, said)), 0) || undefined;
 }

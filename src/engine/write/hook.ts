@@ -1,7 +1,7 @@
 import { hookFit } from '@/domain/fit';
 import type { Hook } from '@/domain/script';
 
-import { mentionsSubject } from '../overlap';
+import { mentionsSubject, wordsOf } from '../overlap';
 import type { HookWording } from '../pack';
 import { FIRST_VERSION, penFor, type Draft, type Version } from '../plan/draft';
 import { bestFirst } from '../random';
@@ -14,40 +14,56 @@ import { withNote, writePicture } from './pictures';
 
 /** The type counts for less here than in the shots: the line matters most. */
 const FACE_WEIGHT = 0.25;
+/** What stops a scroll is the idea's own particulars. */
+const PER_IDEA_WORD = 0.9;
+const MOST_IDEA_WORDS = 5;
+const SHARED = -3;
 
 interface Opening {
     line: string;
     wording: HookWording;
 }
 
-/** Every hook that fits, in an order that no counter changes: the storyline's, then the shared. */
-function* openings(draft: Draft): Generator<Opening> {
+/** How much of the idea a line says. Numbers count double, and small words not at all. */
+function ideaWordsIn(line: string, idea: ReadonlySet<string>): number {
+    const said = wordsOf(line.toLowerCase()).filter(
+        (word) => idea.has(word) && !/^[a-z]{1,3}$/.test(word),
+    );
+    return Math.min(MOST_IDEA_WORDS, said.length + Number(said.some((word) => /\d/.test(word))));
+}
+
+/** Every hook that fits, best first, in an order that no counter changes. */
+function openings(draft: Draft): Opening[] {
     const { scope, storyline, template, pack, request } = draft;
     const pen = penFor(draft, 'hook order', FIRST_VERSION);
     const shared = template.hookPatterns.flatMap((id) => pack.common.hooks[id] ?? []);
     const face = CAMERAWORK[request.videoType].face * FACE_WEIGHT;
-    const seen = new Set<string>();
-    for (const group of [storyline.hooks, shared]) {
-        const open = group.filter(([line, , picture]) =>
+    const idea = new Set(wordsOf(draft.idea.text.toLowerCase()));
+
+    const fitting = [...storyline.hooks, ...shared]
+        .filter(([line, , picture]) =>
             [line, picture].every((part) => isUsable(parseWording(part), scope)),
+        )
+        .map((wording) => ({ wording, line: render(parseWording(wording[0]), scope, pen).text }))
+        .filter(({ line }) => hookFit(line, request.language).cut === null);
+    const ordered = bestFirst(fitting, ({ wording, line }) => {
+        const spoken = parseWording(wording[0]);
+        return (
+            merit(spoken, scope, pen) +
+            luck(spoken, pen) +
+            ideaWordsIn(line, idea) * PER_IDEA_WORD +
+            (parseWording(wording[2]).face ? face : 0) +
+            (shared.includes(wording) ? SHARED : 0)
         );
-        const score = ([line, , picture]: HookWording): number =>
-            merit(parseWording(line), scope, pen) +
-            luck(parseWording(line), pen) +
-            (parseWording(picture).face ? face : 0);
-        for (const wording of bestFirst(open, score)) {
-            const line = render(parseWording(wording[0]), scope, pen).text;
-            if (!seen.has(line) && hookFit(line, request.language).cut === null)
-                yield { line, wording };
-            seen.add(line);
-        }
-    }
+    });
+    return ordered.filter(
+        ({ line }, at) => ordered.findIndex((other) => other.line === line) === at,
+    );
 }
 
 /** Deals the hooks like cards, so that none comes back before all have been seen. */
 function deal(draft: Draft, counter: number, taken: readonly string[]): Opening | undefined {
-    if (counter === 0) return openings(draft).next().value ?? undefined;
-    const all = [...openings(draft)];
+    const all = openings(draft);
     const from = counter % all.length;
     return [...all.slice(from), ...all].find(({ line }) => !taken.includes(line)) ?? all[from];
 }

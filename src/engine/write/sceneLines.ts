@@ -2,7 +2,6 @@ import { sum } from '@/domain/pacing';
 import { MAX_SHOTS_PER_SCENE } from '@/domain/script';
 
 import type { Moment } from '../pack';
-import { factsOf } from '../plan/briefScope';
 import type { Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import { bestFirst } from '../random';
@@ -42,13 +41,14 @@ export class SceneLines {
 
     write(): Line[] {
         const { least, most } = speechShare(this.draft.request);
+        const closes = this.setting.scope.flags.has('ends');
         const calm = this.draft.request.style === 'calm';
 
         this.addEssentials();
         const roomForMore = this.addOptional(2, most);
-        // The calm style would rather let a line run on than cut again.
-        if (calm) this.addTails(most);
-        if (roomForMore) this.addOptional(3, calm && !this.isUnder(least) ? 0 : most);
+        // A third shot is for the user's words, the closing line or a scene that is too quiet.
+        this.addTails(most);
+        if (roomForMore) this.addOptional(3, this.isUnder(least) || (!calm && closes) ? most : 0);
         this.addTails(most);
         this.lengthen(least);
 
@@ -70,10 +70,13 @@ export class SceneLines {
     }
 
     private scope(): Scope {
-        const unsaid = (text: string): boolean => !this.voice.said.includes(text.toLowerCase());
-        const [detail, price, terms] = SELLING_FACTS.map((kind) =>
-            factsOf(this.draft.brief, kind).find(unsaid),
-        );
+        const { facts } = this.draft.brief;
+        if (facts.length === 0) return this.setting.scope;
+        const unsaid = facts.filter(({ text }) => !this.voice.said.includes(text.toLowerCase()));
+        const [detail, price, terms] = SELLING_FACTS.map((kind) => {
+            const next = unsaid.find((fact) => fact.kind === kind);
+            return next?.said ?? next?.text;
+        });
         return withValues(this.setting.scope, { detail, fact: detail ?? price ?? terms });
     }
 
