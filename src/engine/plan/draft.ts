@@ -8,7 +8,7 @@ import { randomFrom, seedOf } from '../random';
 import { tidyIdea, type TidyIdea } from '../read/tidyIdea';
 import type { Pen } from '../wording/pen';
 import { phrase } from '../wording/render';
-import { holds, withFlags, withValues, type Scope } from '../wording/scope';
+import { holds, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
