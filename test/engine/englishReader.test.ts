@@ -10,7 +10,7 @@ const kits = Object.entries({
     baking: ['baking', 'scone'],
     dogs: ['dog', 'puppy'],
     yoga: ['yoga'],
-    cleaning: ['drain'],
+    cleaning: ['cleaning', 'drain'],
     dance: ['tango'],
 }).map(([id, words]) => ({ id, words }));
 const read = createEnglishReader(lexicon, kits);
@@ -295,6 +295,39 @@ describe('staying true', () => {
     ])('%s leads to the kit %s', (idea, kit) => {
         expect(read(idea).kit).toBe(kit);
     });
+});
+
+describe('ideas as people type them', () => {
+    test.each([
+        ['Slept in a treehouse: quiet, freezing', { form: 'review', kind: 'stay' }],
+        ['the time I missed my own party', { form: 'event' }],
+        ['50 squats a day challenge', { form: 'experiment' }],
+        ['pastry chef wanted', { form: 'notice', slots: { role: 'pastry chef' } }],
+        ['first day at the depot', { form: 'routine', meaning: 'starts' }],
+        ['what I ate on the night ferry', { form: 'routine', meaning: 'eats' }],
+        ['wrap a bottle in 4 steps', { form: 'howto', count: 4, slots: { task: 'wrap a bottle' } }],
+        ['get ink out of a cardigan', { form: 'howto', meaning: 'cleans' }],
+        ['boy gets postcards from a sailor its his gran', { slots: { twist: "it's his gran" } }],
+        ['camping expectation vs reality', { slots: { topic: 'camping', a: 'expectation' } }],
+        [
+            'I sell mittens and need a video that feels cosy',
+            { slots: { premise: 'I sell mittens' } },
+        ],
+        ['our wool slippers they last a decade', { facts: [{ text: 'they last a decade' }] }],
+        ['the slippers they sell', { facts: [] }],
+        ['scrubbing my yoga mat', { kit: 'cleaning' }],
+    ])('%s', (idea, brief) => {
+        expect(read(idea)).toMatchObject(brief);
+    });
+
+    test.each(['a man waits at the pier', 'learning to whistle in 9 days'])(
+        '%s has its subject in a slot and a keyword',
+        (idea) => {
+            const { subject, slots, keywords } = read(idea);
+            expect([slots.topic, slots.thing, slots.task, slots.cast].join()).toContain(subject);
+            expect(keywords.join()).toContain(subject);
+        },
+    );
 });
 
 test('any mix of words gives a brief that keeps the contract', () => {

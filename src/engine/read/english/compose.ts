@@ -56,7 +56,15 @@ function subjectOf(
     );
 }
 
-function fallbackTopic({ opening }: Idea, { form }: Draft): string | undefined {
+function fallbackTopic(
+    { opening }: Idea,
+    { form }: Draft,
+    { noun: character, slots }: Casting,
+): string | undefined {
+    if (character)
+        return character.head.isPlural && character.tokens.length === 1
+            ? say(character.tokens)
+            : slots.cast;
     if (form === 'notice') return undefined;
     const role = roleSlots(findRole(opening, false))['role.a'];
     if (role) return `being ${role}`;
@@ -105,16 +113,17 @@ export function composeBrief(
         : leftovers.facts;
     const mark = (draft.isAsked ?? idea.isAsked) ? '?' : '';
     const title = titleOf(draft.details ? main : premise, mark);
+    const role = draft.form === 'routine' ? findRole(opening, true) : findRole(main, false);
     const doing = taskSlots(task);
     const slots = mergeSlots(
         clauseSlots('premise', priced && !mark ? priced.others : premise, mark),
         clauseSlots('twist', idea.twist),
         thing
             ? { ...thingSlots(thing), topic: topicOf(thing) }
-            : { topic: casting.noun ? casting.slots.cast : fallbackTopic(idea, draft) },
+            : { topic: fallbackTopic(idea, draft, casting) },
         { ...doing, topic: draft.topic ? say(draft.topic) : doing['task.ing'] },
         casting.slots,
-        roleSlots(findRole(main, draft.form === 'routine')),
+        roleSlots(role),
         placeSlots(opening, thing),
         {
             ending: sayToCreator(idea.ending),
@@ -146,7 +155,12 @@ export function composeBrief(
             kind: thing?.kind ?? 'unknown',
             form: draft.form,
             meaning,
-            subject: [...(thing?.core ?? []), ...task.slice(0, 1), ...(draft.topic ?? [])],
+            subject: [
+                ...(thing?.core ?? []),
+                ...task.slice(0, 1),
+                ...(draft.topic ?? []),
+                ...(draft.form === 'routine' ? (role?.core ?? []) : []),
+            ],
             cast: casting.noun?.core ?? [],
             main,
         }),

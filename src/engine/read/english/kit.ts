@@ -33,6 +33,7 @@ const KIND_LEADS: Partial<Record<ObjectKind, Lead>> = {
     produce: ['cooking', 1],
     clothing: ['clothes', 1],
     shoes: ['shoe', 1],
+    kitchenware: ['kitchen', 1],
     cosmetic: ['skincare', 1],
     gadget: ['gadget', 1],
     decor: ['decor', 1],
@@ -62,7 +63,7 @@ function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
             return ['tidying', WEIGHTS.subject];
         return [names('clothing') ? 'laundry' : 'cleaning', DECISIVE];
     }
-    if (HOUSEHOLD.includes(kind)) {
+    if (HOUSEHOLD.includes(kind) && form !== 'plot') {
         if (meaning === 'fixes' || does('paint', 'repaint', 'build', 'install', 'hang', 'tile'))
             return ['diy', DECISIVE];
         if (form === 'change' || (form === 'thing' && kind === 'furniture'))
@@ -70,12 +71,19 @@ function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
     }
     if (form === 'howto' && FOODS.includes(kind)) return ['cooking', DECISIVE];
     if (form === 'howto' && kind === 'bread') return ['baking', DECISIVE];
-    if (form === 'review' && kind === 'dish') return ['restaurant', 1];
+    if (form === 'review' && kind === 'dish') return ['restaurant', WEIGHTS.main + 1];
     if (form === 'routine' && meaning === 'eats') return ['cooking', DECISIVE];
+    if (form === 'routine' && hasWord(main, 'morning', 'evening', 'lazy'))
+        return ['morning-routine', 1];
     if (form === 'howto' && kind === 'tool') return ['diy', 1];
     if (kind === 'eatery' && hasWord(main, 'truck', 'stall', 'cart', 'stand', 'van'))
         return ['street-food', DECISIVE];
-    return KIND_LEADS[kind];
+    // Food in a story is seldom being cooked.
+    return FOODS.includes(kind) &&
+        ['plot', 'situation', 'event'].includes(form) &&
+        meaning !== 'makes'
+        ? undefined
+        : KIND_LEADS[kind];
 }
 
 function weightOf(
@@ -99,7 +107,10 @@ function weightOf(
         return WEIGHTS[role] * PASSING_SHARE;
     if (token.tag === 'adj' || (token.tag === 'verb' && token.verb?.form !== 'ing'))
         return WEIGHTS[role] * VERB_SHARE;
-    return WEIGHTS[role] * (next.tag === 'noun' ? MODIFIER_SHARE : 1);
+    return (
+        WEIGHTS[role] *
+        (next.tag === 'noun' && !isCue(next, 'change', 'howto', 'review') ? MODIFIER_SHARE : 1)
+    );
 }
 
 export function createKitFinder(

@@ -32,8 +32,15 @@ const EXPANSIONS: [RegExp, string][] = [
         '',
     ],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
+    [
+        /(?<=\bmy (?:mom|mum|dad|wife|husband|boyfriend|girlfriend|grandma|grandpa))s(?= [a-z])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler))s(?= (?:room|bedroom|first|birthday|wedding|hair|old)\b)/g,
+        "'s",
+    ],
+    [/^how 2 /i, 'how to '],
+    [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
+    [/^\w+ (?:find|must.have|fave): /i, ''],
     [/\bvs\./gi, 'vs'],
-    [/^(?:new|new in|just in)(?:[:!]+| -) /i, 'new '],
+    [/^(?:new(?: in| product| arrival| (?:menu )?item)?|just in)(?:[:!]+| -) /i, 'new '],
     [/(?<=[,.?!]) thank(?:s| you)[.!]*$/i, ''],
     [/^(?:introducing|presenting|announcing):? (?!.* to (?:my|our|the)\b)/i, ''],
 ];
@@ -41,7 +48,7 @@ const EXPANSIONS: [RegExp, string][] = [
 /** Writes new words in the case of the text around them, which the reader takes as evidence. */
 function inCaseOf(text: string, words: string): string {
     if (text === text.toUpperCase()) return words.toUpperCase();
-    return / [a-z]{4}/.test(text)
+    return / [a-z]{4}/.test(text) || text === text.toLowerCase()
         ? words
         : words.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
 }

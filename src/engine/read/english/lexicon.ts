@@ -79,6 +79,7 @@ export type Cue =
     | 'angle'
     | 'assortment'
     | 'model'
+    | 'partial'
     | 'afterthought'
     | 'clutter'
     | 'colour'

@@ -84,7 +84,7 @@ function tellsOfDeath(phrase: Phrase): boolean {
 export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
     const { main, opening, twist } = idea;
     const { clause, thing, form } = draft;
-    const whole = [...opening, ...twist];
+    const whole = form === 'plot' ? opening : [...opening, ...twist];
     const isAgainst =
         form !== 'list' && !draft.isAsked && form !== 'howto' && affirms(opening, 'against');
     return traitsThatHold({
@@ -156,6 +156,7 @@ export function findMeaning({ main }: Idea, draft: Draft): Meaning | null {
         draft.form === 'routine' || (draft.form === 'thing' && draft.thing?.kind === 'abstract');
     const occasion = isOccasion ? OCCASIONS.find(([cue]) => hasCue(main, cue)) : undefined;
     return (
+        draft.meaning ??
         occasion?.[1] ??
         meaningOfVerb(draft) ??
         (draft.clause && hasWord(main, 'haunted') ? 'haunts' : null)

@@ -6,6 +6,7 @@ import {
     findCue,
     first,
     hasTag,
+    hasWord,
     inGroup,
     isTag,
     isWord,
@@ -118,7 +119,11 @@ function splitAtCorrection(tokens: Phrase): Told | null {
                 (token) =>
                     token.cues.secret === 2 || isWord(token, 'thinks', 'assumes', 'suspects'),
             );
-    return believed || (isStory && (unmasks || isPuzzle))
+    const isTurn =
+        at(words, index).low === 'but' &&
+        at(words, index - 1).low === ',' &&
+        !hasWord(words, 'i', 'my', 'me', 'we', 'our', 'you');
+    return believed || (isStory && (unmasks || isPuzzle || isTurn))
         ? { opening: trim(words.slice(0, index)), twist }
         : null;
 }

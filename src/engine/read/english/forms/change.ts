@@ -40,7 +40,11 @@ function goalAt(phrase: Phrase, index: number): NounPhrase | null {
         [goal, nounPhraseAt(phrase)].every(
             (noun) =>
                 noun &&
-                isOneOf(noun, FIXED_KINDS, noun === goal ? VENUE_KINDS : [], ['clothing', 'bag']) &&
+                isOneOf(noun, FIXED_KINDS, noun === goal ? VENUE_KINDS : [], [
+                    'clothing',
+                    'bag',
+                    'cosmetic',
+                ]) &&
                 noun.kind !== 'vehicle' &&
                 noun.determiner.length === 0,
         );
@@ -108,7 +112,12 @@ function fromLabel(idea: Idea): Draft | null {
     if (clause) {
         const verb = clause.finite.verb?.base;
         const isGiven =
-            verb === 'get' && (label !== null || isWord(last(main), 'groom', 'haircut', 'trim'));
+            verb === 'get' &&
+            (label !== null ||
+                isWord(last(main), 'groom', 'haircut', 'trim') ||
+                (hasWord(clause.predicate, 'new') &&
+                    clause.actor !== null &&
+                    isOneOf(clause.actor, FIXED_KINDS)));
         const hasBecome =
             verb === 'go' && at(clause.predicate, 1).low === 'from' && hasTag(main, 'to');
         return clause.actor && (isGiven || hasBecome)
@@ -122,6 +131,8 @@ function fromLabel(idea: Idea): Draft | null {
     if (first(main).tag === 'wh' || first(main).isFinite || isOnOffer) return null;
     if (last(main).low === 'progress' && nounPhraseAt(main)?.end === main.length)
         return { form: 'change', thing: nounPhraseAt(main) };
+    const origin = first(main).low === 'from' && hasTag(main, 'to') ? nounPhraseAt(main, 1) : null;
+    if (origin && isOneOf(origin, ['body', 'room'])) return { form: 'change', thing: origin };
     const sequel = rest[0]?.tokens ?? [];
     const [source] = [main, ...(label ? [sequel] : [])].filter((phrase) =>
         goalAt(phrase, nounPhraseAt(phrase)?.end ?? -1),

@@ -107,6 +107,12 @@ export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draf
     if ((isCompared && clause) || a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change'))
         return null;
     if (hasWord(b, 'vs', 'versus')) return asLineUp(words, rest);
+    if (a.length > 1 && last(a).singular === 'expectation' && b.length === 1)
+        return {
+            form: 'comparison',
+            slots: { ...clauseSlots('a', a.slice(-1)), ...clauseSlots('b', b) },
+            topic: a.slice(0, -1),
+        };
     const spoken = (side: Phrase, noun: NounPhrase | null): Phrase =>
         noun && lacksArticle(noun) ? [...lex('the'), ...side] : side;
     const [left, right] = [nounPhraseAt(a), nounPhraseAt(b)];

@@ -1,4 +1,4 @@
-import type { BriefSlots, Form, Trait } from '../../../brief';
+import type { BriefSlots, Form, Meaning, Trait } from '../../../brief';
 import type { Idea } from '../idea';
 import type { Clause } from '../syntax/clause';
 import type { NounPhrase } from '../syntax/nounPhrase';
@@ -15,6 +15,8 @@ export interface Draft {
     isAsked?: boolean;
     /** The clause that gives the cast, the tense and the meaning. */
     clause?: Clause | null;
+    /** That of the clause or the task, unless given. */
+    meaning?: Meaning;
     thing?: NounPhrase | null;
     cast?: NounPhrase | null;
     /** Starts with a verb in any form. */

@@ -3,7 +3,7 @@ import { durationAt, findSpan } from '../slots/span';
 import { shortAction } from '../slots/task';
 import { findThing } from '../slots/thing';
 import { actionOf, innerAction, isSpeakers } from '../syntax/clause';
-import { nounPhraseAt } from '../syntax/nounPhrase';
+import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -42,7 +42,8 @@ function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | nu
     const isTried = duration
         ? subject !== words
         : at(words, nounPhraseAt(words)?.end ?? -1).low === 'for' || hasWord(words, 'every');
-    return isTried && nounPhraseAt(subject) && !hasWord(subject, 'life')
+    const tried = nounPhraseAt(subject);
+    return isTried && tried && !isAnimate(tried) && !hasWord(subject, 'life')
         ? { task: [...lex('to try').slice(1), ...subject], span }
         : null;
 }

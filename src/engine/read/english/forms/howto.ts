@@ -94,6 +94,7 @@ function asInstruction(idea: Idea): Phrase | null {
             (isHandiwork &&
                 !hasWord(main, 'my', 'our', 'every') &&
                 (verb.meaning === 'makes' ||
+                    object?.kind === 'plant' ||
                     (isWord(at(main, 1), 'a', 'an') && !inGroup(verb, 'daily'))))
             ? main
             : null;
@@ -106,7 +107,7 @@ function fromResult(idea: Idea): Phrase | null {
     const { main, hint, clause, lex } = idea;
     const cue = findCue(main, 'howto');
     const isPrimer =
-        ['software', 'skill'].includes(nounPhraseAt(main)?.kind ?? '') &&
+        ['software', 'skill', 'cosmetic'].includes(nounPhraseAt(main)?.kind ?? '') &&
         idea.rest.length === 0 &&
         (hasWord(main, 'beginner', 'beginners') || /sec|min/.test(findSpan(main, 'in') ?? ''));
     const isLesson =
@@ -126,7 +127,7 @@ function fromResult(idea: Idea): Phrase | null {
             (first(main).low === 'perfect' && hasCue(main, 'habit')) ||
             /^\d+[ -](?:min|ingredient)/.test(say(main))) &&
         !hasTag(idea.opening, 'price') &&
-        !hasCue(idea.opening, 'terms');
+        !hasCue(idea.opening, 'terms', 'currency');
     if (
         clause ||
         !(isLesson || isRecipe || hint === 'howto' || isWord(first(main), 'diy') || hasSteps(idea))

@@ -16,6 +16,7 @@ import {
     isVerb,
     isWord,
     last,
+    say,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
@@ -33,7 +34,10 @@ function noticeKind({ main, opening }: Idea): Trait | null {
         hasWord(main, 'wanted', 'needed') ||
         (hasWord(main, 'looking', 'need') &&
             hasWord(opening, 'apply', 'cv', 'resume', 'part-time', 'full-time'));
-    if ((hasCue(main, 'hiring') && !hasCue(main, 'tips', 'mistakes')) || seeksStaff)
+    const seeksSomeone =
+        /^we(?:'re| are) looking for an? /i.test(say(main.slice(0, 6))) &&
+        nounPhraseAt(main, 4)?.kind === 'person';
+    if (seeksSomeone || (hasCue(main, 'hiring') && !hasCue(main, 'tips', 'mistakes')) || seeksStaff)
         return 'notice:hiring';
     if (hasCue(main, 'closure')) return 'notice:closure';
     const event = findCue(main, 'event');
@@ -45,7 +49,9 @@ function noticeKind({ main, opening }: Idea): Trait | null {
     if (isDiscount(opening) && !findThing(main)) return 'notice:sale';
     const sale = findCue(main, 'sale');
     return isDiscount(main) ||
-        (sale && !at(main, sale.end).sense?.isListed && !hasCue(main, 'review', 'picks'))
+        (sale &&
+            (sale.end - sale.start > 1 || !at(main, sale.end).sense?.isListed) &&
+            !hasCue(main, 'review', 'picks'))
         ? 'notice:sale'
         : null;
 }

@@ -94,7 +94,10 @@ function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null
         (first(main).low === 'the' &&
             clause?.finite.tag === 'be' &&
             hasCue(main, 'praise', 'drawback', 'against'));
-    const thing = clause && !isPointedOut ? null : nounPhraseAt(main);
+    const visit = /^(?:my )?first time (?:at|in|trying) /.test(say(main.slice(0, 5)))
+        ? main.findIndex((token) => token.low === 'time') + 2
+        : 0;
+    const thing = clause && !isPointedOut ? null : nounPhraseAt(main, visit);
     if (!thing || isAgenda(main, rest)) return null;
     if (
         isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS) &&

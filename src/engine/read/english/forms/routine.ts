@@ -129,9 +129,9 @@ export function readRoutine(idea: Idea): Draft | null {
     const { main, clause, hint, opening } = idea;
     const opener = first(main);
     const noun = nounPhraseAt(main);
-    const isShared = main.some(
-        (token) => (token.cues.routine ?? 0) > (token.tag === 'num' ? 0 : 1),
-    );
+    const isShared =
+        last(main).low === 'vlog' ||
+        main.some((token) => (token.cues.routine ?? 0) > (token.tag === 'num' ? 0 : 1));
     const weekday = at(main, noun?.end ?? -1);
     const isStint =
         noun !== null &&

@@ -2,7 +2,7 @@ import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
 import { findThing, lacksArticle } from '../slots/thing';
 import { actionOf, innerAction, isCommand, isPast, isSpeakers, readClause } from '../syntax/clause';
-import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import { isAnimate, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -37,6 +37,14 @@ function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
     if (isWord(first(main), 'every') && isWord(at(main, 1), 'time')) return main.slice(2);
     if (first(main).low === 'every' && last(main).low === 'ever' && !clause)
         return [...lex('this is'), ...main];
+    // "My laptop the second I hit save".
+    const instant = main.findIndex(
+        (token, index) =>
+            isWord(token, 'second', 'minute', 'moment') && at(main, index - 1).low === 'the',
+    );
+    if (instant > 1 && nounPhraseAt(main)?.end === instant - 1) return main.slice(instant + 1);
+    if (/^(?:how it feels|what it's like) to /.test(say(main.slice(0, 6))))
+        return [...lex("you're trying"), ...skip(main, (token) => token.tag !== 'to')];
     const isDoing = (phrase: Phrase): boolean =>
         isVerb(first(skip(phrase, (token) => token.tag === 'adv')), 'ing');
     if (isWord(first(main), 'me') && isDoing(main.slice(1)))
@@ -53,7 +61,12 @@ function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
     )
         return main.slice(1);
     const actor = clause ? null : nounPhraseAt(main);
-    if (actor && (isAnimate(actor) || at(main, actor.end).low === 'trying')) {
+    if (
+        actor &&
+        (isAnimate(actor) ||
+            at(main, actor.end).low === 'trying' ||
+            isWord(actor.head, 'brain', 'chat'))
+    ) {
         const after = main.slice(actor.end);
         if (
             isDoing(after) &&
@@ -70,6 +83,8 @@ function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
             return [...lex("it's"), ...after.slice(1)];
         if (isPlaced && !hasCue(after, 'time', 'day'))
             return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
+        if (isPlaced && first(after).low === 'on' && !last(after).isPlural)
+            return [...lex("it's"), ...after.slice(1)];
         if (isWord(first(after), 'who') && !isWord(first(main), 'a', 'an'))
             return [...actor.tokens, ...after.slice(1)];
     }
@@ -128,6 +143,14 @@ export function readSituation(idea: Idea): Draft | null {
     const takesSequel = ownTurn.length === 0 && readClause(sequel) !== null;
     const clause = readClause(setup) ?? whole;
     const action = innerAction(actionOf(clause.predicate));
+    const lead = nounPhraseAt(idea.main);
+    const isGroup =
+        lead !== null &&
+        isAnimate(lead) &&
+        lead.head.isPlural &&
+        isSubstantial(lead) &&
+        lead.determiner.length === 0 &&
+        isWord(at(idea.main, lead.end), 'at', 'in', 'on', 'when');
     const isActed =
         (isSpeakers(clause) || isWord(first(clause.subject), 'you')) &&
         !inGroup(first(action), 'states');
@@ -140,6 +163,7 @@ export function readSituation(idea: Idea): Draft | null {
         premise: takesSequel ? [...idea.main, ...idea.lex('and'), ...sequel] : idea.main,
         rest: idea.rest.slice(takesSequel ? 1 : 0),
         clause,
+        cast: isGroup ? lead : undefined,
         task: isActed ? action : [],
         thing: findThing(scene),
     };

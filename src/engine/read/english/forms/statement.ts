@@ -28,6 +28,7 @@ import {
     last,
     say,
     skip,
+    until,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
@@ -39,7 +40,7 @@ function activityOf(predicate: Phrase): string | undefined {
     const action = innerAction(fromMainVerb(predicate));
     const inner =
         inGroup(first(action), 'chains') && isVerb(at(action, 1), 'ing') ? action.slice(1) : action;
-    const short = shortAction(inner);
+    const short = shortAction(until(inner, (token) => token.low === 'anymore'));
     return inGroup(first(inner), 'states') || hasWord(short, 'this', 'it')
         ? undefined
         : taskSlots(short)['task.ing'];
@@ -168,7 +169,8 @@ function fromActivity({ main, lex }: Idea): Draft | null {
     if (!isVerb(first(action), 'ing')) return null;
     return {
         form: 'statement',
-        task: action,
+        task: first(action).low === 'trying' ? innerAction(action) : action,
+        meaning: first(action).meaning === 'struggles' ? 'struggles' : undefined,
         thing: isJourney ? null : findThing(action),
         traits: ['me'],
         listing: 'points',

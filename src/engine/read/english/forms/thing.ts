@@ -81,7 +81,17 @@ export function readPitch(idea: Idea): Draft | null {
         (!isPast(clause) || hasCue(action.slice(0, 1), 'new'));
     const isOwn =
         isWord(first(main), 'our') || (isWord(first(main), 'my', 'new') && isOnSale(idea));
+    const isBack =
+        clause.finite.tag === 'be' &&
+        at(clause.predicate, 1).low === 'back' &&
+        clause.actor?.kind !== 'unknown';
+    const isMobile =
+        first(action).low === 'comes' &&
+        hasWord(action.slice(2, 3), 'you', 'your') &&
+        clause.subject.some((token) => token.sense?.kind === 'service');
     const isShown =
+        isBack ||
+        isMobile ||
         (isOwn && (!isPast(clause) || inGroup(first(action), 'offers'))) ||
         (isWord(first(main), 'this', 'these') &&
             (!isPast(clause) || hasCue(main, 'praise') || first(action).meaning === 'fixes')) ||

@@ -27,6 +27,7 @@ export function readWhatIf({ main }: Idea): Draft | null {
         slots: { claim: say(supposed) },
         clause,
         thing: findThing(supposed),
+        topic: clause.actor?.head.isPlural ? clause.actor.tokens : undefined,
         isAsked: opener.low === 'what',
     };
 }

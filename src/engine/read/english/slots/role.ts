@@ -1,6 +1,6 @@
 import type { BriefSlots } from '../../../brief';
 import { nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
-import { at, hasWord, say, type Phrase } from '../words/token';
+import { at, hasWord, isWord, say, type Phrase } from '../words/token';
 import { withArticle } from './thing';
 
 export function roleSlots(noun: NounPhrase | null | undefined): BriefSlots {
@@ -22,8 +22,14 @@ export function findRole(phrase: Phrase, isRoutine: boolean): NounPhrase | undef
         const [before, lead] = [at(phrase, start - 2), at(phrase, start - 1)];
         if (!hasWord(determiner, 'a', 'an') && !(isRoutine && determiner.length === 0))
             return false;
-        if (isRoutine && (lead.low === 'as' || (lead.low === 'of' && before.low === 'life')))
-            return kind === 'person' || kind === 'unknown';
+        if (
+            isRoutine &&
+            (lead.low === 'as' || (lead.low === 'of' && isWord(before, 'life', 'day')))
+        )
+            return (
+                kind === 'person' ||
+                (kind === 'unknown' && (lead.low === 'as' || before.low === 'life'))
+            );
         return (
             kind === 'person' &&
             (lead.low === 'as'

@@ -67,6 +67,7 @@ function endsTask(action: Phrase, index: number): boolean {
         );
     if (isWord(token, 'last', 'next', 'this'))
         return isCue(next, 'time', 'day') && !isTag(at(action, index - 1), 'det', 'poss', 'prep');
+    if (token.low === 'vlog') return next.tag === 'edge' && at(action, index - 1).tag === 'noun';
     return isWord(token, 'today', 'yesterday', 'tomorrow', 'tonight');
 }
 

@@ -98,7 +98,16 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const { head } = noun;
     const determiner = skip(noun.determiner, (token) => isWord(token, 'all', 'both'));
     const label = labelOf(noun);
-    const [thing, short] = [say(label), say(headOf(noun))];
+    const isUnclear =
+        isCue(head, 'container', 'assortment', 'partial') &&
+        label.length > 1 &&
+        last(label) === head &&
+        head.nounLength === 1;
+    const sort = at(label, label.length - 2);
+    const [thing, short] = [
+        say(label),
+        say(isUnclear && sort.tag === 'noun' ? label.slice(-1 - sort.nounLength) : headOf(noun)),
+    ];
     const isCountable = hasWord(determiner, 'a', 'an') || !isMass(noun);
     const isIdea = !isCountable && determiner.length === 0 && isOneOf(noun, ['abstract', 'skill']);
     if (

@@ -104,6 +104,7 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
 
 /** The noun phrase that starts at a token, without any modifiers after its head. */
 export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
+    if (isTag(at(phrase, start), 'verb', 'mark', 'be', 'to', 'edge')) return null;
     const isSomeones =
         at(phrase, start).tag === 'pron' &&
         at(phrase, start + 1).low === "'s" &&
@@ -170,7 +171,11 @@ export function isOneOf(noun: NounPhrase, ...kinds: (readonly ObjectKind[])[]): 
 
 /** Not a time, a sum or a word like "stuff", and not denied ("no parking"). */
 export function isSubstantial({ head, core, determiner, kind }: NounPhrase): boolean {
-    if (isWord(first(determiner), 'no', 'any')) return false;
+    if (
+        isWord(first(determiner), 'no', 'any') ||
+        (first(core).low === 'next' && head.low === 'door')
+    )
+        return false;
     if (kind === 'eatery' || kind === 'cafe' || head.nounLength > 1) return true;
     return (
         !(

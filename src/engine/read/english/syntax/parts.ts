@@ -47,8 +47,9 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
     if (
         part.tokens.length === 1 &&
         first(part.tokens).isName &&
-        last(earlier.tokens).isName &&
-        at(earlier.tokens, earlier.tokens.length - 2).low === 'in'
+        earlier.tokens
+            .slice(-3)
+            .some((token, index, end) => token.low === 'in' && at(end, index + 1).isName)
     )
         return true;
     if (isWord(first(part.tokens), 'who', 'which', 'because')) return true;

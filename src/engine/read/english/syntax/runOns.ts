@@ -1,35 +1,59 @@
-import { at, inGroup, isCue, isTag, isVerb, isWord, makeToken, type Phrase } from '../words/token';
+import {
+    at,
+    first,
+    hasTag,
+    inGroup,
+    isCue,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+    makeToken,
+    skip,
+    type Phrase,
+} from '../words/token';
 
-/** "…the wraps they last a year", unlike "the wraps they sell", whose verb lacks its object. */
-function opensSentence(tokens: Phrase, index: number): boolean {
-    const [token, verb, next] = [at(tokens, index), at(tokens, index + 1), at(tokens, index + 2)];
-    if (!isWord(token, 'it', 'he', 'she', 'they') || !verb.isFinite) return false;
-    const isWhole =
-        verb.tag === 'be'
-            ? token.low === 'it' || isTag(next, 'adj', 'det', 'poss')
-            : token.low === 'it' || isTag(next, 'det', 'poss', 'num');
-    const isAwaited = tokens
-        .slice(0, index)
-        .some(
+/** "Tell the boss it's fine" and "every time it rains" expect a second clause. */
+function awaitsClause(told: Phrase): boolean {
+    const isMoment = isCue(last(told), 'time', 'unit') && at(told, told.length - 2).low === 'the';
+    return (
+        isMoment ||
+        isCue(last(told), 'vague', 'twist', 'reasons') ||
+        told.some(
             (word) =>
                 (word.tag === 'verb' && inGroup(word, 'reports')) ||
-                isWord(word, 'if', 'when', 'whenever', 'time'),
-        );
-    return (
-        isWhole &&
-        !isAwaited &&
-        !isCue(at(tokens, index - 1), 'vague') &&
-        at(tokens, index - 2).low !== 'plot' &&
-        !(isCue(at(tokens, index - 1), 'time') && at(tokens, index - 2).low === 'the')
+                isWord(word, 'if', 'when', 'whenever'),
+        )
     );
+}
+
+/** "…my mugs they hold a pint", unlike "the mugs they sell", whose verb lacks its object. */
+function opensSentence(tokens: Phrase, index: number): boolean {
+    const [token, verb] = [at(tokens, index), at(tokens, index + 1)];
+    if (!isWord(token, 'it', 'he', 'she', 'they', 'i') || !verb.isFinite) return false;
+    const next = first(skip(tokens.slice(index + 2), (word) => word.tag === 'adv'));
+    const isWhole =
+        token.low === 'i'
+            ? verb.tag === 'be' && isWord(next, 'a', 'an')
+            : token.low === 'it' || isTag(next, 'det', 'poss', verb.tag === 'be' ? 'adj' : 'num');
+    return isWhole && !isTag(last(tokens), 'prep', 'to') && !awaitsClause(tokens.slice(0, index));
 }
 
 function lacksComma(tokens: Phrase, index: number): boolean {
     const [before, token, next] = [at(tokens, index - 1), at(tokens, index), at(tokens, index + 1)];
     if (isVerb(token, 'base') && /\d[ap]m$/.test(before.low)) return true;
-    if (index < 2 || !(isTag(before, 'noun', 'price') || isWord(before, 'each', 'downtown')))
-        return false;
+    const endsThought =
+        isTag(before, 'noun', 'price') ||
+        isWord(before, 'each', 'downtown') ||
+        at(tokens, index - 2).cues.routine === 2;
+    if (index < 2 || !endsThought) return false;
     if (token.cues.afterthought) return true;
+    // "Corner cafe lovely staff weak coffee".
+    if (token.tag === 'adj' && next.tag === 'noun')
+        return (
+            (isCue(token, 'praise', 'drawback') || isWord(token, 'nice', 'good')) &&
+            !hasTag(tokens, 'verb', 'be')
+        );
     if (token.low === 'no')
         return next.tag === 'noun' && !before.sense?.cast && !at(tokens, index + 2).isFinite;
     return opensSentence(tokens, index);
@@ -37,7 +61,10 @@ function lacksComma(tokens: Phrase, index: number): boolean {
 
 /** Puts in the commas that quick typing leaves out: "Sunday 9am bring a mat". */
 export function withMissingCommas(tokens: Phrase): Phrase {
-    return tokens.flatMap((token, index) =>
-        lacksComma(tokens, index) ? [{ ...makeToken(',', 'mark'), isGlued: true }, token] : token,
-    );
+    const words: Phrase = [];
+    tokens.forEach((token, index) => {
+        if (lacksComma(tokens, index)) words.push({ ...makeToken(',', 'mark'), isGlued: true });
+        words.push(token);
+    });
+    return words;
 }

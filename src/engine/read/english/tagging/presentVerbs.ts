@@ -1,4 +1,4 @@
-import { at, inGroup, isCue, isTag, isWord, type Token } from '../words/token';
+import { at, first, inGroup, isCue, isTag, isWord, type Token } from '../words/token';
 import {
     canBeSubject,
     followsAdverb,
@@ -137,6 +137,20 @@ function isPresentAfterNoun(position: Position): boolean {
         return true;
     if (token.verb?.base === 'cost' && !isTag(next, 'edge', 'mark', 'prep')) return true;
     const isActor = before.sense?.cast !== undefined;
+    const isSecondClause =
+        isWord(at(position.tokens, startBefore(position) - 1), 'and', 'but') &&
+        isWord(first(position.tokens), 'when', 'you');
+    const isDefinite = isTag(opener, 'det', 'poss') && token.verb?.form === 's';
+    if (isDefinite && ((isSecondClause && next.tag === 'edge') || (isActor && isWord(next, 'at'))))
+        return true;
+    if (
+        isDefinite &&
+        before.sense?.kind === 'person' &&
+        before.sense.cast !== 'child' &&
+        looksNominal(next) &&
+        next.sense?.isListed
+    )
+        return true;
     if (isTag(next, 'edge', 'mark'))
         return isMostlyVerb(token) && (isActor || before.isPlural || position.index > 1);
     return (

@@ -156,7 +156,7 @@ export function tagTokens(tokens: Phrase): void {
             token.text = capitalise(token.text);
         if (token.low === "'s" && token.tag === 'noun') token.isName = before.isName;
         if (isTag(token, 'verb', 'be', 'modal')) clauseVerb = lastVerb = token;
-        if (startsClause(token, next)) clauseVerb = null;
+        if (startsClause(token, next) || at(tokens, index - 1).cues.twist === 2) clauseVerb = null;
         if (token.tag !== 'adv') before = token;
     });
 }

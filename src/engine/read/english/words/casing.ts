@@ -65,6 +65,7 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
         goesOn ||
         followsName ||
         before.closed === 'prep' ||
+        (before.closed === 'to' && at(tokens, index - 2).verb?.base === 'go') ||
         isWord(after, "'s") ||
         isWord(before, 'called', 'named') ||
         before.sense?.cast !== undefined

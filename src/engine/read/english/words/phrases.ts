@@ -1,3 +1,4 @@
+import type { Cue } from '../lexicon';
 import type { Dictionary } from './dictionary';
 import { at, capitalise, isCue, type Phrase, type Token } from './token';
 
@@ -37,6 +38,12 @@ function endsInVerb(head: Token, next: Token): boolean {
     return head.verb !== undefined && takesObject;
 }
 
+function markCues(token: Token, cues: Cue[] | undefined, length: number): void {
+    if (!cues) return;
+    token.isCued = true;
+    for (const cue of cues) token.cues[cue] = length;
+}
+
 /** Marks the names, cues, compound nouns and verb meanings that the lexicon lists. */
 export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
     const { cues, meanings, nameOf, openings, senses } = dictionary;
@@ -44,10 +51,11 @@ export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
         for (const { key, singularKey, end } of runsFrom(tokens, start, openings)) {
             const head = at(tokens, end - 1);
             const length = end - start;
-            for (const cue of cues.get(singularKey) ?? []) token.cues[cue] = length;
-            for (const cue of cues.get(key) ?? []) token.cues[cue] = length;
+            markCues(token, cues.get(key), length);
+            if (singularKey !== key) markCues(token, cues.get(singularKey), length);
             const name = nameOf(key);
-            if (name) spellAsName(tokens.slice(start, end), name);
+            const isUnit = token.cues.unit && at(tokens, start - 1).tag === 'num';
+            if (name && !isUnit) spellAsName(tokens.slice(start, end), name);
             if (name && dictionary.isFirstName(key))
                 token.sense = { kind: 'person', cast: 'stranger', isListed: false };
             const sense = senses.get(key) ?? senses.get(singularKey);

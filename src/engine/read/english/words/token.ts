@@ -61,6 +61,8 @@ export interface Token extends Word {
     isFinite: boolean;
     /** The length, in tokens, of each cue that starts here. */
     cues: Partial<Record<Cue, number>>;
+    /** Most words start no cue, and this spares looking. */
+    isCued: boolean;
     /** The length of the listed noun, such as "air fryer", that ends here. */
     nounLength: number;
     isInCompound: boolean;
@@ -85,6 +87,7 @@ export function makeToken(text: string, tag: Tag, word?: Word): Token {
         isName: false,
         isFinite: false,
         cues: {},
+        isCued: false,
         nounLength: 1,
         isInCompound: false,
         meaning: undefined,
@@ -116,7 +119,7 @@ export function isWord(token: Token, ...words: string[]): boolean {
 
 /** The token alone is in one of the lists. */
 export function isCue(token: Token, ...cues: Cue[]): boolean {
-    return cues.some((cue) => token.cues[cue] === 1);
+    return token.isCued && cues.some((cue) => token.cues[cue] === 1);
 }
 
 export function isVerb(token: Token, ...forms: Verb['form'][]): boolean {
@@ -132,7 +135,7 @@ export function isNegative(token: Token): boolean {
 }
 
 export function hasCue(phrase: Phrase, ...cues: Cue[]): boolean {
-    return phrase.some((token) => cues.some((cue) => token.cues[cue]));
+    return phrase.some((token) => token.isCued && cues.some((cue) => token.cues[cue]));
 }
 
 export function hasWord(phrase: Phrase, ...words: string[]): boolean {
@@ -155,14 +158,18 @@ export function until(phrase: Phrase, test: (token: Token, index: number) => boo
 }
 
 export function skip(phrase: Phrase, test: (token: Token) => boolean): Phrase {
-    return phrase.slice(until(phrase, (token) => !test(token)).length);
+    const start = phrase.findIndex((token) => !test(token));
+    return start < 0 ? [] : start === 0 ? phrase : phrase.slice(start);
 }
 
 /** Without marks at either end, or a conjunction left hanging. */
 export function trim(phrase: Phrase): Phrase {
     let end = phrase.length;
     while (isTag(at(phrase, end - 1), 'mark', 'conj')) end--;
-    return skip(phrase.slice(0, end), (token) => token.tag === 'mark');
+    return skip(
+        end < phrase.length ? phrase.slice(0, end) : phrase,
+        (token) => token.tag === 'mark',
+    );
 }
 
 export function say(phrase: Phrase): string {
