@@ -1,4 +1,4 @@
-import type { TextStyle, ViewProps } from 'react-native';
+import type { TextStyle, ViewProps, ViewStyle } from 'react-native';
 
 import type { Direction, Language } from '@/domain/languages';
 
@@ -17,6 +17,9 @@ export const START_SIDE: Record<Direction, string> = { ltr: 'left', rtl: 'left' 
 
 /** A text input with no look of its own, which grows with its text when it is multiline. */
 export const BARE_INPUT: TextStyle = { includeFontPadding: false };
+
+/** The content container of a scroller that holds many cards. */
+export const LONG_PAGE: ViewStyle = {};
 
 /** A phone's screen reader takes the language from each text instead. */
 export function declareLanguage(_language: Language): void {}

@@ -15,6 +15,9 @@ export const START_SIDE: Record<Direction, string> = { ltr: 'left', rtl: 'right'
 
 export const BARE_INPUT: CSSProperties = { fieldSizing: 'content', outlineStyle: 'none' };
 
+/** As a flex box it would have every card laid out again on each keystroke. */
+export const LONG_PAGE: CSSProperties = { display: 'block' };
+
 export function declareLanguage(language: Language): void {
     document.documentElement.lang = language;
     document.documentElement.dir = directionOf(language);

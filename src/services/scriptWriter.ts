@@ -7,6 +7,7 @@ import {
     DEFAULT_VIDEO_TYPE,
     type Engine,
     type ScriptRequest,
+    type TemplateId,
 } from '@/domain/options';
 import { requestOf, type SavedScript } from '@/domain/project';
 import { newlyWritten, withRewrite, type Replaced } from '@/domain/savedScript';
@@ -29,10 +30,10 @@ async function withPack<T>(language: Language, write: (pack: Pack) => T): Promis
 }
 
 /** Loads the pack and writes a throwaway script, so that the user's first is as quick as the rest. */
-export function warmUp(language: Language): Promise<Script> {
+export function warmUp(language: Language, templateId: TemplateId | null): Promise<Script> {
     const request: ScriptRequest = {
         idea: LANGUAGE_NAMES[language],
-        templateId: null,
+        templateId,
         videoType: DEFAULT_VIDEO_TYPE,
         style: DEFAULT_STYLE,
         lengthSec: 30,

@@ -11,6 +11,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTask } from '@/hooks/useTask';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
+import { LONG_PAGE } from '@/lib/typesetting';
 import { ProblemError } from '@/services/problems';
 import { updateScript } from '@/services/projects';
 
@@ -75,7 +76,7 @@ export function EditorFrame({
                 />
             </View>
             {pinned && <View style={tw`gap-1 px-4 pb-2`}>{pinned}</View>}
-            <FormScroll>
+            <FormScroll contentContainerStyle={LONG_PAGE}>
                 <View style={tw`gap-2.5 px-4 pb-8 pt-1`}>{children}</View>
                 <HomeBarSpace />
             </FormScroll>

@@ -11,6 +11,7 @@ import { useAnchors } from '@/hooks/useAnchors';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useWarmEngine } from '@/hooks/useWarmEngine';
+import { LONG_PAGE } from '@/lib/typesetting';
 
 import { ScriptBanners } from './ScriptBanners';
 import { ScriptHeader } from './ScriptHeader';
@@ -41,7 +42,7 @@ export function ScriptPage({
     const { id, engine, language } = project;
     const { height, fontScale } = useWindowDimensions();
     const kinds = useDeferredValue(SECTION_KINDS, FIRST_CARDS);
-    useWarmEngine(language);
+    useWarmEngine(language, project.templateId);
 
     const pinned = height / fontScale >= HEIGHT_TO_PIN_BANNERS;
     const banners = <ScriptBanners projectId={id} script={script} />;
@@ -51,7 +52,7 @@ export function ScriptPage({
             <ScriptHeader project={project} script={script} onSelectScene={scrollTo} />
             {pinned && banners}
             <ScriptTextContext value={{ language, blanks: script.blanks }}>
-                <ScrollView ref={scrollerRef}>
+                <ScrollView ref={scrollerRef} contentContainerStyle={LONG_PAGE}>
                     <View ref={contentRef} collapsable={false}>
                         {!pinned && banners}
                         <View style={tw`px-4 pb-8 pt-1`}>
