@@ -1,9 +1,9 @@
 import gently from './gently.json';
 import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
-import keepScore from './keep-score.json';
 import myReason from './my-reason.json';
 import noteToSelf from './note-to-self.json';
+import savedForLast from './saved-for-last.json';
 import straightAnswer from './straight-answer.json';
 import theList from './the-list.json';
 import thisOrThat from './this-or-that.json';
@@ -12,9 +12,9 @@ export default [
     gently,
     honestAnswers,
     hotTake,
-    keepScore,
     myReason,
     noteToSelf,
+    savedForLast,
     straightAnswer,
     theList,
     thisOrThat,
