@@ -22,6 +22,7 @@ describe('with the Spanish lexicon', () => {
     test.each([
         ['cómo coser un botón', 'howto'],
         ['COMO COSER UN BOTON', 'howto'],
+        ['limonada: exprime, endulza, enfría', 'howto'],
         ['un día como cartero', 'routine'],
         ['cuatro grandes errores al regar', 'list'],
         ['POV: se acaba el papel', 'situation'],
@@ -54,11 +55,47 @@ describe('with the Spanish lexicon', () => {
         expect(read(idea)).toMatchObject({ slots: { premise: idea }, facts: [], items: [] });
     });
 
+    test('takes the reason for a complaint as a detail', () => {
+        expect(read('no recomiendo esta sartén, se pega todo').facts).toEqual([
+            { kind: 'detail', text: 'se pega todo' },
+        ]);
+    });
+
     test('keeps the twist out of the title and the tags', () => {
         expect(read('oigo ruidos en el balcón y resulta que era mi gato')).toMatchObject({
             slots: { title: 'oigo ruidos en el balcón', twist: 'era mi gato' },
-            keywords: ['balcón', 'ruidos'],
+            keywords: ['balcón'],
         });
+    });
+
+    test('finds props and a place, and makes tags of them', () => {
+        expect(read('pierdo el paraguas en la oficina')).toMatchObject({
+            slots: { topic: 'paraguas', location: 'oficina' },
+            props: [{ word: 'paraguas', name: 'paraguas' }],
+            keywords: ['paraguas', 'oficina'],
+        });
+    });
+
+    test('takes no prop, place or tag from the twist', () => {
+        expect(read('algo zumba y resulta que era el ventilador del garaje')).toMatchObject({
+            slots: { topic: undefined, location: undefined },
+            props: [],
+            keywords: [],
+        });
+    });
+
+    test('does not take a place out of the name of a prop', () => {
+        expect(read('traje de baño reversible').slots).toMatchObject({
+            topic: 'traje de baño',
+            location: undefined,
+        });
+    });
+
+    test.each([
+        ['sigues saludando a mano alzada', []],
+        ['mi hurón elige la respuesta equivocada', ['hurón']],
+    ])('guesses at most one tag for %s', (idea, keywords) => {
+        expect(read(idea).keywords).toEqual(keywords);
     });
 
     test.each([
@@ -115,6 +152,19 @@ describe('in other languages', () => {
         expect(russian('Две ошибки в поездке с ребенком')).toMatchObject({
             count: 2,
             keywords: ['ребенком'],
+        });
+    });
+
+    test('inflected props, places and tags take their dictionary form', () => {
+        const russian = readerWith({ prop: 'кружк*=кружка', place: 'кухн*=кухня' });
+        expect(russian('ищу кружку на кухне')).toMatchObject({
+            slots: { topic: 'кружка', location: 'кухня' },
+            subject: 'кружку',
+            props: [
+                { word: 'кружку', name: 'кружка' },
+                { word: 'кружка', name: 'кружка' },
+            ],
+            keywords: ['кружка', 'кухня'],
         });
     });
 

@@ -11,6 +11,8 @@ export const CUE_KINDS = [
     // It opens a clause that cannot stand alone or, with `$`, ends one that runs into the next.
     'connector',
     'howto',
+    // A verb that gives a step. In the first item after a colon, it makes the items steps.
+    'step',
     'routine',
     'change',
     'review',
@@ -25,7 +27,11 @@ export const CUE_KINDS = [
     'money',
     'terms',
     'drawback',
-    // Everyday nouns, which make the best hashtags.
+    // An object that can be brought to a shoot. It is a topic too.
+    'prop',
+    // A place to film. It is a topic too.
+    'place',
+    // Other everyday nouns, which make the best hashtags.
     'topic',
 ] as const;
 
@@ -36,6 +42,7 @@ export interface PlainLexicon {
     /**
      * Comma-separated words and phrases. A `*` at either end lets the word run on there. One that
      * starts with `^` counts only at the start of the text, and one that ends in `$` at its end.
+     * A prop, place or topic may add its dictionary form after `=`, as in `кружк*=кружка`.
      */
     cues: Record<CueKind, string>;
     /** For languages that do not space their words, or that attach particles to them. */
@@ -54,13 +61,16 @@ export interface Found {
     start: number;
     end: number;
     text: string;
+    /** The cue's dictionary form, or else the text. */
+    name: string;
 }
 
-export type CueFinder = (kind: CueKind, text: string) => Found[];
+export type CueFinder = (kinds: CueKind | CueKind[], text: string) => Found[];
 
 interface Cue {
     word: string;
     key: string;
+    name: string | undefined;
     opens: boolean;
     runsOn: boolean;
     leads: boolean;
@@ -87,11 +97,13 @@ function spelledAs(typed: string, cue: string): boolean {
     return lower === foldCase(cue) || lower === folded(cue);
 }
 
-function parseCue(source: string): Cue {
+function parseCue(entry: string): Cue {
+    const [source = '', name] = entry.split('=');
     const word = source.replace(/[*^$]/g, '');
     return {
         word,
         key: folded(word),
+        name,
         opens: /^\^?\*/.test(source),
         runsOn: /\*\$?$/.test(source),
         leads: source.startsWith('^'),
@@ -115,7 +127,9 @@ function matchesOf(cue: Cue, text: string, haystack: string, insideWords: boolea
         const misplaced =
             (cue.leads && LETTER.test(text.slice(0, start))) ||
             (cue.trails && LETTER.test(text.slice(end)));
-        if (!cutsWord && !misplaced) found.push({ start, end, text: text.slice(start, end) });
+        const typed = text.slice(start, end);
+        if (!cutsWord && !misplaced)
+            found.push({ start, end, text: typed, name: cue.name ?? typed });
     }
     return found;
 }
@@ -130,11 +144,12 @@ export function cueFinder({ cues, cuesMatchInsideWords }: PlainLexicon): CueFind
                 .filter(({ key }) => key),
         ]),
     );
-    return (kind, text) => {
+    return (kinds, text) => {
         const haystack = folded(text);
-        const found = (lists.get(kind) ?? []).flatMap((cue) =>
-            matchesOf(cue, text, haystack, cuesMatchInsideWords),
-        );
+        const found = [kinds]
+            .flat()
+            .flatMap((kind) => lists.get(kind) ?? [])
+            .flatMap((cue) => matchesOf(cue, text, haystack, cuesMatchInsideWords));
         const liesInside = (inner: Found): boolean =>
             found.some(
                 (outer) =>

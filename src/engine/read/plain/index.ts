@@ -5,7 +5,7 @@ import { mentions } from '../../overlap';
 import { trimmed } from './clauses';
 import { promisedCount } from './count';
 import { cueFinder, type CueFinder, type CueKind, type PlainLexicon } from './cues';
-import { keywordReader } from './keywords';
+import { nounReader } from './nouns';
 import { namesPrice, takeApart } from './parts';
 
 const LONGEST_TITLE = 90;
@@ -24,7 +24,7 @@ function sidesOf(main: string, find: CueFinder): BriefSlots {
 /** Reads by punctuation and cue words alone, so it never has to inflect the user's words. */
 export function createPlainReader(lexicon: PlainLexicon): Reader {
     const find = cueFinder(lexicon);
-    const keywordsOf = keywordReader(lexicon, find);
+    const nounsIn = nounReader(lexicon, find);
     const has = (kind: CueKind, text: string): boolean => find(kind, text).length > 0;
 
     return (text): Brief => {
@@ -38,6 +38,7 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
             ['list', count !== null && !has('howto', main)],
             ['comparison', sides.a !== undefined && !has('change', main)],
             ...CUED_FORMS.map((form): [Form, boolean] => [form, has(form, opening)]),
+            ['howto', has('step', items[0] ?? '')],
             ['question', asks],
         ];
         const form = forms.find(([, holds]) => holds)?.[0] ?? 'unknown';
@@ -47,7 +48,10 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
 
         const title = shortenToFit(main, ({ length }) => length <= LONGEST_TITLE);
         const premise = /\p{L}/u.test(main) ? main : undefined;
-        const keywords = keywordsOf(main);
+        const { keywords, places, props } = nounsIn(main);
+        const otherProps = [...items, ...facts.map((fact) => fact.text)].flatMap(
+            (part) => nounsIn(part).props,
+        );
         return {
             form,
             meaning: null,
@@ -59,16 +63,21 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
                 question: asks ? main : undefined,
                 twist,
                 'twist.you': twist,
+                topic: props[0]?.name,
+                location: places[0]?.name,
                 ...sides,
             },
-            subject: keywords.find((keyword) => mentions(title, keyword)) ?? title,
+            subject: keywords.find((noun) => mentions(title, noun.text))?.text ?? title,
             kind: 'unknown',
             kit: null,
             facts,
             items: items.map((item) => ({ said: item, shown: item })),
             count: items.length > 0 ? items.length : count,
-            props: [],
-            keywords,
+            // An action may name a prop as it was typed or, through `topic`, in its dictionary form.
+            props: [...props, ...otherProps].flatMap(({ text: typed, name }) =>
+                [...new Set([typed, name])].map((word) => ({ word, name })),
+            ),
+            keywords: keywords.map(({ name }) => name),
         };
     };
 }

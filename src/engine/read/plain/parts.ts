@@ -67,13 +67,16 @@ export function takeApart(idea: string, lexicon: PlainLexicon, find: CueFinder):
     const [main = told, ...rest] = [...clausesOf(head, lexicon, find), ...listed];
     const facts = rest.map((clause) => ({ kind: factKind(clause, find), text: clause }));
     const priced = facts.some(({ kind }) => kind === 'price');
-    if (listed.length >= 2 && (enumerates(head) || find('listUnit', head).length > 0))
+    const givesSteps = !priced && find('step', listed[0] ?? '').length > 0;
+    if (listed.length >= 2 && (givesSteps || enumerates(head) || find('listUnit', head).length > 0))
         return list(trimmed(head), listed);
     if (rest.length >= 2 && enumerates(main) && !priced) return list(main, rest);
 
-    // One comma with no fact after it, or with "but", makes an ordinary sentence.
+    // One comma with no fact after it, or with "but", makes an ordinary sentence, unless a
+    // seller or a complaint goes on to give its reason.
+    const argues = find(['owner', 'against'], main).length > 0;
     const continues = ({ kind, text: clause }: Fact): boolean =>
-        kind === 'detail' || find('drawback', clause)[0]?.start === 0;
+        (kind === 'detail' && !argues) || find('drawback', clause)[0]?.start === 0;
     const compares = rest.some((clause) => find('versus', clause).length > 0);
     const isOneSentence = compares || (facts.length === 1 && facts.every(continues));
     if (isOneSentence && told.length <= LONGEST_CLAUSE) return list(trimmed(told), []);
