@@ -13,6 +13,8 @@ export interface Pen {
     blanks: BlankTable[];
     /** The idea as typed, whose own brackets must not be taken for blanks. */
     idea: string;
+    /** It writes spoken lines. */
+    speaks?: boolean;
     /** The wordings already in this section. */
     used: Set<ParsedWording>;
     /** What the section says so far, in lower case, a line each. */

@@ -6,9 +6,10 @@ import { lookUp, type Scope } from './scope';
 
 /** Chance can outweigh one or two small merits, so that like ideas do not get like scripts. */
 const CHANCE = 2.2;
-const IN_STYLE = 1.2;
+const IN_STYLE = 1.7;
 const PER_CONDITION = 0.9;
 const NICHE = 3.8;
+const STYLED_LINES_KEPT = 0.3;
 const ALREADY_USED = -6;
 /** Wordings this close to the best take turns when a section is regenerated. */
 const NEARLY_AS_GOOD = 4;
@@ -108,6 +109,13 @@ export function luck(wording: ParsedWording, pen: Pen, round = 0): number {
     return randomFrom(Math.imul(wording.seed ^ pen.seed, 2 * round + 1))() * CHANCE;
 }
 
+/** Most moments have one line for each style, so replacing every one would lose the style. */
+function keepsVoice(wording: ParsedWording | undefined, pen: Pen): boolean {
+    if (!pen.speaks || !wording?.conditions.some(({ onStyle, negated }) => onStyle && !negated))
+        return false;
+    return luck(wording, pen, pen.counter) < CHANCE * STYLED_LINES_KEPT;
+}
+
 /**
  * Best first. A regenerate deals the good wordings like cards instead, so that none comes back
  * before the others have had their turn.
@@ -124,7 +132,8 @@ export function ranked(
         score: merit(wording, scope, pen) + (bonus?.(wording) ?? 0),
     }));
     const ordered = bestFirst(scored, ({ wording, score }) => score + luck(wording, pen));
-    if (pen.counter === 0) return ordered.map(({ wording }) => wording);
+    if (pen.counter === 0 || keepsVoice(ordered[0]?.wording, pen))
+        return ordered.map(({ wording }) => wording);
 
     const best = Math.max(...scored.map(({ score }) => score));
     // One that would repeat itself is not dealt while a plain one can be.

@@ -19,6 +19,7 @@ export function voiceFor(
 ): Voice {
     return {
         ...penFor(draft, 'lines', version),
+        speaks: true,
         said: `\n${script.hook.line.toLowerCase()}\n`,
         answered: script.blanks.filter((blank) => blank.answer !== null),
     };
