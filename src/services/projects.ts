@@ -13,6 +13,8 @@ import { ProblemError } from './problems';
 type Watcher = (id: string, record: ProjectRecord | null) => void;
 
 const watchers = new Set<Watcher>();
+/** Nothing else writes to the database, so the project in use need not be read for every change. */
+let lastUsed: ProjectRecord | null = null;
 
 /** Reports each change once it is saved, in order. Returns the function that stops it. */
 export function watchProjects(watcher: Watcher): () => void {
@@ -26,21 +28,31 @@ async function save(
     previous?: ProjectRecord,
 ): Promise<ProjectRecord> {
     await writeRecord(database, record, previous);
+    lastUsed = record;
     watchers.forEach((watcher) => watcher(record.project.id, record));
     return record;
 }
 
+async function read(database: Database, id: string): Promise<ProjectRecord> {
+    lastUsed = await selectRecord(database, id);
+    if (!lastUsed) throw new ProblemError('project-missing');
+    return lastUsed;
+}
+
 async function find(database: Database, id: string): Promise<ProjectRecord> {
-    const record = await selectRecord(database, id);
-    if (!record) throw new ProblemError('project-missing');
-    return record;
+    return lastUsed?.project.id === id ? lastUsed : read(database, id);
 }
 
 export function listProjects(): Promise<Project[]> {
     return withDatabase(selectProjects);
 }
 
+/** Always from the database. */
 export function openProject(id: string): Promise<ProjectRecord> {
+    return withDatabase((database) => read(database, id));
+}
+
+export function currentProject(id: string): Promise<ProjectRecord> {
     return withDatabase((database) => find(database, id));
 }
 
@@ -110,6 +122,9 @@ export async function duplicateProject(
 export async function deleteProject(id: string): Promise<void> {
     // The files go first: if that fails, the project is still there to be deleted again.
     await removeExports(id);
-    await withDatabase((database) => deleteRecord(database, id));
+    await withDatabase((database) => {
+        lastUsed = null;
+        return deleteRecord(database, id);
+    });
     watchers.forEach((watcher) => watcher(id, null));
 }

@@ -1,6 +1,6 @@
 import { rewriteSection, writeScript } from '@/ai';
 import { loadPack } from '@/content/packs';
-import { defaultTitle } from '@/domain/idea';
+import { defaultTitle, ideaProblem } from '@/domain/idea';
 import { LANGUAGE_NAMES, type Language } from '@/domain/languages';
 import {
     DEFAULT_STYLE,
@@ -18,7 +18,7 @@ import type { Problem } from '@/locales/keys';
 
 import { connectToAi } from './aiAccess';
 import { ProblemError, problemOf } from './problems';
-import { addProject, openProject, updateProject, updateScript } from './projects';
+import { addProject, currentProject, updateProject, updateScript } from './projects';
 import { runRequest, throwIfCancelled } from './runningRequests';
 
 async function withPack<T>(language: Language, write: (pack: Pack) => T): Promise<T> {
@@ -30,9 +30,13 @@ async function withPack<T>(language: Language, write: (pack: Pack) => T): Promis
 }
 
 /** Loads the pack and writes a throwaway script, so that the user's first is as quick as the rest. */
-export function warmUp(language: Language, templateId: TemplateId | null): Promise<Script> {
+export function warmUp(
+    language: Language,
+    templateId: TemplateId | null,
+    idea: string,
+): Promise<Script> {
     const request: ScriptRequest = {
-        idea: LANGUAGE_NAMES[language],
+        idea: ideaProblem(idea) ? LANGUAGE_NAMES[language] : idea,
         templateId,
         videoType: DEFAULT_VIDEO_TYPE,
         style: DEFAULT_STYLE,
@@ -107,7 +111,7 @@ export async function regenerateSection(
     kind: SectionKind,
     engine: Engine,
 ): Promise<Replaced> {
-    const { saved: before } = await openProject(id);
+    const { saved: before } = await currentProject(id);
     if (!before) throw new ProblemError('project-missing');
     const { script } = before;
     if (kind === 'shots' && script.scenes.length === 0) throw new ProblemError('no-scenes');

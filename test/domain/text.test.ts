@@ -2,7 +2,7 @@ import { captionFits, shortenToFit } from '@/domain/caption';
 import { defaultTitle, ideaProblem } from '@/domain/idea';
 import { systemLanguage } from '@/domain/languages';
 import { searchProjects } from '@/domain/search';
-import { copyTitle } from '@/domain/title';
+import { copyTitle, titleLanguage } from '@/domain/title';
 import { suggestLanguage } from '@/domain/writingSystems';
 
 const FAMILY = '👨‍👩‍👧';
@@ -22,6 +22,11 @@ test('the title of a copy stays within 80 characters', () => {
     const mark = (title) => `${title} (copy)`;
     expect(copyTitle('Soup', mark)).toBe('Soup (copy)');
     expect(copyTitle(FAMILY.repeat(80), mark)).toBe(`${FAMILY.repeat(72)}… (copy)`);
+});
+
+test('a title takes its direction from its own writing system', () => {
+    expect(titleLanguage({ title: '3 soups', language: 'ar' })).toBe('en');
+    expect(titleLanguage({ title: '3 Suppen', language: 'de' })).toBe('de');
 });
 
 test('a caption shares its limit with its tags, and its first line may have to be a title', () => {

@@ -71,6 +71,7 @@ test.each([
     ['props', 'DELETE FROM Section'],
 ])('a damaged %s row is left alone until that section is regenerated', async (kind, damage) => {
     sql(`${damage} WHERE kind = '${kind}'`);
+    app = relaunch();
     const otherRows = () => sql(`SELECT * FROM Section WHERE kind != 'caption'`);
     const before = otherRows();
     expect((await editCaption('Still works')).damaged).toEqual([kind]);

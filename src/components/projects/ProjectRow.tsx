@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TemplateId } from '@/domain/options';
 import type { Project } from '@/domain/project';
+import { titleLanguage } from '@/domain/title';
 import type { ProjectActions } from '@/hooks/useProjectActions';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -69,7 +70,7 @@ export function ProjectRow({ project, actions, swiped }: ProjectRowProps): React
                     />
                 </View>
                 <View style={tw`flex-1`}>
-                    <Text language={project.language} numberOfLines={1} style={tw`bold`}>
+                    <Text language={titleLanguage(project)} numberOfLines={1} style={tw`bold`}>
                         {title}
                     </Text>
                     <Text style={tw`text-note text-muted`}>{details.join(' · ')}</Text>

@@ -9,6 +9,7 @@ import { scriptText } from '@/document';
 import { totalSeconds } from '@/domain/pacing';
 import type { Project } from '@/domain/project';
 import type { Script } from '@/domain/script';
+import { titleLanguage } from '@/domain/title';
 import { useCopy } from '@/hooks/useCopy';
 import { useExport } from '@/hooks/useExport';
 import { useTheme } from '@/hooks/useTheme';
@@ -54,7 +55,7 @@ export function ScriptHeader({ project, script, onSelectScene }: ScriptHeaderPro
                 />
             </BackBar>
             <View style={tw`px-4`}>
-                <ScriptTitle id={id} title={title} language={project.language} />
+                <ScriptTitle id={id} title={title} language={titleLanguage(project)} />
                 <View style={tw`flex-row items-center gap-3`}>
                     <Text numberOfLines={1} style={tw`flex-1 text-note text-muted`}>
                         {details.join(' · ')}

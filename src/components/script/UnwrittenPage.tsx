@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Engine } from '@/domain/options';
 import type { Project } from '@/domain/project';
+import { titleLanguage } from '@/domain/title';
 import { useAiIsWriting } from '@/hooks/useAi';
 import { useTask } from '@/hooks/useTask';
 import { useTheme } from '@/hooks/useTheme';
@@ -35,7 +36,7 @@ export function UnwrittenPage({ project, failure }: UnwrittenPageProps): ReactNo
             <BackBar onBack={openProjects} />
             <Text
                 role="heading"
-                language={project.language}
+                language={titleLanguage(project)}
                 numberOfLines={2}
                 style={tw`bold px-4 pt-2 text-title`}>
                 {project.title}
