@@ -17,7 +17,7 @@ import { isSubstantial, nounPhrasesIn } from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
-import { first, isCue, say, type Phrase } from './words/token';
+import { first, isCue, isTag, say, type Phrase } from './words/token';
 
 const MOST_SUBJECT_WORDS = 3;
 const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
@@ -37,23 +37,23 @@ function subjectOf(
 ): Phrase {
     const title = slots.title.toLowerCase();
     const spoken = [slots.topic, slots.thing, slots.task, slots.cast].join('|').toLowerCase();
-    const nouns = [...nounPhrasesIn(topic ?? []), ...nounPhrasesIn(main)];
+    let unspoken: Phrase | undefined;
+    const fits = (phrase: Phrase): boolean => {
+        const words = say(phrase).toLowerCase();
+        if (!title.includes(words)) return false;
+        unspoken ??= phrase;
+        return spoken.includes(words);
+    };
+    const nouns = topic ? nounPhrasesIn(topic).concat(nounPhrasesIn(main)) : nounPhrasesIn(main);
     const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
-    const candidates = [
-        ...[...leads, ...nouns.filter(isSubstantial), ...nouns].flatMap((noun) =>
-            noun ? [keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS)] : [],
-        ),
-        ...nouns.map((noun) => [noun.head]),
-        ...main
-            .filter((token) => token.tag === 'verb')
-            .reverse()
-            .map((token) => [token]),
-        ...main.filter((token) => token.tag === 'adj').map((token) => [token]),
-    ].filter((phrase) => title.includes(say(phrase).toLowerCase()));
-    return (
-        candidates.find((phrase) => spoken.includes(say(phrase).toLowerCase())) ??
-        candidates[0] ?? [first(main)]
-    );
+    for (const noun of leads.concat(nouns.filter(isSubstantial), nouns)) {
+        const phrase = noun && keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
+        if (phrase && fits(phrase)) return phrase;
+    }
+    const word =
+        main.find((token) => token.tag === 'noun' && fits([token])) ??
+        main.findLast((token) => isTag(token, 'verb', 'adj') && fits([token]));
+    return word ? [word] : (unspoken ?? [first(main)]);
 }
 
 function fallbackTopic(

@@ -75,7 +75,9 @@ function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
     if (form === 'routine' && meaning === 'eats') return ['cooking', DECISIVE];
     if (form === 'routine' && hasWord(main, 'morning', 'evening', 'lazy'))
         return ['morning-routine', 1];
-    if (form === 'howto' && kind === 'tool') return ['diy', 1];
+    if (form === 'routine' && hasWord(main, 'ready')) return ['outfit', 1];
+    if (kind === 'clothing' && does('fold', 'iron')) return ['laundry', DECISIVE];
+    if (form === 'howto' && (kind === 'tool' || does('hang'))) return ['diy', 1];
     if (kind === 'eatery' && hasWord(main, 'truck', 'stall', 'cart', 'stand', 'van'))
         return ['street-food', DECISIVE];
     // Food in a story is seldom being cooked.

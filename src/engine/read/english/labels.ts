@@ -36,6 +36,8 @@ const EXPANSIONS: [RegExp, string][] = [
         /(?<=\bmy (?:mom|mum|dad|wife|husband|boyfriend|girlfriend|grandma|grandpa))s(?= [a-z])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler))s(?= (?:room|bedroom|first|birthday|wedding|hair|old)\b)/g,
         "'s",
     ],
+    [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],
+    [/^come (?:and )?(?:try|taste|see|check out) (?=our )/i, ''],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],

@@ -1,6 +1,6 @@
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
-import { findSpan } from '../slots/span';
+import { durationAt, findSpan } from '../slots/span';
 import { actionOf, isPast, isSpeakers, readClause } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
@@ -71,7 +71,9 @@ function fromAction(idea: Idea): Draft | null {
         : skip(main, (token) => isWord(token, 'finally', 'slowly'));
     const verb = first(task);
     if ((!isDone && (clause || !isVerb(verb, 'ing'))) || hasWord(main, 'accidentally')) return null;
-    const thing = nounPhraseAt(task, isWord(at(task, 1), 'out', 'up') ? 2 : 1);
+    // "Clearing ten years of junk" is about the junk.
+    const amount = at(task, 3).low === 'of' ? durationAt(task, 1) : null;
+    const thing = nounPhraseAt(task, amount ? 4 : isWord(at(task, 1), 'out', 'up') ? 2 : 1);
     if (!thing || !isSubstantial(thing)) return null;
     if (thing.kind === 'person' && verb.verb?.base !== 'give') return null;
     const later = task.findIndex(

@@ -88,7 +88,8 @@ function asInstruction(idea: Idea): Phrase | null {
         verb.low === 'stop' &&
         isTag(at(main, 1), 'poss', 'noun', 'det') &&
         main.slice(2).some((token) => token.verb?.form === 'ing');
-    const isTaught = isPrevention || hint === 'howto' || hasSteps(idea) || hasWord(main, 'steps');
+    const isTaught =
+        isPrevention || hint === 'howto' || hasSteps(idea) || hasWord(main, 'steps', 'pro');
     if (isVerb(verb, 'ing'))
         return isTaught ||
             (isHandiwork &&
@@ -107,7 +108,9 @@ function fromResult(idea: Idea): Phrase | null {
     const { main, hint, clause, lex } = idea;
     const cue = findCue(main, 'howto');
     const isPrimer =
-        ['software', 'skill', 'cosmetic'].includes(nounPhraseAt(main)?.kind ?? '') &&
+        ['software', 'skill', 'cosmetic', 'dish', 'cake', 'bread'].includes(
+            nounPhraseAt(main)?.kind ?? '',
+        ) &&
         idea.rest.length === 0 &&
         (hasWord(main, 'beginner', 'beginners') || /sec|min/.test(findSpan(main, 'in') ?? ''));
     const isLesson =
@@ -142,7 +145,8 @@ function fromResult(idea: Idea): Phrase | null {
         return hasWord(main, 'recipe') ? [...lex('to make').slice(1), ...main] : null;
     if (!result) return null;
     const isLook =
-        isOneOf(result, ['cosmetic', 'body', 'skill']) && !isWord(first(main), 'diy', 'homemade');
+        isOneOf(result, ['cosmetic', 'body', 'skill'], hasWord(main, 'home') ? ['service'] : []) &&
+        !isWord(first(main), 'diy', 'homemade');
     const isMade =
         isOneOf(result, HANDHELD_KINDS, ['furniture']) && result.kind !== 'gadget' && !isLook;
     if (!isMade && !isLook && !isLesson && !isWord(first(main), 'diy')) return null;

@@ -90,7 +90,7 @@ function tried({ main, clause }: Idea): NounPhrase | null {
 /** Somebody else's place, or a product "after six months". */
 function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null {
     const isPointedOut =
-        isWord(first(main), 'this', 'that') ||
+        isWord(first(main), 'this', 'that', 'new', 'local') ||
         (first(main).low === 'the' &&
             clause?.finite.tag === 'be' &&
             hasCue(main, 'praise', 'drawback', 'against'));
@@ -98,7 +98,7 @@ function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null
         ? main.findIndex((token) => token.low === 'time') + 2
         : 0;
     const thing = clause && !isPointedOut ? null : nounPhraseAt(main, visit);
-    if (!thing || isAgenda(main, rest)) return null;
+    if (!thing || isAgenda(main, rest) || at(main, thing.end).cues.routine === 2) return null;
     if (
         isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS) &&
         !isOneOf(thing, ['body', 'room', 'plant']) &&

@@ -135,6 +135,7 @@ export function readRoutine(idea: Idea): Draft | null {
     const weekday = at(main, noun?.end ?? -1);
     const isStint =
         noun !== null &&
+        opener.low !== 'every' &&
         (isCue(noun.head, 'stint', 'routine') ||
             (isOneOf(noun, ['person', 'abstract']) &&
                 isCue(weekday, 'stint') &&

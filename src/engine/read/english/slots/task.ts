@@ -86,7 +86,8 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
         (inGroup(first(action), 'wantsTo') && hasTag(action.slice(index), 'to'))
     )
         return false;
-    if (token.tag === 'wh' || isWord(token, 'i', 'we', 'you')) return true;
+    if (token.tag === 'wh' || isWord(token, 'i', 'we', 'you'))
+        return !hasTag(action.slice(0, index), 'wh');
     const isFirstPlace = !hasTag(action.slice(0, index), 'prep', 'to');
     const isNeeded =
         inGroup(first(action), 'needsPlace') &&
