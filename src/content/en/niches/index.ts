@@ -7,4 +7,4 @@ import topics from './topics.json';
 import venues from './venues.json';
 
 /** In the order in which they are tried. */
-export const niches = [gags, plots, days, venues, goods, tasks, topics];
+export const niches = [gags, plots, venues, goods, days, tasks, topics];
