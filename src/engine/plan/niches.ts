@@ -42,7 +42,11 @@ function bestRow(
 ): NicheRow | undefined {
     const about = table.about.map((slot) => brief.slots[slot]).find(Boolean) ?? '';
     const central = new Set(pack.stemsOf(about));
-    const subject = new Set(pack.stemsOf(brief.subject.slice(brief.subject.lastIndexOf(' ') + 1)));
+    const subject = new Set(
+        [brief.subject, brief.slots.thing ?? ''].flatMap((noun) =>
+            pack.stemsOf(noun.slice(noun.lastIndexOf(' ') + 1)),
+        ),
+    );
     const weight = (word: string): number =>
         1 + Number(central.has(word)) / 4 + Number(subject.has(word)) / 4 + word.length / 100;
 
