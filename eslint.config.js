@@ -96,6 +96,8 @@ module.exports = defineConfig([
             '@typescript-eslint/no-explicit-any': 'error',
         },
     },
+    // fast-check is written as `fc.record(…)`.
+    { files: ['test/**'], rules: { 'import/no-named-as-default-member': 'off' } },
     // A logged error could hold the user's key or their text.
     { files: ['src/**'], rules: { 'no-console': 'error' } },
     {

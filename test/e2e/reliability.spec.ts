@@ -10,7 +10,8 @@ test('a failed write says so, keeps the text and saves nothing by halves', async
 }) => {
     await tamper(
         page,
-        `CREATE TRIGGER Full BEFORE INSERT ON Section BEGIN SELECT RAISE(ABORT, 'full'); END`,
+        `CREATE TRIGGER Full BEFORE INSERT ON Section BEGIN SELECT RAISE(ABORT, 'full'); END;
+         CREATE TRIGGER Worn BEFORE UPDATE ON Project BEGIN SELECT RAISE(ABORT, 'full'); END`,
     );
     await app.button('Edit Caption').click();
     await app.field('Caption').fill('Words worth keeping');
