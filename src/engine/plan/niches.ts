@@ -43,7 +43,7 @@ function bestRow(
     const about = table.about.map((slot) => brief.slots[slot]).find(Boolean) ?? '';
     const central = new Set(pack.stemsOf(about));
     const subject = new Set(
-        [brief.subject, brief.slots.thing ?? ''].flatMap((noun) =>
+        [brief.subject, brief.slots.cast ?? brief.slots.thing ?? ''].flatMap((noun) =>
             pack.stemsOf(noun.slice(noun.lastIndexOf(' ') + 1)),
         ),
     );
