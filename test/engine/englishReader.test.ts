@@ -176,7 +176,7 @@ describe('facts and items', () => {
         );
         expect(brief.facts).toEqual([
             { kind: 'price', text: 'from £2.80' },
-            { kind: 'detail', text: 'baked at 7am' },
+            { kind: 'detail', text: 'baked at 7am', said: "it's baked at 7am" },
             { kind: 'terms', text: 'Fridays only' },
         ]);
         expect(brief.slots).toMatchObject({
@@ -190,8 +190,8 @@ describe('facts and items', () => {
 
     test('a drawback stays a drawback', () => {
         expect(read('rooftop cafe, great view but no shade').facts).toEqual([
-            { kind: 'detail', text: 'great view' },
-            { kind: 'drawback', text: 'no shade' },
+            { kind: 'detail', text: 'great view', said: 'it has a great view' },
+            { kind: 'drawback', text: 'no shade', said: "there's no shade" },
         ]);
     });
 

@@ -5,19 +5,21 @@ import type { Idea } from './idea';
 import { findKeywords, keyPhraseOf } from './keywords';
 import type { Emphasis } from './kit';
 import { OFFER_FORMS, sortLeftovers } from './leftovers';
-import { findProps } from './props';
+import { findProps, objectSlots } from './props';
 import { castAs, findCast, type Casting } from './slots/cast';
 import { clauseSlots } from './slots/clauses';
+import { findGist } from './slots/gist';
 import { findRole, roleSlots } from './slots/role';
 import { findAudience, findCondition, placeSlots } from './slots/setting';
 import { findSpan } from './slots/span';
+import { findStat } from './slots/stat';
 import { shortAction, taskSlots } from './slots/task';
 import { thingSlots, topicOf } from './slots/thing';
-import { isSubstantial, nounPhrasesIn } from './syntax/nounPhrase';
+import { isOneOf, isSubstantial, nounPhraseAt, nounPhrasesIn } from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
-import { first, isCue, isTag, say, type Phrase } from './words/token';
+import { first, hasWord, isCue, isTag, makeToken, say, type Phrase } from './words/token';
 
 const MOST_SUBJECT_WORDS = 3;
 const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
@@ -66,6 +68,9 @@ function fallbackTopic(
             ? say(character.tokens)
             : slots.cast;
     if (form === 'notice') return undefined;
+    const being = opening.findIndex((token) => token.low === 'being');
+    const state = being < 0 ? null : nounPhraseAt(opening, being + 1);
+    if (state) return `being ${say(state.tokens)}`;
     const role = roleSlots(findRole(opening, false))['role.a'];
     if (role) return `being ${role}`;
     const noun = nounPhrasesIn(opening).find(
@@ -112,11 +117,20 @@ export function composeBrief(
         ? [{ kind: 'price', text: say(priced.price) }, ...leftovers.facts]
         : leftovers.facts;
     const mark = (draft.isAsked ?? idea.isAsked) ? '?' : '';
-    const title = titleOf(draft.details ? main : premise, mark);
+    const title = titleOf(draft.headline ?? premise, mark);
     const role = draft.form === 'routine' ? findRole(opening, true) : findRole(main, false);
+    const spoken = priced && !mark ? priced.others : premise;
     const doing = taskSlots(task);
     const slots = mergeSlots(
-        clauseSlots('premise', priced && !mark ? priced.others : premise, mark),
+        clauseSlots('premise', spoken, mark),
+        objectSlots(
+            leftovers.items.length > 0 ||
+                ['routine', 'howto', 'plot', 'situation'].includes(draft.form) ||
+                (thing && isOneOf(thing, ['eatery', 'cafe']))
+                ? opening
+                : main,
+            thing,
+        ),
         clauseSlots('twist', idea.twist),
         thing
             ? { ...thingSlots(thing), topic: topicOf(thing) }
@@ -127,15 +141,22 @@ export function composeBrief(
         placeSlots(opening, thing),
         {
             ending: sayToCreator(idea.ending),
-            span: TIMED_FORMS.includes(draft.form)
-                ? findSpan(main, 'for', 'in', 'after')
-                : undefined,
-            audience: findAudience(opening),
+            span:
+                TIMED_FORMS.includes(draft.form) && !hasWord(main, "couldn't", 'could')
+                    ? findSpan(main, 'for', 'in', 'after')
+                    : undefined,
+            audience: idea.fields.audience ?? findAudience(opening),
+            question: leftovers.question,
+            gist: findGist(idea, draft, spoken, mark),
+            stat: findStat([
+                ...leftovers.details,
+                ...(draft.form === 'list' || draft.count ? [] : [main]),
+            ]),
             condition: draft.form === 'whatif' ? undefined : findCondition(main),
         },
         draft.slots ?? {},
     );
-    const subject = subjectOf(draft.details ? main : premise, draft, casting, { ...slots, title });
+    const subject = subjectOf(draft.headline ?? premise, draft, casting, { ...slots, title });
     const meaning = findMeaning(idea, draft);
     return {
         form: draft.form,
@@ -169,7 +190,11 @@ export function composeBrief(
         count:
             draft.count ??
             (draft.form === 'list' && leftovers.items.length > 0 ? leftovers.items.length : null),
-        props: findProps(OFFER_FORMS.includes(draft.form) ? main : opening, thing),
+        props: findProps(
+            [...opening, makeToken('.', 'mark'), ...idea.twist],
+            thing,
+            OFFER_FORMS.includes(draft.form),
+        ),
         keywords: findKeywords(subject, main, opening),
     };
 }

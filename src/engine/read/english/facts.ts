@@ -1,4 +1,4 @@
-import type { Fact, FactKind } from '../../brief';
+import type { FactKind } from '../../brief';
 import {
     at,
     first,
@@ -10,7 +10,6 @@ import {
     isTag,
     isWord,
     last,
-    say,
     type Phrase,
     type Token,
 } from './words/token';
@@ -69,7 +68,7 @@ function isTerms(phrase: Phrase): boolean {
 function isDrawback(phrase: Phrase): boolean {
     const index = phrase.findIndex(
         (token) =>
-            token.cues.drawback &&
+            (token.cues.drawback || token.cues.mishap) &&
             !(token.low === 'slow' && phrase.some((word) => word.verb?.form === 'past')),
     );
     const isRedeemed =
@@ -107,10 +106,6 @@ export function standingAlone(phrase: Phrase): Phrase {
     const opener = first(phrase);
     const length = opener.cues.mention ?? (opener.tag === 'conj' && opener.low !== 'or' ? 1 : 0);
     return length > 0 && length < phrase.length ? standingAlone(phrase.slice(length)) : phrase;
-}
-
-export function toFact(phrase: Phrase, isOffer: boolean): Fact {
-    return { kind: kindOfFact(phrase, isOffer), text: say(standingAlone(phrase)) };
 }
 
 /** The one price inside a phrase, with its qualifiers: "from $20 a month". */

@@ -1,7 +1,11 @@
+import type { TemplateId } from '@/domain/options';
+
+import type { Fields } from './fields';
 import type { Hint } from './lexicon';
 import { readClause, type Clause } from './syntax/clause';
 import { splitParts, type Part } from './syntax/parts';
-import { withMissingCommas } from './syntax/runOns';
+import { withClausesApart, withMissingCommas } from './syntax/runOns';
+import { retagFor } from './tagging/headline';
 import { splitTwist } from './twist';
 import {
     at,
@@ -24,9 +28,16 @@ import {
 /** Reads a few words of the reader's own, to put among the user's. */
 export type Lex = (text: string) => Phrase;
 
-/** An idea taken apart, ready for the rules that each recognise one form. */
-export interface Idea {
+/** What is known of an idea besides its words. */
+interface Context {
     hint: Hint;
+    template: TemplateId | null;
+    fields: Fields;
+    lex: Lex;
+}
+
+/** An idea taken apart, ready for the rules that each recognise one form. */
+export interface Idea extends Context {
     /** The first thought, which decides the form. */
     main: Phrase;
     clause: Clause | null;
@@ -36,7 +47,6 @@ export interface Idea {
     opening: Phrase;
     twist: Phrase;
     ending: Phrase;
-    lex: Lex;
 }
 
 /** "…and maybe end with me asleep" is for the camera, not the script. */
@@ -59,6 +69,7 @@ function splitEnding(tokens: Phrase): { told: Phrase; ending: Phrase } {
 
 /** "Keep it light" asks for what the style option already decides. */
 function isToneNote(phrase: Phrase): boolean {
+    if (hasCue(phrase.slice(0, 3), 'aside')) return true;
     const cue = findCue(phrase, 'direction');
     return cue !== null && cue.start <= 1 && !hasTag(phrase.slice(cue.end), 'noun', 'num', 'price');
 }
@@ -81,7 +92,9 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     if (isVerb(verb, 'past') && inGroup(verb, 'visits')) verb.isFinite = true;
     const isDiary =
         (isVerb(verb, 'past') && verb.isFinite) ||
-        (verb.low === 'was' && isVerb(at(words, 1), 'ing'));
+        (verb.low === 'was' && isVerb(at(words, 1), 'ing')) ||
+        (isWord(verb, "couldn't", 'could') && isTag(at(words, 1), 'verb', 'adv')) ||
+        (verb.low === 'used' && at(words, 1).tag === 'to');
     return isDiary ? [...lex('I'), ...tokens] : tokens;
 }
 
@@ -97,14 +110,20 @@ function splitSeries(part: Part, index: number): Part[] {
     ];
 }
 
-export function takeApart(tokens: Phrase, hint: Hint, lex: Lex): Idea {
-    const { told, ending } = splitEnding(withMissingCommas(withSpeaker(tokens, lex)));
-    const { opening, twist } = splitTwist(told, lex);
+export function takeApart(tokens: Phrase, context: Context): Idea {
+    const { template, lex } = context;
+    const tagged = retagFor(template, tokens);
+    const words =
+        template === 'store-review' || template === 'product-seeding'
+            ? withClausesApart(tagged)
+            : tagged;
+    const { told, ending } = splitEnding(withMissingCommas(withSpeaker(words, lex)));
+    const { opening, twist } = splitTwist(told, lex, template === 'twist-drama');
     const [lead, ...others] = splitParts(opening).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
     const rest = others.filter((part) => !isToneNote(part.tokens) && !isClutter(part.tokens));
     return {
-        hint,
+        ...context,
         main,
         clause: readClause(main),
         isAsked: lead?.closer.low === '?',
@@ -112,6 +131,5 @@ export function takeApart(tokens: Phrase, hint: Hint, lex: Lex): Idea {
         opening,
         twist: trim(twist),
         ending,
-        lex,
     };
 }

@@ -6,6 +6,7 @@ export interface Unlabelled {
 }
 
 const LABEL = /^(?:[[(]([^\])]{1,24})[\])]:?|([^:]{1,24}?)(?::| [-–—|] ))\s*/;
+const ARROW = / ?(?:→|[-=]{1,2}>) ?/;
 const LONGEST_REQUEST = 24;
 
 /** Short forms and habits of typing, with the words that they stand for. */
@@ -38,11 +39,43 @@ const EXPANSIONS: [RegExp, string][] = [
     ],
     [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],
     [/^come (?:and )?(?:try|taste|see|check out) (?=our )/i, ''],
+    [
+        /\bits(?= (?:all|always|never|still|only|like|me|him|you|in|on|at|for|from|about|time to|gonna|going|getting|now|literally|basically|\d+ ?[ap]m)\b)/gi,
+        "it's",
+    ],
+    [
+        /^(?:i|we)(?: want to| wanna| need to|'?d like to) (?:film|vlog|show|document|record|share) (?=(?:my|our|an?|the|how|what)\b)/i,
+        '',
+    ],
+    [
+        /,? (?:and|but) (?:i (?:honestly |really )?(?:don'?t (?:really )?(?:do much|know (?:what to (?:say|film|post)|how to (?:film|make it|start)))|feel like there'?s a video)|idk (?:what|how))\b[^.,]*/i,
+        '',
+    ],
+    [/^(?:i )?(?:want to|wanna) (?:do one (?:where|about)|talk about) /i, ''],
+    [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i, '.'],
+    [
+        /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
+        '',
+    ],
+    [
+        /(?<=\b(?:but|because|says?|said|thinks?|(?:tells?|told) (?:me|him|her|us|them)) )its(?= [a-z]+(?:[.,!?]|$))/gi,
+        "it's",
+    ],
+    [
+        /(?<=\b(?:grandma|grandpa|grandad|nan))s(?= (?:ring|house|recipe|old|last|will|attic|garden|kitchen|watch|secret)\b)/gi,
+        "'s",
+    ],
+    [/^(?:restock(?:ed)?|back in stock|big news|it'?s here)[:!]+ /i, ''],
+    [/(?<=^my first [a-z ]{2,24} )(?:next to|compared to|beside)(?= my )/i, 'vs'],
+    [/ like i'?m (?:\d\d?|five|ten)(?: years old)?[.!?]*$/i, ''],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],
     [/\bvs\./gi, 'vs'],
-    [/^(?:new(?: in| product| arrival| (?:menu )?item)?|just in)(?:[:!]+| -) /i, 'new '],
+    [
+        /^(?:new(?: in| product| arrival| drop| launch| (?:menu )?item)?|just in)(?:[:!]+| -) /i,
+        'new ',
+    ],
     [/(?<=[,.?!]) thank(?:s| you)[.!]*$/i, ''],
     [/^(?:introducing|presenting|announcing):? (?!.* to (?:my|our|the)\b)/i, ''],
 ];
@@ -113,7 +146,10 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
             (current, [pattern, words]) => current.replace(pattern, () => inCaseOf(idea, words)),
             idea,
         );
-        let hint: Hint = 'none';
+        // One arrow leads from a before to an after. Several are steps.
+        const sides = text.split(ARROW);
+        let hint: Hint = sides.length === 2 ? 'change' : 'none';
+        if (hint === 'change') text = sides.join(' to ');
         for (const pattern of [LABEL, LABEL, bareLabel]) {
             const match = pattern.exec(text);
             const found = hints.get(

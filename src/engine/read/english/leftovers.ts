@@ -1,8 +1,13 @@
-import type { Fact, Form, Item, Trait } from '../../brief';
-import { kindOfFact, standingAlone, toFact } from './facts';
+import type { Fact, FactKind, Form, Item, Trait } from '../../brief';
+import { isDated, kindOfFact, standingAlone } from './facts';
 import type { Draft } from './forms/draft';
+import { isQuestion } from './forms/question';
 import type { Idea } from './idea';
-import { isCommand, readClause } from './syntax/clause';
+import { asSentence } from './sentences';
+import { findQualifier } from './slots/qualifier';
+import { shortAction } from './slots/task';
+import { isCommand, isPast, readClause } from './syntax/clause';
+import { isOneOf, nounPhraseAt } from './syntax/nounPhrase';
 import { joinParts, type Part } from './syntax/parts';
 import { sayToCreator } from './syntax/secondPerson';
 import {
@@ -11,6 +16,7 @@ import {
     hasTag,
     inGroup,
     isCue,
+    isNegative,
     isTag,
     isWord,
     last,
@@ -25,6 +31,10 @@ export interface Leftovers {
     facts: Fact[];
     items: Item[];
     traits: Trait[];
+    /** The user's own question, which is no fact. */
+    question?: string;
+    /** The words of the plain details. */
+    details: Phrase[];
 }
 
 export const OFFER_FORMS: Form[] = ['thing', 'service', 'review', 'notice'];
@@ -63,7 +73,7 @@ function entriesOf(parts: Part[], count: number | undefined): Phrase[] {
 }
 
 /** Whole clauses: a part with no subject of its own borrows the story's, or stays with the last. */
-function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
+export function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
     const head = clause?.actor?.head;
     const pronoun = head && (isCue(head, 'male') ? 'he' : isCue(head, 'female') ? 'she' : null);
     const subject = pronoun && !head.isPlural ? lex(pronoun) : (clause?.subject ?? []);
@@ -74,16 +84,24 @@ function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
         const earlier = happenings.at(-1);
         const continues =
             part.closer.low !== '?' &&
-            (verb.isFinite || verb.tag === 'verb') &&
+            (verb.isFinite ||
+                verb.tag === 'verb' ||
+                (verb.verb?.form === 's' &&
+                    !verb.sense?.isListed &&
+                    words.length > 1 &&
+                    !readClause(words))) &&
             (verb.verb?.form === clause?.finite.verb?.form ||
-                (verb.verb?.mayBePast && clause?.finite.verb?.mayBePast));
+                (verb.verb?.form === 's' && clause?.finite.low === 'is') ||
+                (verb.verb?.mayBePast && clause !== null && isPast(clause)));
         if (continues)
             happenings.push({
                 ...part,
                 tokens: [
                     ...subject,
                     ...words.map((token) =>
-                        token === verb ? { ...token, isFinite: true } : token,
+                        token === verb
+                            ? { ...token, tag: token.closed ?? 'verb', isFinite: true }
+                            : token,
                     ),
                 ],
             });
@@ -123,14 +141,50 @@ function continuesRemark({ tokens, opener }: Part, earlier: Part): boolean {
     );
 }
 
+/** In a day, "3 vans" and "a head torch" are not things that one does. */
+function isActivity(entry: Phrase): boolean {
+    const words = standingAlone(entry);
+    const noun = nounPhraseAt(words);
+    const isCount =
+        (first(words).tag === 'num' && !isDated(words.slice(0, 1))) ||
+        isWord(first(words), 'no', 'one', 'zero');
+    return (
+        !isCount &&
+        !(
+            noun?.end === words.length &&
+            isOneOf(noun, ['gadget', 'tool', 'bag', 'shoes', 'accessory'])
+        )
+    );
+}
+
+function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
+    const words = standingAlone(phrase);
+    const said = kind === 'detail' || kind === 'drawback' ? asSentence(words, draft) : undefined;
+    return { kind, text: say(words), ...(said && { said }) };
+}
+
+/** Words to say or to drop are quoted exactly, down to a closing "but". */
+function quotedItems(parts: Part[], { opening }: Idea): Item[] {
+    return parts.map(({ tokens }) => {
+        const next = at(opening, opening.indexOf(last(tokens)) + 1);
+        const words = skip(
+            next.tag === 'conj' ? [...tokens, next] : tokens,
+            (token) => token.low === 'and',
+        );
+        const said = `"${say(words).replace(/^["“'‘]|["”'’]$/g, '')}"`;
+        return { said, shown: said };
+    });
+}
+
 function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): Phrase[] {
-    const isIntroduced = isWord(parts[0]?.opener ?? last([]), ':');
+    const isIntroduced = isWord(parts[0]?.opener ?? last([]), ':', '=');
     const candidates = entries.filter(
         (entry) =>
             kindOfFact(entry, false) !== 'price' ||
             (form === 'list' && !isTag(first(entry), 'price', 'prep', 'det')),
     );
     if (listing === 'story') return entries.filter((entry) => readClause(entry));
+    if (form === 'routine') return candidates.filter(isActivity);
     if (listing === 'steps')
         return isIntroduced
             ? candidates
@@ -146,7 +200,20 @@ function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): 
 }
 
 export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
-    const parts = draft.rest ?? idea.rest;
+    const later = draft.rest ?? idea.rest;
+    if (draft.traits?.includes('list:phrases') && later.length > 1)
+        return { facts: [], details: [], traits: [], items: quotedItems(later, idea) };
+    const asked =
+        draft.form === 'list'
+            ? []
+            : later.filter(
+                  ({ tokens, closer }) =>
+                      closer.low === '?' ||
+                      (isQuestion(tokens) &&
+                          !isNegative(first(tokens)) &&
+                          (first(tokens).tag === 'wh' || at(tokens, 1).tag === 'pron')),
+              );
+    const parts = later.filter((part) => !asked.includes(part));
     const isOffer = OFFER_FORMS.includes(draft.form) || draft.traits?.includes('owner') === true;
     const entries =
         draft.listing === 'story' ? happeningsOf(parts, idea) : entriesOf(parts, draft.count);
@@ -161,8 +228,19 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
         isCommand(idea.main) && (parts[0]?.opener.low === ',' || first(idea.opening).low === '1');
     const isFirstItem = draft.listing === 'story' || (draft.listing === 'steps' && opensSteps);
     const told = items.length > 0 && isFirstItem ? [draft.premise ?? idea.main, ...items] : items;
+    const qualifier = draft.details
+        ? null
+        : findQualifier(idea, draft, shortAction(draft.task ?? []));
+    const phrases = [...(qualifier ? [qualifier] : []), ...(draft.details ?? []), ...remarks];
+    const kindOf = (phrase: Phrase): FactKind =>
+        phrase === qualifier ? 'detail' : kindOfFact(phrase, isOffer);
     return {
-        facts: [...(draft.details ?? []), ...remarks].map((phrase) => toFact(phrase, isOffer)),
+        question: asked[0] && say(standingAlone(asked[0].tokens)),
+        details: phrases.filter((phrase) => kindOf(phrase) === 'detail'),
+        facts: [
+            ...phrases.map((phrase) => toFact(phrase, draft, kindOf(phrase))),
+            ...idea.fields.facts,
+        ],
         items: told
             .map(standingAlone)
             .map((item) => ({ said: say(item), shown: sayToCreator(item) })),

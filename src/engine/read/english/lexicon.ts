@@ -1,4 +1,4 @@
-import type { Meaning, ObjectKind } from '../../brief';
+import type { FactKind, Meaning, ObjectKind } from '../../brief';
 import type { WordTable } from './words/table';
 
 /** Entries separated by spaces. Hyphens join the words of a phrase. */
@@ -10,6 +10,9 @@ export type CastGroup =
 /** What a label such as "POV:" says about the idea after it. */
 export type Hint =
     'situation' | 'plot' | 'event' | 'advice' | 'howto' | 'review' | 'routine' | 'change' | 'none';
+
+/** What the value of a brief's label is. A note is for the writer, and is never spoken. */
+export type FieldRole = FactKind | 'subject' | 'audience' | 'note';
 
 export type VerbGroup =
     | 'instructs'
@@ -88,6 +91,22 @@ export type Cue =
     | 'celebration'
     | 'journey'
     | 'diet'
+    | 'hairdo'
+    | 'noJob'
+    | 'played'
+    | 'look'
+    | 'crafted'
+    | 'padding'
+    | 'passive'
+    | 'material'
+    | 'feature'
+    | 'variant'
+    | 'mishap'
+    | 'search'
+    | 'fundraising'
+    | 'thanks'
+    | 'wording'
+    | 'aside'
     | 'opinion';
 
 export interface Lexicon {
@@ -118,7 +137,7 @@ export interface Lexicon {
     };
     /** A typo is wrong:right, with an underscore for a space. */
     spelling: { typos: WordList; names: WordList };
-    labels: { hints: Record<Hint, WordList> } & Record<
+    labels: { hints: Record<Hint, WordList>; fields: Record<FieldRole, WordList> } & Record<
         'bare' | 'request' | 'media' | 'about' | 'pitch' | 'openers' | 'fillers' | 'noise',
         WordList
     >;

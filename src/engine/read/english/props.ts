@@ -1,26 +1,85 @@
-import { HANDHELD_KINDS, type OwnProp } from '../../brief';
-import { headOf, labelOf } from './slots/thing';
-import { isOneOf, isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
-import { at, capitalise, isCue, isWord, say, skip, type Phrase } from './words/token';
+import {
+    FIXED_KINDS,
+    HANDHELD_KINDS,
+    type BriefSlots,
+    type ObjectKind,
+    type OwnProp,
+} from '../../brief';
+import { headOf, labelOf, thingSlots } from './slots/thing';
+import {
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from './syntax/nounPhrase';
+import { at, capitalise, hasWord, isCue, isWord, say, skip, type Phrase } from './words/token';
 
-const MOST_PROPS = 6;
+const MOST_PROPS = 8;
+const FOODS: ObjectKind[] = ['dish', 'snack', 'produce', 'drink', 'plant'];
 
-/** The objects that a text names and that could be carried to a shoot. */
-export function findProps(phrase: Phrase, thing: NounPhrase | null): OwnProp[] {
+/** "Banjo chords" cannot be filmed, but the banjo can. */
+function objectIn(noun: NounPhrase): NounPhrase {
+    const modifier = at(noun.core, noun.core.indexOf(noun.head) - 1);
+    const inner =
+        modifier.sense?.isListed &&
+        !modifier.isName &&
+        !modifier.isInCompound &&
+        !isCue(modifier, 'container', 'material')
+            ? nounPhraseAt([modifier])
+            : null;
+    const isStandIn =
+        inner &&
+        isOneOf(inner, [
+            'gadget',
+            'goods',
+            'toy',
+            'tool',
+            'kitchenware',
+            'vehicle',
+            'shoes',
+            'scent',
+        ]) &&
+        !isWord(noun.head, 'number', 'code', 'point', 'points');
+    return isStandIn && isOneOf(noun, ['abstract', 'unknown', 'class', 'service', 'skill'])
+        ? inner
+        : noun;
+}
+
+/** The things that a text says are there, its subject first. */
+function objectsIn(phrase: Phrase, thing: NounPhrase | null): NounPhrase[] {
     const present = nounPhrasesIn(phrase).filter((noun) => {
         const lead = at(phrase, noun.start - 1);
-        const isBare = noun.tokens.length === 1;
-        if (isBare && isCue(noun.head, 'terms', 'generic')) return false;
+        const isPlaceName = noun.head.isName && noun.head.text === capitalise(noun.head.low);
         return (
-            isSubstantial(noun) && !isWord(lead, 'without', 'like', 'per') && lead.tag !== 'price'
+            isSubstantial(noun) &&
+            !isPlaceName &&
+            noun.head.cues.terms !== 2 &&
+            !isWord(lead, 'without', 'like', 'per') &&
+            lead.tag !== 'price'
         );
     });
+    return (thing ? [thing, ...present] : present)
+        .map(objectIn)
+        .filter(
+            (noun) =>
+                (noun.core.length > 1 && !hasWord(noun.determiner, 'the')) ||
+                !isCue(noun.head, 'terms', 'generic'),
+        );
+}
+
+/** The objects that a text names and that could be carried to a shoot. */
+export function findProps(phrase: Phrase, thing: NounPhrase | null, isOffer: boolean): OwnProp[] {
     const props = new Map<string, OwnProp>();
-    for (const noun of thing ? [thing, ...present] : present) {
+    const isProduct = isOffer && thing !== null && isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS);
+    for (const noun of objectsIn(phrase, thing)) {
         const word = say(headOf(noun));
-        const isPlaceName =
-            noun.head.isName && noun !== thing && noun.head.text === capitalise(noun.head.low);
-        if (!isOneOf(noun, HANDHELD_KINDS) || isPlaceName || props.has(word)) continue;
+        // A product's parts and ingredients come with it.
+        const isPart =
+            isProduct &&
+            noun !== thing &&
+            (isOneOf(noun, FOODS) || isCue(noun.head, 'material', 'feature', 'mass'));
+        if (!isOneOf(noun, HANDHELD_KINDS) || isPart || props.has(word)) continue;
         const label = skip(
             labelOf(noun),
             (token) =>
@@ -29,4 +88,23 @@ export function findProps(phrase: Phrase, thing: NounPhrase | null): OwnProp[] {
         props.set(word, { name: label[0]?.isName ? say(label) : capitalise(say(label)), word });
     }
     return [...props.values()].slice(0, MOST_PROPS);
+}
+
+/** The object most worth pointing a camera at: one to hold, or else one to stand beside. */
+export function objectSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots {
+    const known = objectsIn(phrase, thing).filter(
+        (noun) => noun.head.sense?.isListed || noun === thing,
+    );
+    const isStanding = (noun: NounPhrase): boolean =>
+        isOneOf(noun, ['appliance', 'furniture', 'fixture', 'vehicle']);
+    const object =
+        known.find(
+            (noun) => isOneOf(noun, HANDHELD_KINDS) || (noun === thing && isStanding(noun)),
+        ) ?? known.find(isStanding);
+    if (!object) return {};
+    const yours = thingSlots(object)['thing.you'];
+    return {
+        object: thingSlots({ ...object, determiner: [] })['thing.you']?.replace(/^the /, ''),
+        'object.you': yours,
+    };
 }

@@ -137,11 +137,41 @@ function splitSetting(tokens: Phrase, lex: Lex): Told | null {
     return told && { opening: trim(tokens.slice(0, index)), twist: told.twist };
 }
 
-export function splitTwist(tokens: Phrase, lex: Lex): Told {
+/** In a drama, the last sentence or a closing "but…" is the reveal, if it tells of anything. */
+function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
+    const words = trim(tokens);
+    if (last(tokens).low === '?') return null;
+    const joints = [
+        words.findLastIndex((token) => isWord(token, '.', '…', '!', '?', ';', '—', '–', '-')),
+        words.findLastIndex((token) => token.low === 'but'),
+        words.findLastIndex((token) => token.low === ','),
+        words.findLastIndex((token) => token.low === 'until'),
+    ];
+    for (const index of joints.filter((joint) => joint > 2)) {
+        const opening = trim(words.slice(0, index));
+        const reveal = skip(
+            words.slice(index + 1),
+            (token) => token.tag === 'conj' || isWord(token, 'until', 'except'),
+        );
+        if (!opening.some((token) => isTag(token, 'verb', 'be')) || isWord(first(reveal), 'you'))
+            continue;
+        if (readClause(reveal)) return { opening, twist: reveal };
+        if (
+            first(reveal).tag === 'poss' &&
+            nounPhraseAt(reveal)?.end === reveal.length &&
+            at(words, index).low !== ','
+        )
+            return { opening, twist: [...lex("it's"), ...reveal] };
+    }
+    return null;
+}
+
+export function splitTwist(tokens: Phrase, lex: Lex, isDrama: boolean): Told {
     return (
         splitIdentity(tokens, lex) ??
         splitAtCue(tokens, lex) ??
         splitSetting(tokens, lex) ??
+        (isDrama ? splitLastThought(tokens, lex) : null) ??
         splitAtCorrection(tokens) ?? { opening: tokens, twist: [] }
     );
 }

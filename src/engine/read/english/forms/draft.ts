@@ -30,6 +30,11 @@ export interface Draft {
     /** Facts taken out of the first thought. */
     details?: Phrase[];
     count?: number;
+    /** What the title is made of, when that is more than the premise. */
+    headline?: Phrase;
 }
+
+/** Reads an idea again, knowing its template. Null leaves the first reading as it is. */
+export type Rereading = (idea: Idea, draft: Draft) => Draft | null;
 
 export type FormRule = (idea: Idea) => Draft | null;

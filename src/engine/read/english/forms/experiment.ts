@@ -49,6 +49,9 @@ function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | nu
 }
 
 function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string } | null {
+    const isDare = first(main).low === 'can' && isWord(at(main, 1), 'i', 'we');
+    const limit = isDare ? findSpan(main, 'in', 'for') : undefined;
+    if (limit) return { task: main.slice(2), span: limit };
     const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
     const verb = first(action);
     const span =

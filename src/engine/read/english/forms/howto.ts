@@ -66,7 +66,11 @@ function afterMethod({ main, clause }: Idea): Phrase | null {
 
 function hasSteps({ rest }: Idea): boolean {
     const steps = rest.filter(({ tokens }) => isCommand(tokens) && !isCue(first(tokens), 'terms'));
-    return steps.length >= 2;
+    const isRecipe =
+        rest.length > 2 &&
+        rest[0] === steps[0] &&
+        isWord(rest[0]?.opener ?? first([]), ':', '=', '-');
+    return steps.length >= 2 || isRecipe;
 }
 
 /** A command to do something with the hands, or "making…" with no story around it. */
@@ -169,10 +173,19 @@ export function readHowTo(idea: Idea): Draft | null {
     const program = nounPhraseAt(
         until(idea.main, (token) => isCue(token, 'howto') || !isTag(token, 'noun')),
     );
+    // Getting a stone out of a peach is about the peach.
+    const source = isWord(first(task), 'get', 'remove')
+        ? nounPhrasesIn(task).find(
+              (noun) =>
+                  isWord(at(task, noun.start - 1), 'of', 'off', 'from') &&
+                  at(task, noun.start - 2).low !== 'rid' &&
+                  isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS),
+          )
+        : undefined;
     return {
         form: 'howto',
         task,
-        thing: program?.kind === 'software' ? program : findThing(shortAction(task)),
+        thing: program?.kind === 'software' ? program : (source ?? findThing(shortAction(task))),
         slots: { tool: findTool(task, idea.rest) },
         isAsked: idea.isAsked || (isWord(first(idea.main), 'how') && at(idea.main, 1).isFinite),
         listing: 'steps',

@@ -1,13 +1,15 @@
 import type { Idea } from '../idea';
 import { findThing } from '../slots/thing';
+import { readAppeal, readThanks } from './appeal';
 import { readChange } from './change';
 import { readComparison } from './comparison';
 import type { Draft, FormRule } from './draft';
 import { readExperiment } from './experiment';
 import { readHowTo } from './howto';
+import { readLesson } from './lesson';
 import { readList } from './list';
 import { readNotice } from './notice';
-import { readQuestion } from './question';
+import { readExplainer, readQuestion } from './question';
 import { readReview } from './review';
 import { readRoutine } from './routine';
 import { readQuotation, readSituation } from './situation';
@@ -18,11 +20,15 @@ import { readWhatIf } from './whatif';
 
 /** From the most marked form to the least. The first rule that recognises the idea wins. */
 const RULES: FormRule[] = [
+    readThanks,
+    readAppeal,
     readWhatIf,
     readComparison,
     readSituation,
     readQuotation,
     readList,
+    readLesson,
+    readExplainer,
     readNotice,
     readExperiment,
     readChange,

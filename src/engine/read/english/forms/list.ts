@@ -52,6 +52,8 @@ function aboutOf(modifiers: Phrase, after: Phrase): Pick<Draft, 'topic' | 'task'
         modifiers.every((token) => token.tag !== 'noun')
     )
         return { task: after.slice(1) };
+    if (first(after).tag === 'prep' && at(after, 1).low === 'being')
+        return { topic: after.slice(1) };
     const gerund = after.findIndex(
         (token, index) =>
             token.verb?.form === 'ing' &&
@@ -150,10 +152,13 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
             units: say(unit),
         },
         traits: [
-            isAdvice
-                ? 'list:tips'
-                : (kind ??
-                  (isAnimate(noun) && noun.kind === 'person' ? 'list:types' : 'list:picks')),
+            isCue(head, 'wording') ||
+            (head.singular === 'thing' && after.some((token) => token.verb?.base === 'say'))
+                ? 'list:phrases'
+                : isAdvice
+                  ? 'list:tips'
+                  : (kind ??
+                    (isAnimate(noun) && noun.kind === 'person' ? 'list:types' : 'list:picks')),
         ],
         task: about.task,
         topic: about.task

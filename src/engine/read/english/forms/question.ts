@@ -1,5 +1,5 @@
 import type { Idea } from '../idea';
-import { findThing } from '../slots/thing';
+import { articleFor, findThing, lacksArticle } from '../slots/thing';
 import { nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import {
     at,
@@ -46,6 +46,26 @@ export function isQuestion(phrase: Phrase): boolean {
                 isTag(second, 'noun', 'adj'))
         );
     return isHelper(opener);
+}
+
+/** "Explain tides like I'm 5" asks what tides are. */
+export function readExplainer({ main, lex }: Idea): Draft | null {
+    if (first(main).low !== 'explain') return null;
+    const subject = until(main.slice(1), (token) =>
+        isWord(token, 'like', 'simply', 'to', 'in', 'for', 'using', 'with'),
+    );
+    const noun = nounPhraseAt(subject);
+    if (!noun) return null;
+    const article = lacksArticle(noun) ? lex(articleFor(first(subject).text)) : [];
+    const question = [...lex(noun.head.isPlural ? 'what are' : 'what is'), ...article, ...subject];
+    return {
+        form: 'question',
+        premise: question,
+        slots: { question: say(question) },
+        isAsked: true,
+        meaning: 'explains',
+        thing: noun,
+    };
 }
 
 export function readQuestion({ main, isAsked }: Idea): Draft | null {

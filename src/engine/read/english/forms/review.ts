@@ -127,6 +127,7 @@ function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null
 export function readReview(idea: Idea): Draft | null {
     const asked = questioned(idea);
     const found = asked ?? labelled(idea) ?? tried(idea) ?? visitedOrUsed(idea);
+    if (asked?.kind === 'abstract' && idea.template !== 'store-review') return null;
     if (!found || !isSubstantial(found) || idea.twist.length > 0) return null;
     const thing: NounPhrase =
         found.kind === 'person'

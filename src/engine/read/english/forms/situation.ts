@@ -1,4 +1,6 @@
+import { standingAlone } from '../facts';
 import type { Idea } from '../idea';
+import { happeningsOf } from '../leftovers';
 import { clauseSlots } from '../slots/clauses';
 import { findThing, lacksArticle } from '../slots/thing';
 import { actionOf, innerAction, isCommand, isPast, isSpeakers, readClause } from '../syntax/clause';
@@ -20,11 +22,12 @@ import {
     skip,
     trim,
     type Phrase,
+    type Token,
 } from '../words/token';
 import type { Draft } from './draft';
 
 /** The scene as a clause, from "when you…", "me doing…", "my dad doing…" or "people who…". */
-function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
+function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase | null {
     const when = main.slice(0, 7).findIndex((token) => isWord(token, 'when', 'whenever'));
     const reactor = at(main, when - 1);
     const isReaction =
@@ -60,19 +63,29 @@ function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
         !isPast(imitated)
     )
         return main.slice(1);
+    const isSketch = template === 'comedy' && !clause;
+    if (isSketch && isDoing(main))
+        return [...lex(hasWord(main, 'you', 'your') ? "you're" : "I'm"), ...main];
     const actor = clause ? null : nounPhraseAt(main);
     if (
         actor &&
         (isAnimate(actor) ||
             at(main, actor.end).low === 'trying' ||
+            (isSketch && isDoing(main.slice(actor.end))) ||
             isWord(actor.head, 'brain', 'chat'))
     ) {
         const after = main.slice(actor.end);
+        const doing = [
+            ...lex(lacksArticle(actor) ? 'the' : ''),
+            ...actor.tokens,
+            ...lex(actor.head.isPlural ? 'are' : 'is'),
+            ...after,
+        ];
         if (
             isDoing(after) &&
             (actor.determiner.length > 0 || actor.head.isPlural || !hasTag(opening, 'price'))
         )
-            return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
+            return doing;
         const isPlaced =
             isWord(first(after), 'at', 'in', 'on') &&
             (actor.head.isPlural
@@ -81,8 +94,7 @@ function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
             !hasTag(main, 'price');
         if (isPlaced && at(after, 1).tag === 'num' && first(after).low === 'at')
             return [...lex("it's"), ...after.slice(1)];
-        if (isPlaced && !hasCue(after, 'time', 'day'))
-            return [...actor.tokens, ...lex(actor.head.isPlural ? 'are' : 'is'), ...after];
+        if (isPlaced && !hasCue(after, 'time', 'day')) return doing;
         if (isPlaced && first(after).low === 'on' && !last(after).isPlural)
             return [...lex("it's"), ...after.slice(1)];
         if (isWord(first(after), 'who') && !isWord(first(main), 'a', 'an'))
@@ -97,15 +109,19 @@ function sceneOf({ main, opening, hint, clause, lex }: Idea): Phrase | null {
           : null;
 }
 
+function asDefinite(token: Token, index: number): Token {
+    return index === 0 && isWord(token, 'a', 'an') ? makeToken('the', 'det') : token;
+}
+
 /** Splits "you wave back and it wasn't for you" into how it starts and what it comes to. */
-function splitTurn(scene: Phrase, subject: Phrase): [setup: Phrase, turn: Phrase] {
+export function splitTurn(scene: Phrase, subject: Phrase): [setup: Phrase, turn: Phrase] {
     for (let index = subject.length + 1; index < scene.length; index++) {
         if (!isWord(at(scene, index), 'and', 'but', 'then', ',')) continue;
         const setup = trim(scene.slice(0, index));
         const after = skip(scene.slice(index), (token) => isTag(token, 'conj', 'mark'));
         if (readClause(after)) return [setup, after];
         if (first(skip(after, (token) => token.tag === 'adv')).isFinite)
-            return [setup, [...subject, ...after]];
+            return [setup, [...subject.map(asDefinite), ...after]];
     }
     return [scene, []];
 }
@@ -139,7 +155,9 @@ export function readSituation(idea: Idea): Draft | null {
     const whole = scene && readClause(scene);
     if (!scene || !whole || idea.hint === 'advice') return null;
     const [setup, ownTurn] = splitTurn(scene, whole.subject);
-    const sequel = skip(idea.rest[0]?.tokens ?? [], (token) => token.tag === 'conj');
+    const sequel = standingAlone(
+        happeningsOf(idea.rest.slice(0, 1), { ...idea, clause: whole })[0] ?? [],
+    );
     const takesSequel = ownTurn.length === 0 && readClause(sequel) !== null;
     const clause = readClause(setup) ?? whole;
     const action = innerAction(actionOf(clause.predicate));
@@ -160,7 +178,10 @@ export function readSituation(idea: Idea): Draft | null {
             ...clauseSlots('setup', setup),
             ...clauseSlots('turn', takesSequel ? sequel : ownTurn),
         },
-        premise: takesSequel ? [...idea.main, ...idea.lex('and'), ...sequel] : idea.main,
+        premise:
+            takesSequel && idea.template !== 'comedy'
+                ? [...idea.main, ...idea.lex('and'), ...sequel]
+                : idea.main,
         rest: idea.rest.slice(takesSequel ? 1 : 0),
         clause,
         cast: isGroup ? lead : undefined,

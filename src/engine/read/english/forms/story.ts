@@ -1,6 +1,6 @@
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
-import { findThing, withArticle } from '../slots/thing';
+import { articleFor, findThing } from '../slots/thing';
 import { actionOf, innerAction, isPast, isSpeakers, type Clause } from '../syntax/clause';
 import { isAnimate } from '../syntax/nounPhrase';
 import { at, first, hasWord, inGroup, isCue, isWord, say, type Phrase } from '../words/token';
@@ -65,7 +65,7 @@ export function readPlot({ main, clause, hint, twist, lex }: Idea): Draft | null
         !actor.head.isPlural &&
         !actor.head.isName &&
         !isCue(actor.head, 'kin');
-    const told = isHeadline ? [...lex(withArticle(first(main).text)).slice(0, 1), ...main] : main;
+    const told = isHeadline ? [...lex(articleFor(first(main).text)), ...main] : main;
     return {
         form: 'plot',
         premise: told,

@@ -35,7 +35,7 @@ export function isOnSale({ opening, rest }: Idea): boolean {
     );
 }
 
-function draftOf(noun: NounPhrase, idea: Idea): Draft {
+export function offerOf(noun: NounPhrase, idea: Idea): Draft {
     const isTrade = noun.kind === 'person' && isOnSale(idea);
     const isLesson = noun.head.singular === 'workshop' && (isOnSale(idea) || isDated(idea.opening));
     const isMobile =
@@ -60,7 +60,7 @@ export function readPitch(idea: Idea): Draft | null {
     if (!clause) {
         const wares = first(main).low === 'selling' ? nounPhraseAt(main, 1) : null;
         return wares && isOneOf(wares, HANDHELD_KINDS)
-            ? { ...draftOf(wares, idea), traits: ['owner'] }
+            ? { ...offerOf(wares, idea), traits: ['owner'] }
             : null;
     }
     const action = actionOf(clause.predicate);
@@ -113,7 +113,7 @@ export function readPitch(idea: Idea): Draft | null {
         ])
     )
         return null;
-    return { ...draftOf(noun, idea), slots: { claim: say(main) }, traits: sells ? ['owner'] : [] };
+    return { ...offerOf(noun, idea), slots: { claim: say(main) }, traits: sells ? ['owner'] : [] };
 }
 
 /** What follows the thing's name, as a fact: "that folds flat" gives "it folds flat". */
@@ -125,6 +125,7 @@ function detailOf(after: Phrase, { head }: NounPhrase, { lex }: Idea): Phrase | 
     ) {
         return [...lex(head.isPlural ? 'they' : 'it'), ...after.slice(1)];
     }
+    if (first(after).low === 'with' && at(after, 1).low === 'no') return after.slice(1);
     const isFeature =
         first(after).tag === 'verb' ||
         (isWord(first(after), 'with') && !hasTag(after, 'poss', 'pron'));
@@ -156,7 +157,7 @@ export function readThing(idea: Idea): Draft | null {
     const kind = apposition?.determiner.length ? apposition.kind : noun.kind;
     const detail = noun.core.length > 1 ? detailOf(idea.main.slice(noun.end), noun, idea) : null;
     return {
-        ...draftOf({ ...noun, kind }, idea),
-        ...(detail && { premise: noun.tokens, details: [detail] }),
+        ...offerOf({ ...noun, kind }, idea),
+        ...(detail && { premise: noun.tokens, headline: idea.main, details: [detail] }),
     };
 }

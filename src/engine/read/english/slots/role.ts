@@ -1,10 +1,18 @@
 import type { BriefSlots } from '../../../brief';
 import { nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
-import { at, hasWord, isWord, say, type Phrase } from '../words/token';
+import { at, hasWord, isCue, isWord, say, type Phrase } from '../words/token';
 import { withArticle } from './thing';
 
+/** Something that one does for a living, unlike being a twin, an introvert or a wheelchair user. */
+export function isOccupation({ head, core }: NounPhrase): boolean {
+    const isRelation = ['pet', 'child', 'family', 'partner', 'friend'].includes(
+        head.sense?.cast ?? '',
+    );
+    return hasWord(core, 'stay-at-home') || !(isRelation || isCue(head, 'noJob'));
+}
+
 export function roleSlots(noun: NounPhrase | null | undefined): BriefSlots {
-    if (!noun) return {};
+    if (!noun || !isOccupation(noun)) return {};
     const words = noun.core.filter(
         (token, index) => index > 0 || token.tag !== 'num' || !noun.head.isPlural,
     );
@@ -20,6 +28,7 @@ export function roleSlots(noun: NounPhrase | null | undefined): BriefSlots {
 export function findRole(phrase: Phrase, isRoutine: boolean): NounPhrase | undefined {
     return nounPhrasesIn(phrase).find(({ start, kind, determiner }) => {
         const [before, lead] = [at(phrase, start - 2), at(phrase, start - 1)];
+        if (isRoutine && lead.tag === 'be' && before.low === 'i') return kind === 'person';
         if (!hasWord(determiner, 'a', 'an') && !(isRoutine && determiner.length === 0))
             return false;
         if (

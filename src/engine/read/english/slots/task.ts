@@ -108,7 +108,8 @@ export function shortAction(phrase: Phrase): Phrase {
     const action = phrase.filter(
         (token, index) => token.cues.routine !== 2 && at(phrase, index - 1).cues.routine !== 2,
     );
-    if (first(action).tag !== 'verb' && !isWord(first(action), 'be')) return [];
+    if ((first(action).tag !== 'verb' || !first(action).verb) && !isWord(first(action), 'be'))
+        return [];
     let words = trim(until(action, (_, index) => index > 0 && endsTask(action, index)));
     while (say(words).length > COMFORTABLE_TASK) {
         const current = words;

@@ -39,7 +39,11 @@ function isMass({ head, determiner, start, kind }: NounPhrase): boolean {
         isCue(head, 'mass') ||
         isActivity ||
         isUsedBare ||
-        (/(?:ness|ism|ology)$/.test(head.low) && !head.sense?.isListed)
+        (!head.sense?.isListed &&
+            (/(?:ness|ism|ology)$/.test(head.low) ||
+                (kind === 'abstract' &&
+                    determiner.length === 0 &&
+                    /(?:tion|ity|ence|ance|cy|ia|phy|omy)$/.test(head.low))))
     );
 }
 
@@ -53,7 +57,18 @@ export function labelOf({ core, head }: NounPhrase): Phrase {
         (token) =>
             token.tag !== 'price' &&
             !(
-                isWord(token, 'new', 'own', 'brand-new', 'lot', 'more', 'many', 'much', 'few') &&
+                isWord(
+                    token,
+                    'new',
+                    'own',
+                    'brand-new',
+                    'lot',
+                    'more',
+                    'many',
+                    'much',
+                    'few',
+                    'same',
+                ) &&
                 !token.isName &&
                 token !== head
             ),
@@ -63,7 +78,9 @@ export function labelOf({ core, head }: NounPhrase): Phrase {
         (head.isPlural || first(words).low === 'one') &&
         !(isCue(at(words, 1), 'unit', 'measure') && words.length > 2) &&
         !/^\d{4}|\d\D/.test(first(words).low);
-    if (isCounted) words = words.slice(1);
+    // What is left of a rate: "$9 a month app".
+    const isRate = isWord(first(words), 'month', 'week', 'year', 'hour') && words.length > 1;
+    if (isCounted || isRate) words = words.slice(1);
     while (
         say(words).length > LONGEST_THING &&
         words.indexOf(head) >= Math.max(2, head.nounLength) &&
@@ -86,12 +103,19 @@ export function headOf(noun: NounPhrase): Phrase {
     return end < core.length ? labelOf(noun) : core.slice(Math.max(0, end - head.nounLength), end);
 }
 
-export function withArticle(words: string): string {
+export function articleFor(words: string): string {
     const [word = ''] = words.split(/[ -]/);
     // The library misses some words that start with a "you" sound.
-    if (/^(?:us[ei]|uk[eu])/i.test(word)) return `a ${words}`;
+    if (/^(?:us[ei]|uk[eu])/i.test(word)) return 'a';
     // A long word in capitals is shouted, not spelt out.
-    return `${indefinite(word.length > 4 ? word.toLowerCase() : word, { articleOnly: true, numbers: 'colloquial' })} ${words}`;
+    return indefinite(word.length > 4 ? word.toLowerCase() : word, {
+        articleOnly: true,
+        numbers: 'colloquial',
+    });
+}
+
+export function withArticle(words: string): string {
+    return `${articleFor(words)} ${words}`;
 }
 
 export function thingSlots(noun: NounPhrase): BriefSlots {
@@ -99,7 +123,10 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const determiner = skip(noun.determiner, (token) => isWord(token, 'all', 'both'));
     const label = labelOf(noun);
     const isUnclear =
-        isCue(head, 'container', 'assortment', 'partial') &&
+        (isCue(head, 'container', 'assortment', 'partial') ||
+            !head.sense?.isListed ||
+            noun.kind === 'abstract') &&
+        !head.isName &&
         label.length > 1 &&
         last(label) === head &&
         head.nounLength === 1;
@@ -152,7 +179,8 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
 export function lacksArticle(noun: NounPhrase): boolean {
     const isCountable =
         !isMass(noun) &&
-        !isOneOf(noun, ['abstract', 'skill']) &&
+        noun.kind !== 'abstract' &&
+        (noun.kind !== 'skill' || noun.head.sense?.isListed === true) &&
         (noun.kind !== 'unknown' || noun.core.length > 1);
     return (
         noun.determiner.length === 0 &&

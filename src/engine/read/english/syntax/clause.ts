@@ -121,7 +121,8 @@ export function isSpeakers({ subject, actor }: Clause): boolean {
 export function isPast({ finite, predicate, actor }: Clause): boolean {
     if (
         isWord(finite, 'was', 'were', "wasn't", "weren't", "didn't", "couldn't") ||
-        isVerb(finite, 'past')
+        isVerb(finite, 'past') ||
+        (!finite.verb && finite.low.endsWith('ed'))
     )
         return true;
     return (

@@ -88,6 +88,8 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
         if (FOOD_KINDS.includes(served.sense?.kind))
             return served.sense?.kind === 'dish' || head.low === 'bar' ? 'eatery' : 'cafe';
         if (served.isName && isWord(head, 'place', 'spot', 'joint')) return 'eatery';
+        if (head.low === 'place' && served.tag === 'noun' && served.sense?.isListed)
+            return 'outing';
     }
     if (isCue(head, 'assortment') && HANDHELD_KINDS.some((kind) => kind === served.sense?.kind))
         return served.sense?.kind ?? 'goods';
@@ -176,7 +178,7 @@ export function isSubstantial({ head, core, determiner, kind }: NounPhrase): boo
         (first(core).low === 'next' && head.low === 'door')
     )
         return false;
-    if (kind === 'eatery' || kind === 'cafe' || head.nounLength > 1) return true;
+    if (['eatery', 'cafe', 'outing'].includes(kind) || head.nounLength > 1) return true;
     return (
         !(
             isCue(head, 'time', 'unit', 'day', 'currency') ||

@@ -52,7 +52,8 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
             .some((token, index, end) => token.low === 'in' && at(end, index + 1).isName)
     )
         return true;
-    if (isWord(first(part.tokens), 'who', 'which', 'because')) return true;
+    if (isWord(first(part.tokens), 'who', 'which', 'because'))
+        return !(at(part.tokens, 1).isFinite && isWord(at(part.tokens, 2), 'i', 'we', 'you'));
     const isCorrection =
         isFirst &&
         opener.tag === 'pron' &&

@@ -12,6 +12,7 @@ import {
     skip,
     type Phrase,
 } from '../words/token';
+import { nounPhraseAt } from './nounPhrase';
 
 /** "Tell the boss it's fine" and "every time it rains" expect a second clause. */
 function awaitsClause(told: Phrase): boolean {
@@ -67,4 +68,19 @@ export function withMissingCommas(tokens: Phrase): Phrase {
         words.push(token);
     });
     return words;
+}
+
+/** In a review or a pitch, each clause of "I went and it was fun but we queued" is its own fact. */
+export function withClausesApart(tokens: Phrase): Phrase {
+    return tokens.flatMap((token, index) => {
+        const next = at(tokens, index + 1);
+        const opensClause =
+            index > 3 &&
+            isWord(token, 'and', 'but') &&
+            at(tokens, index - 1).tag !== 'mark' &&
+            isTag(next, 'pron', 'det') &&
+            tokens.slice(0, index).some((word) => word.isFinite) &&
+            at(tokens, nounPhraseAt(tokens, index + 1)?.end ?? index + 2).isFinite;
+        return opensClause ? [{ ...makeToken(',', 'mark'), isGlued: true }, token] : [token];
+    });
 }

@@ -53,7 +53,11 @@ export function isGerund(position: Position): boolean {
         token.sense?.isListed === true && !token.meaning && token.sense.kind !== 'skill';
     if (isTag(before, 'be', 'pron') || (before.tag === 'verb' && inGroup(before, 'chains')))
         return true;
-    if (before.tag === 'adj' || isThing || modifiesLabel(position)) return false;
+    const isKit =
+        token.sense?.kind === 'skill' &&
+        token.meaning !== 'makes' &&
+        ['clothing', 'shoes', 'bag', 'accessory'].includes(next.sense?.kind ?? '');
+    if (before.tag === 'adj' || isThing || isKit || modifiesLabel(position)) return false;
     if (before.tag === 'noun') {
         const isDefinite = isTag(openerBefore(position), 'det', 'poss');
         if (before.sense?.cast) return isDefinite || !isTag(next, 'edge', 'mark');

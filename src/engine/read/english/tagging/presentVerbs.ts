@@ -102,7 +102,7 @@ function isPresentAfterNoun(position: Position): boolean {
         isWord(next, 'of', 'vs', 'i', 'we') ||
         isCue(token, 'tips', 'mistakes', 'reasons')
     )
-        return next.tag === 'poss';
+        return next.tag === 'poss' || (isWord(next, 'it', 'them') && objectFollows(position));
     if (objectFollows(position) || followsAdverb(position) || next.tag === 'particle') return true;
     if (inGroup(token, 'chains') && next.verb?.form === 'ing') return true;
     const opener = openerBefore(position);

@@ -51,12 +51,22 @@ function readsAsVerb(position: Position): boolean {
     return form !== undefined && isPresentVerb(position);
 }
 
+/** "Took the cake home", "the last train home". */
+function isHomeward({ before, clauseVerb }: Position): boolean {
+    return (
+        isWord(before, 'bus', 'train', 'flight', 'way', 'walk', 'drive', 'ride', 'journey') ||
+        ['take', 'bring', 'carry', 'drive', 'walk', 'follow', 'send'].includes(
+            clauseVerb?.verb?.base ?? '',
+        )
+    );
+}
+
 function tagOf(position: Position): Tag {
     const { token, before, next } = position;
     if (token.low === "'s") return tagOfApostropheS(position);
     if (token.isName || token.isInCompound) return 'noun';
     if (isCue(token, 'number') && !token.isPlural)
-        return token.low === 'one' && !looksNominal(next) ? 'noun' : 'num';
+        return token.low === 'one' && !looksNominal(next) && next.low !== 'very' ? 'noun' : 'num';
     if (token.low === 'her' && !looksNominal(next)) return 'pron';
     if (token.low === 'like' && !position.clauseVerb && canBeSubject(before)) return 'verb';
     if (token.low === 'like' && before.tag === 'modal') return 'verb';
@@ -75,7 +85,16 @@ function tagOf(position: Position): Tag {
         return 'det';
     if (token.low === 'home' && before.tag === 'verb' && !next.classes.startsWith('n'))
         return 'particle';
-    if (token.low === 'only' && isTag(before, 'det', 'poss')) return 'adj';
+    if (isWord(token, 'only', 'upstairs', 'downstairs') && isTag(before, 'det', 'poss'))
+        return 'adj';
+    if (token.low === 'run' && next.low === 'by' && before.tag === 'noun') return 'adj';
+    if (
+        token.low === 'home' &&
+        before.tag === 'noun' &&
+        !looksNominal(next) &&
+        isHomeward(position)
+    )
+        return 'particle';
     if (token.low === 'so' && /^[ar]/.test(next.classes)) return 'adv';
     if (isWord(token, 'this', 'these') && isTag(next, 'be', 'modal', 'edge', 'mark', 'prep'))
         return 'pron';
@@ -87,6 +106,13 @@ function tagOf(position: Position): Tag {
     )
         return 'noun';
     if (token.tag !== 'noun') return token.tag;
+    if (
+        !token.verb &&
+        token.low.endsWith('ed') &&
+        !position.clauseVerb &&
+        isWord(before, 'i', 'we', 'he', 'she', 'they')
+    )
+        return 'verb';
     return readsAsVerb(position) ? 'verb' : tagOfNonVerb(position);
 }
 

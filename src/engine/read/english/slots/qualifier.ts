@@ -1,0 +1,48 @@
+import type { Form } from '../../../brief';
+import type { Draft } from '../forms/draft';
+import type { Idea } from '../idea';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+    trim,
+    until,
+    type Phrase,
+} from '../words/token';
+import { durationAt } from './span';
+
+const QUALIFIED: Form[] = ['thing', 'service', 'review', 'howto', 'change'];
+
+/** What sets the subject apart, when neither `thing` nor `task` says it: "for curly hair". */
+export function findQualifier(
+    { main, isAsked }: Idea,
+    { form, thing, slots }: Draft,
+    task: Phrase,
+): Phrase | null {
+    const end = Math.max(main.indexOf(last(thing?.tokens ?? [])), main.indexOf(last(task))) + 1;
+    if (!QUALIFIED.includes(form) || end === 0 || isAsked || slots?.question) return null;
+    const words = trim(
+        until(main.slice(end), (token) => isTag(token, 'mark', 'sub') || token.low === 'but'),
+    );
+    const [opener, next] = [first(words), at(words, 1)];
+    if (words.length < 2 || hasTag(words, 'price') || hasCue(words, 'currency', 'change'))
+        return null;
+    if (isWord(opener, 'that', 'which'))
+        return next.isFinite && words.length > 2 ? words.slice(next.low === "'s" ? 2 : 1) : null;
+    if (words.some((token) => token.isFinite) && !hasWord(words, 'who', 'that')) return null;
+    if (opener.low === 'for')
+        return durationAt(words, 1) || isWord(next, 'free', 'sale', 'the') || slots?.claim
+            ? null
+            : words;
+    const isDescribed =
+        (opener.tag === 'adj' || isVerb(opener, 'past', 'done')) && next.tag === 'prep';
+    return isDescribed || opener.low === 'without' || (opener.low === 'with' && next.low === 'no')
+        ? words
+        : null;
+}

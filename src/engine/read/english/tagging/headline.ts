@@ -1,0 +1,78 @@
+import type { TemplateId } from '@/domain/options';
+
+import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    inGroup,
+    isCue,
+    isTag,
+    isWord,
+    until,
+    type Phrase,
+} from '../words/token';
+
+/** In a story, "clown books wrong party" is something that happens, not a pile of nouns. */
+function withHeadlineVerb(tokens: Phrase): Phrase {
+    const headline = until(tokens, (token) => isTag(token, 'mark', 'wh', 'sub', 'to', 'conj'));
+    if (
+        hasTag(headline, 'verb', 'be', 'modal') ||
+        hasWord(headline, 'vs') ||
+        first(headline).tag === 'num'
+    )
+        return tokens;
+    const verb = headline.find((token, index) => {
+        const [subject, next] = [nounPhraseAt(headline.slice(0, index)), at(tokens, index + 1)];
+        if (subject?.end !== index || token.isName || token.isInCompound) return false;
+        return (
+            token.verb?.form === (subject.head.isPlural ? 'base' : 's') &&
+            (subject.kind === 'person' ||
+                (!token.sense?.isListed &&
+                    (isAnimate(subject) ||
+                        subject.determiner.length > 0 ||
+                        isTag(next, 'prep', 'adv')))) &&
+            !isCue(token, 'tips', 'mistakes', 'types') &&
+            !isTag(next, 'edge', 'mark', 'wh', 'conj') &&
+            next.low !== 'of'
+        );
+    });
+    return tokens.map((token) =>
+        token === verb ? { ...token, tag: 'verb', isFinite: true } : token,
+    );
+}
+
+/** In a tutorial "label freezer bags" is a command, and in a sketch "jogging" is something done. */
+function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
+    const opener = first(tokens);
+    const object = nounPhraseAt(tokens, 1);
+    const acts =
+        form === 'ing'
+            ? !isTag(at(tokens, 1), 'noun', 'conj') &&
+              !isWord(at(tokens, 1), 'vs', 'of') &&
+              !isCue(opener, 'celebration', 'time') &&
+              !tokens.some((token) => token.isFinite)
+            : inGroup(opener, 'instructs') &&
+              object !== null &&
+              (object.head.isPlural || isCue(object.head, 'mass')) &&
+              !hasCue(object.core, 'tips', 'mistakes', 'howto', 'picks') &&
+              (!opener.sense?.isListed || opener.sense.kind === 'abstract');
+    if (
+        opener.tag !== 'noun' ||
+        opener.verb?.form !== form ||
+        opener.isInCompound ||
+        opener.isName ||
+        !acts
+    )
+        return tokens;
+    return [{ ...opener, tag: 'verb', isFinite: form === 'base' }, ...tokens.slice(1)];
+}
+
+/** Settles words that could be nouns or verbs by what the template expects. */
+export function retagFor(template: TemplateId | null, tokens: Phrase): Phrase {
+    if (template === 'tutorial') return withOpeningVerb(withOpeningVerb(tokens, 'ing'), 'base');
+    if (template === 'comedy') return withHeadlineVerb(withOpeningVerb(tokens, 'ing'));
+    return template === 'twist-drama' ? withHeadlineVerb(tokens) : tokens;
+}

@@ -1,0 +1,82 @@
+import { HANDHELD_KINDS, type Form } from '../../../brief';
+import type { Draft } from '../forms/draft';
+import { readRoutine } from '../forms/routine';
+import type { Idea } from '../idea';
+import { OFFER_FORMS } from '../leftovers';
+import { isOccupation, roleSlots } from '../slots/role';
+import { isSpeakers } from '../syntax/clause';
+import { isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
+import { first, hasTag, inGroup, isVerb, say } from '../words/token';
+
+const OPEN: Form[] = [
+    'thing',
+    'service',
+    'statement',
+    'event',
+    'situation',
+    'review',
+    'routine',
+    'plot',
+    'unknown',
+];
+
+/** "Night porter, 9 floors", "I'm a night porter": the job is the whole subject. */
+function fromJob({ main, clause, lex }: Idea): Draft | null {
+    const isIntroduced = clause !== null && isSpeakers(clause) && clause.finite.tag === 'be';
+    const words = isIntroduced ? clause.predicate.slice(1) : main;
+    const job = clause && !isIntroduced ? null : nounPhraseAt(words);
+    const isTrade =
+        job?.kind === 'person' ||
+        (!job?.head.sense?.isListed && /...(?:er|or|ist|ian)$|^tech$/.test(job?.head.low ?? ''));
+    if (
+        !job ||
+        !isTrade ||
+        !isSubstantial(job) ||
+        !isOccupation(job) ||
+        job.head.isPlural ||
+        hasTag(job.determiner, 'poss')
+    )
+        return null;
+    const slots = roleSlots(job);
+    const day = [...lex('a day as'), ...lex(slots['role.a'] ?? '').slice(0, 1), ...job.core];
+    return {
+        form: 'routine',
+        premise: isIntroduced ? main : [...day, ...words.slice(job.end)],
+        slots: { ...slots, topic: say(day) },
+        topic: job.core,
+        traits: ['me'],
+        cast: null,
+        listing: 'points',
+    };
+}
+
+export function asDay(idea: Idea, draft: Draft): Draft | null {
+    if (
+        !OPEN.includes(draft.form) ||
+        (hasTag(idea.opening, 'price') &&
+            idea.hint !== 'routine' &&
+            OFFER_FORMS.includes(draft.form))
+    )
+        return null;
+    const job = fromJob(idea);
+    if (job || draft.form === 'routine') return job;
+    const { main, clause } = idea;
+    const day: Draft = {
+        form: 'routine',
+        slots: { topic: 'my day' },
+        traits: ['me'],
+        listing: 'points',
+    };
+    if (clause) {
+        const isWayOfLife =
+            isSpeakers(clause) &&
+            isVerb(clause.finite, 'base') &&
+            !inGroup(clause.finite, 'states');
+        return isWayOfLife ? { ...day, slots: { ...day.slots, claim: say(main) } } : null;
+    }
+    if (isVerb(first(main), 'ing')) return readRoutine({ ...idea, hint: 'routine' });
+    const isOccasion =
+        nounPhraseAt(main) !== null &&
+        !(draft.thing && isOneOf(draft.thing, HANDHELD_KINDS) && idea.rest.length < 2);
+    return isOccasion ? day : null;
+}

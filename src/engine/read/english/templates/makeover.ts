@@ -1,0 +1,199 @@
+import { FIXED_KINDS, HANDHELD_KINDS, type Form } from '../../../brief';
+import { kindOfFact, standingAlone } from '../facts';
+import { readChange } from '../forms/change';
+import type { Draft } from '../forms/draft';
+import type { Idea } from '../idea';
+import { happeningsOf } from '../leftovers';
+import { clauseSlots } from '../slots/clauses';
+import { inflect } from '../slots/task';
+import { articleFor, headOf, lacksArticle, withArticle } from '../slots/thing';
+import { actionOf, readClause } from '../syntax/clause';
+import {
+    isAnimate,
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    isNegative,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+    say,
+    skip,
+    until,
+    type Phrase,
+} from '../words/token';
+
+const OPEN: Form[] = [
+    'thing',
+    'service',
+    'statement',
+    'event',
+    'plot',
+    'review',
+    'change',
+    'routine',
+    'unknown',
+];
+
+/** What changes: a named object or skill, or else the speaker's hair or progress. */
+function changedIn(phrase: Phrase, { opening, lex }: Idea): NounPhrase | null {
+    const nouns = nounPhrasesIn(phrase).filter(isSubstantial);
+    const body = nouns.find((noun) => isOneOf(noun, FIXED_KINDS, ['pet']));
+    if (!body && hasCue(opening, 'hairdo')) return nounPhraseAt(lex('my hair'));
+    // "Attic junk heap" is the attic.
+    const room = phrase
+        .filter((token) => token.sense?.kind === 'room' && !token.isInCompound)
+        .slice(0, 1);
+    return (
+        nouns.find((noun) => noun.head.sense?.isListed && !isOneOf(noun, ['person'])) ??
+        nounPhraseAt(room) ??
+        nouns.find((noun) => !isAnimate(noun) && noun.head.classes.startsWith('n')) ??
+        nounPhraseAt(lex('my progress'))
+    );
+}
+
+/** A side of "A to B" as it is said in a sentence. */
+function sideOf(words: Phrase, { lex }: Idea): Phrase {
+    const noun = nounPhraseAt(words);
+    const isCountable =
+        noun?.end === words.length && noun.head.sense?.isListed && lacksArticle(noun);
+    return isCountable ? [...lex(articleFor(first(words).text)), ...words] : words;
+}
+
+/** "Box room to studio", "my lawn: from mud to meadow". */
+function fromPair(idea: Idea, words: Phrase): Draft | null {
+    const from = words.findIndex((token) => token.low === 'from');
+    const joint = words.findIndex(
+        (token, index) => index > from + 1 && isWord(token, 'to', 'into', 'turned', 'becomes'),
+    );
+    if (joint < 0) return null;
+    const before = words.slice(
+        from + 1,
+        isWord(at(words, joint - 1), 'down', 'up') ? joint - 1 : joint,
+    );
+    const after = until(
+        skip(words.slice(joint + 1), (token) => token.low === 'into'),
+        (token, index) =>
+            index > 0 && isTag(token, 'prep', 'sub', 'mark') && !isWord(token, 'of', 'as'),
+    );
+    const isSentence =
+        from < 0 &&
+        (hasTag(before, 'pron', 'be', 'wh') ||
+            isVerb(first(before), 'ing') ||
+            readClause(before) !== null);
+    const isPurpose =
+        first(after).tag === 'verb' &&
+        hasTag(after, 'det', 'poss', 'pron') &&
+        !isVerb(first(after), 'ing');
+    if (after.length === 0 || isSentence || isPurpose) return null;
+    const goal = sideOf(after, idea);
+    return {
+        form: 'change',
+        thing: changedIn(words === idea.main ? words.slice(0, joint) : idea.main, idea),
+        slots: {
+            goal: say(goal),
+            ...clauseSlots('a', sideOf(before, idea)),
+            ...clauseSlots('b', goal),
+        },
+        rest: idea.rest.filter(({ tokens }) => tokens !== words),
+        listing: 'steps',
+    };
+}
+
+/** "I couldn't swim a length. Now I swim a mile": the outcome is the goal. */
+function fromOutcome(idea: Idea, draft: Draft): Draft | null {
+    const { main, clause, rest, lex } = idea;
+    const wasUnable = clause !== null && isWord(clause.finite, "couldn't", 'could', 'used');
+    const outcome =
+        rest.find(({ tokens }) => hasWord(tokens, 'now', 'today', 'finally')) ??
+        (wasUnable ? rest.at(-1) : undefined);
+    if (!outcome) return null;
+    const words = standingAlone(outcome.tokens).filter(
+        (token) => !isWord(token, 'now', 'today', 'just', 'finally'),
+    );
+    const result = readClause(words);
+    const room = nounPhrasesIn(main).find((noun) => noun.kind === 'room');
+    const isOthers =
+        isTag(first(words), 'det', 'poss') && (result !== null || last(words).verb?.form === 's');
+    const predicate = result?.predicate ?? words;
+    const action = actionOf(predicate);
+    const state = skip(predicate, (token) => token.tag === 'be' || token.verb?.base === 'have');
+    const isDone =
+        action.length > 0 && first(action).verb?.base !== 'have' && first(predicate).tag !== 'be';
+    const place = room ? `${withArticle(say(headOf(room)))} where` : 'the point where';
+    const goal = isOthers ? [...lex(place), ...words] : isDone ? inflect(action, 'ing') : state;
+    if (
+        goal.length === 0 ||
+        isTag(first(goal), 'modal', 'pron', 'prep') ||
+        predicate.some(isNegative)
+    )
+        return null;
+    const skill = nounPhraseAt(
+        lex(`my ${main.findLast((token) => token.tag === 'verb')?.verb?.ing ?? ''}`),
+    );
+    const ability =
+        skill?.kind === 'skill'
+            ? skill
+            : changedIn(
+                  clause?.finite.low === 'used' && hasWord(main, 'my', 'our')
+                      ? main
+                      : (clause?.subject ?? []),
+                  idea,
+              );
+    return {
+        ...(draft.form === 'change'
+            ? draft
+            : { thing: wasUnable ? ability : changedIn(main, idea) }),
+        form: 'change',
+        slots: {
+            goal: say(goal),
+            claim: clause ? say(main) : undefined,
+            ...clauseSlots(
+                'turn',
+                happeningsOf([outcome], idea).map(standingAlone).find(readClause) ?? [],
+            ),
+        },
+        rest: rest.filter((part) => part !== outcome),
+    };
+}
+
+export function asMakeover(idea: Idea, draft: Draft): Draft | null {
+    if (!OPEN.includes(draft.form) || (draft.slots?.goal && draft.task) || idea.twist.length > 0)
+        return null;
+    const pairs = idea.rest
+        .map(({ tokens }) => tokens)
+        .filter((tokens) => kindOfFact(tokens, true) === 'detail' && !hasTag(tokens, 'verb'));
+    const told = [idea.main, ...pairs].map((words) => fromPair(idea, words)).find(Boolean);
+    if (told)
+        return draft.form === 'change' && draft.task
+            ? { ...draft, slots: { ...draft.slots, ...told.slots }, rest: told.rest }
+            : told;
+    const reread = draft.form === 'change' ? null : readChange({ ...idea, hint: 'change' });
+    const canChange =
+        reread?.thing &&
+        isOneOf(
+            reread.thing,
+            FIXED_KINDS,
+            ['pet', 'plant', 'shoes', 'skill'],
+            reread.task ? HANDHELD_KINDS : [],
+        );
+    const isWork =
+        first(draft.task ?? []).tag === 'verb' &&
+        draft.thing &&
+        isOneOf(draft.thing, FIXED_KINDS) &&
+        !draft.traits?.includes('advice');
+    return (
+        fromOutcome(idea, draft) ??
+        (canChange ? reread : isWork ? { ...draft, form: 'change', listing: 'steps' } : null)
+    );
+}

@@ -1,0 +1,139 @@
+import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
+import type { Draft } from '../forms/draft';
+import { offerOf } from '../forms/thing';
+import type { Idea } from '../idea';
+import {
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
+import { at, first, hasCue, hasWord, isCue, isWord, say } from '../words/token';
+
+const OPEN: Form[] = [
+    'thing',
+    'statement',
+    'event',
+    'plot',
+    'question',
+    'routine',
+    'situation',
+    'unknown',
+];
+const WARES: ObjectKind[] = [
+    ...HANDHELD_KINDS,
+    'appliance',
+    'furniture',
+    'vehicle',
+    'software',
+    'service',
+    'class',
+];
+
+/** The noun of one of these kinds that the idea points at, or else the first thought's first. */
+function findOffered(
+    { main, opening }: Idea,
+    kinds: readonly ObjectKind[],
+): NounPhrase | undefined {
+    const nouns = nounPhrasesIn(opening).filter(
+        (noun) => isSubstantial(noun) && isOneOf(noun, kinds),
+    );
+    return (
+        nouns.find(
+            (noun) =>
+                hasWord(noun.determiner, 'this', 'these', 'our') ||
+                at(opening, noun.start - 1).verb?.base === 'sell',
+        ) ??
+        nouns.find(
+            (noun) =>
+                main.includes(noun.head) &&
+                (noun.head.sense?.isListed || isCue(noun.head, 'container')),
+        )
+    );
+}
+
+/** The same words, as being about the thing that they sell or review. */
+function about(idea: Idea, draft: Draft, offer: Draft): Draft {
+    const { claim, question } = draft.slots ?? {};
+    return {
+        ...offer,
+        slots: { claim, question },
+        clause: idea.clause,
+        isAsked: draft.isAsked,
+        traits: draft.traits?.filter((trait) => trait !== 'advice'),
+    };
+}
+
+/** "Sore back? Cork rollers", "a gift for dads: a key finder": a need, then what meets it. */
+function afterNeed(idea: Idea, draft: Draft): Draft | null {
+    const { main, rest, isAsked } = idea;
+    const isNeed =
+        isAsked ||
+        !draft.thing ||
+        !isOneOf(draft.thing, WARES, VENUE_KINDS, ['unknown']) ||
+        (isCue(draft.thing.head, 'generic') && draft.thing.kind === 'goods');
+    const answer = rest[0]?.tokens ?? [];
+    const product = nounPhraseAt(answer, isWord(first(answer), 'try', 'meet') ? 1 : 0);
+    if (
+        !isNeed ||
+        !product ||
+        !isSubstantial(product) ||
+        !isOneOf(product, WARES) ||
+        rest[0]?.opener.low === ','
+    )
+        return null;
+    return {
+        ...offerOf(product, idea),
+        premise: answer,
+        rest: rest.slice(1),
+        details: isAsked ? [] : [main],
+        isAsked: false,
+        slots: { question: isAsked ? say(main) : undefined },
+    };
+}
+
+export function asProduct(idea: Idea, draft: Draft): Draft | null {
+    const answer = OPEN.includes(draft.form) ? afterNeed(idea, draft) : null;
+    if (answer) return answer;
+    const isSettled =
+        draft.form === 'thing' && draft.thing && isOneOf(draft.thing, WARES, ['unknown']);
+    const product = OPEN.includes(draft.form) && !isSettled ? findOffered(idea, WARES) : undefined;
+    if (!product || (draft.form === 'thing' && product.determiner.length === 0)) return null;
+    return about(idea, draft, offerOf(product, idea));
+}
+
+/** A name alone, or a trade, stands for its premises: "Rosa's", "my florist". */
+function asBusiness({ main, opening }: Idea): NounPhrase | null {
+    const lead = nounPhraseAt(main);
+    if (!lead) return null;
+    if (isWord(lead.head, 'barber', 'hairdresser', 'stylist')) return { ...lead, kind: 'salon' };
+    if (isWord(lead.head, 'butcher', 'florist', 'tailor', 'cobbler', 'optician'))
+        return { ...lead, kind: 'shop' };
+    if (!lead.head.isName || lead.kind !== 'unknown') return null;
+    const sort = nounPhrasesIn(opening).find((noun) =>
+        isOneOf(noun, VENUE_KINDS, ['dish', 'drink', 'bread', 'cake']),
+    );
+    const kind = !sort
+        ? 'shop'
+        : isOneOf(sort, VENUE_KINDS)
+          ? sort.kind
+          : sort.kind === 'dish'
+            ? 'eatery'
+            : 'cafe';
+    return { ...lead, kind };
+}
+
+export function asVisit(idea: Idea, draft: Draft): Draft | null {
+    const isOwn =
+        draft.traits?.includes('owner') ||
+        isWord(first(idea.main), 'our') ||
+        idea.fields.facts.some(({ kind }) => kind === 'terms');
+    if (!OPEN.includes(draft.form) || isOwn) return null;
+    const named =
+        draft.form === 'thing' && draft.thing && isOneOf(draft.thing, WARES) ? draft.thing : null;
+    if (named && hasCue(idea.opening, 'terms', 'new')) return null;
+    const thing =
+        named ?? asBusiness(idea) ?? findOffered(idea, VENUE_KINDS) ?? findOffered(idea, WARES);
+    return thing ? about(idea, draft, { form: 'review', thing, cast: null }) : null;
+}

@@ -1,0 +1,51 @@
+import type { Draft } from '../forms/draft';
+import { readHowTo } from '../forms/howto';
+import { isOnSale } from '../forms/thing';
+import type { Idea } from '../idea';
+import { findTool } from '../slots/setting';
+import { articleFor, lacksArticle } from '../slots/thing';
+import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
+import { first, hasCue, hasWord, isCue, isWord } from '../words/token';
+
+/** What one is taught to do with a thing. Null when that could be anything. */
+function verbFor(noun: NounPhrase): string | null {
+    if (isCue(noun.head, 'played')) return 'play';
+    if (['photo', 'picture', 'pic', 'selfie', 'headshot', 'note'].includes(noun.head.singular))
+        return 'take';
+    if (noun.core.length > 1 && isWord(first(noun.core), 'watercolor', 'watercolour', 'gouache'))
+        return 'paint';
+    if (noun.head.singular === 'knot') return 'tie';
+    if (isCue(noun.head, 'look', 'hairdo') || noun.kind === 'skill') return 'do';
+    if (isOneOf(noun, ['bread', 'cake', 'dish', 'snack', 'drink']) || hasCue(noun.core, 'crafted'))
+        return 'make';
+    if (noun.kind === 'produce') return noun.core.length > 1 ? 'make' : 'prepare';
+    if (noun.kind === 'plant') return 'look after';
+    return isOneOf(noun, ['software', 'gadget', 'appliance', 'tool', 'cosmetic', 'kitchenware'])
+        ? 'use'
+        : null;
+}
+
+/** A bare activity or noun phrase is something to teach. */
+export function asTutorial(idea: Idea, draft: Draft): Draft | null {
+    const { main, clause, lex } = idea;
+    const isOpen = ['thing', 'service', 'statement', 'change', 'review', 'unknown'].includes(
+        draft.form,
+    );
+    if (!isOpen || clause || draft.traits?.includes('against')) return null;
+    if (first(main).tag === 'verb') return readHowTo({ ...idea, hint: 'howto' });
+    const noun = nounPhraseAt(main);
+    const verb =
+        noun && !(isOnSale(idea) && hasCue(idea.opening, 'terms')) && !hasWord(main, 'our')
+            ? verbFor(noun)
+            : null;
+    if (!noun || !verb) return null;
+    const article = lacksArticle(noun) ? lex(articleFor(first(main).text)) : [];
+    const task = [...lex(`how to ${verb}`).slice(2), ...article, ...noun.tokens];
+    return {
+        form: 'howto',
+        task,
+        thing: noun,
+        slots: { tool: findTool([...task, ...main.slice(noun.end)], idea.rest) },
+        listing: 'steps',
+    };
+}
