@@ -87,6 +87,7 @@ function featureLead(words: Phrase, thing: NounPhrase, isPlural: boolean): strin
         noun.core.length > 2;
     if (!isPart && !isRating) {
         if (isCounted && !isAnimate(noun)) return 'you get';
+        if (isVenue && words.length === 1 && isBare) return "let's talk";
         return isVenue &&
             noun.core.length > 1 &&
             isOneOf(noun, ['dish', 'bread', 'cake', 'drink']) &&

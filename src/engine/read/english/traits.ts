@@ -85,8 +85,14 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
     const { main, opening, twist } = idea;
     const { clause, thing, form } = draft;
     const whole = form === 'plot' ? opening : [...opening, ...twist];
+    // A story's characters may love or hate things without its teller taking a side.
+    const isStory = form === 'plot' || form === 'situation';
     const isAgainst =
-        form !== 'list' && !draft.isAsked && form !== 'howto' && affirms(opening, 'against');
+        !isStory &&
+        form !== 'list' &&
+        !draft.isAsked &&
+        form !== 'howto' &&
+        affirms(opening, 'against');
     return traitsThatHold({
         owner: isOwner(idea, draft, facts),
         me: clause ? isSpeakers(clause) : hasWord(main, 'i'),
@@ -109,6 +115,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
         against: isAgainst,
         praise:
             !isAgainst &&
+            !isStory &&
             !draft.traits?.includes('against') &&
             !draft.isAsked &&
             affirms(

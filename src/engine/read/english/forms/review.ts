@@ -50,7 +50,12 @@ function questioned({ main }: Idea): NounPhrase | null {
 
 function labelled({ main, clause, hint, rest }: Idea): NounPhrase | null {
     const label = findCue(main, 'review');
-    if (clause || isTag(first(main), 'wh', 'verb')) return null;
+    if (
+        clause ||
+        isTag(first(main), 'wh', 'verb') ||
+        (label && at(main, label.start).nounLength > 1)
+    )
+        return null;
     if (label)
         return at(main, label.start).low === 'haul'
             ? nounPhraseAt(main.slice(0, label.end))

@@ -59,7 +59,7 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
     if (
         imitated?.actor &&
         isAnimate(imitated.actor) &&
-        at(main, 1).low === 'my' &&
+        (at(main, 1).low === 'my' || template === 'comedy') &&
         !isPast(imitated)
     )
         return main.slice(1);
@@ -71,7 +71,8 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
         actor &&
         (isAnimate(actor) ||
             at(main, actor.end).low === 'trying' ||
-            (isSketch && isDoing(main.slice(actor.end))) ||
+            ((isSketch || at(main, actor.end + 1).low === 'me') &&
+                isDoing(main.slice(actor.end))) ||
             isWord(actor.head, 'brain', 'chat'))
     ) {
         const after = main.slice(actor.end);
@@ -100,6 +101,9 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
         if (isWord(first(after), 'who') && !isWord(first(main), 'a', 'an'))
             return [...actor.tokens, ...after.slice(1)];
     }
+    // "My plants after one day without me".
+    if (isSketch && actor && isWord(at(main, actor.end), 'after', 'before', 'when', 'during'))
+        return [...lex('this is'), ...main];
     if (hint !== 'situation') return null;
     if (clause) return main;
     return isDoing(main)

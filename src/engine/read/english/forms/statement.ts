@@ -75,8 +75,11 @@ function topicOfClause({ subject, actor, predicate }: Clause): string | undefine
     const about = predicate.findIndex((token) => token.low === 'about');
     if (about > 0 && at(predicate, about + 1).tag !== 'to')
         return say(asTopic(predicate.slice(about + 1)) ?? []);
+    const judged = skip(predicate, (token) => token.tag !== 'to').slice(1);
     if (first(subject).low === 'it')
-        return activityOf(skip(predicate, (token) => token.tag !== 'to').slice(1));
+        return first(judged).low === 'be' && asTopic(judged)
+            ? `being ${say(judged.slice(1))}`
+            : activityOf(judged);
     if (!isWord(first(subject), 'i', 'we', 'you')) return undefined;
     const isState =
         first(predicate).tag === 'be' &&
@@ -171,7 +174,7 @@ function fromActivity({ main, lex }: Idea): Draft | null {
         form: 'statement',
         task: first(action).low === 'trying' ? innerAction(action) : action,
         meaning: first(action).meaning === 'struggles' ? 'struggles' : undefined,
-        thing: isJourney ? null : findThing(action),
+        thing: isJourney ? null : findThing(until(action, (token) => token.low === 'that')),
         traits: ['me'],
         listing: 'points',
     };

@@ -1,8 +1,9 @@
+import { HANDHELD_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
 import { articleFor, findThing } from '../slots/thing';
 import { actionOf, innerAction, isPast, isSpeakers, type Clause } from '../syntax/clause';
-import { isAnimate } from '../syntax/nounPhrase';
+import { isAnimate, isOneOf, isSubstantial, nounPhrasesIn } from '../syntax/nounPhrase';
 import { at, first, hasWord, inGroup, isCue, isWord, say, type Phrase } from '../words/token';
 import type { Draft } from './draft';
 
@@ -66,12 +67,20 @@ export function readPlot({ main, clause, hint, twist, lex }: Idea): Draft | null
         !actor.head.isName &&
         !isCue(actor.head, 'kin');
     const told = isHeadline ? [...lex(articleFor(first(main).text)), ...main] : main;
+    // A story is about its people and what they handle, not an abstraction in passing.
+    const thing = findThing(main);
+    const tangible =
+        thing && thing.kind !== 'abstract'
+            ? thing
+            : nounPhrasesIn(main).find(
+                  (noun) => isSubstantial(noun) && isOneOf(noun, HANDHELD_KINDS),
+              );
     return {
         form: 'plot',
         premise: told,
         slots: { claim: say(told), ...clauseSlots('setup', told) },
         clause,
-        thing: findThing(main),
+        thing: tangible ?? (actor && isAnimate(actor) ? null : thing),
         listing: 'story',
     };
 }

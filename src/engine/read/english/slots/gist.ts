@@ -136,7 +136,8 @@ function withoutModifiers(words: Phrase): Phrase {
                     'generic',
                 ) &&
                 !hasWord(noun.core, 'wrong', 'fake', 'own', 'other') &&
-                !hasTag(noun.core, 'num', 'price'),
+                !hasTag(noun.core, 'num', 'price', 'adv') &&
+                !noun.core.some((token) => token.sense?.cast),
         )
         .flatMap((noun) => noun.core.filter((token) => !headOf(noun).includes(token)));
     return words

@@ -42,7 +42,6 @@ export function findQualifier(
             : words;
     const isDescribed =
         (opener.tag === 'adj' || isVerb(opener, 'past', 'done')) && next.tag === 'prep';
-    return isDescribed || opener.low === 'without' || (opener.low === 'with' && next.low === 'no')
-        ? words
-        : null;
+    if (opener.low === 'with' && next.low === 'no') return task.length > 0 ? words : words.slice(1);
+    return isDescribed || opener.low === 'without' ? words : null;
 }

@@ -49,6 +49,8 @@ function lacksComma(tokens: Phrase, index: number): boolean {
         at(tokens, index - 2).cues.routine === 2;
     if (index < 2 || !endsThought) return false;
     if (token.cues.afterthought) return true;
+    if (token.low === 'only' && next.tag === 'num')
+        return !hasTag(tokens.slice(0, index), 'verb', 'be');
     // "Corner cafe lovely staff weak coffee".
     if (token.tag === 'adj' && next.tag === 'noun')
         return (

@@ -6,7 +6,7 @@ import { OFFER_FORMS } from '../leftovers';
 import { isOccupation, roleSlots } from '../slots/role';
 import { isSpeakers } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
-import { first, hasTag, inGroup, isVerb, say } from '../words/token';
+import { first, hasTag, inGroup, isCue, isVerb, say } from '../words/token';
 
 const OPEN: Form[] = [
     'thing',
@@ -74,9 +74,12 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
             !inGroup(clause.finite, 'states');
         return isWayOfLife ? { ...day, slots: { ...day.slots, claim: say(main) } } : null;
     }
-    if (isVerb(first(main), 'ing')) return readRoutine({ ...idea, hint: 'routine' });
+    const lead = nounPhraseAt(main);
+    const isNamed =
+        lead !== null && (isOneOf(lead, ['abstract', 'outing']) || isCue(lead.head, 'time'));
+    if (isVerb(first(main), 'ing') || isNamed) return readRoutine({ ...idea, hint: 'routine' });
     const isOccasion =
-        nounPhraseAt(main) !== null &&
+        lead !== null &&
         !(draft.thing && isOneOf(draft.thing, HANDHELD_KINDS) && idea.rest.length < 2);
     return isOccasion ? day : null;
 }

@@ -48,7 +48,7 @@ function findOffered(
         nouns.find(
             (noun) =>
                 main.includes(noun.head) &&
-                (noun.head.sense?.isListed || isCue(noun.head, 'container')),
+                (noun.head.sense?.isListed || isCue(noun.head, 'container', 'venueHead')),
         )
     );
 }
