@@ -8,6 +8,21 @@ const read = createEnglishReader(lexicon, []);
 const SETTLED = [
     [
         'twist-drama',
+        'a busker plays outside the bank, one morning he is gone',
+        { slots: { twist: 'one morning he is gone' }, facts: [] },
+    ],
+    [
+        'before-after',
+        'Before: bare wall. After: gallery',
+        { form: 'change', slots: { goal: 'a gallery' } },
+    ],
+    [
+        'comedy',
+        'goat eats my map, demands dessert',
+        { slots: { turn: 'the goat demands dessert' } },
+    ],
+    [
+        'twist-drama',
         'my kettle boils at midnight. I unplugged it in May',
         { form: 'plot', slots: { twist: 'I unplugged it in May' } },
     ],

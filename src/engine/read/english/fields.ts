@@ -38,6 +38,7 @@ export function createFieldReader(fields: Lexicon['labels']['fields']): (text: s
             text: [
                 ...subject,
                 ...valuesOf('detail'),
+                ...valuesOf('maker').map((maker) => `from ${maker}`),
                 ...(audience ? [`for ${audience}`] : []),
                 ...unlabelled,
             ].join('. '),

@@ -91,8 +91,12 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     // "Slept in a yurt" is told, and "made in a yurt" describes.
     if (isVerb(verb, 'past') && inGroup(verb, 'visits')) verb.isFinite = true;
     const isDiary =
-        (isVerb(verb, 'past') && verb.isFinite) ||
-        (verb.low === 'was' && isVerb(at(words, 1), 'ing')) ||
+        (isVerb(verb, 'past') &&
+            verb.isFinite &&
+            !(at(words, 1).tag === 'conj' && at(words, 2).tag === 'adj')) ||
+        (verb.low === 'was' &&
+            (isTag(at(words, 1), 'verb', 'adv') ||
+                (at(words, 1).tag === 'adj' && isTag(at(words, 2), 'prep', 'to')))) ||
         (isWord(verb, "couldn't", 'could') && isTag(at(words, 1), 'verb', 'adv')) ||
         (verb.low === 'used' && at(words, 1).tag === 'to');
     return isDiary ? [...lex('I'), ...tokens] : tokens;

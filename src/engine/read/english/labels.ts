@@ -99,6 +99,13 @@ function withoutSpeakers(text: string): string {
     return one && other ? `me ${doing(one)} vs me${when} ${doing(other)}` : text;
 }
 
+/** "Expectation: … Reality: …" is a comparison, and "Before: … After: …" a change. */
+function withoutSideLabels(text: string): string {
+    return text
+        .replace(/^expectations?: ?([^:]{1,200}?)[.,;]? (?:vs )?reality: ?/i, '$1 vs ')
+        .replace(/^before: ?([^:]{1,200}?)[.,;]? after: ?/i, '$1 → ');
+}
+
 /** Sets aside what frames an idea: labels, a request for a video, and chatter. */
 export function createLabelStripper(labels: Lexicon['labels']): (text: string) => Unlabelled {
     const hints = new Map(entriesOf(labels.hints));
@@ -144,7 +151,7 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
     return (idea) => {
         let text = EXPANSIONS.reduce(
             (current, [pattern, words]) => current.replace(pattern, () => inCaseOf(idea, words)),
-            idea,
+            withoutSideLabels(idea),
         );
         // One arrow leads from a before to an after. Several are steps.
         const sides = text.split(ARROW);

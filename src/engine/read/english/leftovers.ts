@@ -6,10 +6,11 @@ import type { Idea } from './idea';
 import { asSentence } from './sentences';
 import { findQualifier } from './slots/qualifier';
 import { shortAction } from './slots/task';
-import { isCommand, isPast, readClause } from './syntax/clause';
+import { isCommand, isPast, isSpeakers, readClause } from './syntax/clause';
 import { isOneOf, nounPhraseAt } from './syntax/nounPhrase';
 import { joinParts, type Part } from './syntax/parts';
 import { sayToCreator } from './syntax/secondPerson';
+import { definite } from './twist';
 import {
     at,
     first,
@@ -76,7 +77,11 @@ function entriesOf(parts: Part[], count: number | undefined): Phrase[] {
 export function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
     const head = clause?.actor?.head;
     const pronoun = head && (isCue(head, 'male') ? 'he' : isCue(head, 'female') ? 'she' : null);
-    const subject = pronoun && !head.isPlural ? lex(pronoun) : (clause?.subject ?? []);
+    const named =
+        clause?.actor && !clause.actor.head.isPlural && !isSpeakers(clause)
+            ? definite(clause.actor, lex)
+            : (clause?.subject ?? []);
+    const subject = pronoun && !head.isPlural ? lex(pronoun) : named;
     const happenings: Part[] = [];
     for (const part of parts) {
         const words = standingAlone(part.tokens);

@@ -12,7 +12,7 @@ export type Hint =
     'situation' | 'plot' | 'event' | 'advice' | 'howto' | 'review' | 'routine' | 'change' | 'none';
 
 /** What the value of a brief's label is. A note is for the writer, and is never spoken. */
-export type FieldRole = FactKind | 'subject' | 'audience' | 'note';
+export type FieldRole = FactKind | 'subject' | 'maker' | 'audience' | 'note';
 
 export type VerbGroup =
     | 'instructs'
@@ -107,6 +107,7 @@ export type Cue =
     | 'thanks'
     | 'wording'
     | 'aside'
+    | 'written'
     | 'opinion';
 
 export interface Lexicon {

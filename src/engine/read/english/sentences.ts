@@ -128,8 +128,14 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
     if (!thing || ![...OFFER_FORMS, 'change', 'howto'].includes(form) || isAnimate(thing))
         return null;
     const isPlural = (thing.head.isPlural || thing.head.low === 'pair') && !thing.head.isName;
+    if (/^\d+(?:g|mg|kg|oz|ml|cm|l|lb)$/.test(opener.low) && OFFER_FORMS.includes(form))
+        return words.length > 1 ? 'you get' : isPlural ? "they're" : "it's";
     const isPredicate =
-        isVerb(opener, 's') || isWord(opener, "doesn't", "hasn't", "isn't", 'is', 'was');
+        isVerb(opener, 's') ||
+        (opener.verb?.form === 's' &&
+            !opener.sense?.isListed &&
+            isWord(at(words, 1), 'flat', 'fast', 'easily', 'quickly', 'small', 'like', 'well')) ||
+        isWord(opener, "doesn't", "hasn't", "isn't", 'is', 'was');
     if (isPredicate) return isPlural ? null : 'it';
     if (isWord(opener, "won't") || (isCue(opener, 'mishap') && at(words, 1).tag === 'prep'))
         return isPlural ? 'they' : 'it';
@@ -140,6 +146,7 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
         return 'I';
     if (
         isDescription(words) ||
+        (opener.low === 'from' && at(words, 1).isName) ||
         (opener.low === 'for' && !durationAt(words, 1)) ||
         /^all over /.test(say(words))
     )

@@ -23,7 +23,7 @@ export interface Told {
     twist: Phrase;
 }
 
-function definite({ determiner, core, head }: NounPhrase, lex: Lex): Phrase {
+export function definite({ determiner, core, head }: NounPhrase, lex: Lex): Phrase {
     const needsThe =
         isWord(first(determiner), 'a', 'an') || (determiner.length === 0 && !head.isName);
     return [...(needsThe ? lex('the') : determiner), ...core];
@@ -153,7 +153,11 @@ function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
             words.slice(index + 1),
             (token) => token.tag === 'conj' || isWord(token, 'until', 'except'),
         );
-        if (!opening.some((token) => isTag(token, 'verb', 'be')) || isWord(first(reveal), 'you'))
+        if (
+            !opening.some((token) => isTag(token, 'verb', 'be')) ||
+            isWord(first(reveal), 'you') ||
+            last(reveal).tag === 'wh'
+        )
             continue;
         if (readClause(reveal)) return { opening, twist: reveal };
         if (

@@ -39,6 +39,7 @@ export function countOf(token: Token): number | undefined {
 }
 
 function listKind(unit: Phrase): Trait | null {
+    if (isCue(first(unit), 'wording')) return 'list:phrases';
     const kinds = ['mistakes', 'tips', 'reasons', 'types', 'picks'] as const;
     const kind = kinds.find((cue) => first(unit).cues[cue] === unit.length);
     return kind ? `list:${kind}` : null;
@@ -152,8 +153,7 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
             units: say(unit),
         },
         traits: [
-            isCue(head, 'wording') ||
-            (head.singular === 'thing' && after.some((token) => token.verb?.base === 'say'))
+            head.singular === 'thing' && after.some((token) => token.verb?.base === 'say')
                 ? 'list:phrases'
                 : isAdvice
                   ? 'list:tips'

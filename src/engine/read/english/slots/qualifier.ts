@@ -1,6 +1,7 @@
 import type { Form } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
+import { nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -43,5 +44,11 @@ export function findQualifier(
     const isDescribed =
         (opener.tag === 'adj' || isVerb(opener, 'past', 'done')) && next.tag === 'prep';
     if (opener.low === 'with' && next.low === 'no') return task.length > 0 ? words : words.slice(1);
-    return isDescribed || opener.low === 'without' ? words : null;
+    const isFeature =
+        opener.low === 'with' &&
+        form === 'review' &&
+        !slots?.claim &&
+        !hasTag(words, 'poss', 'pron') &&
+        nounPhraseAt(words, 1)?.kind !== 'person';
+    return isFeature || isDescribed || opener.low === 'without' ? words : null;
 }

@@ -33,7 +33,7 @@ function countAt(phrase: Phrase, start: number): Phrase | undefined {
     const goesOn =
         (start === 0 || isTag(next, 'prep', 'det', 'adv', 'adj')) &&
         !whole.some((token) => token.isFinite);
-    if (goesOn && fitsHook(whole)) return whole;
+    if (goesOn && whole.length > counted.length && fitsHook(whole)) return whole;
     const isStriking =
         !isWord(first(counted), 'one', 'two', '1', '2') &&
         !isWord(next, 'ago', 'old', 'late', 'early', 'a');

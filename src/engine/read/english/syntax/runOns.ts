@@ -16,7 +16,11 @@ import { nounPhraseAt } from './nounPhrase';
 
 /** "Tell the boss it's fine" and "every time it rains" expect a second clause. */
 function awaitsClause(told: Phrase): boolean {
-    const isMoment = isCue(last(told), 'time', 'unit') && at(told, told.length - 2).low === 'the';
+    const isMoment =
+        isCue(last(told), 'time', 'unit') &&
+        (at(told, told.length - 2).low === 'the' ||
+            (isWord(at(told, told.length - 2), 'one', 'next', 'last', 'every') &&
+                isTag(at(told, told.length - 3), 'edge', 'mark', 'conj')));
     return (
         isMoment ||
         isCue(last(told), 'vague', 'twist', 'reasons') ||

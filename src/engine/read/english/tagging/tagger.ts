@@ -87,6 +87,7 @@ function tagOf(position: Position): Tag {
         return 'particle';
     if (isWord(token, 'only', 'upstairs', 'downstairs') && isTag(before, 'det', 'poss'))
         return 'adj';
+    if (token.low === 'thanks' && next.tag === 'to') return 'prep';
     if (token.low === 'run' && next.low === 'by' && before.tag === 'noun') return 'adj';
     if (
         token.low === 'home' &&

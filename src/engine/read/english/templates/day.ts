@@ -51,8 +51,9 @@ function fromJob({ main, clause, lex }: Idea): Draft | null {
 }
 
 export function asDay(idea: Idea, draft: Draft): Draft | null {
+    const isOuting = draft.traits?.includes('notice:event') && !draft.traits.includes('owner');
     if (
-        !OPEN.includes(draft.form) ||
+        !(OPEN.includes(draft.form) || isOuting) ||
         (hasTag(idea.opening, 'price') &&
             idea.hint !== 'routine' &&
             OFFER_FORMS.includes(draft.form))

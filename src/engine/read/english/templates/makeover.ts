@@ -5,9 +5,10 @@ import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { happeningsOf } from '../leftovers';
 import { clauseSlots } from '../slots/clauses';
-import { inflect } from '../slots/task';
+import { findSpan } from '../slots/span';
+import { inflect, shortAction } from '../slots/task';
 import { articleFor, headOf, lacksArticle, withArticle } from '../slots/thing';
-import { actionOf, readClause } from '../syntax/clause';
+import { actionOf, isSpeakers, readClause } from '../syntax/clause';
 import {
     isAnimate,
     isOneOf,
@@ -113,7 +114,10 @@ function fromPair(idea: Idea, words: Phrase): Draft | null {
 /** "I couldn't swim a length. Now I swim a mile": the outcome is the goal. */
 function fromOutcome(idea: Idea, draft: Draft): Draft | null {
     const { main, clause, rest, lex } = idea;
-    const wasUnable = clause !== null && isWord(clause.finite, "couldn't", 'could', 'used');
+    const wasUnable =
+        clause !== null &&
+        (isWord(clause.finite, "couldn't", 'could', 'used') ||
+            (isSpeakers(clause) && clause.finite.low === 'was'));
     const outcome =
         rest.find(({ tokens }) => hasWord(tokens, 'now', 'today', 'finally')) ??
         (wasUnable ? rest.at(-1) : undefined);
@@ -178,6 +182,14 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
         return draft.form === 'change' && draft.task
             ? { ...draft, slots: { ...draft.slots, ...told.slots }, rest: told.rest }
             : told;
+    const span = findSpan(idea.main, 'in');
+    if (
+        draft.form === 'event' &&
+        span &&
+        shortAction(draft.task ?? []).length > 0 &&
+        !(draft.thing && isOneOf(draft.thing, FIXED_KINDS, HANDHELD_KINDS))
+    )
+        return { ...draft, form: 'experiment', listing: undefined };
     const reread = draft.form === 'change' ? null : readChange({ ...idea, hint: 'change' });
     const canChange =
         reread?.thing &&

@@ -14,6 +14,7 @@ function verbFor(noun: NounPhrase): string | null {
         return 'take';
     if (noun.core.length > 1 && isWord(first(noun.core), 'watercolor', 'watercolour', 'gouache'))
         return 'paint';
+    if (isCue(noun.head, 'written')) return 'write';
     if (noun.head.singular === 'knot') return 'tie';
     if (isCue(noun.head, 'look', 'hairdo') || noun.kind === 'skill') return 'do';
     if (isOneOf(noun, ['bread', 'cake', 'dish', 'snack', 'drink']) || hasCue(noun.core, 'crafted'))
