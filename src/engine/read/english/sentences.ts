@@ -125,7 +125,7 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
         if (opener.low === 'for') return 'this is';
         if (isWord(opener, 'with', 'without')) return "it's done";
     }
-    if (!thing || ![...OFFER_FORMS, 'change', 'howto'].includes(form) || isAnimate(thing))
+    if (!thing || ![...OFFER_FORMS, 'change', 'howto'].includes(form) || thing.kind === 'person')
         return null;
     const isPlural = (thing.head.isPlural || thing.head.low === 'pair') && !thing.head.isName;
     if (/^\d+(?:g|mg|kg|oz|ml|cm|l|lb)$/.test(opener.low) && OFFER_FORMS.includes(form))
@@ -158,6 +158,7 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
         at(words, 1).tag === 'prep'
     )
         return isPlural ? 'they were' : 'it was';
+    if (form === 'notice' && say(words) === 'reward') return "there's a";
     if (form === 'notice' || !OFFER_FORMS.includes(form)) return null;
     if (isCue(opener, 'variant') && opener.isPlural && at(words, 1).tag === 'num')
         return isPlural ? 'they come in' : 'it comes in';

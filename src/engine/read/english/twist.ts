@@ -1,5 +1,5 @@
 import type { Lex } from './idea';
-import { isPast, readClause } from './syntax/clause';
+import { isCommand, isPast, readClause } from './syntax/clause';
 import { isAnimate, nounPhraseAt, type NounPhrase } from './syntax/nounPhrase';
 import {
     at,
@@ -140,7 +140,9 @@ function splitSetting(tokens: Phrase, lex: Lex): Told | null {
 /** In a drama, the last sentence or a closing "but…" is the reveal, if it tells of anything. */
 function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
     const words = trim(tokens);
-    if (last(tokens).low === '?') return null;
+    const lead = until(words, (token) => token.tag === 'mark');
+    if (last(tokens).low === '?' || isCommand(lead) || isWord(first(lead), 'how', 'what'))
+        return null;
     const joints = [
         words.findLastIndex((token) => isWord(token, '.', '…', '!', '?', ';', '—', '–', '-')),
         words.findLastIndex((token) => token.low === 'but'),

@@ -6,7 +6,7 @@ import { OFFER_FORMS } from '../leftovers';
 import { isOccupation, roleSlots } from '../slots/role';
 import { isSpeakers } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
-import { first, hasTag, inGroup, isCue, isVerb, say } from '../words/token';
+import { first, hasCue, hasTag, inGroup, isCue, isVerb, say } from '../words/token';
 
 const OPEN: Form[] = [
     'thing',
@@ -54,7 +54,9 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
     const isOuting = draft.traits?.includes('notice:event') && !draft.traits.includes('owner');
     if (
         !(OPEN.includes(draft.form) || isOuting) ||
-        (hasTag(idea.opening, 'price') &&
+        (!isOuting &&
+            nounPhraseAt(idea.main)?.kind !== 'person' &&
+            (hasTag(idea.opening, 'price') || hasCue(idea.opening, 'terms')) &&
             idea.hint !== 'routine' &&
             OFFER_FORMS.includes(draft.form))
     )
@@ -72,12 +74,16 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
         const isWayOfLife =
             isSpeakers(clause) &&
             isVerb(clause.finite, 'base') &&
+            draft.form === 'statement' &&
             !inGroup(clause.finite, 'states');
         return isWayOfLife ? { ...day, slots: { ...day.slots, claim: say(main) } } : null;
     }
     const lead = nounPhraseAt(main);
     const isNamed =
-        lead !== null && (isOneOf(lead, ['abstract', 'outing']) || isCue(lead.head, 'time'));
+        lead !== null &&
+        ((lead.kind === 'abstract' && isCue(lead.head, 'mass')) ||
+            hasCue(lead.core, 'superlative', 'celebration') ||
+            isCue(lead.head, 'time'));
     if (isVerb(first(main), 'ing') || isNamed) return readRoutine({ ...idea, hint: 'routine' });
     const isOccasion =
         lead !== null &&

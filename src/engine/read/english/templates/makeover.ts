@@ -90,7 +90,7 @@ function fromPair(idea: Idea, words: Phrase): Draft | null {
     const isSentence =
         from < 0 &&
         (hasTag(before, 'pron', 'be', 'wh') ||
-            isVerb(first(before), 'ing') ||
+            first(before).tag === 'verb' ||
             readClause(before) !== null);
     const isPurpose =
         first(after).tag === 'verb' &&
@@ -176,7 +176,14 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
         return null;
     const pairs = idea.rest
         .map(({ tokens }) => tokens)
-        .filter((tokens) => kindOfFact(tokens, true) === 'detail' && !hasTag(tokens, 'verb'));
+        .filter(
+            (tokens) =>
+                (kindOfFact(tokens, true) === 'detail' &&
+                    !hasTag(tokens, 'verb') &&
+                    !hasCue(tokens, 'variant') &&
+                    !isTag(first(tokens), 'det', 'prep', 'pron')) ||
+                (first(tokens).low === 'from' && !hasTag(tokens, 'price')),
+        );
     const told = [idea.main, ...pairs].map((words) => fromPair(idea, words)).find(Boolean);
     if (told)
         return draft.form === 'change' && draft.task
@@ -203,7 +210,7 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
         first(draft.task ?? []).tag === 'verb' &&
         draft.thing &&
         isOneOf(draft.thing, FIXED_KINDS) &&
-        !draft.traits?.includes('advice');
+        (draft.form === 'event' || isVerb(first(idea.main), 'ing'));
     return (
         fromOutcome(idea, draft) ??
         (canChange ? reread : isWork ? { ...draft, form: 'change', listing: 'steps' } : null)

@@ -11,16 +11,7 @@ import {
 } from '../syntax/nounPhrase';
 import { at, first, hasCue, hasWord, isCue, isWord, say } from '../words/token';
 
-const OPEN: Form[] = [
-    'thing',
-    'statement',
-    'event',
-    'plot',
-    'question',
-    'routine',
-    'situation',
-    'unknown',
-];
+const OPEN: Form[] = ['thing', 'statement', 'event', 'question', 'unknown'];
 const WARES: ObjectKind[] = [
     ...HANDHELD_KINDS,
     'appliance',
@@ -99,14 +90,15 @@ export function asProduct(idea: Idea, draft: Draft): Draft | null {
     const isSettled =
         draft.form === 'thing' && draft.thing && isOneOf(draft.thing, WARES, ['unknown']);
     const product = OPEN.includes(draft.form) && !isSettled ? findOffered(idea, WARES) : undefined;
-    if (!product || (draft.form === 'thing' && product.determiner.length === 0)) return null;
+    const isInPassing = product?.determiner.length === 0 && product.head !== draft.thing?.head;
+    if (!product || isInPassing || draft.traits?.includes('owner')) return null;
     return about(idea, draft, offerOf(product, idea));
 }
 
 /** A name alone, or a trade, stands for its premises: "Rosa's", "my florist". */
 function asBusiness({ main, opening }: Idea): NounPhrase | null {
     const lead = nounPhraseAt(main);
-    if (!lead) return null;
+    if (!lead || !isSubstantial(lead)) return null;
     if (isWord(lead.head, 'barber', 'hairdresser', 'stylist')) return { ...lead, kind: 'salon' };
     if (isWord(lead.head, 'butcher', 'florist', 'tailor', 'cobbler', 'optician'))
         return { ...lead, kind: 'shop' };
@@ -128,6 +120,9 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
     const isOwn =
         draft.traits?.includes('owner') ||
         isWord(first(idea.main), 'our') ||
+        (first(idea.main).low === 'my' &&
+            hasCue(idea.main, 'business') &&
+            draft.form === 'thing') ||
         idea.fields.facts.some(({ kind }) => kind === 'terms');
     if (!OPEN.includes(draft.form) || isOwn) return null;
     const named =

@@ -29,14 +29,12 @@ function verbFor(noun: NounPhrase): string | null {
 /** A bare activity or noun phrase is something to teach. */
 export function asTutorial(idea: Idea, draft: Draft): Draft | null {
     const { main, clause, lex } = idea;
-    const isOpen = ['thing', 'service', 'statement', 'change', 'review', 'unknown'].includes(
-        draft.form,
-    );
+    const isOpen = ['thing', 'service', 'statement', 'change', 'unknown'].includes(draft.form);
     if (!isOpen || clause || draft.traits?.includes('against')) return null;
     if (first(main).tag === 'verb') return readHowTo({ ...idea, hint: 'howto' });
     const noun = nounPhraseAt(main);
     const verb =
-        noun && !(isOnSale(idea) && hasCue(idea.opening, 'terms')) && !hasWord(main, 'our')
+        noun && !(isOnSale(idea) && hasCue(idea.opening, 'terms')) && !hasWord(main, 'our', 'every')
             ? verbFor(noun)
             : null;
     if (!noun || !verb) return null;
