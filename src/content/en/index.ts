@@ -8,9 +8,10 @@ import kinds from './kinds.json';
 import { kits } from './kits';
 import { lexicon } from './lexicon';
 import { niches } from './niches';
+import stepPhrases from './stepPhrases.json';
 import { storylines } from './storylines';
 
-const phrases = { ...common.phrases, ...itemPhrases };
+const phrases = { ...common.phrases, ...itemPhrases, ...stepPhrases };
 
 export const pack = toPack(
     { common: { ...common, phrases }, kinds, kits, niches, storylines },
