@@ -24,6 +24,8 @@ const FOOD_FILE = 13;
 const EVERYDAY_FILES = [6, FOOD_FILE];
 /** Keeps the table within its share of the bundle. */
 const MIN_COMMONNESS = 4;
+/** A word this long costs more room, so it must be commoner. */
+const LONG_WORD = 9;
 const NAME_TAGS = ['MaleName', 'FemaleName', 'FirstName', 'City', 'Country', 'Region', 'Demonym'];
 
 /** Everything under a word's first sense in a lexicographer file is of the given kind. */
@@ -193,7 +195,8 @@ for (const [word, entry] of entries) {
     const bonus =
         (isEveryday && word.length < 8 ? 4 : 0) +
         (kind && entry.nounFile === FOOD_FILE ? 5 : 0) +
-        (Object.hasOwn(tags, word) ? 4 : 0);
+        (Object.hasOwn(tags, word) ? 4 : 0) -
+        (word.length >= LONG_WORD ? 1 : 0);
     if (names.has(word) || entry.uses * 2 + mentionsOf(word) + bonus < MIN_COMMONNESS) continue;
     const key = keyOf(entry, kind);
     if (isToldByEnding(word, key)) continue;

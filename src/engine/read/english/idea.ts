@@ -122,7 +122,7 @@ export function takeApart(tokens: Phrase, context: Context): Idea {
             ? withClausesApart(tagged)
             : tagged;
     const { told, ending } = splitEnding(withMissingCommas(withSpeaker(words, lex)));
-    const { opening, twist } = splitTwist(told, lex, template === 'twist-drama');
+    const { opening, twist } = splitTwist(told, lex, template);
     const [lead, ...others] = splitParts(opening).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
     const rest = others.filter((part) => !isToneNote(part.tokens) && !isClutter(part.tokens));

@@ -34,7 +34,7 @@ const EXPANSIONS: [RegExp, string][] = [
     ],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [
-        /(?<=\bmy (?:mom|mum|dad|wife|husband|boyfriend|girlfriend|grandma|grandpa))s(?= [a-z])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler))s(?= (?:room|bedroom|first|birthday|wedding|hair|old)\b)/g,
+        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|wife|husband|boyfriend|girlfriend|grandma|grandpa))s(?= [a-z])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler))s(?= (?:room|bedroom|first|birthday|wedding|hair|old)\b)/g,
         "'s",
     ],
     [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],

@@ -137,7 +137,11 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
             isWord(at(words, 1), 'flat', 'fast', 'easily', 'quickly', 'small', 'like', 'well')) ||
         isWord(opener, "doesn't", "hasn't", "isn't", 'is', 'was');
     if (isPredicate) return isPlural ? null : 'it';
-    if (isWord(opener, "won't") || (isCue(opener, 'mishap') && at(words, 1).tag === 'prep'))
+    if (opener.low === 'bit' && words.length === 2) return isPlural ? "they're a" : "it's a";
+    if (
+        isWord(opener, "won't", 'tasted', 'looked', 'felt', 'smelled', 'arrived', 'lasted') ||
+        (isCue(opener, 'mishap') && at(words, 1).tag === 'prep')
+    )
         return isPlural ? 'they' : 'it';
     if (
         form === 'review' &&

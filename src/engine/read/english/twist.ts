@@ -1,3 +1,5 @@
+import type { TemplateId } from '@/domain/options';
+
 import type { Lex } from './idea';
 import { isCommand, isPast, readClause } from './syntax/clause';
 import { isAnimate, nounPhraseAt, type NounPhrase } from './syntax/nounPhrase';
@@ -164,6 +166,7 @@ function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
         if (readClause(reveal)) return { opening, twist: reveal };
         if (
             first(reveal).tag === 'poss' &&
+            !hasTag(reveal, 'num') &&
             nounPhraseAt(reveal)?.end === reveal.length &&
             at(words, index).low !== ','
         )
@@ -172,12 +175,14 @@ function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
     return null;
 }
 
-export function splitTwist(tokens: Phrase, lex: Lex, isDrama: boolean): Told {
+export function splitTwist(tokens: Phrase, lex: Lex, template: TemplateId | null): Told {
+    // A reviewer's "but…" is a drawback.
+    const isReport = template === 'store-review' || template === 'product-seeding';
     return (
         splitIdentity(tokens, lex) ??
         splitAtCue(tokens, lex) ??
         splitSetting(tokens, lex) ??
-        (isDrama ? splitLastThought(tokens, lex) : null) ??
-        splitAtCorrection(tokens) ?? { opening: tokens, twist: [] }
+        (template === 'twist-drama' ? splitLastThought(tokens, lex) : null) ??
+        (isReport ? null : splitAtCorrection(tokens)) ?? { opening: tokens, twist: [] }
     );
 }

@@ -33,7 +33,7 @@ function afterHow({ main, clause }: Idea): Phrase | null {
     const words = main.slice(how + 1);
     if (
         how < 0 ||
-        (how > 0 && first(main).tag === 'wh') ||
+        hasTag(main.slice(0, how), 'wh') ||
         (clause && !hasWord(main.slice(0, how), 'show', 'teach')) ||
         isVerb(first(main), 'ing')
     )

@@ -61,6 +61,8 @@ function endsThought(words: Phrase, index: number): boolean {
     const [kept, joint] = [words.slice(0, index), at(words, index)];
     const verb = kept.findLast((token) => isTag(token, 'verb', 'be'));
     const isClosed = isTag(last(kept), 'noun', 'particle') || isWord(last(kept), 'me', 'it');
+    // A sum is the point of its sentence, and without a noun there is no picture.
+    if (hasTag(words.slice(index, index + 2), 'price') || !hasTag(kept, 'noun')) return false;
     if (!verb || !isClosed || isCue(last(kept), 'vague')) return false;
     const inner = kept.findLastIndex(
         (token) =>

@@ -53,7 +53,10 @@ function lacksComma(tokens: Phrase, index: number): boolean {
         at(tokens, index - 2).cues.routine === 2;
     if (index < 2 || !endsThought) return false;
     if (token.cues.afterthought) return true;
-    if (token.low === 'only' && next.tag === 'num')
+    if (
+        (token.low === 'only' && next.tag === 'num') ||
+        (token.tag === 'price' && next.tag === 'noun' && !isCue(next, 'unit'))
+    )
         return !hasTag(tokens.slice(0, index), 'verb', 'be');
     // "Corner cafe lovely staff weak coffee".
     if (token.tag === 'adj' && next.tag === 'noun')

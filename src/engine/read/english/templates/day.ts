@@ -6,7 +6,7 @@ import { OFFER_FORMS } from '../leftovers';
 import { isOccupation, roleSlots } from '../slots/role';
 import { isSpeakers } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
-import { first, hasCue, hasTag, inGroup, isCue, isVerb, say } from '../words/token';
+import { at, first, hasCue, hasTag, inGroup, isCue, isVerb, say } from '../words/token';
 
 const OPEN: Form[] = [
     'thing',
@@ -41,7 +41,10 @@ function fromJob({ main, clause, lex }: Idea): Draft | null {
     const day = [...lex('a day as'), ...lex(slots['role.a'] ?? '').slice(0, 1), ...job.core];
     return {
         form: 'routine',
-        premise: isIntroduced ? main : [...day, ...words.slice(job.end)],
+        premise:
+            isIntroduced || at(words, job.end).tag === 'verb'
+                ? main
+                : [...day, ...words.slice(job.end)],
         slots: { ...slots, topic: say(day) },
         topic: job.core,
         traits: ['me'],
@@ -53,7 +56,11 @@ function fromJob({ main, clause, lex }: Idea): Draft | null {
 export function asDay(idea: Idea, draft: Draft): Draft | null {
     const isOuting = draft.traits?.includes('notice:event') && !draft.traits.includes('owner');
     if (
-        !(OPEN.includes(draft.form) || isOuting) ||
+        !(
+            OPEN.includes(draft.form) ||
+            isOuting ||
+            (draft.form === 'howto' && isVerb(first(idea.main), 'ing'))
+        ) ||
         (!isOuting &&
             nounPhraseAt(idea.main)?.kind !== 'person' &&
             (hasTag(idea.opening, 'price') || hasCue(idea.opening, 'terms')) &&

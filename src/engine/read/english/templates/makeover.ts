@@ -23,6 +23,8 @@ import {
     hasCue,
     hasTag,
     hasWord,
+    inGroup,
+    isCue,
     isNegative,
     isTag,
     isVerb,
@@ -169,6 +171,27 @@ function fromOutcome(idea: Idea, draft: Draft): Draft | null {
         },
         rest: rest.filter((part) => part !== outcome),
     };
+}
+
+/** "Van interior refit", "the grill hasn't been scrubbed in years": the object named first. */
+function fromObject({ main, clause, opening }: Idea, { form }: Draft): Draft | null {
+    const isNeglected = clause !== null && isWord(clause.finite, "hasn't", "haven't");
+    if (
+        !(isNeglected || (!clause && ['thing', 'review'].includes(form))) ||
+        hasCue(opening, 'terms')
+    )
+        return null;
+    const lead = nounPhraseAt(main)?.tokens ?? [];
+    const isReworked = main.some(
+        (token) => token.verb?.form === 'past' && inGroup(token, 'changes'),
+    );
+    const thing = lead
+        .map((_, index) => nounPhraseAt(lead.slice(0, index + 1)))
+        .findLast((noun) => noun && isOneOf(noun, FIXED_KINDS, isReworked ? HANDHELD_KINDS : []));
+    const isProduct = !isReworked && HANDHELD_KINDS.some((kind) => kind === last(lead).sense?.kind);
+    return thing && !isProduct && !isCue(last(lead), 'business', 'venueHead')
+        ? { form: 'change', thing, listing: 'steps' }
+        : null;
 }
 
 export function asMakeover(idea: Idea, draft: Draft): Draft | null {

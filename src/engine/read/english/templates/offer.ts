@@ -2,6 +2,8 @@ import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../.
 import type { Draft } from '../forms/draft';
 import { offerOf } from '../forms/thing';
 import type { Idea } from '../idea';
+import { isOccupation } from '../slots/role';
+import { readClause } from '../syntax/clause';
 import {
     isOneOf,
     isSubstantial,
@@ -102,6 +104,13 @@ function asBusiness({ main, opening }: Idea): NounPhrase | null {
     if (isWord(lead.head, 'barber', 'hairdresser', 'stylist')) return { ...lead, kind: 'salon' };
     if (isWord(lead.head, 'butcher', 'florist', 'tailor', 'cobbler', 'optician'))
         return { ...lead, kind: 'shop' };
+    if (
+        lead.head.sense?.cast === 'stranger' &&
+        !lead.head.isName &&
+        isOccupation(lead) &&
+        !readClause(main)
+    )
+        return { ...lead, kind: 'service' };
     if (!lead.head.isName || lead.kind !== 'unknown') return null;
     const sort = nounPhrasesIn(opening).find((noun) =>
         isOneOf(noun, VENUE_KINDS, ['dish', 'drink', 'bread', 'cake']),

@@ -16,7 +16,13 @@ function verbFor(noun: NounPhrase): string | null {
         return 'paint';
     if (isCue(noun.head, 'written')) return 'write';
     if (noun.head.singular === 'knot') return 'tie';
-    if (isCue(noun.head, 'look', 'hairdo') || noun.kind === 'skill') return 'do';
+    if (
+        isCue(noun.head, 'look', 'hairdo') ||
+        noun.kind === 'skill' ||
+        (noun.kind === 'body' && hasCue(noun.core, 'hairdo')) ||
+        (noun.kind === 'abstract' && noun.head.verb?.form === 'ing' && !noun.head.sense?.isListed)
+    )
+        return 'do';
     if (isOneOf(noun, ['bread', 'cake', 'dish', 'snack', 'drink']) || hasCue(noun.core, 'crafted'))
         return 'make';
     if (noun.kind === 'produce') return noun.core.length > 1 ? 'make' : 'prepare';
