@@ -24,7 +24,7 @@ const FOOD_FILE = 13;
 const EVERYDAY_FILES = [6, FOOD_FILE];
 /** Keeps the table within its share of the bundle. */
 const MIN_COMMONNESS = 4;
-/** A word this long costs more room, so it must be commoner. */
+/** A word this long costs more room, so it must be commoner, unless it may name a job. */
 const LONG_WORD = 9;
 const NAME_TAGS = ['MaleName', 'FemaleName', 'FirstName', 'City', 'Country', 'Region', 'Demonym'];
 
@@ -196,7 +196,7 @@ for (const [word, entry] of entries) {
         (isEveryday && word.length < 8 ? 4 : 0) +
         (kind && entry.nounFile === FOOD_FILE ? 5 : 0) +
         (Object.hasOwn(tags, word) ? 4 : 0) -
-        (word.length >= LONG_WORD ? 1 : 0);
+        (word.length >= LONG_WORD && entry.nounFile !== PERSON_FILE ? 1 : 0);
     if (names.has(word) || entry.uses * 2 + mentionsOf(word) + bonus < MIN_COMMONNESS) continue;
     const key = keyOf(entry, kind);
     if (isToldByEnding(word, key)) continue;

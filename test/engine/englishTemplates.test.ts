@@ -7,6 +7,11 @@ const read = createEnglishReader(lexicon, []);
 
 const SETTLED = [
     [
+        'before-after',
+        "the grill hasn't been scrubbed in years",
+        { form: 'change', slots: { thing: 'grill' } },
+    ],
+    [
         'twist-drama',
         'a busker plays outside the bank, one morning he is gone',
         { slots: { twist: 'one morning he is gone' }, facts: [] },

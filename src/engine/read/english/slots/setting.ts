@@ -1,6 +1,12 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type BriefSlots } from '../../../brief';
 import { readClause } from '../syntax/clause';
-import { isOneOf, nounPhraseAt, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
+import {
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
 import type { Part } from '../syntax/parts';
 import {
     at,
@@ -126,6 +132,7 @@ export function findTool(task: Phrase, rest: Part[]): string | undefined {
         return (
             isWord(lead, 'with', 'using') &&
             noun.start > 2 &&
+            isSubstantial(noun) &&
             isInstrument &&
             isOneOf(noun, HANDHELD_KINDS, ['appliance'])
         );

@@ -236,6 +236,10 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
         (draft.form === 'event' || isVerb(first(idea.main), 'ing'));
     return (
         fromOutcome(idea, draft) ??
-        (canChange ? reread : isWork ? { ...draft, form: 'change', listing: 'steps' } : null)
+        (canChange
+            ? reread
+            : isWork
+              ? { ...draft, form: 'change', listing: 'steps' }
+              : fromObject(idea, draft))
     );
 }
