@@ -4,7 +4,9 @@ import common from '@/content/zh-Hans/common.json';
 import kinds from '@/content/zh-Hans/kinds.json';
 import { kits } from '@/content/zh-Hans/kits';
 import added from '@/content/zh-Hans/lexicon/added.json';
+import { niches } from '@/content/zh-Hans/niches';
 import { storylines } from '@/content/zh-Hans/storylines';
+import type { NicheTable } from '@/engine/pack';
 
 import taiwanWords from './taiwanWords.json';
 
@@ -31,8 +33,12 @@ function converted<Content>(content: Content): Content {
 export function traditionalContent(): string {
     const content = {
         ...converted({ added, common, kinds, storylines }),
-        // The reader folds an idea to Simplified before it looks for a kit's words.
+        // The reader folds an idea to Simplified before it looks for a kit's or a niche's words.
         kits: kits.map((kit) => ({ ...converted(kit), words: kit.words })),
+        niches: (niches as NicheTable[]).map((table) => ({
+            ...table,
+            rows: table.rows.map(([triggers, ...cells]) => [triggers, ...converted(cells)]),
+        })),
     };
     return `${JSON.stringify(content, null, 1)}\n`;
 }

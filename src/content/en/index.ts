@@ -1,5 +1,5 @@
 import { createEnglishReader } from '@/engine/read/english';
-import { englishStems } from '@/engine/read/stems';
+import { englishStems } from '@/engine/read/english/stems';
 
 import { toPack } from '../toPack';
 import common from './common.json';

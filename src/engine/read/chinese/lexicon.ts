@@ -81,7 +81,10 @@ function forEachWord<Key extends string>(
     }
 }
 
-function createFold({ traditional, simplified }: ChineseLexicon['characters']): Dictionary['fold'] {
+export function createFold({
+    traditional,
+    simplified,
+}: ChineseLexicon['characters']): Dictionary['fold'] {
     const [from, to] = [traditional + WIDE, simplified + NARROW];
     const table = new Map<number, string>();
     for (let at = 0; at < from.length; at += 1) table.set(from.charCodeAt(at), to.charAt(at));
