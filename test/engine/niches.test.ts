@@ -1,0 +1,48 @@
+import { pack as english } from '@/content/en';
+import { makeDraft } from '@/engine/plan/draft';
+
+import { requestFor } from './arbitraries';
+
+const row = (triggers, place) => [triggers, 'cleaning', place, 'one two', `Scrub the ${place}.`];
+const pack = {
+    ...english,
+    niches: [
+        {
+            id: 'chores',
+            when: 'template:tutorial/twist-drama',
+            about: ['title'],
+            fields: ['own.before'],
+            rows: [
+                row('oven, stove', 'Oven'),
+                row('oven glass', 'Oven door'),
+                row('scrub shelf', 'Shelf'),
+                row('bee', 'Hive'),
+            ],
+        },
+    ],
+};
+const draftFor = (idea, templateId = 'tutorial') =>
+    makeDraft(requestFor(idea, { templateId }), pack, null);
+
+test.each([
+    ['how to clean STOVES', 'Oven'],
+    ['how to clean the glass in your oven', 'Oven door'],
+    ['scrubbing my shelves', 'Shelf'],
+    ['how to hang a shelf', undefined],
+])('%j finds %j', (idea, place) => {
+    expect(draftFor(idea).niche?.place).toBe(place);
+});
+
+test('a niche brings its kit', () => {
+    expect(draftFor('how to bake bread in the oven').kit.id).toBe('cleaning');
+});
+
+test('a table is passed over when its condition fails', () => {
+    expect(draftFor('how to clean an oven', 'comedy').niche).toBeUndefined();
+});
+
+test('the twist leads to no niche, which would give it away', () => {
+    expect(
+        draftFor('my sister sneaks out, turns out she keeps bees', 'twist-drama').niche,
+    ).toBeUndefined();
+});
