@@ -75,9 +75,7 @@ export function clipboard(page) {
 /** The browser has to fetch the app and its language pack first, which on a phone is the install. */
 export async function goOffline(page) {
     const hasPack = () =>
-        performance
-            .getEntriesByType('resource')
-            .some(({ name }) => /\/(?!entry|worker)[^/]+\.js$/.test(name));
+        performance.getEntriesByType('resource').some(({ name }) => /\/index-\w+\.js$/.test(name));
     await page.waitForFunction(hasPack);
     await page.waitForLoadState('networkidle');
     await page.context().setOffline(true);
