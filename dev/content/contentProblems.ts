@@ -197,7 +197,10 @@ export function sharedProblems(language: Language, pack: PackContent): string[] 
             ...missing.map((name) => `"${name}" is missing`),
             ...hookProblems(Object.values(common.hooks).flat(), around),
             ...common.beats.flatMap((beat) => beatProblems(beat, around)),
-            ...each([...tables, ...stagings, ...common.captions, ...common.tags], 'phrase', around),
+            ...each([...tables, ...stagings, ...common.captions, ...common.tags], 'phrase', {
+                ...around,
+                repeats: true,
+            }),
         ];
     };
     const handlings = (): string[] =>

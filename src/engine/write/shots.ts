@@ -9,8 +9,8 @@ import { addOnScreenText } from './onScreen';
 import { writePicture } from './pictures';
 import { SceneLines, secondsOf } from './sceneLines';
 
-/** In a longer script every other scene says how the type is filmed, which is reminder enough. */
-const STAGED_SCENES = 4;
+/** The hook says how the type is filmed. A reminder every few scenes keeps the actions readable. */
+const STAGED_EVERY = 3;
 
 export function voiceFor(
     draft: Draft,
@@ -54,7 +54,7 @@ export function writeShots(
     const shots: Shot[] = [];
     const blanks: Blank[] = [];
     for (const [position, setting] of settings.entries()) {
-        const staged = settings.length <= STAGED_SCENES || position % 2 === 0;
+        const staged = position % STAGED_EVERY === 1;
         linesWithin(setting.scene.seconds, setting, draft, voice).forEach((line, at) => {
             const own = line.wording.picture;
             const options = own && usable(own, line.scope).length > 0 ? own : line.moment.pictures;

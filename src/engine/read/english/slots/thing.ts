@@ -27,6 +27,8 @@ import {
 
 /** Leaves room for a few more words in a hook. */
 const LONGEST_THING = 28;
+/** A short pair of nouns is one name: nobody calls a rice cooker "the cooker". */
+const LONGEST_KEPT_PAIR = 13;
 
 function isMass({ head, determiner, start, kind }: NounPhrase): boolean {
     const isActivity =
@@ -125,6 +127,7 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const isUnclear =
         (isCue(head, 'container', 'assortment', 'partial') ||
             !head.sense?.isListed ||
+            say(label.slice(-2)).length <= LONGEST_KEPT_PAIR ||
             noun.kind === 'abstract') &&
         !head.isName &&
         label.length > 1 &&
