@@ -3,15 +3,17 @@ import type { Pack } from '@/engine/pack';
 
 type Loader = () => Promise<{ pack: Pack }>;
 
-const english: Loader = () => import('./en');
-const LOADERS: Partial<Record<Language, Loader>> = {
-    en: english,
+const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
+    en: () => import('./en'),
     'zh-Hans': () => import('./zh-Hans'),
     'zh-Hant': () => import('./zh-Hant'),
     es: () => import('./es'),
+    'pt-BR': () => import('./pt-BR'),
+    fr: () => import('./fr'),
+    it: () => import('./it'),
 };
 
 /** A pack is parsed only when its language is first asked for. */
 export async function loadPack(language: Language): Promise<Pack> {
-    return (await (LOADERS[language] ?? english)()).pack;
+    return (await (LOADERS[language] ?? LOADERS.en)()).pack;
 }
