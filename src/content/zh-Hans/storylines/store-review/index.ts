@@ -1,1 +1,6 @@
-export default [];
+import ownerTour from './owner-tour.json';
+import putToTheTest from './put-to-the-test.json';
+import scorecard from './scorecard.json';
+import worthIt from './worth-it.json';
+
+export default [ownerTour, putToTheTest, scorecard, worthIt];
