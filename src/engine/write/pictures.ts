@@ -2,7 +2,7 @@ import type { Take } from '@/domain/script';
 
 import { mentions } from '../overlap';
 import type { Wording } from '../pack';
-import type { Draft } from '../plan/draft';
+import { generalBeat, type Draft } from '../plan/draft';
 import type { ParsedWording } from '../wording/parse';
 import type { Pen } from '../wording/pen';
 import { ranked } from '../wording/rank';
@@ -29,7 +29,11 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
     const suitsType = (option: ParsedWording): number =>
         (option.face === face > 0 ? Math.abs(face) : 0) +
         (option.framing && framings.includes(option.framing) ? FAVOURED_FRAMING : 0);
-    const [wording] = ranked(usable(order.options, scope), scope, pen, suitsType);
+    const own = usable(order.options, scope);
+    // An odd idea may lack every slot that a moment's pictures need.
+    const open =
+        own.length > 0 ? own : usable(generalBeat(draft, 0).moments[0]?.pictures ?? '', scope);
+    const [wording] = ranked(open, scope, pen, suitsType);
     if (!wording?.framing) throw new Error(`No usable picture among: ${String(order.options)}`);
 
     const seen = keep(render(wording, scope, pen), pen);
