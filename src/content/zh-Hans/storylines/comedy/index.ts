@@ -1,1 +1,3 @@
-export default [];
+import breakingNews from './breaking-news.json';
+
+export default [breakingNews];

@@ -1,1 +1,3 @@
-export default [];
+import allStaged from './all-staged.json';
+
+export default [allStaged];
