@@ -1,10 +1,10 @@
 import { Converter } from 'opencc-js';
 
-import common from '@/content/zh-Hans/common.json';
 import kinds from '@/content/zh-Hans/kinds.json';
 import { kits } from '@/content/zh-Hans/kits';
 import added from '@/content/zh-Hans/lexicon/added.json';
 import { niches } from '@/content/zh-Hans/niches';
+import { common } from '@/content/zh-Hans/phrases';
 import { storylines } from '@/content/zh-Hans/storylines';
 import type { NicheTable } from '@/engine/pack';
 

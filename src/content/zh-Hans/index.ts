@@ -2,11 +2,11 @@ import { createChineseReader } from '@/engine/read/chinese';
 import { chineseStems } from '@/engine/read/chinese/stems';
 
 import { toPack } from '../toPack';
-import common from './common.json';
 import kinds from './kinds.json';
 import { kits } from './kits';
 import { lexicon } from './lexicon';
 import { niches } from './niches';
+import { common } from './phrases';
 import { storylines } from './storylines';
 
 export const pack = toPack(

@@ -1,1 +1,21 @@
-export default [];
+import explainer from './explainer.json';
+import gently from './gently.json';
+import honestAnswers from './honest-answers.json';
+import hotTake from './hot-take.json';
+import myReason from './my-reason.json';
+import noteToSelf from './note-to-self.json';
+import straightAnswer from './straight-answer.json';
+import theList from './the-list.json';
+import thisOrThat from './this-or-that.json';
+
+export default [
+    explainer,
+    gently,
+    honestAnswers,
+    hotTake,
+    myReason,
+    noteToSelf,
+    straightAnswer,
+    theList,
+    thisOrThat,
+];
