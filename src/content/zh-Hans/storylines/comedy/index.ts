@@ -1,3 +1,21 @@
 import breakingNews from './breaking-news.json';
+import caseAgainst from './case-against.json';
+import inTheWild from './in-the-wild.json';
+import storytime from './storytime.json';
+import theMatch from './the-match.json';
+import theStages from './the-stages.json';
+import threeLevels from './three-levels.json';
+import underControl from './under-control.json';
+import whatIf from './what-if.json';
 
-export default [breakingNews];
+export default [
+    breakingNews,
+    caseAgainst,
+    inTheWild,
+    storytime,
+    theMatch,
+    theStages,
+    threeLevels,
+    underControl,
+    whatIf,
+];
