@@ -80,6 +80,7 @@ export const nicheSchema = z
         id: text,
         when: text,
         about: z.array(z.enum(BRIEF_SLOTS)).min(1),
+        cover: z.number().max(1).optional(),
         fields: some,
         rows: z.array(z.array(z.string())),
     })

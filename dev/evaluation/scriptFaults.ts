@@ -12,6 +12,7 @@ import {
     type Take,
 } from '@/domain/script';
 import { wordsOfSection } from '@/engine/regenerate';
+import { requiredSpeech } from '@/engine/write/manner';
 
 const SYNTAX = ['{', '}', '<', '>', ' ~ ', '@@', '(!', 'undefined'];
 
@@ -28,11 +29,6 @@ function blanksIn(takes: readonly Take[], script: Script): Blank[] {
 export function spokenSeconds(script: Script): number {
     const hook = hookFit(script.hook.line, script.request.language).spoken;
     return hook + sum(script.scenes.map((scene) => sceneFit(scene, script).spoken));
-}
-
-function leastSpeech({ request }: Script): number {
-    if (request.style === 'calm') return 0.3;
-    return request.videoType === 'talking-head' ? 0.7 : 0.5;
 }
 
 /** The rules that every newly written script keeps. */
@@ -56,7 +52,7 @@ export const RULES: Record<string, (script: Script) => boolean> = {
     'lines fit their scenes': (script) =>
         script.scenes.every((scene) => sceneFit(scene, script).cut === null),
     'enough speech': (script) =>
-        spokenSeconds(script) >= script.request.lengthSec * leastSpeech(script),
+        spokenSeconds(script) >= script.request.lengthSec * requiredSpeech(script.request),
     'no line twice': ({ hook, shots }) =>
         new Set([hook, ...shots].map(({ line }) => line)).size === shots.length + 1,
     'no blank in the hook, and two a scene at most': (script) =>

@@ -96,6 +96,8 @@ export interface NicheTable {
     when: string;
     /** The first of these slots that the idea has must hold one of a trigger's words. */
     about: BriefSlot[];
+    /** The share of the title's longer words that a row must have. A whole story needs most. */
+    cover?: number;
     /** The slots that a row's cells fill. */
     fields: string[];
     rows: NicheRow[];

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { lexicon } from '@/content/zh-Hans/lexicon';
+import { TEMPLATE_IDS } from '@/domain/options';
 import { BRIEF_SLOTS, MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
 import { createChineseReader } from '@/engine/read/chinese';
 import { tidyIdea } from '@/engine/read/tidyIdea';
@@ -102,6 +103,75 @@ describe('clauses', () => {
     });
 });
 
+describe('the template settles doubts', () => {
+    test.each([
+        [
+            'twist-drama',
+            '保姆总往阁楼送饭，住在里面的是房主',
+            'plot',
+            { twist: '住在里面的是房主' },
+        ],
+        [
+            'twist-drama',
+            '男孩每天买两张车票。另一张留给了妹妹',
+            'plot',
+            { twist: '另一张留给了妹妹' },
+        ],
+        ['comedy', '我爸说要戒烟，改成嗑了三斤瓜子', 'situation', { turn: '改成嗑了三斤瓜子' }],
+        ['before-after', '从180斤减到140斤', 'change', { goal: '140斤' }],
+        ['before-after', '坚持跳绳两个月，轻了6斤', 'experiment', { turn: '轻了6斤' }],
+        ['day-in-life', '乡镇兽医', 'routine', { role: '乡镇兽医' }],
+        ['tutorial', '糖醋排骨', 'howto', { task: '做糖醋排骨' }],
+        ['tutorial', '教奶奶发红包', 'howto', { task: '发红包' }],
+        ['product-seeding', '终于找到不磨脚的凉鞋了', 'thing', { thing: '凉鞋' }],
+        ['store-review', '昨天陪同事去了猫咖', 'review', { thing: '猫咖' }],
+    ])('%s: %s', (template, idea, form, slots) => {
+        expect(read(idea, template)).toMatchObject({ form, slots, facts: [] });
+    });
+
+    test('activities are the items of a day', () => {
+        const { items } = read('花艺师，修枝，包花束', 'day-in-life');
+        expect(items.map((item) => item.said)).toEqual(['修枝', '包花束']);
+    });
+
+    test('fiction is not sensitive, but a true loss is', () => {
+        expect(read('司机在葬礼上收到一封信', 'twist-drama').traits).not.toContain('sensitive');
+        expect(read('我外公去年去世了', 'twist-drama').traits).toContain('sensitive');
+    });
+
+    test('talk to the app is dropped', () => {
+        const brief = read('帮我写个卖手工皂的，泡沫很细，别太官方', 'product-seeding');
+        expect(brief.slots.thing).toBe('手工皂');
+        expect(JSON.stringify(brief)).not.toMatch(/帮我|官方/);
+    });
+});
+
+describe('highlights and traits', () => {
+    test('a gist drops only stress', () => {
+        expect(read('我家猫居然学会了开冰箱').slots.gist).toBe('我家猫学会了开冰箱');
+        expect(read('室友每天半夜起来给仙人掌唱歌').slots.gist).toBeUndefined();
+    });
+
+    test('a number keeps what it counts, and an absent object is not filmed', () => {
+        expect(read('手工皮鞋，缝了40个小时').slots.stat).toBe('缝了40个小时');
+        expect(read('没有烤箱的日子').slots.object).toBeUndefined();
+        expect(read('我弟弄坏了我的吉他').slots.object).toBe('吉他');
+    });
+
+    test.each([
+        ['寻狗，白色比熊', 'notice:appeal'],
+        ['粉丝满五千了', 'notice:thanks'],
+        ['砍价的3句话术', 'list:phrases'],
+        ['摆摊教会我的事', 'lesson'],
+    ])('%s is marked %s', (idea, trait) => {
+        expect(read(idea).traits).toContain(trait);
+    });
+
+    test('the 别 of 特别 forbids nothing', () => {
+        expect(read('今年的冬天特别冷').traits).not.toContain('against');
+    });
+});
+
 test('Traditional text is read alike and never converted', () => {
     const added = { ...lexicon.added, these: ['這個', '這隻', '這杯'] };
     const readTraditional = createChineseReader({ ...lexicon, added }, kits);
@@ -153,10 +223,10 @@ const PIECES =
 test('any idea gets the slots of its form, and loses no number or name', () => {
     const ideas = fc.array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 10 });
     fc.assert(
-        fc.property(ideas, (pieces) => {
+        fc.property(ideas, fc.constantFrom(null, ...TEMPLATE_IDS), (pieces, template) => {
             const { text } = tidyIdea(pieces.join(''));
             fc.pre(text !== '');
-            const { form, slots, facts, items, subject } = read(text);
+            const { form, slots, facts, items, subject } = read(text, template);
             const dotted = BRIEF_SLOTS.filter((slot) => slots[slot.split('.')[0]]);
             const needed = [
                 form === 'unknown' ? 'title' : 'premise',
@@ -169,6 +239,7 @@ test('any idea gets the slots of its form, and loses no number or name', () => {
                 slots.title,
                 slots.premise,
                 slots.twist,
+                slots.turn,
                 slots.ending,
                 facts,
                 items,

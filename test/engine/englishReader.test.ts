@@ -22,7 +22,7 @@ const EXAMPLES = [
         {
             thing: 'waxed canvas aprons',
             'thing.this': 'these waxed canvas aprons',
-            'thing.short': 'the canvas aprons',
+            'thing.short': 'the aprons',
         },
     ],
     [

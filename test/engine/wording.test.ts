@@ -7,6 +7,7 @@ const pen = (more = {}) => ({
     seed: 1,
     counter: 0,
     idea: '',
+    answerScale: 1,
     used: new Set(),
     said: '',
     blanks: [{ 'step {n}': ['What is step {n}?', 2] }],

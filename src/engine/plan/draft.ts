@@ -46,6 +46,7 @@ export function penFor(
         seed: seedOf(purpose, draft.seed),
         counter,
         blanks: [draft.storyline.blanks ?? {}, draft.pack.common.blanks],
+        answerScale: draft.request.lengthSec >= 60 ? 1.5 : 1,
         idea: draft.request.idea,
         used: new Set(),
         said: '',

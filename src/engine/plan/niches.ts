@@ -1,4 +1,5 @@
 import type { Brief } from '../brief';
+import { wordsOf } from '../overlap';
 import type { NicheRow, NicheTable, Pack, Phrases } from '../pack';
 import { holds, type Scope } from '../wording/scope';
 
@@ -33,6 +34,18 @@ function triggersByFirstWord(table: NicheTable): Map<string, Trigger[]> {
     return index;
 }
 
+const SHORTEST_TELLING_WORD = 4;
+
+/** How much of the title a row is about, by the words in all its cells. */
+function coverOf(row: NicheRow, title: string, pack: Pack): number {
+    const known = new Set(pack.stemsOf(row.join(' ')));
+    const isKnown = (word: string): boolean => pack.stemsOf(word).some((stem) => known.has(stem));
+    const telling = wordsOf(title).filter(
+        (word) => word.length >= SHORTEST_TELLING_WORD || !/^\w/.test(word),
+    );
+    return telling.length === 0 ? 1 : telling.filter(isKnown).length / telling.length;
+}
+
 /** The row with the most words in the idea. One of them must be in what the table is `about`. */
 function bestRow(
     table: NicheTable,
@@ -58,8 +71,9 @@ function bestRow(
                 !words.some((word) => central.has(word))
             )
                 continue;
-            const score = words.reduce((total, word) => total + weight(word), 0);
-            if (score > (best?.score ?? 0)) best = { row, score };
+            const cover = coverOf(row, brief.slots.title, pack);
+            const score = words.reduce((total, word) => total + weight(word), cover);
+            if (cover >= (table.cover ?? 0) && score > (best?.score ?? 0)) best = { row, score };
         }
     }
     return best?.row;

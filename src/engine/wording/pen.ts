@@ -11,6 +11,8 @@ export interface Pen {
     counter: number;
     /** The storyline's table, then the language's. */
     blanks: BlankTable[];
+    /** A longer script leaves more time for an answer, and so needs fewer lines around it. */
+    answerScale: number;
     /** The idea as typed, whose own brackets must not be taken for blanks. */
     idea: string;
     /** It writes spoken lines. */

@@ -71,8 +71,10 @@ function timesIn(text: string, words: string): number {
 function worthOf(slot: string, scope: Scope, said: string): number | undefined {
     const value = lookUp(slot, scope);
     if (typeof value === 'string') return WORTH.get(slot)?.[timesIn(said, value.toLowerCase())];
-    // A niche's own shots and lines say more about the idea than any general wording can.
-    if (slot.startsWith('own.')) return NICHE;
+    // A niche's own shots and lines say more about the idea than any general wording, once.
+    const opening = slot.startsWith('own.') ? value?.[0]?.parts[0] : undefined;
+    if (opening)
+        return opening.type === 'text' && said.includes(opening.text.toLowerCase()) ? -1 : NICHE;
     // A phrase is worth as much as the best wording that it can become.
     return Math.max(...(value ?? []).map((inner) => slotWorth(inner, scope, said)), 0) || undefined;
 }

@@ -18,6 +18,8 @@ export interface Rendered {
 
 // An opening quote or an emoji may stand before the first word.
 const SENTENCE_START = /(^|\n|(?<!\.)[.!?]["”]? )[^\p{L}\d[\]]{0,4}$/u;
+/** A blank this long asks for the user's own words. A shorter one asks for a figure. */
+const OPEN_ANSWER_SECONDS = 2;
 const END_MARK = /[.!?…。！？؟।]$/;
 const LEADING_STOP = /^[.?。？؟।](?!\.)/;
 
@@ -31,7 +33,8 @@ function addBlank(key: string, label: string, into: Rendered, scope: Scope, pen:
     if (!entry) throw new Error(`No question for the blank [${key}]`);
     const token = pen.idea.includes(`[${label}]`) ? `[${label}…]` : `[${label}]`;
     const question = phrase(entry[0], scope, pen) ?? label;
-    into.blanks.push({ token, question, seconds: entry[1], answer: null });
+    const seconds = entry[1] >= OPEN_ANSWER_SECONDS ? entry[1] * pen.answerScale : entry[1];
+    into.blanks.push({ token, question, seconds, answer: null });
     into.text += token;
 }
 

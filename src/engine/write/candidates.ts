@@ -23,6 +23,8 @@ export interface Line extends Rendered {
 /** A pen for spoken lines, which knows how long the answers to blanks have turned out. */
 export interface Voice extends Pen {
     answered: readonly Blank[];
+    /** Set when the script came out too quiet: every scene then says as much as it can. */
+    talkative?: boolean;
 }
 
 /** Most wordings have no slot, so they always take the same time in a language. */

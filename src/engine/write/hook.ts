@@ -17,6 +17,7 @@ const FACE_WEIGHT = 0.25;
 /** What stops a scroll is the idea's own particulars. */
 const PER_IDEA_WORD = 0.9;
 const MOST_IDEA_WORDS = 5;
+const ONLY_THE_TITLE = -2.3;
 const SHARED = -3;
 
 interface Opening {
@@ -53,6 +54,7 @@ function openings(draft: Draft): Opening[] {
             luck(spoken, pen) +
             ideaWordsIn(line, idea) * PER_IDEA_WORD +
             (parseWording(wording[2]).face ? face : 0) +
+            (wordsOf(line.toLowerCase()).every((word) => idea.has(word)) ? ONLY_THE_TITLE : 0) +
             (shared.includes(wording) ? SHARED : 0)
         );
     });
@@ -82,7 +84,11 @@ export function writeHook(draft: Draft, version: Version, taken: readonly string
             ? own
             : phrase('{title}', scope, pen);
     const order = { options: picture, place: draft.storyline.hookPlace, leads: true };
-    const delivery = phrase(pack.common.delivery[request.style], scope, pen);
+    const delivery = phrase(
+        pack.common.delivery[brief.traits.includes('sensitive') ? 'calm' : request.style],
+        scope,
+        pen,
+    );
     return {
         ...withNote(writePicture(order, scope, draft, pen), delivery, draft),
         line: opening.line,

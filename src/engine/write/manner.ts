@@ -33,9 +33,15 @@ export function rhythmAt(position: number, total: number, style: Style): number 
     return position === total - 2 ? nextToLast : middle;
 }
 
+/** The share of the whole running time that speech must fill. */
+export function requiredSpeech({ videoType, style }: ScriptRequest): number {
+    if (style === 'calm') return 0.3;
+    return videoType === 'talking-head' ? 0.7 : 0.5;
+}
+
 /** The share of a scene that speech should fill. Only the user's own words may pass `most`. */
 export function speechShare({ videoType, style }: ScriptRequest): { least: number; most: number } {
-    if (videoType === 'talking-head') return { least: 0.78, most: 1 };
-    if (style === 'calm') return { least: 0.45, most: 0.88 };
-    return { least: 0.6, most: videoType === 'showcase' ? 0.9 : 0.96 };
+    if (videoType === 'talking-head') return { least: 0.76, most: 1 };
+    if (style === 'calm') return { least: 0.4, most: 0.88 };
+    return { least: 0.56, most: videoType === 'showcase' ? 0.9 : 0.96 };
 }

@@ -1,8 +1,9 @@
 import { sum } from '@/domain/pacing';
 import { MAX_SHOTS_PER_SCENE } from '@/domain/script';
+import { speechSeconds } from '@/domain/speech';
 
 import type { Moment } from '../pack';
-import type { Draft } from '../plan/draft';
+import { generalBeat, type Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import { bestFirst } from '../random';
 import { keep } from '../wording/render';
@@ -11,6 +12,9 @@ import { candidates, firstWhere, shortest, withTail, type Line, type Voice } fro
 import { speechShare } from './manner';
 
 const SELLING_FACTS = ['detail', 'price', 'terms'] as const;
+const LONGEST_SCRAP_SECONDS = 2;
+const MOST_SCRAPS = 2;
+const TALKATIVE = { least: 0.9, most: 1 };
 const MAX_BLANKS_PER_SCENE = 2;
 /** An optional line may not leave more of a scene's speech than this to blanks. */
 const MAX_BLANK_SHARE = 0.56;
@@ -40,7 +44,7 @@ export class SceneLines {
     }
 
     write(): Line[] {
-        const { least, most } = speechShare(this.draft.request);
+        const { least, most } = this.voice.talkative ? TALKATIVE : speechShare(this.draft.request);
         const closes = this.setting.scope.flags.has('ends');
         const calm = this.draft.request.style === 'calm';
 
@@ -51,12 +55,14 @@ export class SceneLines {
         if (roomForMore) this.addOptional(3, this.isUnder(least) || (!calm && closes) ? most : 0);
         this.addTails(most);
         this.lengthen(least);
+        if (this.voice.talkative && !closes) this.addAside();
 
         return this.inOrder();
     }
 
     private inOrder(): Line[] {
-        return bestFirst(this.lines, (line) => -this.setting.beat.moments.indexOf(line.moment));
+        const order = [...this.setting.beat.moments, ...this.lines.map((line) => line.moment)];
+        return bestFirst(this.lines, (line) => -order.indexOf(line.moment));
     }
 
     private isUnder(share: number): boolean {
@@ -74,8 +80,19 @@ export class SceneLines {
         if (facts.length === 0) return this.setting.scope;
         const unsaid = facts.filter(({ text }) => !this.voice.said.includes(text.toLowerCase()));
         const [detail, price, terms] = SELLING_FACTS.map((kind) => {
-            const next = unsaid.find((fact) => fact.kind === kind);
-            return next?.said ?? next?.text;
+            const own = unsaid.filter((fact) => fact.kind === kind);
+            // Scraps such as "cleaned" and "resoled" sound right only as the run that was typed.
+            const run = own.findIndex(
+                ({ said, text }) =>
+                    said !== undefined ||
+                    speechSeconds(text, this.voice.language) > LONGEST_SCRAP_SECONDS,
+            );
+            const scraps = own
+                .slice(0, run < 0 ? MOST_SCRAPS : Math.min(run, MOST_SCRAPS))
+                .map(({ text }) => text);
+            return (
+                scraps.join(this.draft.pack.common.joiners.list) || (own[0]?.said ?? own[0]?.text)
+            );
         });
         return withValues(this.setting.scope, { detail, fact: detail ?? price ?? terms });
     }
@@ -139,6 +156,25 @@ export class SceneLines {
             if (line) this.settle([...this.lines, line]);
             return line !== undefined;
         });
+    }
+
+    /** Borrows a reaction from the general beat for a scene that has run out of its own lines. */
+    private addAside(): void {
+        for (const moment of generalBeat(this.draft, 0).moments.filter(({ rank }) => rank > 1)) {
+            if (
+                this.lines.length === MAX_SHOTS_PER_SCENE ||
+                !this.isUnder(speechShare(this.draft.request).least)
+            )
+                return;
+            const room = this.seconds - secondsOf(this.lines);
+            const line = firstWhere(
+                this.candidatesFor(moment),
+                ({ seconds, wording }) => seconds <= room && !this.voice.used.has(wording),
+            );
+            if (!line) continue;
+            this.settle([...this.lines, line]);
+            return this.addTails(1);
+        }
     }
 
     private swap(line: Line, longer: Line | undefined, share: number): boolean {

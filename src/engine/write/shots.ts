@@ -1,26 +1,33 @@
-import type { Blank, Script, Shot } from '@/domain/script';
+import { totalSeconds } from '@/domain/pacing';
+import type { Blank, Scene, Script, Shot } from '@/domain/script';
 
 import type { Wording } from '../pack';
+import { factsOf } from '../plan/briefScope';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { settingsOfScenes, type Setting } from '../plan/settings';
 import { usable } from '../wording/scope';
 import { candidates, firstWhere, type Line, type Voice } from './candidates';
+import { requiredSpeech } from './manner';
 import { addOnScreenText } from './onScreen';
 import { writePicture } from './pictures';
 import { SceneLines, secondsOf } from './sceneLines';
 
 /** The hook says how the type is filmed. A reminder every few scenes keeps the actions readable. */
 const STAGED_EVERY = 3;
+/** Any hook may be regenerated into one of only this many seconds. */
+const SHORTEST_HOOK = 1;
 
 export function voiceFor(
     draft: Draft,
     version: Version,
     script: Pick<Script, 'hook' | 'blanks'>,
 ): Voice {
+    const prices = factsOf(draft.brief, 'price');
     return {
         ...penFor(draft, 'lines', version),
         speaks: true,
-        said: `\n${script.hook.line.toLowerCase()}\n`,
+        // A price that the hook teases is still due at the end.
+        said: `\n${prices.reduce((line, price) => line.replace(price.toLowerCase(), ''), script.hook.line.toLowerCase())}\n`,
         answered: script.blanks.filter((blank) => blank.answer !== null),
     };
 }
@@ -42,20 +49,36 @@ function linesWithin(seconds: number, setting: Setting, draft: Draft, voice: Voi
     return [line];
 }
 
+/** Each scene's lines. A script that comes out too quiet is spoken again, more fully. */
+function linesFor(
+    settings: readonly (Setting & { scene: Scene })[],
+    draft: Draft,
+    newVoice: () => Voice,
+): Line[][] {
+    const speak = (voice: Voice): Line[][] =>
+        settings.map((setting) => linesWithin(setting.scene.seconds, setting, draft, voice));
+    const lines = speak(newVoice());
+    const required =
+        totalSeconds(settings.map(({ scene }) => scene)) * requiredSpeech(draft.request);
+    return secondsOf(lines.flat()) + SHORTEST_HOOK >= required
+        ? lines
+        : speak({ ...newVoice(), talkative: true });
+}
+
 /** Shots for the scenes as they stand, and the blanks that their lines ask for. */
 export function writeShots(
     script: Pick<Script, 'hook' | 'scenes' | 'blanks'>,
     draft: Draft,
     version: Version,
 ): { shots: Shot[]; blanks: Blank[] } {
-    const voice = voiceFor(draft, version, script);
     const pen = penFor(draft, 'pictures', version);
     const settings = settingsOfScenes(script.scenes, draft);
+    const spoken = linesFor(settings, draft, () => voiceFor(draft, version, script));
     const shots: Shot[] = [];
     const blanks: Blank[] = [];
     for (const [position, setting] of settings.entries()) {
         const staged = position % STAGED_EVERY === 1;
-        linesWithin(setting.scene.seconds, setting, draft, voice).forEach((line, at) => {
+        spoken[position]?.forEach((line, at) => {
             const own = line.wording.picture;
             const options = own && usable(own, line.scope).length > 0 ? own : line.moment.pictures;
             const order = { options, place: setting.beat.place, leads: staged && at === 0 };

@@ -123,7 +123,7 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
               : null;
     if (form === 'howto' || form === 'change') {
         if (opener.low === 'for') return 'this is';
-        if (isWord(opener, 'with', 'without')) return "it's done";
+        if (isWord(opener, 'with', 'without')) return 'you can do it';
     }
     if (!thing || ![...OFFER_FORMS, 'change', 'howto'].includes(form) || thing.kind === 'person')
         return null;

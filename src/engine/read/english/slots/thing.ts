@@ -127,7 +127,7 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const isUnclear =
         (isCue(head, 'container', 'assortment', 'partial') ||
             !head.sense?.isListed ||
-            say(label.slice(-2)).length <= LONGEST_KEPT_PAIR ||
+            (label.length === 2 && say(label).length <= LONGEST_KEPT_PAIR) ||
             noun.kind === 'abstract') &&
         !head.isName &&
         label.length > 1 &&
