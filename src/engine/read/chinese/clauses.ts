@@ -53,7 +53,9 @@ export function splitClauses({ words }: Phrase): Clause[] {
         const isStop = word.key === '.' && before?.tag !== 'm' && before?.key !== 'vs';
         const isBreak =
             word.tag === '_' ? isCommaSpace(before, after, words[index + 2]) : BREAK.test(word.key);
-        if ((isBreak || isStop) && !isQuoted) return close(word.key);
+        const isCaptioned =
+            word.key === ':' && /^(?:人群|受众|价格|地址)$/.test(phraseOf(open).key);
+        if ((isBreak || isStop) && !isQuoted && !isCaptioned) return close(word.key);
         const isTurning =
             OPENS_CLAUSE.test(word.key) &&
             !/[udg]/.test(before?.tag ?? '') &&
@@ -90,20 +92,30 @@ const STICKER = /^[\u4e00-\u9fff]{1,4}r?$/;
 const EPISODE = /^(?:[上中下一二三]|\d{1,2})$/;
 const TALK = /^(?:(?:今天)?来?(?:聊聊|聊一聊|说说|谈谈|讲讲|聊一下|讲一下)|欢迎收看|pov)$/;
 
+/** Said to the app, about the script. */
+const WISH =
+    /^(?:不知道[能该要]?(?:怎么拍|拍成?(?:啥|什么)样?)|(?:不要|别|不想)[写拍]?得?太?(?:像.{0,2}广告|硬广|官方|生硬|煽情|啰嗦)了?|(?:语气|脚本|台词)要?.{2,4}一?点|(?:要|写得|拍得|最好|尽量|风格)?(?:搞笑|幽默|走心|接地气|口语化?|有趣|感人)一?点|帮我(?:想想|写写|写一下|[写想出]一?个(?:脚本|文案))|[该要]?怎么拍)$/;
+const GENRE = /^[^\da-z]{0,6}(?:段子|短剧|剧情)$/;
+const FIELD = /^(?:产品|商品|品名|店名|名称|卖点|特点|亮点|优点|内容)$/;
+
 /** Sets aside labels such as 【探店】 and requests such as 帮我写一个关于…的视频. */
 export function setLabelsAside(all: Clause[]): { labels: string; clauses: Clause[] } {
     const isLabel = (clause: Clause): boolean =>
+        (clause !== all[0] && WISH.test(clause.key)) ||
+        GENRE.test(cut(clause, REQUEST)?.[1].key ?? '') ||
+        (clause.mark === ':' && FIELD.test(clause.key)) ||
         LABEL.test(clause.key) ||
         (clause.mark.startsWith(')') && EPISODE.test(clause.key)) ||
         (clause.mark.startsWith(']') && STICKER.test(clause.key));
     const kept = all.every(isLabel) ? all : all.filter((clause) => !isLabel(clause));
     // A heading in brackets may name something, so it is kept, behind the idea itself.
     const isHeading = (clause: Clause): boolean =>
-        /^[】\]]/.test(clause.mark) || /^.{2,3}探店$/.test(clause.key);
+        /^[】\]]/.test(clause.mark) || /^.{2,3}探店$|看过来$/.test(clause.key);
     const clauses = [...kept.filter((clause) => !isHeading(clause)), ...kept.filter(isHeading)];
     const [first] = clauses;
     if (first) {
-        const idea = dropStart(cut(first, REQUEST)?.[1] ?? first, TALK);
+        const requested = cut(first, REQUEST)?.[1];
+        const idea = dropStart(requested ? dropStart(requested, /^卖$/) : first, TALK);
         if (idea.key) clauses[0] = { ...idea, mark: first.mark };
     }
     const labels = all.filter((clause) => isLabel(clause) || isHeading(clause));

@@ -7,6 +7,7 @@ import { slice, type Phrase } from './phrase';
 import { segment } from './segment';
 import { propsIn } from './setting';
 import { toBrief } from './toBrief';
+import { isTrueGrief } from './traits';
 
 export type { AddedWords, ChineseLexicon } from './lexicon';
 
@@ -45,11 +46,17 @@ export function createChineseReader(lexicon: ChineseLexicon, kits: Kit[]): Reade
         make: segment(lexicon.added.make, dictionary),
         must: segment(lexicon.added.must, dictionary),
         of: segment(lexicon.added.of, dictionary),
+        // Written alike in both scripts.
+        master: segment('搞定', dictionary),
     };
-    return (text) => {
+    return (text, template) => {
         const whole = segment(text, dictionary);
         const outline = isChinese(whole)
-            ? outlineOf(slice(whole, 0, MOST_WORDS), added)
+            ? outlineOf(
+                  slice(whole, 0, MOST_WORDS),
+                  added,
+                  isTrueGrief(whole, template, dictionary) ? null : template,
+              )
             : undefined;
         if (!outline) return unread(text);
         const brief = toBrief(outline, dictionary, kitIndex);

@@ -56,10 +56,14 @@ export function kitOf(
             : lead.key.includes(key)
               ? 1
               : ASIDE_WEIGHT;
-        return { word: key, start, end, weight };
+        // What is done says more about the topic than who it is done for.
+        const isRelative = /family|partner|friend/.test(idea.words[start]?.cast?.trait ?? '');
+        return { word: key, start, end, weight: isRelative && weight > 1 ? 1 : weight };
     });
     // A compound that no kit lists may end in a word that one does.
-    const endings = [3, 2].map((length) => subject?.key.slice(-length) ?? '');
+    const endings = [3, 2].map(
+        (length) => subject?.key.replace(/[党族]$/, '').slice(-length) ?? '',
+    );
     return (
         chooseKit(kits, matches) ??
         endings.map((ending) => kits.get(ending)?.[0]).find(Boolean) ??

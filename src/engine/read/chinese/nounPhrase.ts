@@ -32,6 +32,9 @@ const NOUN_END = /(?:[nwxh]|ns|[xn]_?m)"?$/;
 /** Verbs that are too plain to be part of a product's name. */
 const PLAIN_VERB = /^(?:[吃喝买卖去来看送做变偷用到说想让教带找成]|.[到成出好完掉])$/;
 
+/** With a room or a fitting after it, this is something to do. */
+const CHORE = /^(?:深度)?(?:清洁|清洗|打扫|收拾|整理)../;
+
 /** Roughly how many syllables it takes to say. */
 export function spokenLength({ key }: Phrase): number {
     return key.replace(/[a-z]{1,3}/g, 'x').replace(/[ “”《》]/g, '').length;
@@ -116,6 +119,12 @@ export function toThing(whole: Phrase, isExpected = false): Thing | undefined {
     if (!isCompound(bare, isExpected || of > 0) && !isNominalised) return undefined;
     const entry = entryOf(bare);
     const kind = entry?.kind ?? (/[vw]$/.test(bare.tags) ? 'abstract' : 'unknown');
+    if (
+        CHORE.test(whole.key) &&
+        /^(?:room|appliance|fixture|furniture)$/.test(kind) &&
+        !/^v?[vw]f?u/.test(whole.tags)
+    )
+        return undefined;
     // 友情的代价 is not about 代价: an abstract noun needs what it belongs to.
     const needsWhole = of > 0 && (kind === 'abstract' || (bare.key.length === 1 && !entry));
     const name = needsWhole ? afterTags(whole, /^ru/) : shortened(bare);
@@ -135,7 +144,8 @@ export function thingsIn(phrase: Phrase): Thing[] {
         const isHead =
             !after ||
             !/^a?[nxh]/.test(phrase.tags.slice(index + 1, index + 3)) ||
-            after.thing?.kind === 'abstract';
+            after.thing?.kind === 'abstract' ||
+            (entry?.kind === 'stay' && after.thing?.kind === 'paper');
         if (!entry || NOT_OBJECTS.includes(entry.kind) || !isHead) return [];
         const isWord =
             before &&

@@ -1,3 +1,5 @@
+import type { TemplateId } from '@/domain/options';
+
 import type { Fact } from '../../brief';
 import { joinClauses, setLabelsAside, splitClauses, type Clause } from './clauses';
 import { factKind, priceInside, toFact } from './facts';
@@ -8,6 +10,7 @@ import { dropStart, type Phrase } from './phrase';
 import type { Context, Reading } from './reading';
 import { assignRoles, FOR_SALE, THEN } from './roles';
 import { isVenue } from './setting';
+import { REREADINGS } from './templates';
 
 /** An idea with each of its clauses given a role. */
 export interface Outline {
@@ -15,6 +18,7 @@ export interface Outline {
     told: Phrase;
     lead: Clause;
     labels: string;
+    isFiction: boolean;
     reading: Reading;
     ending?: Phrase;
     items: Phrase[];
@@ -46,10 +50,15 @@ function inLightOfFacts(reading: Reading, told: Phrase, facts: Fact[]): Reading 
     };
 }
 
-export function outlineOf(idea: Phrase, added: Context['added']): Outline | undefined {
+export function outlineOf(
+    idea: Phrase,
+    added: Context['added'],
+    template?: TemplateId | null,
+): Outline | undefined {
     const { labels, clauses: typed } = setLabelsAside(splitClauses(idea));
     const { clauses: spoken, ending } = takeEnding(typed);
-    const { clauses: untwisted, twist } = takeTwist(spoken);
+    const isDrama = template === 'twist-drama' || /剧/.test(labels);
+    const { clauses: untwisted, twist } = takeTwist(spoken, isDrama);
     const clauses = joinDependent(untwisted);
     const [first, ...rest] = clauses;
     if (!first) return undefined;
@@ -62,17 +71,26 @@ export function outlineOf(idea: Phrase, added: Context['added']): Outline | unde
                 (clause) =>
                     dropStart(clause, THEN) !== clause || /^(?:有一?天|直到)/.test(clause.key),
             ));
-    const main =
+    const read =
         hasOutcome && RESOLVE.test(first.key)
             ? { lead: first, reading: readResolve(first) }
             : readMainClause([first, ...rest], { labels, added }, isStory);
+    const chosen = isDrama ? 'twist-drama' : template;
+    const settled = chosen
+        ? REREADINGS[chosen]?.(read, [first, ...rest], { labels, added })
+        : undefined;
+    const main = settled ?? read;
     const at = clauses.indexOf(main.lead);
-    const { reading, items, others } = assignRoles(main, clauses.slice(at + 1), added.make);
+    const before = settled ? [] : clauses.slice(0, at);
+    const after =
+        settled?.rest ??
+        clauses.filter((clause) => clause !== main.lead && !before.includes(clause));
+    const { reading, items, others } = assignRoles(main, after, added.make);
     const isForSale =
         FOR_SALE.includes(reading.form) ||
         (isVenue(reading.thing) && !isStory) ||
         clauses.some((clause) => clause !== main.lead && factKind(clause) === 'price');
-    const facts = [...clauses.slice(0, at), ...others].map((clause) => toFact(clause, isForSale));
+    const facts = [...before, ...others].map((clause) => toFact(clause, isForSale));
     const isPriced = FOR_SALE.includes(reading.form) || reading.form === 'change';
     const price = isPriced ? priceInside(main.lead) : null;
     const told = joinClauses(clauses);
@@ -80,6 +98,7 @@ export function outlineOf(idea: Phrase, added: Context['added']): Outline | unde
         told,
         lead: main.lead,
         labels,
+        isFiction: isDrama && reading.form === 'plot',
         reading: {
             premise: main.lead,
             ...inLightOfFacts(reading, told, facts),

@@ -19,7 +19,7 @@ export function takeEnding(clauses: Clause[]): { clauses: Clause[]; ending?: Phr
 const REVEAL =
     /^(?:(?:但是?|可是?|却|结果|最后|后来|结尾|直到)?(?:万万没想到|没想到|谁知道?|哪知道?|殊不知|原来|其实|实际上|我?才(?:发现|知道|明白))|(?:却|结果|最后|后来|结尾|打开|回头|..后才?)我?(?:发现|一看)|(?:最后|结尾|结局)?反转是?|真相是|真相|结局是)$/;
 const SURPRISE = /^(?:竟然?|居然|其实|原来)$/;
-const IDENTITY = /(?:竟然?|居然|其实|原来|才发现|才知道)./;
+const IDENTITY = /(?:竟然?|居然|其实|原来).|才发现|才知道/;
 const OUTCOME = /^(?:结果|最后|发现|但是?|可是?)$/;
 
 function opensWith(clause: Phrase, pattern: RegExp): boolean {
@@ -34,11 +34,29 @@ function isTwist(clause: Clause, before: Clause[]): boolean {
     return IDENTITY.test(clause.key) && /是|才发现|才知道/.test(clause.key);
 }
 
+const REVEALS = /[^还总老就于但可要]是|却|才|竟|居然|^(?:最后|结果|直到)|发现|写着/;
+
+/** In a drama, the last sentence is the twist, or else a last clause that reveals something. */
+function closingReveal(clauses: Clause[]): number {
+    const last = clauses.length - 1;
+    const sentence = clauses
+        .slice(0, last)
+        .map(({ mark }) => /[。.…]/.test(mark))
+        .lastIndexOf(true);
+    if (sentence >= 0) return sentence + 1;
+    const isOwnClause = last > 0 && /[vw]/.test(clauses[0]?.tags ?? '');
+    return isOwnClause && REVEALS.test(clauses[last]?.key ?? '') ? last : -1;
+}
+
 /** Takes out the reveal and all that follows it, worded to follow 原来. */
-export function takeTwist(clauses: Clause[]): { clauses: Clause[]; twist?: Phrase } {
-    const at = clauses.findIndex(
+export function takeTwist(
+    clauses: Clause[],
+    isDrama: boolean,
+): { clauses: Clause[]; twist?: Phrase } {
+    const marked = clauses.findIndex(
         (clause, index) => index && isTwist(clause, clauses.slice(0, index)),
     );
+    const at = marked < 0 && isDrama ? closingReveal(clauses) : marked;
     if (at < 0) return { clauses };
     const whole = joinClauses(clauses.slice(at));
     const [learning, learnt = whole] = cut(whole, /^([^,]{0,8}才(?:发现|知道))(.+)$/) ?? [];

@@ -33,7 +33,7 @@ export interface Context {
     /** The idea's labels, folded, such as 探店. */
     labels: string;
     /** Words that a slot may need although the idea lacks them. */
-    added: Record<'make' | 'must' | 'of', Phrase>;
+    added: Record<'make' | 'master' | 'must' | 'of', Phrase>;
 }
 
 export type FormReader = (clause: Clause, context: Context) => Reading | undefined;

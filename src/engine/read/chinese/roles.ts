@@ -6,7 +6,7 @@ import type { MainClause } from './mainClause';
 import { concat, cut, dropStart, type Phrase } from './phrase';
 import type { Reading } from './reading';
 import { isVenue } from './setting';
-import { hasPredicate } from './verbPhrase';
+import { hasPredicate, toDeliberateTask } from './verbPhrase';
 
 interface Roles {
     reading: Reading;
@@ -18,13 +18,14 @@ interface Roles {
 const NARRATIVE: Form[] = ['event', 'plot', 'situation', 'statement'];
 const LISTING: Form[] = ['howto', 'list', 'routine', 'change'];
 export const FOR_SALE: Form[] = ['thing', 'service', 'review', 'notice'];
-const TURN = /^(?:结果|然而|但是?|可是?|实际上?|现实是?|下一秒|转头)$/;
+export const TURN = /^(?:结果|然而|但是?|可是?|实际上?|现实是?|下一秒|转头)$/;
 export const THEN = /^(?:然后|接着|后来|于是|结果|最后)$/;
-const COOKED: ObjectKind[] = ['bread', 'cake', 'dish', 'snack', 'drink'];
+export const COOKED: ObjectKind[] = ['bread', 'cake', 'dish', 'snack', 'drink'];
 const TEACHES = /^(?:只[要需])?[两三四五六\d]步|教你|教程|做法|一学就会|零失败/;
 const TOOK = new RegExp(`^(历时|耗时|只?用了|花了)(${DURATION})$`);
 const LATER = new RegExp(`^(${DURATION})([之以]?后.*)$`);
-const PREMISE_LENGTH = 24;
+const WITH_ONLY = /^(只用了?|全靠)(.+)$/;
+export const PREMISE_LENGTH = 24;
 
 function withTrait(reading: Reading, trait: Trait): Reading {
     return { ...reading, traits: [...(reading.traits ?? []), trait] };
@@ -33,7 +34,7 @@ function withTrait(reading: Reading, trait: Trait): Reading {
 /** The clauses after a sentence are its story, what it comes to, or the rest of the sentence. */
 function narrate({ lead, reading }: MainClause, after: Clause[]): Roles {
     const [next, ...later] = after;
-    if (!next) return { reading, items: [], others: [] };
+    if (!next || reading.turn) return { reading, items: [], others: after };
     const isPlot = reading.form === 'event' || reading.form === 'plot';
     if (isPlot && later.length && after.every(hasPredicate)) {
         const items = [lead, ...after].map((clause) => dropStart(clause, THEN));
@@ -69,12 +70,17 @@ function asLesson(reading: Reading, make: Phrase): Reading {
 function withAsides(reading: Reading, after: Clause[], make: Phrase): Reading {
     const span = reading.span ?? after.map((clause) => cut(clause, TOOK)?.[1]).find(Boolean);
     const later = after.map((clause) => cut(clause, LATER)?.[0]).find(Boolean);
-    if (later && reading.form === 'statement' && reading.task)
+    if (later && after.length === 1 && reading.form === 'statement' && reading.task)
         return { ...reading, form: 'experiment', span: later };
     if (later && reading.form === 'thing' && after.length === 1 && after[0]?.key.endsWith('后'))
         return { ...reading, form: 'change', span: later };
     const promise = after.find(({ key }) => TEACHES.test(key));
-    if (!promise) return { ...reading, span };
+    const tool =
+        reading.tool ??
+        after
+            .map((clause) => cut(clause, WITH_ONLY)?.[1])
+            .find((named) => /^[nx]+$/.test(named?.tags ?? ''));
+    if (!promise) return { ...reading, span, tool };
     const count = reading.count ?? toCount(/(.)步/.exec(promise.key)?.[1] ?? '');
     return asLesson({ ...reading, count }, make);
 }
@@ -106,6 +112,13 @@ export function assignRoles(main: MainClause, after: Clause[], make: Phrase): Ro
             ...listed,
             reading: areSteps ? withTrait(asLesson(reading, make), 'steps') : reading,
         };
+    }
+    const activities = after.filter(
+        (clause) => factKind(clause) === 'detail' && toDeliberateTask(clause),
+    );
+    if (reading.form === 'routine' && activities.length > 1) {
+        const others = after.filter((clause) => !activities.includes(clause));
+        return { reading: withTrait(reading, 'steps'), items: activities, others };
     }
     const isTimetable =
         /^(?:t|mq)/.test(lead.tags) && /^(?:早|清晨|凌晨|周末|上午|.{1,2}点)/.test(lead.key);

@@ -2,6 +2,7 @@ import type { Brief, BriefSlot, BriefSlots, Form } from '../../brief';
 import type { KitIndex } from '../chooseKit';
 import { findCast, type Cast } from './cast';
 import { toTitle } from './clauses';
+import { highlightsOf } from './highlights';
 import { keywordsOf, kitOf } from './keywords';
 import type { Dictionary } from './lexicon';
 import { thingSlots } from './nounPhrase';
@@ -94,12 +95,13 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
         cast?.traits ?? [],
         labelled,
         traitsOf(told, lead, form, dictionary),
+        isGrave ? ['sensitive' as const] : [],
     ].flat();
     return {
         form,
         meaning: NAMING.includes(form) ? null : meaningOf(premise, dictionary),
-        traits: [...new Set(isGrave ? [...traits, 'sensitive' as const] : traits)],
-        slots: { ...slotsOf(outline, dictionary), ...cast?.slots, title },
+        traits: [...new Set(traits)].filter((trait) => trait !== 'sensitive' || !outline.isFiction),
+        slots: { ...slotsOf(outline, dictionary), ...cast?.slots, ...highlightsOf(outline), title },
         subject: subject ?? title,
         kind: thing?.kind ?? 'unknown',
         kit: kitOf(told, lead, thing?.name ?? reading.role ?? reading.topic, kits),

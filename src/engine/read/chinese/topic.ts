@@ -4,7 +4,7 @@ import type { Reading } from './reading';
 import { toDeliberateTask } from './verbPhrase';
 
 export const ADVICE =
-    /^(.*?(?:千万别|千万不要|不要再?|别再?|不建议你?|一定要|建议你?|劝你|应该|没必要))([^别不].*?)(了?)$/;
+    /^(.*?(?:千万别|千万不要|不要再?|(?<![特区分告级性类识差个离])别再?|不建议你?|一定要|建议你?|劝你|应该|没必要))([^别不].*?)(了?)$/;
 
 /** A word that costs no more than this is too common to be a topic. */
 const COMMON_COST = 8;

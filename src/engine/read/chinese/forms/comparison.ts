@@ -22,7 +22,18 @@ function cutParallel(clause: Phrase): ReturnType<typeof cut> {
     return isAlike && Math.abs(a.length - b.length) < 2 ? parts : null;
 }
 
+const THEN_AND_NOW = /^(.*?)(小时候|以前|过去|当年)([和与跟])(现在|长大后)(的?对比|)$/;
+
 export const readComparison: FormReader = (clause) => {
+    const ages = cut(clause, THEN_AND_NOW);
+    if (ages)
+        return {
+            form: 'comparison',
+            a: ages[1],
+            b: ages[3],
+            topic: clause,
+            thing: toThing(dropEnd(ages[0], /^的$/)),
+        };
     const versus = cut(clause, VERSUS) ?? cut(clause, BOTH) ?? cutParallel(clause);
     const parts = versus ?? cut(clause, EITHER);
     if (!parts) return undefined;

@@ -2,6 +2,7 @@ import { DURATION, MONEY } from '../facts';
 import { isObject, spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
 import { afterTags, concat, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader } from '../reading';
+import { isShortTopic } from '../topic';
 import { toDeliberateTask, toTask } from '../verbPhrase';
 
 const EFFORT = new RegExp(
@@ -18,15 +19,27 @@ const REMAKE_LAST = new RegExp(
 const BEFORE_AFTER =
     /^(?:的|前后|对比|变化|效果|记录|全过程|过程|计划|日记|记|vlog|挑战|之?后|会怎样|会怎么样|会发生什么|有什么变化)$/;
 
+const GROWN = new RegExp(`^(.+?)((?:[养种留]了?)?)(${DURATION})(的?(?:前后|变化|对比).*)$`);
+
 export const readChange: FormReader = (clause) => {
     const body = /^ru|^mq[bu]/.test(clause.tags) ? clause : dropStart(clause, EFFORT);
     const core = dropEnd(body, BEFORE_AFTER);
     const change = (named: Phrase, task?: Phrase, goal?: Phrase): ReturnType<FormReader> => {
         const thing = toThing(named);
         return (
-            thing && { form: 'change', thing, task, goal, topic: task && !goal ? task : thing.name }
+            thing && {
+                form: 'change',
+                thing,
+                task,
+                goal,
+                topic: [goal ? core : task].find(isShortTopic) ?? thing.name,
+            }
         );
     };
+    const [kept, , span] = cut(body, GROWN) ?? [];
+    const grown = kept && toThing(kept);
+    if (grown && (grown.kind === 'pet' || isObject(grown)))
+        return { form: 'change', thing: grown, topic: grown.name, span };
     const into = cut(core, INTO);
     const isDoer = into && /^(?:改造|爆改|改|变)$/.test(into[2].key) && !thingsIn(into[1]).length;
     if (
@@ -83,8 +96,11 @@ export const readExperiment: FormReader = (clause, { labels }) => {
         /[天周月年期]/.test(span.key);
     if (!isTrial && (!isRegimen || LIFE_STAGE.test(front.key))) return undefined;
     const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|坚持|连续)$/);
+    if (before.tags.includes('u') && toThing(before) && !isTrial) return undefined;
     const after = dropStart(dropEnd(back, BEFORE_AFTER), RESOLVE);
-    const part = before.key ? before : after;
+    // The duration may part a verb from its object: 喝了一周黑咖啡.
+    const isParted = before.tags === 'v' && /^a?n+$/.test(after.tags);
+    const part = isParted ? concat(before, after) : before.key ? before : after;
     // In 挑战50元活三天 the duration is the verb's object.
     const task = toTask(/qv$/.test(part.tags) ? dropStart(clause, RESOLVE) : part);
     return task && { form: 'experiment', task, topic: task, span, thing: thingsIn(task).at(-1) };
@@ -97,11 +113,13 @@ const WITH_ME = /^((?:[跟和陪]着?我(?:一起)?|沉浸式))(.+)$/;
 
 export const readRoutine: FormReader = (clause, { labels }) => {
     const body = dropStart(clause, /^(?:记录|分享)(?:一下)?$/);
+    if (/一[天日](?:三餐)?都?吃(?:什么|啥)$/.test(body.key))
+        return { form: 'routine', topic: body };
     const who = /^想/.test(body.key) ? undefined : cut(body, DAY)?.[0];
     if (!who) {
         const shared = cut(body, WITH_ME)?.[1] ?? (/vlog|日常/.test(labels) ? body : undefined);
         const task = shared && toDeliberateTask(shared);
-        return task && { form: 'routine', task, topic: task };
+        return task && { form: 'routine', task, topic: task, thing: thingsIn(task).at(-1) };
     }
     const named = afterTags(who, /^.*u(?=.*h)/);
     const person = /^(?:[nwxhast]|mq?f?|v(?=[nh]))*h/.exec(named.tags)?.[0];
@@ -112,6 +130,6 @@ export const readRoutine: FormReader = (clause, { labels }) => {
         form: 'routine',
         role,
         topic,
-        task: role || /[fp]/.test(who.tags.slice(1)) ? undefined : toDeliberateTask(who),
+        task: role || /[fpt]/.test(who.tags.slice(1)) ? undefined : toDeliberateTask(who),
     };
 };

@@ -19,8 +19,8 @@ const HOW =
 const TEACH = /^(.{0,8}?)(教(?:会?你们?|大家)(?:如何|怎么|怎样)?)(.+)$/;
 const STEPS = new RegExp(`^(.*?)(${NUMBER})(个?(?:步骤|步|招)(?:教你|学会)?)(.+)$`);
 const TIMED = new RegExp(`^(${NUMBER}(?:分钟|秒钟?))(学会)?(.+)$`);
-const LESSON =
-    /^(?:的|保姆级|详细|入门|新手|小)?(?:教程|教程来[了啦]|教学|全流程|做法|步骤|方法|画法|叠法|系法)$/;
+export const LESSON =
+    /^(?:的|保姆级|详细|入门|新手|操作|小)?(?:教程|教程来[了啦]|教学|全流程|做法|步骤|方法|画法|叠法|系法)$/;
 const LEARNER = new RegExp(`^(?:新手|小白|[零0]基础|手残党|手把手|保姆级|${DURATION}学会)$`);
 const DISH_METHOD = /^(.+?)(的?(?:家常)?)([做画叠系]法)$/;
 
@@ -60,8 +60,11 @@ const readHow: FormReader = (clause) => {
         return howto(task, { topic: whole && action.words.length === 1 ? task : clause });
     }
     // In 煮饺子怎么不破, what follows 怎么 is the result, and the task comes first.
-    if (/^(?:[bg]|a+$)/.test(action.tags))
-        return howto(toTask(afterTags(about, /^[nx]+/)), { topic: clause });
+    if (/^(?:[bg]|a+$)/.test(action.tags)) {
+        const done = afterTags(about, /^[nx]+/);
+        const lacksObject = object && done.key !== about.key && done.tags.endsWith('v');
+        return howto(toTask(lacksObject ? concat(done, object.name) : done), { topic: clause });
+    }
     const task = toTask(/^[ts]+$/.test(about.tags) ? concat(about, action) : action);
     return howto(task, { topic: spokenLength(clause) > TOPIC_LENGTH ? task : clause });
 };

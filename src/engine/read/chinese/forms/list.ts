@@ -6,15 +6,16 @@ import type { FormReader, Reading } from '../reading';
 import { toTask } from '../verbPhrase';
 
 const UNITS: [Trait, RegExp][] = [
-    ['list:mistakes', /(?:误区|错误|坑|雷区|陷阱|坏习惯|禁忌|套路|教训|弯路)$/],
+    ['list:phrases', /(?:话术|金句|口头禅|短语|句子|俚语|成语|说法|的话|^话)$/],
+    ['list:mistakes', /(?:误区|错误|坑|雷区|陷阱|坏习惯|禁忌|套路|教训|弯路|后悔的决定)$/],
     ['list:reasons', /(?:原因|理由|好处|坏处|信号|迹象|表现|真相|征兆|特征)$/],
     [
         'list:tips',
-        /(?:方法|技巧|妙招|建议|窍门|秘诀|习惯|办法|经验|心得|要点|原则|细节|道理|知识|事项|动作|姿势|步骤|话术|公式)$/,
+        /(?:方法|技巧|妙招|建议|窍门|秘诀|习惯|办法|经验|心得|要点|原则|细节|道理|知识|事项|动作|姿势|步骤|公式)$/,
     ],
     ['list:types', /(?:类型|种人)$/],
 ];
-const COUNTERS = /^[个种条款件家本部大点类道句样招位首双支]$/;
+const COUNTERS = /^[个种条款件家本部大点类道句样招位首双支座处]$/;
 const INTRO = /^(?:盘点|分享|推荐|精选|安利|总结|教你|给大家|开箱|测评|这|那些)$/;
 
 function topicOfList(list: Phrase): Phrase | undefined {
@@ -63,7 +64,7 @@ export const readList: FormReader = (clause, { added }) => {
     const count = toCount(clause.words[at]?.key ?? '');
     const remedy = at === 0 ? readRemedies(after, added.of) : undefined;
     if (remedy) return { ...remedy, count };
-    if (!/[nwhx]$/.test(after.tags)) return undefined;
+    if (!/[nwhx]$/.test(after.tags) && !/^(?:决定|选择)$/.test(after.key)) return undefined;
     const known = UNITS.find(([, unit]) => unit.test(after.key))?.[0];
     const isPlural = /(?:技巧|妙招|误区|窍门|事项|信号|迹象|的坑|好处)$|^盘点/.test(clause.key);
     // 别犯这3个错 lists 别犯的错.
@@ -71,7 +72,8 @@ export const readList: FormReader = (clause, { added }) => {
     const isHeading =
         !before.key || before.tags.endsWith('u') || (known && !/[rl]/.test(before.tags));
     if (at < 0 ? !isPlural || /[oi]/.test(after.tags) : !isHeading && !isObject) return undefined;
-    if (!known && !after.tags.includes('u') && !toThing(after)) return undefined;
+    if (!known && !after.tags.includes('u') && after.tags !== 'v' && !toThing(after))
+        return undefined;
     const about =
         isObject && /^v+$/.test(before.tags) ? concat(added.must, before) : dropEnd(before, /^的$/);
     const list =

@@ -7,7 +7,7 @@ import type { FormReader, Reading } from '../reading';
 const REVIEW_WORD =
     /^(?:(?:今天)?(?:带你们?|带大家|去|来|深度|真实|沉浸式)?(?:探店|打卡|测评|评测|实测|开箱|试吃|试喝|试用|试色|试穿|避雷|踩雷|拔草|探访|试了|尝了|初?体验)|食记|(?:使用|入住)(?:感受|体验|心得|报告))$/;
 const WORTH =
-    /^(.+?)(,?(?:到底|究竟|真的|还)*(?:值不值得?.{0,3}|值得.{0,3}吗|值吗|亏不亏|划算吗|好不好[吃用喝玩]?|好[吃用喝玩]吗|怎么样|有那么.{1,3}吗|是不是智商税|是智商税吗|能不能买|能买吗|能吃回本吗))$/;
+    /^(.+?)(,?(?:到底|究竟|真的|还)*(?:值不值得?.{0,3}|值得.{0,3}吗|值吗|亏不亏|划算吗|好不好[吃用喝玩]?|好[吃用喝玩]吗|怎么样|有那么.{1,3}吗|是不是智商税|是智商税吗|能不能买|能买吗|能吃?回本吗))$/;
 const AFTER_USE = new RegExp(
     `^(.+?)((?:使用|[用穿开住])了?)(${DURATION})(.*(?:感受|体验|心得|评价|报告))$`,
 );
@@ -17,6 +17,11 @@ const NOTICES: [Trait, RegExp][] = [
     [
         'notice:hiring',
         /招聘|诚聘|急招|招人|招募|征才|诚征|招(?:[一两\d]+[名个位]|兼职|全职|学徒|店员|.{1,3}[师员])/,
+    ],
+    ['notice:appeal', /寻[猫狗人物主]|失物招领|[求找]领养|募捐|筹款|[猫狗].{0,8}走[丢失]了$/],
+    [
+        'notice:thanks',
+        /粉丝.{0,2}[破满到过][\d一二两三五十百千万]|[破满].{1,4}粉|(?:感谢|谢谢)(?:一下)?(?:大家|你们|粉丝|各位|新?老[顾客学会])/,
     ],
     ['notice:closure', /(?:暂停营业|停业|闭店|店休|公休|歇业|放假通知)|店.*(?:休息|放假|搬)/],
     ['notice:sale', /清仓|大促|促销|特卖|甩卖|全场.{0,4}[折减价]/],
@@ -45,7 +50,9 @@ export const readReview: FormReader = (clause, { labels }) => {
     const isReview = named !== clause || /探店|测评|评测|实测|开箱|避雷|踩雷/.test(labels);
     const thing = isReview ? toThing(named, true) : undefined;
     if (/体验/.test(clause.key) && !isObject(thing)) return undefined;
-    return thing && { ...about('review', thing), question: asked ? clause : undefined };
+    if (!thing) return undefined;
+    const premise = dropStart(clause, /^探店$/);
+    return { ...about('review', thing), premise, question: asked ? clause : undefined };
 };
 
 export const readNotice: FormReader = (clause, { labels }) => {
@@ -55,7 +62,12 @@ export const readNotice: FormReader = (clause, { labels }) => {
     const post = job && dropEnd(afterTags(job, /^mq/), /^(?:[一两三\d]+[名位]|[了啦])$/);
     const role = post && /^.{2,6}$/.test(post.key) && /[nhaw]$/.test(post.tags) ? post : undefined;
     const [thing] = thingsIn(role ? slice(clause, 0, -role.words.length) : clause);
-    return { form: 'notice', thing, role, traits: [trait, 'owner'] };
+    return {
+        form: 'notice',
+        thing,
+        role,
+        traits: /appeal|thanks/.test(trait) ? [trait] : [trait, 'owner'],
+    };
 };
 
 function readNamed(clause: Phrase, isExpected: boolean): Reading | undefined {

@@ -1,0 +1,46 @@
+import { splitClauses } from '../clauses';
+import { readRoutine } from '../forms/doing';
+import { thingsIn } from '../nounPhrase';
+import { afterTags, slice, type Phrase, type Word } from '../phrase';
+import { isShortTopic } from '../topic';
+import { toDeliberateTask } from '../verbPhrase';
+import { isOpen, type Rereading } from './rereading';
+
+function isJob({ tag, cast, key }: Word): boolean {
+    return (
+        tag === 'h' && !/^(?:人|们|\d+后)$/.test(key) && (!cast || /work|stranger/.test(cast.trait))
+    );
+}
+
+/** The occupation that opens a clause. In 陪老师买菜 the teacher is someone else. */
+function roleIn(clause: Phrase): Phrase | undefined {
+    const end = clause.words.findIndex((word, at) => isJob(word) && clause.tags[at + 1] !== 'h');
+    const role = afterTags(slice(clause, 0, end + 1), /^.*u|^ro(?:mq)?/);
+    const isOther =
+        /[rpjlo.]/.test(role.tags) ||
+        (/^[陪带帮送看找请去教]./.test(role.key) && role.tags.startsWith('v'));
+    return isOther || !isShortTopic(role) ? undefined : role;
+}
+
+/** A bare occupation is the role, and anything else that fills a day is its topic. */
+export const asDay: Rereading = ({ reading }, clauses, context) => {
+    const [first] = clauses;
+    if (!isOpen(reading, first)) return undefined;
+    for (const lead of clauses) {
+        const routine = readRoutine(lead, context);
+        if (routine) return { lead, reading: routine };
+    }
+    const role = roleIn(first);
+    const [opening, ...tail] = splitClauses(first);
+    if (opening && opening.key === role?.key) {
+        const rest = [...tail, ...clauses.slice(1)];
+        return { lead: opening, reading: { form: 'routine', role, topic: role }, rest };
+    }
+    const topic = [first, role].find(isShortTopic);
+    if (!topic || (!role && first.tags.includes('l'))) return undefined;
+    const task = role ? undefined : toDeliberateTask(first);
+    return {
+        lead: first,
+        reading: { form: 'routine', role, topic, task, thing: task && thingsIn(task).at(-1) },
+    };
+};

@@ -1,0 +1,57 @@
+import type { ObjectKind } from '../../../brief';
+import type { Clause } from '../clauses';
+import { spokenLength, thingsIn, topicOf, type Thing } from '../nounPhrase';
+import { afterTags, cut, type Phrase } from '../phrase';
+import type { Reading } from '../reading';
+import { isVenue } from '../setting';
+import { isOpen, type Rereading } from './rereading';
+
+const NOT_SOLD: ObjectKind[] = ['body', 'room'];
+const NAME_LENGTH = 6;
+const OWN = /我们|本店|自家|我的店|我开的/;
+
+/** A few plain words are a name, even if no list has them. */
+function bareName(whole: Phrase): Thing | undefined {
+    const name = afterTags(whole, /^.*u/);
+    const length = spokenLength(name);
+    if (!/^[nwxva][nwxvah]*$/.test(name.tags) || length < 2 || length > NAME_LENGTH)
+        return undefined;
+    const last = name.words.at(-1);
+    const entry = last?.thing ?? last?.likeThing;
+    if (/^(?:上门|代)/.test(name.key)) return { whole, name, head: name, kind: 'service' };
+    const isAction = /v.*[nh]$/.test(name.tags) && entry;
+    return isAction ? undefined : { whole, name, head: name, kind: 'unknown', ...entry };
+}
+
+function subjectIn(clause: Clause, isVisit: boolean): Thing | undefined {
+    const things = thingsIn(clause).filter(({ kind }) => !NOT_SOLD.includes(kind));
+    const tried = cut(clause, /^(.*去(?:做|体验|玩))(.+)$/)?.[1];
+    return (
+        things.find((thing) => isVenue(thing) === isVisit) ?? things[0] ?? bareName(tried ?? clause)
+    );
+}
+
+function offer(isVisit: boolean): Rereading {
+    return ({ lead, reading }, clauses) => {
+        const isReview = isVisit && !clauses.some(({ key }) => OWN.test(key));
+        if (!isOpen(reading, lead)) return undefined;
+        if (reading.form === 'thing' || reading.form === 'service')
+            return isReview ? { lead, reading: { ...reading, form: 'review' } } : undefined;
+        for (const clause of clauses.slice(0, 2)) {
+            const thing = subjectIn(clause, isVisit);
+            if (!thing || (thing.kind === 'unknown' && clause !== lead)) continue;
+            const sold: Reading['form'] = thing.kind === 'service' ? 'service' : 'thing';
+            return {
+                lead: clause,
+                reading: { form: isReview ? 'review' : sold, thing, topic: topicOf(thing) },
+            };
+        }
+        return undefined;
+    };
+}
+
+/** The thing sold is the subject, whatever is said about it. */
+export const asProduct = offer(false);
+
+/** Likewise the place or the dish that is tried. */
+export const asVisit = offer(true);
