@@ -66,7 +66,8 @@ export function highlightsOf(outline: Outline): BriefSlots {
                 told.words.findIndex((word) => word === first),
             ),
         );
-    const object = [...(reading.thing ? [reading.thing] : []), ...thingsIn(told)].find(
+    const listed = thingsIn(told).filter(({ name }) => name.words.at(-1)?.thing);
+    const object = [...(reading.thing ? [reading.thing] : []), ...listed].find(
         ({ kind, name }) => FILMABLE.includes(kind) && isPresent(name),
     )?.name.text;
     const gist = gistOf(outline)?.text;

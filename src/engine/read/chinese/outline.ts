@@ -90,7 +90,12 @@ export function outlineOf(
         FOR_SALE.includes(reading.form) ||
         (isVenue(reading.thing) && !isStory) ||
         clauses.some((clause) => clause !== main.lead && factKind(clause) === 'price');
-    const facts = [...before, ...others].map((clause) => toFact(clause, isForSale));
+    const facts = [...before, ...others].map((clause) =>
+        toFact(
+            clause,
+            isForSale || (reading.form === 'routine' && factKind(clause) === 'drawback'),
+        ),
+    );
     const isPriced = FOR_SALE.includes(reading.form) || reading.form === 'change';
     const price = isPriced ? priceInside(main.lead) : null;
     const told = joinClauses(clauses);

@@ -80,6 +80,7 @@ function tagInContext(word: Word, index: number, words: Word[]): string {
     if (before && 'mk'.includes(before.tag) && ALSO_MEASURES.test(word.key)) return 'q';
     if (before?.key === '个' && /^(?:月|小时|星期)$/.test(word.key)) return 'q';
     if (after && 'lpmi'.includes(after.tag) && ALSO_VERBS.test(word.key)) return 'v';
+    if (after?.thing && before?.tag === '.' && /^[包钉漆]$/.test(word.key)) return 'v';
     const endsPhrase = !after || 'u._f'.includes(after.tag);
     if (
         endsPhrase &&
