@@ -139,6 +139,16 @@ describe('the template settles doubts', () => {
         expect(read('我外公去年去世了', 'twist-drama').traits).toContain('sensitive');
     });
 
+    test.each([
+        ['twist-drama', '我们店上新了蛋挞。每天十点出炉'],
+        ['comedy', '保温杯能装一升，不漏水'],
+        ['day-in-life', '老板总是画饼'],
+        ['before-after', '新品口红，59元'],
+        ['store-review', '我家猫把沙发抓坏了'],
+    ])('%s gives way to %s', (template, idea) => {
+        expect(read(idea, template)).toEqual(read(idea));
+    });
+
     test('talk to the app is dropped', () => {
         const brief = read('帮我写个卖手工皂的，泡沫很细，别太官方', 'product-seeding');
         expect(brief.slots.thing).toBe('手工皂');

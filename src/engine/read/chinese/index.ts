@@ -6,8 +6,8 @@ import { outlineOf } from './outline';
 import { slice, type Phrase } from './phrase';
 import { segment } from './segment';
 import { propsIn } from './setting';
+import { clashesWith } from './templates';
 import { toBrief } from './toBrief';
-import { isTrueGrief } from './traits';
 
 export type { AddedWords, ChineseLexicon } from './lexicon';
 
@@ -55,7 +55,7 @@ export function createChineseReader(lexicon: ChineseLexicon, kits: Kit[]): Reade
             ? outlineOf(
                   slice(whole, 0, MOST_WORDS),
                   added,
-                  isTrueGrief(whole, template, dictionary) ? null : template,
+                  template && clashesWith(whole, template, dictionary) ? null : template,
               )
             : undefined;
         if (!outline) return unread(text);

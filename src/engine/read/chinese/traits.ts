@@ -1,5 +1,3 @@
-import type { TemplateId } from '@/domain/options';
-
 import type { Form, Trait } from '../../brief';
 import { isOffer } from './facts';
 import type { Dictionary } from './lexicon';
@@ -8,19 +6,6 @@ import { findRuns, type Phrase } from './phrase';
 const OWN_DOING: Form[] = ['experiment', 'change', 'routine'];
 const LESSON = /教会了?我|我(?:学到|明白|懂得|悟出)[了的]|让我(?:明白|懂得|学会)|[学悟]到的/;
 const OWN_SHOP = /我们?家?的?[^,去在到吃]{0,4}(?:店|工作室|摊)(?!员|长)|我开的|我开了/;
-
-/** No template makes fiction of the speaker's own loss or illness. */
-export function isTrueGrief(
-    idea: Phrase,
-    template: TemplateId | null | undefined,
-    { cues }: Dictionary,
-): boolean {
-    return (
-        (template === 'twist-drama' || template === 'comedy') &&
-        idea.key.includes('我') &&
-        findRuns(idea, cues).some(({ value }) => value === 'sensitive')
-    );
-}
 
 /** The traits that an idea's words give, whatever its form. */
 export function traitsOf(idea: Phrase, lead: Phrase, form: Form, { cues }: Dictionary): Trait[] {

@@ -92,7 +92,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
     const isBare =
         (!front.key && /^[vw][^h]*$/.test(back.tags)) || (!back.key && /^[vw]n?$/.test(front.tags));
     const isRegimen =
-        (isBare || /每天|[不只戒]|变化|效果|会怎|前后|对比/.test(clause.key)) &&
+        (isBare || /每天|[不戒]|只(?![卖剩有限])|变化|效果|会怎|前后|对比/.test(clause.key)) &&
         /[天周月年期]/.test(span.key);
     if (!isTrial && (!isRegimen || LIFE_STAGE.test(front.key))) return undefined;
     const before = dropEnd(dropStart(front, RESOLVE), /^(?:了|坚持|连续)$/);

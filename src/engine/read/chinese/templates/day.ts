@@ -1,3 +1,4 @@
+import { HANDHELD_KINDS } from '../../../brief';
 import { splitClauses } from '../clauses';
 import { readRoutine } from '../forms/doing';
 import { thingsIn } from '../nounPhrase';
@@ -25,7 +26,10 @@ function roleIn(clause: Phrase): Phrase | undefined {
 /** A bare occupation is the role, and anything else that fills a day is its topic. */
 export const asDay: Rereading = ({ reading }, clauses, context) => {
     const [first] = clauses;
-    if (!isOpen(reading, first)) return undefined;
+    const isProduct =
+        reading.form === 'thing' && HANDHELD_KINDS.some((kind) => kind === reading.thing?.kind);
+    const isRemark = /^r?h+[dgb]/.test(first.tags) && /总|老是|又|很|太|不/.test(first.key);
+    if (!isOpen(reading, first) || isProduct || isRemark) return undefined;
     for (const lead of clauses) {
         const routine = readRoutine(lead, context);
         if (routine) return { lead, reading: routine };

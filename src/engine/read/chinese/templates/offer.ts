@@ -36,7 +36,11 @@ function offer(isVisit: boolean): Rereading {
         const isReview = isVisit && !clauses.some(({ key }) => OWN.test(key));
         if (!isOpen(reading, lead)) return undefined;
         if (reading.form === 'thing' || reading.form === 'service')
-            return isReview ? { lead, reading: { ...reading, form: 'review' } } : undefined;
+            return isReview && reading.thing?.kind !== 'skill' && reading.thing?.kind !== 'abstract'
+                ? { lead, reading: { ...reading, form: 'review' } }
+                : undefined;
+        const isAnecdote = /^r?h/.test(lead.tags) && !thingsIn(lead).some(isVenue);
+        if (isVisit && isAnecdote) return undefined;
         for (const clause of clauses.slice(0, 2)) {
             const thing = subjectIn(clause, isVisit);
             if (!thing || (thing.kind === 'unknown' && clause !== lead)) continue;

@@ -21,6 +21,8 @@ export const asSketch: Rereading = ({ lead, reading }, [first, ...after]) => {
     const last = after.at(-1);
     const isSketch = lead !== first || reading.form === 'situation' || isOpen(reading, first);
     if (!last || !isSketch || first.mark === ':' || !hasPredicate(first)) return undefined;
+    const describesThing = /^k?q?n+d*[og]/.test(first.tags) && !/[rh]/.test(first.tags + last.tags);
+    if (describesThing) return undefined;
     const turn = dropStart(dropStart(last, THEN), TURN);
     if (!hasPredicate(turn) || turn.key.includes('、')) return undefined;
     const whole = joinClauses([first, ...after]);

@@ -20,7 +20,8 @@ export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => 
         topic,
         topic.key.startsWith('教') ? /^vr?h+/ : /^(?:mq)?[ns](?=v.*n$)/,
     );
-    const isBare = /^[nwxvastmq_]+$/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
+    const isBare =
+        /^[nwxvastmq_]*[nwxv]$/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
     const task = isDish
         ? concat(added.make, named.name)
         : (toDeliberateTask(action) ?? (isBare ? concat(added.master, topic) : undefined));
