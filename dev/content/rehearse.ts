@@ -78,7 +78,7 @@ async function main(): Promise<void> {
     const versions = VARIED_KINDS.map((kind) => {
         const counts = scripts
             .slice(0, REGENERATED)
-            .map((script) => countVersions(kind, script, pack));
+            .map((script) => countVersions(kind, script, pack, 0.5));
         return `${kind} ${Math.min(...counts)}`;
     });
     console.log(`Fewest versions in ten regenerations: ${versions.join(', ')}`);

@@ -5,7 +5,7 @@ import { generate, type Pack } from '@/engine';
 
 import { lostParticulars, particulars, sectionsWithoutSubject, sharedLines } from './measures';
 import { RULES } from './scriptFaults';
-import { countVersions, VARIED_KINDS, VERSIONS_WANTED } from './variety';
+import { APART, countVersions, VARIED_KINDS, VERSIONS_WANTED } from './variety';
 
 export interface Sample {
     script: Script;
@@ -71,12 +71,14 @@ export function report(samples: readonly Sample[]): string[] {
             ),
         ),
         `Spoken lines that two ideas share: ${percent(sum(shared) / shared.length)} over ${shared.length} pairs`,
-        ...VARIED_KINDS.map((kind) =>
-            tallyOf(
-                `${VERSIONS_WANTED[kind]} versions of the ${kind} in ten regenerations`,
-                samples.map(
-                    ({ script, pack }) =>
-                        countVersions(kind, script, pack) === VERSIONS_WANTED[kind],
+        ...VARIED_KINDS.flatMap((kind) =>
+            [APART, 0.5].map((changed) =>
+                tallyOf(
+                    `${VERSIONS_WANTED[kind]} versions of the ${kind} in ten regenerations, each ${changed * 100}% new`,
+                    samples.map(
+                        ({ script, pack }) =>
+                            countVersions(kind, script, pack, changed) === VERSIONS_WANTED[kind],
+                    ),
                 ),
             ),
         ),

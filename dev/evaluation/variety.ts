@@ -5,17 +5,20 @@ import { wordsOfSection } from '@/engine/regenerate';
 
 export const VARIED_KINDS = ['hook', 'scenes', 'shots', 'caption'] as const;
 export const VERSIONS_WANTED = { hook: 8, scenes: 5, shots: 5, caption: 5 };
+/** Less than this share of new text is the same version with a few words changed. */
+export const APART = 0.25;
 const REGENERATIONS = 10;
 
 /**
- * How many versions ten regenerations give, up to the number wanted. To count, one must change half
- * of the text that it replaces and a third of every version counted before it. The idea's own words
- * and the blanks have to stay, so they count for neither.
+ * How many versions ten regenerations give, up to the number wanted. To count, one must change
+ * `changed` of the text that it replaces and stand `APART` from every version counted before it.
+ * The idea's own words and the blanks have to stay, so they count for neither.
  */
 export function countVersions(
     kind: (typeof VARIED_KINDS)[number],
     first: Script,
     pack: Pack,
+    changed: number,
 ): number {
     const own = new Set(wordsOf(first.request.idea.toLowerCase()));
     const engineWords = (script: Script): string =>
@@ -40,8 +43,8 @@ export function countVersions(
         const replaced = engineWords(script);
         script = regenerate(kind, script, counter, pack);
         const words = engineWords(script);
-        const isNew = versions.every((version) => shareChanged(words, version) >= 1 / 3);
-        if (isNew && shareChanged(words, replaced) >= 0.5) versions.push(words);
+        const isNew = versions.every((version) => shareChanged(words, version) >= APART);
+        if (isNew && shareChanged(words, replaced) >= changed) versions.push(words);
     }
     return versions.length;
 }

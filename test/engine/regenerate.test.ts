@@ -11,7 +11,7 @@ import { generate, regenerate } from '@/engine';
 import { wordsOfSection } from '@/engine/regenerate';
 
 import { mixedRequest } from '../../dev/evaluation/mixedOptions';
-import { countVersions } from '../../dev/evaluation/variety';
+import { APART, countVersions } from '../../dev/evaluation/variety';
 import { anyRequest, requestFor, SAMPLE_IDEAS } from './arbitraries';
 
 const parrot = generate(requestFor('my parrot mocks my laugh', { templateId: 'comedy' }), pack);
@@ -49,7 +49,7 @@ test.each([
 ])('ten regenerations of the %s give %i versions', (kind, wanted) => {
     const short = SAMPLE_IDEAS.filter(({ language }) => language === 'en')
         .map(({ idea, template }, turn) => generate(mixedRequest(idea, template, 'en', turn), pack))
-        .filter((script) => countVersions(kind, script, pack) < wanted);
+        .filter((script) => countVersions(kind, script, pack, APART) < wanted);
     expect(short.map(({ request }) => request.idea)).toEqual([]);
 });
 

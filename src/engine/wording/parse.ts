@@ -120,7 +120,7 @@ export const parseWording = remembered((wording: Wording): ParsedWording => {
     const [head = '', conditions = '', framing = null, face] = HEAD.exec(own) ?? [];
     const [body = '', tail] = own.slice(head.length).split(' ~ ');
     const parts = parseParts(body);
-    const gap = /[。！？，；：]$/.test(body) ? '' : ' ';
+    const gap = /[。！？，；：]/.test(own) ? '' : ' ';
     return {
         conditions: parseConditions(conditions),
         parts,

@@ -9,7 +9,7 @@ const CHANCE = 2.2;
 const IN_STYLE = 1.7;
 const PER_CONDITION = 0.9;
 const NICHE = 3.8;
-const STYLED_LINES_KEPT = 0.3;
+const STYLED_LINES_KEPT = 0.25;
 const ALREADY_USED = -6;
 /** Wordings this close to the best take turns when a section is regenerated. */
 const NEARLY_AS_GOOD = 4;
