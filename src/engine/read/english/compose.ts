@@ -14,8 +14,14 @@ import { findAudience, findCondition, placeSlots } from './slots/setting';
 import { findSpan } from './slots/span';
 import { findStat } from './slots/stat';
 import { shortAction, taskSlots } from './slots/task';
-import { thingSlots, topicOf } from './slots/thing';
-import { isOneOf, isSubstantial, nounPhraseAt, nounPhrasesIn } from './syntax/nounPhrase';
+import { namesSubject, thingSlots, topicOf } from './slots/thing';
+import {
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
@@ -59,10 +65,11 @@ function subjectOf(
 }
 
 function fallbackTopic(
-    { opening }: Idea,
+    { main, opening }: Idea,
     { form }: Draft,
     { noun: character, slots }: Casting,
 ): string | undefined {
+    if (form === 'question') return undefined;
     if (character)
         return character.head.isPlural && character.tokens.length === 1
             ? say(character.tokens)
@@ -73,13 +80,23 @@ function fallbackTopic(
     if (state) return `being ${say(state.tokens)}`;
     const role = roleSlots(findRole(opening, false))['role.a'];
     if (role) return `being ${role}`;
-    const noun = nounPhrasesIn(opening).find(
+    const noun = nounPhrasesIn(main).find(
         (found) =>
             isSubstantial(found) &&
+            namesSubject(found) &&
             found.head.sense?.isListed &&
             !isCue(found.head, 'generic', 'tips', 'mistakes', 'reasons', 'types'),
     );
     return noun && topicOf(noun);
+}
+
+/** The thing as the topic, unless a question or a claim only mentions it. */
+function topicOfThing(thing: NounPhrase, { form, clause, meaning }: Draft): string | undefined {
+    const isMentioned =
+        form === 'question'
+            ? meaning !== 'explains'
+            : form === 'statement' && clause && clause.actor?.head !== thing.head;
+    return isMentioned && !namesSubject(thing) ? undefined : topicOf(thing);
 }
 
 function asInTitle(subject: Phrase, title: string): string {
@@ -133,7 +150,7 @@ export function composeBrief(
         ),
         clauseSlots('twist', idea.twist),
         thing
-            ? { ...thingSlots(thing), topic: topicOf(thing) }
+            ? { ...thingSlots(thing), topic: topicOfThing(thing, draft) }
             : { topic: fallbackTopic(idea, draft, casting) },
         { ...doing, topic: draft.topic ? say(draft.topic) : doing['task.ing'] },
         casting.slots,

@@ -15,6 +15,7 @@ import {
 } from './words/token';
 
 const CLOCK_TIME = /\d(?:[ap]m|:\d\d)/;
+const LOW_SCORE = /^(?:[0-5]\/10|[0-2]\/5)$/;
 
 function isSum(phrase: Phrase, index: number): boolean {
     return (
@@ -54,7 +55,7 @@ function isTerms(phrase: Phrase): boolean {
     return (
         isLimited ||
         isFree ||
-        isDated(phrase) ||
+        (isDated(phrase) && first(phrase).low !== 'with') ||
         phrase.some(
             (token, index) =>
                 token.cues.terms &&
@@ -66,6 +67,8 @@ function isTerms(phrase: Phrase): boolean {
 }
 
 function isDrawback(phrase: Phrase): boolean {
+    const isBadFood = isWord(first(phrase), 'dry', 'tough') && at(phrase, 1).sense?.kind === 'dish';
+    if (isBadFood || phrase.some((token) => LOW_SCORE.test(token.low))) return true;
     const index = phrase.findIndex(
         (token) =>
             (token.cues.drawback || token.cues.mishap) &&

@@ -2,7 +2,9 @@ import type { TemplateId } from '@/domain/options';
 
 import type { Fields } from './fields';
 import type { Hint } from './lexicon';
+import { withArticle } from './slots/thing';
 import { readClause, type Clause } from './syntax/clause';
+import { nounPhraseAt } from './syntax/nounPhrase';
 import { splitParts, type Part } from './syntax/parts';
 import { withClausesApart, withMissingCommas } from './syntax/runOns';
 import { retagFor } from './tagging/headline';
@@ -13,12 +15,14 @@ import {
     first,
     hasCue,
     hasTag,
+    hasWord,
     inGroup,
     isCue,
     isTag,
     isVerb,
     isWord,
     last,
+    say,
     skip,
     trim,
     until,
@@ -70,6 +74,7 @@ function splitEnding(tokens: Phrase): { told: Phrase; ending: Phrase } {
 /** "Keep it light" asks for what the style option already decides. */
 function isToneNote(phrase: Phrase): boolean {
     if (hasCue(phrase.slice(0, 3), 'aside')) return true;
+    if (first(phrase).low === 'not' && hasWord(phrase, 'vibe', 'vibes')) return true;
     const cue = findCue(phrase, 'direction');
     return cue !== null && cue.start <= 1 && !hasTag(phrase.slice(cue.end), 'noun', 'num', 'price');
 }
@@ -102,6 +107,22 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     return isDiary ? [...lex('I'), ...tokens] : tokens;
 }
 
+/** "Vet here, …" says who is speaking, and is not the subject. */
+function withCredential(tokens: Phrase, lex: Lex): Phrase {
+    const job = nounPhraseAt(tokens);
+    const isIntroduced =
+        job?.kind === 'person' &&
+        job.determiner.length === 0 &&
+        !job.head.isName &&
+        !job.head.isPlural &&
+        at(tokens, job.end).low === 'here' &&
+        at(tokens, job.end + 1).tag === 'mark' &&
+        tokens.length > job.end + 2;
+    return isIntroduced
+        ? [...lex(`as ${withArticle(say(job.core))},`), ...tokens.slice(job.end + 2)]
+        : tokens;
+}
+
 /** In "day 12 of tiling my hall", the count is a fact about the thought that follows it. */
 function splitSeries(part: Part, index: number): Part[] {
     const { tokens } = part;
@@ -116,7 +137,7 @@ function splitSeries(part: Part, index: number): Part[] {
 
 export function takeApart(tokens: Phrase, context: Context): Idea {
     const { template, lex } = context;
-    const tagged = retagFor(template, tokens);
+    const tagged = retagFor(template, withCredential(tokens, lex));
     const words =
         template === 'store-review' || template === 'product-seeding'
             ? withClausesApart(tagged)

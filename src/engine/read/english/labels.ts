@@ -34,7 +34,7 @@ const EXPANSIONS: [RegExp, string][] = [
     ],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [
-        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|wife|husband|boyfriend|girlfriend|grandma|grandpa))s(?= [a-z])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler))s(?= (?:room|bedroom|first|birthday|wedding|hair|old)\b)/g,
+        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|wife|husband|boyfriend|girlfriend|grandma|grandpa))s(?= [a-z\d])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler))s(?= (?:room|bedroom|first|birthday|wedding|hair|old)\b)/g,
         "'s",
     ],
     [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],
@@ -52,7 +52,7 @@ const EXPANSIONS: [RegExp, string][] = [
         '',
     ],
     [/^(?:i )?(?:want to|wanna) (?:do one (?:where|about)|talk about) /i, ''],
-    [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i, '.'],
+    [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:an?|the|my|how|what)\b)/i, '.'],
     [
         /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
         '',
@@ -62,12 +62,17 @@ const EXPANSIONS: [RegExp, string][] = [
         "it's",
     ],
     [
-        /(?<=\b(?:grandma|grandpa|grandad|nan))s(?= (?:ring|house|recipe|old|last|will|attic|garden|kitchen|watch|secret)\b)/gi,
+        /(?<=\b(?:grandma|grandpa|grandad|nan))s(?= (?:\d+s?|ring|house|recipe|old|last|will|attic|garden|kitchen|watch|secret)\b)/gi,
         "'s",
     ],
     [/^(?:restock(?:ed)?|back in stock|big news|it'?s here)[:!]+ /i, ''],
     [/(?<=^my first [a-z ]{2,24} )(?:next to|compared to|beside)(?= my )/i, 'vs'],
     [/ like i'?m (?:\d\d?|five|ten)(?: years old)?[.!?]*$/i, ''],
+    [
+        /^(?:i'?m )?(?:not sure|idk|i don'?t know) (?:if|whether) (?:this|it)\b[^.,]{1,40}?,? but /i,
+        '',
+    ],
+    [/^(?:(?:i'?m |i was )?thinking of(?= an? )|(?:soft|hard) sell for) /i, ''],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],
@@ -109,9 +114,10 @@ function withoutSideLabels(text: string): string {
 /** Sets aside what frames an idea: labels, a request for a video, and chatter. */
 export function createLabelStripper(labels: Lexicon['labels']): (text: string) => Unlabelled {
     const hints = new Map(entriesOf(labels.hints));
-    const [request, media, about] = [labels.request, labels.media, labels.about].map(
-        (list) => new Set(wordsOf(list)),
-    ) as [Set<string>, Set<string>, Set<string>];
+    const request = new Set(wordsOf(`${labels.request} ${labels.tones}`));
+    const media = new Set(wordsOf(labels.media));
+    const tones = new Set(wordsOf(labels.tones));
+    const about = new Set(wordsOf(labels.about));
     const bareLabel = new RegExp(`^(${anyOf(labels.bare)}),? (?:that |about |of )?`, 'i');
     const openers = new RegExp(
         `^(?:${anyOf(labels.openers)}(?:[,!] | (?=(?:i|my|we|our|the|an?|this|so|basically|guys)\\b))){1,6}`,
@@ -138,7 +144,7 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
                 start = index + (low.endsWith('ing') && /^(?:review|compar)/.test(low) ? 0 : 1);
             else if (!request.has(low) && !media.has(low) && !/^\d+(?:s|-second)?$/.test(low))
                 break;
-            namesMedium = media.has(low);
+            namesMedium = media.has(low) || (namesMedium && tones.has(low));
             if (namesMedium && word.endsWith(':')) start = index + 1;
         }
         // The question mark was the request's. A question of the idea's own shows in its word order.

@@ -19,6 +19,7 @@ import {
     isCue,
     isNegative,
     isTag,
+    isVerb,
     isWord,
     last,
     say,
@@ -168,6 +169,14 @@ function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
     return { kind, text: say(words), ...(said && { said }) };
 }
 
+/** What is said of the thing in the first thought: "hold a pint" is spoken as "they hold a pint". */
+function toQuality(words: Phrase, draft: Draft): Fact {
+    if (!first(words).isFinite || isVerb(first(words), 'past', 'done'))
+        return toFact(words, draft, 'detail');
+    const text = say(words);
+    return { kind: 'detail', text, said: `${draft.thing?.head.isPlural ? 'they' : 'it'} ${text}` };
+}
+
 /** Words to say or to drop are quoted exactly, down to a closing "but". */
 function quotedItems(parts: Part[], { opening }: Idea): Item[] {
     return parts.map(({ tokens }) => {
@@ -243,7 +252,11 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
         question: asked[0] && say(standingAlone(asked[0].tokens)),
         details: phrases.filter((phrase) => kindOf(phrase) === 'detail'),
         facts: [
-            ...phrases.map((phrase) => toFact(phrase, draft, kindOf(phrase))),
+            ...phrases.map((phrase) =>
+                phrase === qualifier
+                    ? toQuality(phrase, draft)
+                    : toFact(phrase, draft, kindOf(phrase)),
+            ),
             ...idea.fields.facts,
         ],
         items: told

@@ -108,6 +108,9 @@ export type Cue =
     | 'wording'
     | 'aside'
     | 'written'
+    | 'admission'
+    | 'neglected'
+    | 'genre'
     | 'opinion';
 
 export interface Lexicon {
@@ -139,7 +142,15 @@ export interface Lexicon {
     /** A typo is wrong:right, with an underscore for a space. */
     spelling: { typos: WordList; names: WordList };
     labels: { hints: Record<Hint, WordList>; fields: Record<FieldRole, WordList> } & Record<
-        'bare' | 'request' | 'media' | 'about' | 'pitch' | 'openers' | 'fillers' | 'noise',
+        | 'bare'
+        | 'request'
+        | 'media'
+        | 'tones'
+        | 'about'
+        | 'pitch'
+        | 'openers'
+        | 'fillers'
+        | 'noise',
         WordList
     >;
 }

@@ -107,6 +107,8 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
         last(words).tag !== 'prep';
     if (isWord(opener, 'rained', 'snowed', 'took', 'takes')) return 'it';
     if (isWord(first(words), 'nowhere', 'nothing') && at(words, 1).tag === 'to') return "there's";
+    if (opener.low === 'from' && isWord(at(words, 1), 'someone', 'somebody'))
+        return "that's coming";
     if (form === 'routine') {
         if (isWord(opener, 'up', 'awake') && at(words, 1).low === 'since') return "I've been";
         const isToday =
@@ -159,9 +161,15 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
         form === 'change' &&
         opener.verb?.mayBePast &&
         inGroup(opener, 'changes') &&
-        at(words, 1).tag === 'prep'
+        isTag(at(words, 1), 'prep', 'mark', 'conj')
     )
         return isPlural ? 'they were' : 'it was';
+    if (
+        form === 'change' &&
+        isVerb(opener, 'past') &&
+        at(words, words.indexOf(opener) + 1).low === 'the'
+    )
+        return 'I';
     if (form === 'notice' && say(words) === 'reward') return "there's a";
     if (form === 'notice' || !OFFER_FORMS.includes(form)) return null;
     if (isCue(opener, 'variant') && opener.isPlural && at(words, 1).tag === 'num')

@@ -50,6 +50,7 @@ function isOwner({ opening }: Idea, { form, thing }: Draft, facts: Fact[]): bool
     const isShopBrief =
         isPriced &&
         !hasWord(opening, 'i', 'than') &&
+        !(first(opening).low === 'the' && at(opening, 1).tag === 'price') &&
         !facts.some(({ kind }) => kind === 'drawback') &&
         (facts.length > 1 || form === 'service');
     return (

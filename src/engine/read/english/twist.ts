@@ -150,6 +150,7 @@ function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
         words.findLastIndex((token) => token.low === 'but'),
         words.findLastIndex((token) => token.low === ','),
         words.findLastIndex((token) => token.low === 'until'),
+        words.findLastIndex((token) => token.low === 'and'),
     ];
     for (const index of joints.filter((joint) => joint > 2)) {
         const opening = trim(words.slice(0, index));
@@ -160,29 +161,45 @@ function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
         if (
             !opening.some((token) => isTag(token, 'verb', 'be')) ||
             isWord(first(reveal), 'you') ||
-            last(reveal).tag === 'wh'
+            hasTag(reveal.slice(-2), 'wh')
         )
             continue;
-        if (readClause(reveal)) return { opening, twist: reveal };
+        const isEcho =
+            isWord(first(reveal), 'so', 'neither') &&
+            isWord(at(reveal, 1), 'did', 'does', 'is', 'was', 'has', 'had');
+        if (isEcho || readClause(reveal)) return { opening, twist: reveal };
         if (
             first(reveal).tag === 'poss' &&
             !hasTag(reveal, 'num') &&
             nounPhraseAt(reveal)?.end === reveal.length &&
-            at(words, index).low !== ','
+            !isWord(at(words, index), ',', 'and')
         )
             return { opening, twist: [...lex("it's"), ...reveal] };
     }
     return null;
 }
 
+/** Two sentences about somebody else are a set-up and its reveal. */
+function isTale(tokens: Phrase): boolean {
+    const hero = nounPhraseAt(tokens);
+    return (
+        (hero
+            ? hero.kind === 'person' && !hero.head.isPlural
+            : isWord(first(tokens), 'he', 'she')) &&
+        trim(tokens).filter((token) => token.low === '.').length === 1 &&
+        !hasWord(tokens, 'i', 'my', 'me', 'we', 'our', 'you', 'your')
+    );
+}
+
 export function splitTwist(tokens: Phrase, lex: Lex, template: TemplateId | null): Told {
     // A reviewer's "but…" is a drawback.
     const isReport = template === 'store-review' || template === 'product-seeding';
+    const isDrama = template ? template === 'twist-drama' : isTale(tokens);
     return (
         splitIdentity(tokens, lex) ??
         splitAtCue(tokens, lex) ??
         splitSetting(tokens, lex) ??
-        (template === 'twist-drama' ? splitLastThought(tokens, lex) : null) ??
+        (isDrama ? splitLastThought(tokens, lex) : null) ??
         (isReport ? null : splitAtCorrection(tokens)) ?? { opening: tokens, twist: [] }
     );
 }

@@ -65,6 +65,15 @@ function asLineUp(words: Phrase, rest: Part[]): Draft {
     };
 }
 
+function opensQualifier(side: Phrase, index: number): boolean {
+    const [before, token, next] = [at(side, index - 1), at(side, index), at(side, index + 1)];
+    if (token.tag === 'conj') return readClause(side.slice(index + 1)) !== null;
+    if (isWord(token, 'from', 'as', 'by'))
+        return next.tag === 'pron' || nounPhraseAt(side, index + 1)?.kind === 'person';
+    if (isWord(token, 'after', 'on')) return before.tag === 'noun' && isTag(next, 'num', 'det');
+    return isWord(token, 'for', 'in', 'which', 'when', 'according') && before.low !== 'ready';
+}
+
 /** "Gas vs induction", "tea or coffee?". */
 export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draft | null {
     const between = main.findIndex(
@@ -96,13 +105,7 @@ export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draf
     const b = trim(
         hasTag(a, 'prep', 'wh')
             ? after
-            : until(
-                  after,
-                  (token, place) =>
-                      place > 0 &&
-                      (isWord(token, 'for', 'in', 'which', 'when') ||
-                          (token.tag === 'conj' && readClause(after.slice(place + 1)) !== null)),
-              ),
+            : until(after, (_, place) => place > 0 && opensQualifier(after, place)),
     );
     if ((isCompared && clause) || a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change'))
         return null;

@@ -14,6 +14,7 @@ import {
     at,
     first,
     hasTag,
+    hasWord,
     isCue,
     isTag,
     isVerb,
@@ -84,7 +85,7 @@ function unitIndexOf({ core }: NounPhrase): number {
 }
 
 /** "4 interview mistakes", "signs you need a break", "my top five snacks". */
-export function readList({ main, clause, rest, opening }: Idea): Draft | null {
+function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
     const announced = main.findIndex(
         (token, index) => token.tag === 'be' && isWord(at(main, index - 1), 'here', 'these'),
     );
@@ -94,7 +95,10 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
     const isMeasure =
         (isCue(at(words, 1), 'unit', 'measure', 'currency') && !isCue(at(words, 1), 'tips')) ||
         isWord(at(words, 1), 'step');
-    const count = isMeasure ? undefined : countOf(first(words));
+    const isCrowd =
+        at(words, 1).low === 'people' &&
+        (first(main).low === 'the' || hasWord(words, 'every', 'you'));
+    const count = isMeasure && !isCrowd ? undefined : countOf(first(words));
     const phrase = count ? words.slice(1) : words;
     const noun = nounPhraseAt(phrase);
     const index = noun && noun.determiner.length === 0 ? unitIndexOf(noun) : -1;
@@ -125,7 +129,14 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
         !count &&
         isOneOf(noun, ['dish', 'bread', 'cake']) &&
         isWord(first(after), 'in', 'near', 'i');
+    // "Six painters, one wall" counts a scene's parts.
+    const isTally =
+        !kind &&
+        after.length === 0 &&
+        rest[0]?.opener.low === ',' &&
+        first(rest[0].tokens).low === 'one';
     if (
+        isTally ||
         isOneDish ||
         last(main).low === 'challenge' ||
         isTuition ||
@@ -170,4 +181,21 @@ export function readList({ main, clause, rest, opening }: Idea): Draft | null {
         listing: 'points',
         count,
     };
+}
+
+/** "Night photography, 4 common mistakes" names the subject first. */
+function afterSubject(idea: Idea): Draft | null {
+    const { main, clause, opening } = idea;
+    const [heading, ...rest] = idea.rest;
+    if (clause || !heading || !countOf(first(heading.tokens)) || hasTag(opening, 'price', 'wh'))
+        return null;
+    const list = fromHeading({ ...idea, main: heading.tokens, rest });
+    if (!list || list.traits?.includes('list:picks') || hasWord(heading.tokens, 'steps'))
+        return null;
+    const premise = [...main, heading.opener, ...heading.tokens];
+    return { ...list, premise, topic: first(main).isFinite ? list.topic : asTopic(main), rest };
+}
+
+export function readList(idea: Idea): Draft | null {
+    return fromHeading(idea) ?? afterSubject(idea);
 }

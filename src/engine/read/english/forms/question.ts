@@ -1,6 +1,7 @@
-import type { Idea } from '../idea';
-import { articleFor, findThing, lacksArticle } from '../slots/thing';
-import { nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
+import type { Idea, Lex } from '../idea';
+import { asTopic } from '../slots/clauses';
+import { articleFor, findThing, lacksArticle, topicOf } from '../slots/thing';
+import { nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -8,6 +9,7 @@ import {
     isVerb,
     isWord,
     say,
+    skip,
     until,
     type Phrase,
     type Token,
@@ -68,20 +70,42 @@ export function readExplainer({ main, lex }: Idea): Draft | null {
     };
 }
 
-export function readQuestion({ main, isAsked }: Idea): Draft | null {
+/** A question as it is reported: "why are flamingos pink" gives "why flamingos are pink". */
+function reported(question: Phrase, lex: Lex): Phrase | undefined {
+    const start = isWord(first(question), 'why', 'how', 'when', 'where', 'what') ? 1 : 0;
+    const helper = at(question, start);
+    const subject = nounPhraseAt(question, start + 1);
+    if (!subject || !isHelper(helper) || (helper.tag === 'verb' && helper.low !== 'do'))
+        return undefined;
+    const predicate = skip(question.slice(subject.end), (token) => isWord(token, 'even', 'ever'));
+    if (!isTag(first(predicate), 'verb', 'adj', 'adv') && first(predicate).low !== 'so')
+        return undefined;
+    return asTopic([
+        ...(start > 0 ? [first(question)] : lex('whether')),
+        ...subject.tokens,
+        ...(helper.low === 'do' ? [] : [helper]),
+        ...predicate,
+    ]);
+}
+
+export function readQuestion({ main, isAsked, lex }: Idea): Draft | null {
     if (!isQuestion(main) && !(isAsked && main.some((token) => token.isFinite))) return null;
     const thing = findThing(main);
     const isChoice = isWord(first(main), 'should') && isWord(at(main, 1), 'i', 'you', 'we');
-    const group = nounPhrasesIn(main).find((noun) => noun.head.isPlural && noun.head.sense?.cast);
+    // "What is a comet?" and "how does a kettle work?" are about nothing else.
+    const isDefined =
+        thing?.start === 2 &&
+        isWord(first(main), 'what', 'how') &&
+        main
+            .slice(thing.end)
+            .every((token) => token.tag === 'adv' || isWord(token, 'mean', 'work'));
     return {
         form: 'question',
-        slots: { question: say(main) },
+        slots: { question: say(main), topic: isDefined ? topicOf(thing) : undefined },
         traits: isWord(first(main), 'why') ? ['why'] : [],
         isAsked: true,
         thing,
         task: isChoice ? until(main.slice(2), (token) => token.low === 'or') : [],
-        topic: thing
-            ? undefined
-            : (group ?? (first(main).low === 'why' ? nounPhraseAt(main, 2) : null))?.tokens,
+        topic: reported(main, lex),
     };
 }

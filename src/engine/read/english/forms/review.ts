@@ -129,21 +129,25 @@ function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null
     return (isOneOf(thing, VENUE_KINDS) || isCriticised || isRanked) && !isOwn ? thing : null;
 }
 
+/** A ticket stands for the place that it opens, and a tradesperson for their trade. */
+function reviewedIn(noun: NounPhrase): NounPhrase {
+    const place = isCue(noun.head, 'admission') ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
+    if (place && isOneOf(place, VENUE_KINDS)) return place;
+    if (noun.kind !== 'person') return noun;
+    return {
+        ...noun,
+        kind: /barber|hairdresser|stylist/.test(noun.head.low) ? 'salon' : 'service',
+    };
+}
+
 export function readReview(idea: Idea): Draft | null {
     const asked = questioned(idea);
     const found = asked ?? labelled(idea) ?? tried(idea) ?? visitedOrUsed(idea);
     if (asked?.kind === 'abstract' && idea.template !== 'store-review') return null;
     if (!found || !isSubstantial(found) || idea.twist.length > 0) return null;
-    const thing: NounPhrase =
-        found.kind === 'person'
-            ? {
-                  ...found,
-                  kind: /barber|hairdresser|stylist/.test(found.head.low) ? 'salon' : 'service',
-              }
-            : found;
     return {
         form: 'review',
-        thing,
+        thing: reviewedIn(found),
         cast: null,
         clause: idea.clause,
         isAsked: asked !== null,

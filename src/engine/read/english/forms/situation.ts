@@ -50,8 +50,9 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
         return [...lex("you're trying"), ...skip(main, (token) => token.tag !== 'to')];
     const isDoing = (phrase: Phrase): boolean =>
         isVerb(first(skip(phrase, (token) => token.tag === 'adv')), 'ing');
-    if (isWord(first(main), 'me') && isDoing(main.slice(1)))
-        return [...lex("I'm"), ...main.slice(1)];
+    const me = main.findIndex((token) => token.low === 'me');
+    if ((me === 0 || isCue(at(main, me - 2), 'genre')) && isDoing(main.slice(me + 1)))
+        return [...lex("I'm"), ...main.slice(me + 1)];
     if (isWord(first(main), 'me') && at(main, 1).tag === 'prep' && !clause)
         return [...lex('this is'), ...main];
     // "How my gran answers the door" asks for an impression.

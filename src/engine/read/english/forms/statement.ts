@@ -81,6 +81,9 @@ function topicOfClause({ subject, actor, predicate }: Clause): string | undefine
             ? `being ${say(judged.slice(1))}`
             : activityOf(judged);
     if (!isWord(first(subject), 'i', 'we', 'you')) return undefined;
+    // In "you're allowed to rest", the activity is the resting.
+    if (first(predicate).tag === 'be' && isVerb(first(fromMainVerb(predicate)), 'past', 'done'))
+        return activityOf(judged);
     const isState =
         first(predicate).tag === 'be' &&
         last(predicate).tag === 'adj' &&

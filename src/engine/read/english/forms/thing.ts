@@ -138,10 +138,14 @@ function detailOf(after: Phrase, { head }: NounPhrase, { lex }: Idea): Phrase | 
 /** A noun phrase, with whatever is said about it. */
 export function readThing(idea: Idea): Draft | null {
     const lead = nounPhraseAt(idea.main);
-    const isTour =
-        lead?.head.low === 'tour' && at(idea.main, lead.end).low === 'of' && lead.core.length === 1;
+    // "A tour of my shed" and "a nature documentary about my desk" name the kind of video first.
+    const isGenre =
+        lead !== null &&
+        isCue(lead.head, 'genre') &&
+        isWord(at(idea.main, lead.end), 'of', 'about') &&
+        (lead.core.length === 1 || at(idea.main, lead.end + 1).tag === 'poss');
     const isPraised = isCue(first(idea.main), 'praise') && at(idea.main, 1).low === 'with';
-    const noun = isTour
+    const noun = isGenre
         ? nounPhraseAt(idea.main, lead.end + 1)
         : isPraised
           ? nounPhraseAt(idea.main, 2)

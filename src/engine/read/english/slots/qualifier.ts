@@ -1,6 +1,7 @@
 import type { Form } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
+import { readClause } from '../syntax/clause';
 import { nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
@@ -22,18 +23,22 @@ const QUALIFIED: Form[] = ['thing', 'service', 'review', 'howto', 'change'];
 
 /** What sets the subject apart, when neither `thing` nor `task` says it: "for curly hair". */
 export function findQualifier(
-    { main, isAsked }: Idea,
+    { main, clause, isAsked }: Idea,
     { form, thing, slots }: Draft,
     task: Phrase,
 ): Phrase | null {
     const end = Math.max(main.indexOf(last(thing?.tokens ?? [])), main.indexOf(last(task))) + 1;
     if (!QUALIFIED.includes(form) || end === 0 || isAsked || slots?.question) return null;
+    // What a pitch says of its product is the selling point.
+    if (form === 'thing' && clause?.actor?.head === thing?.head && at(main, end) === clause?.finite)
+        return clause.predicate.length > 3 && !hasTag(main, 'price') ? clause.predicate : null;
     const words = trim(
         until(main.slice(end), (token) => isTag(token, 'mark', 'sub') || token.low === 'but'),
     );
     const [opener, next] = [first(words), at(words, 1)];
     if (words.length < 2 || hasTag(words, 'price') || hasCue(words, 'currency', 'change'))
         return null;
+    if (opener.low === 'where') return readClause(words.slice(1)) && words.slice(1);
     if (isWord(opener, 'that', 'which'))
         return next.isFinite && words.length > 2 ? words.slice(next.low === "'s" ? 2 : 1) : null;
     if (words.some((token) => token.isFinite) && !hasWord(words, 'who', 'that')) return null;

@@ -139,7 +139,13 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
         say(isUnclear && sort.tag === 'noun' ? label.slice(-1 - sort.nounLength) : headOf(noun)),
     ];
     const isCountable = hasWord(determiner, 'a', 'an') || !isMass(noun);
-    const isIdea = !isCountable && determiner.length === 0 && isOneOf(noun, ['abstract', 'skill']);
+    const isIdea =
+        !isCountable &&
+        determiner.length === 0 &&
+        (isOneOf(noun, ['abstract', 'skill']) ||
+            (isCue(head, 'mass') &&
+                !head.isPlural &&
+                isOneOf(noun, ['outing', 'service', 'unknown'])));
     if (
         isIdea ||
         isProperName(noun, isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS) || head.low === 'airbnb')
@@ -202,6 +208,16 @@ export function topicOf(noun: NounPhrase): string {
         (isGeneral || (hasWord(noun.determiner, 'a', 'an') && !hasTag(noun.determiner, 'poss'))
             ? slots['thing.a']
             : slots['thing.the']) ?? ''
+    );
+}
+
+/** One plain noun out of a whole sentence is seldom what the sentence is about. */
+export function namesSubject(noun: NounPhrase): boolean {
+    return (
+        noun.core.length > 1 ||
+        noun.head.isName ||
+        hasTag(noun.determiner, 'poss') ||
+        (noun.determiner.length === 0 && isMass(noun))
     );
 }
 

@@ -4,6 +4,7 @@ import {
     hasCue,
     hasTag,
     hasWord,
+    inGroup,
     isCue,
     isNegative,
     isTag,
@@ -60,6 +61,16 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
         first(part.tokens).low === opener.low &&
         earlier.tokens.some(isNegative);
     if (isCorrection && earlier.tokens.length + part.tokens.length <= 14) return true;
+    const isAnswer =
+        first(part.tokens).low === 'it' &&
+        at(part.tokens, 1).tag === 'be' &&
+        hasWord(earlier.tokens.slice(-4, -1), "isn't", "wasn't") &&
+        last(earlier.tokens).tag === 'noun';
+    const isWorkDone =
+        earlier.tokens.length === 1 &&
+        inGroup(opener, 'changes') &&
+        [opener, first(part.tokens)].every((token) => token.low.endsWith('ed'));
+    if (isAnswer || isWorkDone) return true;
     const isAdjectives =
         last(earlier.tokens).tag === 'adj' &&
         !hasTag(earlier.tokens.slice(-2), 'noun', 'be', 'verb', 'adv', 'pron');

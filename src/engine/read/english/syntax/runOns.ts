@@ -52,7 +52,10 @@ function lacksComma(tokens: Phrase, index: number): boolean {
         isWord(before, 'each', 'downtown') ||
         at(tokens, index - 2).cues.routine === 2;
     if (index < 2 || !endsThought) return false;
-    if (token.cues.afterthought) return true;
+    // In ", lifts kinda slow", the lone noun is what is slow.
+    if (token.cues.afterthought) return token.tag !== 'adv' || at(tokens, index - 2).tag !== 'mark';
+    if (before.tag === 'price' && isWord(token, 'book', 'order'))
+        return isWord(next, 'before', 'by');
     if (
         (token.low === 'only' && next.tag === 'num') ||
         (token.tag === 'price' && next.tag === 'noun' && !isCue(next, 'unit'))
@@ -88,7 +91,8 @@ export function withClausesApart(tokens: Phrase): Phrase {
             isWord(token, 'and', 'but') &&
             at(tokens, index - 1).tag !== 'mark' &&
             isTag(next, 'pron', 'det') &&
-            tokens.slice(0, index).some((word) => word.isFinite) &&
+            (tokens.slice(0, index).some((word) => word.isFinite) ||
+                isWord(at(tokens, index + 2), "'m", "'s")) &&
             at(tokens, nounPhraseAt(tokens, index + 1)?.end ?? index + 2).isFinite;
         return opensClause ? [{ ...makeToken(',', 'mark'), isGlued: true }, token] : [token];
     });

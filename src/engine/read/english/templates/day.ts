@@ -6,7 +6,19 @@ import { OFFER_FORMS } from '../leftovers';
 import { isOccupation, roleSlots } from '../slots/role';
 import { isSpeakers } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
-import { at, first, hasCue, hasTag, inGroup, isCue, isVerb, say } from '../words/token';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    inGroup,
+    isCue,
+    isVerb,
+    last,
+    say,
+    type Phrase,
+} from '../words/token';
 
 const OPEN: Form[] = [
     'thing',
@@ -19,6 +31,17 @@ const OPEN: Form[] = [
     'plot',
     'unknown',
 ];
+
+/** The job in "what does a night porter do all day?". */
+export function jobAskedAbout(main: Phrase): Phrase | null {
+    if (first(main).low !== 'what' || !isCue(last(main), 'stint')) return null;
+    const job = nounPhraseAt(main, at(main, 1).low === 'does' ? 2 : 1);
+    return job &&
+        hasWord(job.determiner, 'a', 'an') &&
+        hasWord(main.slice(job.end, job.end + 2), 'do', 'does')
+        ? job.tokens
+        : null;
+}
 
 /** "Night porter, 9 floors", "I'm a night porter": the job is the whole subject. */
 function fromJob({ main, clause, lex }: Idea): Draft | null {
@@ -54,6 +77,14 @@ function fromJob({ main, clause, lex }: Idea): Draft | null {
 }
 
 export function asDay(idea: Idea, draft: Draft): Draft | null {
+    const asked = jobAskedAbout(idea.main);
+    const answer = asked && fromJob({ ...idea, main: asked, clause: null });
+    if (answer)
+        return {
+            ...answer,
+            isAsked: false,
+            slots: { ...answer.slots, question: draft.slots?.question },
+        };
     const isOuting = draft.traits?.includes('notice:event') && !draft.traits.includes('owner');
     if (
         !(

@@ -183,7 +183,8 @@ function fromObject({ main, clause, opening }: Idea, { form }: Draft): Draft | n
         return null;
     const lead = nounPhraseAt(main)?.tokens ?? [];
     const isReworked = main.some(
-        (token) => token.verb?.form === 'past' && inGroup(token, 'changes'),
+        (token) =>
+            token.cues.neglected || (token.verb?.form === 'past' && inGroup(token, 'changes')),
     );
     const thing = lead
         .map((_, index) => nounPhraseAt(lead.slice(0, index + 1)))

@@ -30,7 +30,7 @@ function findOffered(
     kinds: readonly ObjectKind[],
 ): NounPhrase | undefined {
     const nouns = nounPhrasesIn(opening).filter(
-        (noun) => isSubstantial(noun) && isOneOf(noun, kinds),
+        (noun) => isSubstantial(noun) && isOneOf(noun, kinds) && !hasWord(noun.determiner, 'every'),
     );
     return (
         nouns.find(

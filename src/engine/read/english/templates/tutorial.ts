@@ -5,15 +5,14 @@ import type { Idea } from '../idea';
 import { findTool } from '../slots/setting';
 import { articleFor, lacksArticle } from '../slots/thing';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
-import { first, hasCue, hasWord, isCue, isWord } from '../words/token';
+import { first, hasCue, hasWord, isCue } from '../words/token';
 
 /** What one is taught to do with a thing. Null when that could be anything. */
 function verbFor(noun: NounPhrase): string | null {
     if (isCue(noun.head, 'played')) return 'play';
     if (['photo', 'picture', 'pic', 'selfie', 'headshot', 'note'].includes(noun.head.singular))
         return 'take';
-    if (noun.core.length > 1 && isWord(first(noun.core), 'watercolor', 'watercolour', 'gouache'))
-        return 'paint';
+    if (hasWord(noun.core.slice(0, -1), 'watercolor', 'watercolour', 'gouache')) return 'paint';
     if (isCue(noun.head, 'written')) return 'write';
     if (noun.head.singular === 'knot') return 'tie';
     if (
