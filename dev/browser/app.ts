@@ -77,6 +77,13 @@ export class App {
         await this.page.mouse.up();
     }
 
+    /** Opens the Duplicate and Delete sheet of the newest project. */
+    async openMenu(): Promise<void> {
+        await this.button(/^More actions/)
+            .first()
+            .click();
+    }
+
     /** Opens a row's picker and chooses from it. */
     async pick(row: string, option: string): Promise<void> {
         await this.button(new RegExp(`^${row}`)).click();

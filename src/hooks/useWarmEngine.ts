@@ -1,22 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import type { Language } from '@/domain/languages';
-import type { TemplateId } from '@/domain/options';
-import { warmUp } from '@/services/scriptWriter';
+import type { ScriptRequest } from '@/domain/options';
+import { warmUp } from '@/services/warmUp';
 
-/** An idea this long exercises the whole reader, so the engine is run once more on it. */
-const SENTENCE_LENGTH = 20;
+/** Lets the screen be drawn first, and keeps the work out of a run of keystrokes. */
+const PAUSE_MS = 150;
 
 /** Readies the Instant engine ahead of time. A failure is shown when the user generates. */
-export function useWarmEngine(
-    language: Language,
-    templateId: TemplateId | null = null,
-    idea = '',
-): void {
-    useQuery({
-        queryKey: ['engine', language, templateId, idea.length >= SENTENCE_LENGTH],
-        queryFn: () => warmUp(language, templateId, idea),
-        gcTime: Infinity,
-        notifyOnChangeProps: [],
-    });
+export function useWarmEngine(request: ScriptRequest): void {
+    useEffect(() => {
+        const timer = setTimeout(() => warmUp(request).catch(() => {}), PAUSE_MS);
+        return () => clearTimeout(timer);
+    }, [request]);
 }

@@ -1,14 +1,8 @@
 import { rewriteSection, writeScript } from '@/ai';
 import { loadPack } from '@/content/packs';
-import { defaultTitle, ideaProblem } from '@/domain/idea';
-import { LANGUAGE_NAMES, type Language } from '@/domain/languages';
-import {
-    DEFAULT_STYLE,
-    DEFAULT_VIDEO_TYPE,
-    type Engine,
-    type ScriptRequest,
-    type TemplateId,
-} from '@/domain/options';
+import { defaultTitle } from '@/domain/idea';
+import type { Language } from '@/domain/languages';
+import type { Engine, ScriptRequest } from '@/domain/options';
 import { requestOf, type SavedScript } from '@/domain/project';
 import { newlyWritten, withRewrite, type Replaced } from '@/domain/savedScript';
 import type { Script, SectionKind } from '@/domain/script';
@@ -27,24 +21,6 @@ async function withPack<T>(language: Language, write: (pack: Pack) => T): Promis
     } catch {
         throw new ProblemError('instant-failed');
     }
-}
-
-/** Loads the pack and writes a throwaway script, so that the user's first is as quick as the rest. */
-export function warmUp(
-    language: Language,
-    templateId: TemplateId | null,
-    idea: string,
-): Promise<Script> {
-    const request: ScriptRequest = {
-        idea: ideaProblem(idea) ? LANGUAGE_NAMES[language] : idea,
-        templateId,
-        videoType: DEFAULT_VIDEO_TYPE,
-        style: DEFAULT_STYLE,
-        lengthSec: 30,
-        platform: 'tiktok',
-        language,
-    };
-    return withPack(language, (pack) => generate(request, pack));
 }
 
 function settle(id: string, saved: SavedScript | null, failure: Problem | null): Promise<unknown> {

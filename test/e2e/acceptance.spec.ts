@@ -17,15 +17,15 @@ import {
     test,
 } from './fixtures';
 
-test('1. Empty start', async ({ app, page }) => {
-    await goOffline(page);
+test('1. Empty start', async ({ app }) => {
+    await goOffline(app);
     await expect(app.text('No projects yet')).toBeVisible();
     await app.button('New script').click();
     await expect(app.field('Idea')).toBeVisible();
 });
 
 test('2. Offline generation', async ({ app, page }) => {
-    await goOffline(page);
+    await goOffline(app);
     await app.generate(IDEA, ['Comedy', '30 s', 'Reels', 'Instant']);
     await expect(page.getByRole('region').getByRole('heading')).toHaveText(SECTIONS);
     const seconds = await sceneSeconds(app);

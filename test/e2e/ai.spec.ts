@@ -11,8 +11,8 @@ async function generateWithAi(app) {
     await app.button('Generate').click();
 }
 
-test('offline, the AI option says so before any request', async ({ app, page }) => {
-    await goOffline(page);
+test('offline, the AI option says so before any request', async ({ app }) => {
+    await goOffline(app);
     await addKey(app, 'https://provider.invalid/v1', KEY);
     await app.pick('Engine', 'AI');
     await app.fillForm(IDEA, ['Comedy']);

@@ -72,13 +72,21 @@ export function clipboard(page) {
     return page.evaluate(() => navigator.clipboard.readText());
 }
 
-/** The browser has to fetch the app and its language pack first, which on a phone is the install. */
-export async function goOffline(page) {
-    const hasPack = () =>
-        performance.getEntriesByType('resource').some(({ name }) => /\/index-\w+\.js$/.test(name));
-    await page.waitForFunction(hasPack);
-    await page.waitForLoadState('networkidle');
-    await page.context().setOffline(true);
+export function fetchedPacks(page) {
+    return page.evaluate(
+        () =>
+            performance
+                .getEntriesByType('resource')
+                .filter(({ name }) => /\/index-\w+\.js$/.test(name)).length,
+    );
+}
+
+/** A browser fetches the language pack when New opens. A phone has it from the install. */
+export async function goOffline(app) {
+    await app.tab('New').click();
+    await expect.poll(() => fetchedPacks(app.page)).toBe(1);
+    await app.tab('Projects').click();
+    await app.page.context().setOffline(true);
 }
 
 /** Closes the app, runs SQL on its file, and opens the same screen again. */

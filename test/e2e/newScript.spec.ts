@@ -1,4 +1,4 @@
-import { expect, IDEA, sceneSeconds, test } from './fixtures';
+import { expect, fetchedPacks, IDEA, sceneSeconds, test } from './fixtures';
 
 test('an over-long idea stays in the field, counted as people count', async ({ app }) => {
     const family = '👨‍👩‍👧';
@@ -73,4 +73,22 @@ test('Change idea or options makes a new project from a pre-filled form', async 
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('My dog hides the remote');
     await app.button('Back').click();
     await expect(app.projects).toHaveCount(2);
+});
+
+test('launch fetches no pack, and one that could not be fetched is tried again', async ({
+    app,
+    page,
+    context,
+}) => {
+    await expect(app.text('No projects yet')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    expect(await fetchedPacks(page)).toBe(0);
+
+    await context.setOffline(true);
+    await app.fillForm(IDEA);
+    await app.button('Generate').click();
+    await expect(app.alert('The script couldn’t be written.')).toBeVisible();
+    await context.setOffline(false);
+    await app.button('Generate').click();
+    await app.scriptIsOpen();
 });

@@ -56,7 +56,7 @@ export function ScriptForm({ options, onChange, failedId, onStarted }: ScriptFor
     const obstacle = useAiObstacle();
     const choices = useChoices(obstacle);
     const engine = obstacle ? 'instant' : options.engine;
-    useWarmEngine(options.language, options.templateId, options.idea);
+    useWarmEngine(options);
 
     const generate = useTask(async () => {
         Keyboard.dismiss();

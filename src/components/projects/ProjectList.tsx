@@ -67,7 +67,6 @@ export function ProjectList({ projects }: { projects: Project[] }): ReactNode {
                         list.current = handle;
                     }}
                     data={matches}
-
                     renderItem={({ item }) => <SwipeableProject project={item} actions={actions} />}
                 />
             )}

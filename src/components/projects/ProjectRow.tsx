@@ -9,6 +9,7 @@ import type { TemplateId } from '@/domain/options';
 import type { Project } from '@/domain/project';
 import { titleLanguage } from '@/domain/title';
 import type { ProjectActions } from '@/hooks/useProjectActions';
+import { prefetchProject } from '@/hooks/useProjects';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { openScript } from '@/lib/navigation';
@@ -25,7 +26,7 @@ const TEMPLATE_ICONS: Record<TemplateId, IconName> = {
 };
 const SPOKEN_ACTIONS = ['duplicate', 'delete'] as const;
 
-interface ProjectRowProps {
+export interface ProjectRowProps {
     project: Project;
     actions: ProjectActions;
     /** The press that ends a swipe is not a tap. */
@@ -50,6 +51,7 @@ export function ProjectRow({ project, actions, swiped }: ProjectRowProps): React
         <View style={tw`flex-row items-center border-b border-line bg-page px-4`}>
             <Touchable
                 testID="project"
+                onPressIn={() => prefetchProject(project.id)}
                 onPress={() => {
                     if (!swiped) openScript(project.id);
                 }}

@@ -42,7 +42,7 @@ export function ScriptPage({
     const { id, engine, language } = project;
     const { height, fontScale } = useWindowDimensions();
     const kinds = useDeferredValue(SECTION_KINDS, FIRST_CARDS);
-    useWarmEngine(language, project.templateId, project.idea);
+    useWarmEngine(project);
 
     const pinned = height / fontScale >= HEIGHT_TO_PIN_BANNERS;
     const banners = <ScriptBanners projectId={id} script={script} />;

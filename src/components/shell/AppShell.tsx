@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
+import { prefetchProjectList } from '@/hooks/useProjects';
 import { useSettingsQuery } from '@/hooks/useSettings';
 import { FONTS } from '@/lib/fonts';
 import { problemOf } from '@/services/problems';
@@ -18,6 +19,10 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
     const { data: settings, error, isFetched, refetch } = useSettingsQuery();
     const ready = (fontsLoaded || fontError !== null) && isFetched;
 
+    // The list is read while the fonts load and the navigators are drawn.
+    useEffect(() => {
+        if (settings) prefetchProjectList();
+    }, [settings]);
     useEffect(() => {
         if (ready) hideSplashScreen();
     }, [ready]);

@@ -1,6 +1,9 @@
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_MS = 1000;
 
+/** A browser has no shared memory for SQLite, whose write-ahead log then needs this. */
+export const LOCKING_MODE: string = 'EXCLUSIVE';
+
 let held = false;
 
 /** A browser lets one tab at a time open the database. The claim lasts until the tab closes. */

@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { ProblemError } from '../problems';
-import { claimDatabase } from './claim';
+import { claimDatabase, LOCKING_MODE } from './claim';
 import { MIGRATIONS } from './migrations';
 
 export type Database = SQLiteDatabase;
@@ -20,9 +20,12 @@ async function migrate(database: Database): Promise<void> {
 async function open(): Promise<Database> {
     if (!(await claimDatabase())) throw new ProblemError('database-in-use');
     const database = await openDatabaseAsync('shotbeat.db');
+    await database.execAsync(`PRAGMA locking_mode = ${LOCKING_MODE}`);
     await migrate(database);
     // No request outlives the app, so a project that is still generating was cut off.
     await database.execAsync(`
+        PRAGMA journal_mode = WAL;
+        PRAGMA synchronous = FULL;
         PRAGMA foreign_keys = ON;
         UPDATE Project SET status = 'failed', failure = 'interrupted' WHERE status = 'generating';
     `);
