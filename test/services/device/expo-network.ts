@@ -1,1 +1,2 @@
 export const getNetworkStateAsync = jest.fn(async () => ({ isConnected: true }));
+export const useNetworkState = () => ({ isConnected: true });

@@ -5,6 +5,7 @@ const disk = (globalThis.disk ??= { file: null });
 
 export const file = () => disk.file;
 export const erase = () => (disk.file = null);
+export const restore = (bytes) => (disk.file = { export: () => Uint8Array.from(bytes) });
 
 /** The part of expo-sqlite that the app uses, on real SQLite. */
 export async function openDatabaseAsync() {
