@@ -29,7 +29,7 @@ const EXPANSIONS: [RegExp, string][] = [
     ],
     [/ (?:lol|lmao|haha) (?=(?:i|he|she|they|we|it|my)\b)/gi, ', '],
     [
-        /,? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise))\b[^.,]*/i,
+        /,? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise|show a \w+ day))\b[^.,]*/i,
         '',
     ],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
@@ -40,7 +40,7 @@ const EXPANSIONS: [RegExp, string][] = [
     [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],
     [/^come (?:and )?(?:try|taste|see|check out) (?=our )/i, ''],
     [
-        /\bits(?= (?:all|always|never|still|only|like|me|him|you|in|on|at|for|from|about|time to|gonna|going|getting|now|literally|basically|\d+ ?[ap]m)\b)/gi,
+        /\bits(?= (?:all|always|never|still|only|like|me|him|you|in|on|at|for|from|about|time to|gonna|going|getting|now|literally|basically|got|\d+ ?(?:[ap]m|degrees))\b)/gi,
         "it's",
     ],
     [
@@ -52,7 +52,7 @@ const EXPANSIONS: [RegExp, string][] = [
         '',
     ],
     [/^(?:i )?(?:want to|wanna) (?:do one (?:where|about)|talk about) /i, ''],
-    [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:an?|the|my|how|what)\b)/i, '.'],
+    [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i, '.'],
     [
         /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
         '',

@@ -61,7 +61,8 @@ function featureLead(words: Phrase, thing: NounPhrase, isPlural: boolean): strin
     if (first(words).low === 'no') return there;
     if (
         !isSubstantial(noun) ||
-        isWord(first(words), 'the', 'all', 'every', 'each', 'this') ||
+        isWord(first(words), 'the', 'all', 'every', 'each', 'this', 'lots') ||
+        first(words).low.endsWith('/10') ||
         hasCue(noun.core, 'superlative')
     )
         return null;

@@ -129,6 +129,7 @@ export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draf
                 isWord(last(b), 'reality') && rest[0] && !readClause(rest[0].tokens)
                     ? rest[0].tokens
                     : [...a, at(words, index), ...b],
+            details: isWord(at(after, b.length + 1), 'someone') ? [after.slice(b.length)] : [],
             cast: isContest ? left : null,
             thing: isContest || isWord(first(a), 'me') ? findThing(b) : null,
         }

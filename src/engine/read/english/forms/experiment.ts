@@ -62,6 +62,7 @@ function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string
     const isMishap =
         inGroup(verb, 'states') ||
         ['fails', 'forgets', 'loses', 'waits', 'avoids'].includes(verb.meaning ?? '') ||
+        (hasWord(main, 'been') && at(action, 2).sense?.cast !== undefined) ||
         hasWord(main, 'accidentally', 'wrong', 'stuck');
     if (verb.tag !== 'verb' || (!clause && !isVerb(verb, 'ing')) || isMishap) return null;
     return span ||

@@ -148,7 +148,8 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
         return null;
     const named = phrase.slice(0, index + 1);
     const whole = until(phrase, (token) => token.tag === 'mark');
-    const canStandAlone = named.some((token) => token !== head && token.tag === 'noun') || !kind;
+    const canStandAlone =
+        named.some((token) => token !== head && token.tag === 'noun') || !(kind || isCrowd);
     const about =
         kind && !(kind === 'list:picks' && canStandAlone)
             ? aboutOf(phrase.slice(0, index + 1 - unit.length), after)

@@ -93,7 +93,9 @@ function tried({ main, clause }: Idea): NounPhrase | null {
 }
 
 /** Somebody else's place, or a product "after six months". */
-function visitedOrUsed({ main, clause, opening, rest }: Idea): NounPhrase | null {
+function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhrase | null {
+    // In a story, a place is only the setting.
+    if (template === 'twist-drama') return null;
     const isPointedOut =
         isWord(first(main), 'this', 'that', 'new', 'local') ||
         (first(main).low === 'the' &&

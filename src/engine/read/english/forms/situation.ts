@@ -1,7 +1,7 @@
 import { standingAlone } from '../facts';
 import type { Idea } from '../idea';
 import { happeningsOf } from '../leftovers';
-import { clauseSlots } from '../slots/clauses';
+import { asTopic, clauseSlots } from '../slots/clauses';
 import { findThing, lacksArticle } from '../slots/thing';
 import { actionOf, innerAction, isCommand, isPast, isSpeakers, readClause } from '../syntax/clause';
 import { isAnimate, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
@@ -158,7 +158,7 @@ export function readQuotation({ main, rest, lex }: Idea): Draft | null {
 export function readSituation(idea: Idea): Draft | null {
     const scene = sceneOf(idea);
     const whole = scene && readClause(scene);
-    if (!scene || !whole || idea.hint === 'advice') return null;
+    if (!scene || !whole || idea.hint === 'advice' || idea.hint === 'review') return null;
     const [setup, ownTurn] = splitTurn(scene, whole.subject);
     const sequel = standingAlone(
         happeningsOf(idea.rest.slice(0, 1), { ...idea, clause: whole })[0] ?? [],
@@ -177,9 +177,12 @@ export function readSituation(idea: Idea): Draft | null {
     const isActed =
         (isSpeakers(clause) || isWord(first(clause.subject), 'you')) &&
         !inGroup(first(action), 'states');
+    const moment =
+        !isActed && ownTurn.length === 0 && first(idea.main).low === 'when' && asTopic(idea.main);
     return {
         form: 'situation',
         slots: {
+            topic: moment ? say(moment) : undefined,
             ...clauseSlots('setup', setup),
             ...clauseSlots('turn', takesSequel ? sequel : ownTurn),
         },

@@ -47,7 +47,8 @@ export function inflect(action: Phrase, form: 'base' | 'ing'): Phrase {
 function endsTask(action: Phrase, index: number): boolean {
     const [token, next] = [at(action, index), at(action, index + 1)];
     if (isTag(token, 'mark', 'sub') || isWord(token, 'but', 'then')) return true;
-    if (isWord(token, 'when', 'until', 'using')) return index > 1;
+    if (isWord(token, 'when', 'until', 'using') || (token.low === 'from' && next.low === 'when'))
+        return index > 1;
     if (token.low === 'in' && next.tag === 'num' && last(action).low === 'steps') return true;
     if (token.low === 'for' && isWord(next, 'beginners', 'dummies')) return true;
     if (isWord(token, 'just', 'only', 'even') && (next.tag === 'sub' || next.low === 'when'))
@@ -56,7 +57,7 @@ function endsTask(action: Phrase, index: number): boolean {
         return true;
     if (token.tag === 'conj')
         return (
-            index > 1 &&
+            (index > 1 || next.tag === 'pron') &&
             (isTag(next, 'verb', 'pron', 'adv', 'be', 'modal') ||
                 action.slice(index).some((word) => word.isFinite))
         );

@@ -1,5 +1,6 @@
 import type { TemplateId } from '@/domain/options';
 
+import { readClause } from '../syntax/clause';
 import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
@@ -70,9 +71,22 @@ function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
     return [{ ...opener, tag: 'verb', isFinite: form === 'base' }, ...tokens.slice(1)];
 }
 
+/** "A tailor who sews at night" tells what "a tailor sews at night" does. */
+function withoutWho(tokens: Phrase): Phrase {
+    const hero = nounPhraseAt(tokens);
+    const isIntroduced =
+        hero !== null &&
+        isAnimate(hero) &&
+        !hasWord(hero.determiner, 'the') &&
+        at(tokens, hero.end).low === 'who' &&
+        at(tokens, hero.end + 1).isFinite &&
+        !readClause(until(tokens, (token) => token.tag === 'mark' || token.low === 'but'));
+    return isIntroduced ? tokens.filter((_, index) => index !== hero.end) : tokens;
+}
+
 /** Settles words that could be nouns or verbs by what the template expects. */
 export function retagFor(template: TemplateId | null, tokens: Phrase): Phrase {
     if (template === 'tutorial') return withOpeningVerb(withOpeningVerb(tokens, 'ing'), 'base');
     if (template === 'comedy') return withHeadlineVerb(withOpeningVerb(tokens, 'ing'));
-    return template === 'twist-drama' ? withHeadlineVerb(tokens) : tokens;
+    return template === 'twist-drama' ? withHeadlineVerb(withoutWho(tokens)) : tokens;
 }

@@ -134,8 +134,8 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
             draft.form === 'thing') ||
         idea.fields.facts.some(({ kind }) => kind === 'terms');
     if (!OPEN.includes(draft.form) || isOwn) return null;
-    const named =
-        draft.form === 'thing' && draft.thing && isOneOf(draft.thing, WARES) ? draft.thing : null;
+    const isLead = draft.form === 'thing' || idea.clause?.finite.low === 'paid';
+    const named = isLead && draft.thing && isOneOf(draft.thing, WARES) ? draft.thing : null;
     if (named && hasCue(idea.opening, 'terms', 'new')) return null;
     const thing =
         named ?? asBusiness(idea) ?? findOffered(idea, VENUE_KINDS) ?? findOffered(idea, WARES);

@@ -37,13 +37,13 @@ export function asTutorial(idea: Idea, draft: Draft): Draft | null {
     const isOpen = ['thing', 'service', 'statement', 'change', 'unknown'].includes(draft.form);
     if (!isOpen || clause || draft.traits?.includes('against')) return null;
     if (first(main).tag === 'verb') return readHowTo({ ...idea, hint: 'howto' });
-    const noun = nounPhraseAt(main);
+    const noun = nounPhraseAt(main, first(main).low === 'beginner' ? 1 : 0);
     const verb =
         noun && !(isOnSale(idea) && hasCue(idea.opening, 'terms')) && !hasWord(main, 'our', 'every')
             ? verbFor(noun)
             : null;
     if (!noun || !verb) return null;
-    const article = lacksArticle(noun) ? lex(articleFor(first(main).text)) : [];
+    const article = lacksArticle(noun) ? lex(articleFor(first(noun.tokens).text)) : [];
     const task = [...lex(`how to ${verb}`).slice(2), ...article, ...noun.tokens];
     return {
         form: 'howto',
