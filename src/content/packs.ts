@@ -3,7 +3,7 @@ import type { Pack } from '@/engine/pack';
 
 type Loader = () => Promise<{ pack: Pack }>;
 
-const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
+const LOADERS: Record<Language, Loader> = {
     en: () => import('./en'),
     'zh-Hans': () => import('./zh-Hans'),
     'zh-Hant': () => import('./zh-Hant'),
@@ -15,11 +15,15 @@ const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
     de: () => import('./de'),
     it: () => import('./it'),
     ru: () => import('./ru'),
+    ar: () => import('./ar'),
+    hi: () => import('./hi'),
+    id: () => import('./id'),
+    vi: () => import('./vi'),
     th: () => import('./th'),
     tr: () => import('./tr'),
 };
 
 /** A pack is parsed only when its language is first asked for. */
 export async function loadPack(language: Language): Promise<Pack> {
-    return (await (LOADERS[language] ?? LOADERS.en)()).pack;
+    return (await LOADERS[language]()).pack;
 }

@@ -5,9 +5,10 @@ import { mentionsSubject, shareChanged } from '../overlap';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { bestFirst } from '../random';
 import { phrase, write, type Rendered } from '../wording/render';
+import { withValues } from '../wording/scope';
 
 /** A caption is put together from parts, so only a finished one can be judged. */
-const TRIES = 14;
+const TRIES = 12;
 
 export function deriveCaption(
     hashtags: readonly ListItem[],
@@ -28,13 +29,21 @@ export function deriveCaption(
         Number(mentionsSubject(text, brief.subject)) * 0.4 +
         Math.min(0.6, shareChanged(text, version.replaces));
 
+    const title = phrase('{title}', scope, pen) ?? '';
+    // The later tries cut a long title down, to leave room for words around it.
+    const cut = shortenToFit(title, (text) => text.length <= captionRoom(platform, tags) / 2);
+    const withCutTitle = withValues(scope, { title: cut, premise: cut });
+
     const written: Rendered[] = [];
     for (
         let tried = 0;
-        tried < TRIES && !written.some((caption) => quality(caption) >= 1);
+        tried < TRIES * 2 && !written.some((caption) => quality(caption) >= 1);
         tried++
     ) {
-        const caption = write(pack.common.captions, scope, pen);
+        const caption = write(pack.common.captions, tried < TRIES ? scope : withCutTitle, {
+            ...pen,
+            seed: pen.seed + tried,
+        });
         if (caption && fits(caption.text) && postable(caption.text) !== version.replaces)
             written.push(caption);
     }
@@ -42,8 +51,5 @@ export function deriveCaption(
     if (best && (version.counter > 0 || mentionsSubject(best.text, brief.subject))) {
         return { caption: postable(best.text), blanks: best.blanks };
     }
-    return {
-        caption: postable(shortenToFit(phrase('{title}', scope, pen) ?? '', fits)),
-        blanks: [],
-    };
+    return { caption: postable(shortenToFit(title, fits)), blanks: [] };
 }

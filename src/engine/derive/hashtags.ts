@@ -2,7 +2,7 @@ import { CAPTION_LIMITS } from '@/domain/caption';
 import { MAX_WRITTEN_HASHTAGS, MIN_HASHTAGS, toHashtag, writtenHashtags } from '@/domain/hashtags';
 import { toListItems, type ListItem } from '@/domain/script';
 
-import { mentions } from '../overlap';
+import { mentions, mentionsSubject } from '../overlap';
 import type { Wording } from '../pack';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { bestFirst } from '../random';
@@ -46,7 +46,13 @@ export function deriveHashtags(caption: string | null, draft: Draft, version: Ve
 
     const onShorts = request.platform === 'shorts';
     const most = onShorts ? MIN_HASHTAGS : MAX_WRITTEN_HASHTAGS;
-    const keywords = asTags(brief.keywords);
+    const named = brief.keywords.some((keyword) => mentionsSubject(keyword, brief.subject));
+    const lacking = named || brief.subject === brief.slots.title ? [] : [brief.subject];
+    const keywords = asTags(
+        bestFirst([...lacking, ...brief.keywords], (keyword) =>
+            Number(mentionsSubject(keyword, brief.subject)),
+        ),
+    );
     const fixed = writtenHashtags([...keywords.slice(0, 1), ...asTags(idea.tags)]);
     const [topic, format] = [
         [...asTags(draft.niche?.tags ?? []), ...from(kit.tags)],
@@ -69,7 +75,7 @@ export function deriveHashtags(caption: string | null, draft: Draft, version: Ve
 
     // A caption that the user made too long is flagged where it stands, and does not cost the tags.
     const left = caption === null ? 0 : CAPTION_LIMITS.shorts - caption.length;
-    const room = !onShorts ? Infinity : left >= ROOM_ON_SHORTS / 2 ? left : ROOM_ON_SHORTS;
+    const room = !onShorts ? Infinity : left > version.replaces.length ? left : ROOM_ON_SHORTS;
     const kept = fixed.slice(0, version.counter === 0 ? most : most - 1);
     return toListItems('tag', within(room, most, [...kept, ...fresh]));
 }

@@ -36,31 +36,41 @@ function appetiteOf(setting: Setting, draft: Draft, voice: Voice): Appetite {
     };
 }
 
+/** A scene's claim on the time, once those that cannot all be met have been cut down. */
+interface Need extends Pick<Appetite, 'full' | 'essential'> {
+    needs: number;
+}
+
 /** What each scene cannot do without, giving up more until the length can hold it all. */
-function needsWithin(total: number, appetites: readonly Appetite[]): number[] {
-    const fits = (needs: number[]): boolean =>
-        sum(needs.map((need) => Math.max(2, Math.ceil(need)))) <= total;
-    const essential = appetites.map((appetite) => appetite.essential);
-    if (fits(essential)) return essential;
-    const needs = appetites.map((appetite) => appetite.brief());
-    for (const position of bestFirst([...needs.keys()], (at) => needs[at] ?? 0)) {
-        if (!fits(needs)) needs[position] = appetites[position]?.bare() ?? 0;
+function needsWithin(total: number, appetites: readonly Appetite[]): Need[] {
+    const fits = (all: Need[]): boolean =>
+        sum(all.map(({ needs }) => Math.max(2, Math.ceil(needs)))) <= total;
+    const whole = appetites.map(({ full, essential }) => ({ full, essential, needs: essential }));
+    if (fits(whole)) return whole;
+    const cut = appetites.map((appetite) => ({ ...appetite, needs: appetite.brief() }));
+    for (const scene of bestFirst(cut, ({ needs }) => needs)) {
+        if (fits(cut)) break;
+        // Words that move to the screen need time to be read, but not to be said.
+        scene.needs = scene.bare();
+        scene.full = scene.essential = Math.min(scene.essential, total / cut.length);
     }
-    return needs;
+    return cut;
 }
 
 /** Rehearses the script with no clock, then shares out the length by what each scene has to say. */
 export function timeScenes(settings: readonly Setting[], draft: Draft, voice: Voice): number[] {
     const total = draft.request.lengthSec - HOOK_SECONDS;
-    const appetites = settings.map((setting) => appetiteOf(setting, draft, voice));
-    const needs = needsWithin(total, appetites);
+    const appetites = needsWithin(
+        total,
+        settings.map((setting) => appetiteOf(setting, draft, voice)),
+    );
     const essential = sum(appetites.map((appetite) => appetite.essential));
     const optional = sum(appetites.map((appetite) => appetite.full)) - essential;
     const afforded = Math.max(0, Math.min(1, (total - essential) / Math.max(1, optional)));
     const claims = appetites.map((appetite, position): Claim => {
         const speech = appetite.essential + (appetite.full - appetite.essential) * afforded;
         const rhythm = rhythmAt(position, settings.length, draft.request.style);
-        return { weight: (speech + 1) * rhythm, needs: needs[position] ?? 0 };
+        return { weight: (speech + 1) * rhythm, needs: appetite.needs };
     });
     return splitSeconds(total, claims);
 }
