@@ -20,7 +20,7 @@ const TEMPLATE_RULES: [when: string, template: TemplateId][] = [
     ['form:plot', 'twist-drama'],
     ['form:thing/service visitable', 'store-review'],
     ['form:thing/service owner/facts !kind:person', 'product-seeding'],
-    ['form:statement owner price/terms', 'product-seeding'],
+    ['form:statement owner price/terms !cast:family', 'product-seeding'],
     ['advice/why/against/form:list/question/comparison/event', 'talking-head'],
     ['cast deed suspense/emotional/cast:unseen', 'twist-drama'],
     ['cast deed', 'comedy'],
