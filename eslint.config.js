@@ -56,7 +56,7 @@ const importDirection = LAYERS.map((folders, depth) => ({
 }));
 
 const message = 'Hermes lacks this, so it would pass the tests and crash on a phone.';
-const missingFromHermes = {
+const unsupported = {
     files: ['src/**'],
     rules: {
         'no-restricted-properties': [
@@ -75,6 +75,10 @@ const missingFromHermes = {
             'error',
             { selector: 'Literal[regex.flags=/v/]', message },
             { selector: '[callee.name="RegExp"][arguments.1.value=/v/]', message },
+            {
+                selector: 'TaggedTemplateExpression[tag.name="tw"][quasi.expressions.length>0]',
+                message: 'Call tw() with a string, or React Compiler skips this component.',
+            },
         ],
     },
 };
@@ -85,7 +89,7 @@ module.exports = defineConfig([
     prettier,
     { settings: { 'import/resolver': { typescript: true } } },
     importDirection,
-    missingFromHermes,
+    unsupported,
     {
         files: ['{src,dev}/**/*.{ts,tsx}'],
         rules: {

@@ -6,8 +6,11 @@ import { PALETTES, type Palette } from '@/constants/palette';
 import { font } from './typesetting';
 
 export interface Theme {
-    /** Its colour classes are the palette's tokens: `bg-surface`, `text-muted`. */
-    tw: (classes: TemplateStringsArray, ...values: string[]) => Style;
+    /**
+     * Its colour classes are the palette's tokens: `bg-surface`, `text-muted`. Pass computed classes
+     * as a string: React Compiler skips a component whose tagged template has a `${}`.
+     */
+    tw: (classes: TemplateStringsArray | string) => Style;
     colors: Palette;
 }
 
@@ -30,11 +33,11 @@ const utilities = plugin(({ addUtilities }) =>
 /** Hands each style to StyleSheet once. A browser then draws it from CSS classes, which is faster. */
 function withStyleSheet(parse: TailwindFn): Theme['tw'] {
     const styles = new Map<string, Style>();
-    return (classes, ...values) => {
-        const key = String.raw(classes, ...values);
+    return (classes) => {
+        const key = typeof classes === 'string' ? classes : (classes[0] ?? '');
         let style = styles.get(key);
         if (!style) {
-            ({ style } = StyleSheet.create({ style: parse(classes, ...values) }));
+            ({ style } = StyleSheet.create({ style: parse.style(key) }));
             styles.set(key, style);
         }
         return style;

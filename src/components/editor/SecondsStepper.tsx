@@ -25,7 +25,9 @@ export function SecondsStepper({
     const { t } = useTranslation();
     return (
         <View
-            style={tw`flex-row items-center rounded-xl border bg-page border-${invalid ? 'danger' : 'transparent'}`}>
+            style={tw(
+                `flex-row items-center rounded-xl border bg-page border-${invalid ? 'danger' : 'transparent'}`,
+            )}>
             <IconButton
                 repeatable
                 icon="remove"

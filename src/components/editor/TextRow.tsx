@@ -26,7 +26,7 @@ export const TextRow = memo(function TextRow({
     const { t } = useTranslation();
     const name = t('editor.item', { number });
     return (
-        <View style={tw`flex-row items-start gap-1`}>
+        <View style={tw`flex-row flex-wrap items-start justify-end gap-x-1`}>
             <Field
                 hideLabel
                 label={name}
@@ -34,7 +34,8 @@ export const TextRow = memo(function TextRow({
                 onChangeText={(text) => actions.patch(item.id, { text })}
                 enterKeyHint="done"
                 submitBehavior="blurAndSubmit"
-                style={tw`flex-1`}
+                // On a narrow screen a sentence takes the row, and its controls go below.
+                style={field.multiline ? tw`shrink grow basis-50` : tw`flex-1`}
                 {...field}
             />
             <View>

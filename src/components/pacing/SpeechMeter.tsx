@@ -25,13 +25,13 @@ export function SpeechMeter({
         <>
             <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
                 <View style={tw`max-w-full grow`}>{children}</View>
-                <Text style={tw`max-w-full text-note text-${color}`}>
+                <Text style={tw(`max-w-full text-note text-${color}`)}>
                     {t('pacing.spoken', { seconds: formatNumber(spoken) })}
                 </Text>
                 <View style={tw`h-1 w-14 rounded-full bg-line`}>
                     <View
                         style={[
-                            tw`h-1 rounded-full bg-${color}`,
+                            tw(`h-1 rounded-full bg-${color}`),
                             { width: `${Math.min(1, spoken / available) * 100}%` },
                         ]}
                     />

@@ -41,11 +41,14 @@ export function Timeline({ scenes, onSelect }: TimelineProps): ReactNode {
                 });
                 const style = [tw`h-11 min-w-6.5 basis-0 justify-center`, { flexGrow: seconds }];
                 const bar = (
-                    <View style={tw`h-8 justify-center rounded-md bg-${isHook ? 'accent' : 'ink'}`}>
+                    <View
+                        style={tw(`h-8 justify-center rounded-md bg-${isHook ? 'accent' : 'ink'}`)}>
                         <Text
                             numberOfLines={1}
                             maxFontSizeMultiplier={1.2}
-                            style={tw`bold text-center text-tiny text-${isHook ? 'on-fill' : 'page'}`}>
+                            style={tw(
+                                `bold text-center text-tiny text-${isHook ? 'on-fill' : 'page'}`,
+                            )}>
                             {withUnits && !isHook ? length : seconds}
                         </Text>
                     </View>

@@ -43,7 +43,7 @@ function Buttons({ close }: { close: () => void }): ReactNode {
                 close();
                 row.actions[action](row.project);
             }}
-            style={tw`flex-1 items-center justify-center gap-1 px-1 bg-${fill}`}>
+            style={tw(`flex-1 items-center justify-center gap-1 px-1 bg-${fill}`)}>
             <Icon name={icon} color="on-fill" />
             <Text maxFontSizeMultiplier={1.2} style={tw`medium text-center text-tiny text-on-fill`}>
                 {t(`actions.${action}`)}

@@ -26,33 +26,32 @@ interface SectionBodyProps {
 }
 
 function Content({ projectId, kind, script, anchor }: SectionBodyProps): ReactNode {
+    const { tw } = useTheme();
     const { scenes, shots, blanks, request } = script;
-    switch (kind) {
-        case 'hook':
-            return <HookCard hook={script.hook} language={request.language} blanks={blanks} />;
-        case 'scenes':
-            return (
-                <ScenesCard
-                    scenes={scenes}
-                    shots={shots}
-                    blanks={blanks}
-                    request={request}
-                    anchor={anchor}
-                />
-            );
-        case 'shots':
-            return <ShotCards scenes={scenes} shots={shots} />;
-        case 'props':
-            return <PropsCard items={script.props} />;
-        case 'locations':
-            return <LocationsCard items={script.locations} scenes={scenes} />;
-        case 'checklist':
-            return <ChecklistCard projectId={projectId} items={script.checklist} />;
-        case 'caption':
-            return <CaptionCard caption={script.caption} platform={request.platform} />;
-        case 'hashtags':
-            return <HashtagsCard items={script.hashtags} />;
-    }
+    const cards: Record<SectionKind, ReactNode> = {
+        hook: <HookCard hook={script.hook} language={request.language} blanks={blanks} />,
+        scenes: (
+            <ScenesCard
+                scenes={scenes}
+                shots={shots}
+                blanks={blanks}
+                request={request}
+                anchor={anchor}
+            />
+        ),
+        shots: <ShotCards scenes={scenes} shots={shots} />,
+        props: <PropsCard items={script.props} />,
+        locations: <LocationsCard items={script.locations} scenes={scenes} />,
+        checklist: <ChecklistCard projectId={projectId} items={script.checklist} />,
+        caption: <CaptionCard caption={script.caption} platform={request.platform} />,
+        hashtags: <HashtagsCard items={script.hashtags} />,
+    };
+    // In a browser a DirectionView redraws all that is in it, so it gets a child that seldom changes.
+    return (
+        <DirectionView direction={directionOf(request.language)} style={tw`gap-2`}>
+            {cards[kind]}
+        </DirectionView>
+    );
 }
 
 export function SectionBody(props: SectionBodyProps): ReactNode {
@@ -71,9 +70,5 @@ export function SectionBody(props: SectionBodyProps): ReactNode {
                 <Text style={tw`text-muted`}>{t('script.empty')}</Text>
             </Card>
         );
-    return (
-        <DirectionView direction={directionOf(script.request.language)} style={tw`gap-2`}>
-            <Content {...props} />
-        </DirectionView>
-    );
+    return <Content {...props} />;
 }

@@ -71,7 +71,7 @@ function MenuItem({ choice, checked, onPress }: MenuItemProps): ReactNode {
             style={tw`min-h-12 flex-row items-center gap-4 px-5 py-2.5`}>
             {choice.icon && <Icon name={choice.icon} size={24} color={color} />}
             <View style={tw`flex-1`}>
-                <Text style={tw`text-field text-${color} ${checked ? 'bold' : 'medium'}`}>
+                <Text style={tw(`text-field text-${color} ${checked ? 'bold' : 'medium'}`)}>
                     {choice.label}
                 </Text>
                 {choice.hint && <Text style={tw`text-note text-muted`}>{choice.hint}</Text>}

@@ -40,7 +40,9 @@ export function Button({
         <Touchable
             aria-busy={busy}
             style={[
-                tw`flex-row items-center justify-center gap-1.5 rounded-full px-4 py-2 bg-${fill}`,
+                tw(
+                    `flex-row items-center justify-center gap-1.5 rounded-full px-4 py-2 bg-${fill}`,
+                ),
                 large ? tw`min-h-13 px-7` : tw`min-h-11 min-w-11`,
                 style,
             ]}
@@ -48,7 +50,7 @@ export function Button({
             {icon && <Icon name={icon} size={18} color={text} />}
             <Text
                 style={[
-                    tw`shrink text-center text-${text}`,
+                    tw(`shrink text-center text-${text}`),
                     large ? tw`bold text-field` : tw`medium`,
                     busy && tw`opacity-0`,
                 ]}>

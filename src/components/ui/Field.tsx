@@ -61,7 +61,9 @@ export function Field({
     return (
         <View style={[tw`gap-1.5`, style]}>
             <View
-                style={tw`rounded-xl border px-3 border-${border} bg-${inset ? 'page' : 'surface'}`}>
+                style={tw(
+                    `rounded-xl border px-3 border-${border} bg-${inset ? 'page' : 'surface'}`,
+                )}>
                 {!hideLabel && (
                     <Text aria-hidden style={tw`medium -mb-2 pt-2 text-tiny text-muted`}>
                         {label}

@@ -28,7 +28,7 @@ export function Message({ tone, children }: MessageProps): ReactNode {
             <Text
                 role={role}
                 aria-live={role && 'polite'}
-                style={tw`flex-1 text-note text-${color}`}>
+                style={tw(`flex-1 text-note text-${color}`)}>
                 {children}
             </Text>
         </View>

@@ -22,7 +22,7 @@ export function Text({ language: own, style, ...props }: TextProps): ReactNode {
         <NativeText
             lang={language === translation.language ? undefined : language}
             accessibilityLanguage={language}
-            style={[tw`regular text-body text-ink text-${side} ${directionOf(language)}`, style]}
+            style={[tw(`regular text-body text-ink text-${side} ${directionOf(language)}`), style]}
             {...props}
         />
     );
