@@ -80,12 +80,14 @@ export function ScriptPage({
                                     />
                                 </View>
                             ))}
-                            <Button
-                                icon="options-outline"
-                                label={t('script.changeOptions')}
-                                onPress={() => router.navigate(`/script/${id}/options`)}
-                                style={tw`mt-6`}
-                            />
+                            {kinds === SECTION_KINDS && (
+                                <Button
+                                    icon="options-outline"
+                                    label={t('script.changeOptions')}
+                                    onPress={() => router.navigate(`/script/${id}/options`)}
+                                    style={tw`mt-6`}
+                                />
+                            )}
                             <HomeBarSpace />
                         </View>
                     </View>
