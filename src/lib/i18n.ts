@@ -30,18 +30,16 @@ function createTranslation(language: Language): Translation {
     // Timecodes and counters use 0–9 in every language, so dates and decimals do too.
     const locale = `${language}-u-nu-latn`;
     const number = new Intl.NumberFormat(locale);
-    const day = new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric' });
-    const dayAndYear = new Intl.DateTimeFormat(locale, {
-        year: 'numeric',
-        month: 'short',
-        day: 'numeric',
-    });
+    // Slow to make, and many screens show no date.
+    const dateFormats: Record<string, Intl.DateTimeFormat> = {};
 
     function formatDay(date: Date, now: Date): string {
         const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
         if (date.toDateString() === now.toDateString()) return t('dates.today');
         if (date.toDateString() === yesterday.toDateString()) return t('dates.yesterday');
-        return (date.getFullYear() === now.getFullYear() ? day : dayAndYear).format(date);
+        const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+        const parts = { ...(year && { year }), month: 'short', day: 'numeric' } as const;
+        return (dateFormats[year ?? ''] ??= new Intl.DateTimeFormat(locale, parts)).format(date);
     }
 
     return { language, t, formatNumber: (value) => number.format(value), formatDay };
