@@ -41,7 +41,9 @@ export const WRITING_SYSTEMS: readonly WritingSystem[] = [
 ];
 
 export function countLetters(text: string, system: WritingSystem): number {
-    return Array.from(text.match(system.letters)?.join('') ?? '').length;
+    const letters = text.match(system.letters)?.join('') ?? '';
+    // Only Han has letters that take two UTF-16 units.
+    return system === HAN ? Array.from(letters).length : letters.length;
 }
 
 /** The language to offer when most of the idea is in a writing system that `current` lacks. */

@@ -1,5 +1,6 @@
 // Chinese and Japanese have no spaces, so each of their characters counts as a word.
-const WORD = /[\u3040-\u30ff\u3400-\u9fff]|(?:(?![\u3040-\u30ff\u3400-\u9fff])[\p{L}\p{M}\d])+/gu;
+const WORD =
+    /[\u3040-\u30ff\u3400-\u9fff]|(?:[A-Za-z\d]|(?![\u3040-\u30ff\u3400-\u9fff])[\p{L}\p{M}\d])+/gu;
 
 export function wordsOf(text: string): string[] {
     return text.match(WORD) ?? [];

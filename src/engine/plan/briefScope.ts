@@ -22,14 +22,12 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
     const listed = (texts: string[]): string => texts.join(pack.common.joiners.list);
     const flags = new Set([
         request.style,
-        `template:${request.templateId}`,
         `type:${request.videoType}`,
         `on:${request.platform}`,
         `length:${request.lengthSec}`,
         `form:${brief.form}`,
         `means:${brief.meaning}`,
         `kind:${brief.kind}`,
-        `kit:${brief.kit ?? 'general'}`,
         ...brief.traits,
     ]);
     const flagged = withFlags(

@@ -82,20 +82,20 @@ function toFullLength(steps: Step[], draft: Pick<Draft, 'pack' | 'template' | 'r
 /** Reads and plans. A stored plan is followed as long as its storyline is still in the pack. */
 export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan | null): Draft {
     const idea = tidyIdea(request.idea);
-    const read = pack.read(idea.text, request.templateId);
+    const brief = pack.read(idea.text, request.templateId);
     const { templateId, videoType, lengthSec, platform, style } = request;
     const seed = seedOf(
         [idea.text.toLowerCase(), templateId, videoType, lengthSec, platform, style].join(),
     );
     const random = randomFrom(seed);
 
-    const template = pack.templates[templateId ?? chooseTemplate(briefScope(read, request, pack))];
-    const asked = { ...request, templateId: template.id };
-    const niche = findNiche(read, briefScope(read, asked, pack), pack);
-    const brief = niche?.kit ? { ...read, kit: niche.kit } : read;
-    const kit = kitOf(brief.kit ?? 'general', pack);
+    const asRead = briefScope(brief, request, pack);
+    const template = pack.templates[templateId ?? chooseTemplate(asRead)];
+    const templated = withFlags(asRead, { [`template:${template.id}`]: true });
+    const niche = findNiche(brief, templated, pack);
+    const kit = kitOf(niche?.kit || (brief.kit ?? 'general'), pack);
     const chosen = withPhrases(
-        withFlags(briefScope(brief, asked, pack), { niche: niche !== undefined }),
+        withFlags(templated, { [`kit:${kit.id}`]: true, niche: niche !== undefined }),
         [['', niche?.phrases]],
     );
     const kept = pack.storylines.find(

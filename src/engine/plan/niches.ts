@@ -35,10 +35,12 @@ function triggersByFirstWord(table: NicheTable): Map<string, Trigger[]> {
 }
 
 const SHORTEST_TELLING_WORD = 4;
+const rowStems = new WeakMap<NicheRow, Set<string>>();
 
 /** How much of the title a row is about, by the words in all its cells. */
 function coverOf(row: NicheRow, title: string, pack: Pack): number {
-    const known = new Set(pack.stemsOf(row.join(' ')));
+    const known = rowStems.get(row) ?? new Set(pack.stemsOf(row.join(' ')));
+    rowStems.set(row, known);
     const isKnown = (word: string): boolean => pack.stemsOf(word).some((stem) => known.has(stem));
     const telling = wordsOf(title).filter(
         (word) => word.length >= SHORTEST_TELLING_WORD || !/^\w/.test(word),

@@ -25,7 +25,9 @@ const LEADING_STOP = /^[.?。？؟।](?!\.)/;
 
 /** Leaves a name such as iPhone as it is spelled. */
 export function capitalised(text: string, language: Language): string {
-    return text.replace(/^[¿¡"“«]*\p{Ll}(?!\p{Lu})/u, (start) => start.toLocaleUpperCase(language));
+    return text.replace(/^[¿¡"“«]*\p{Ll}(?!\p{Lu})/u, (start) =>
+        (language === 'tr' ? start.replace('i', 'İ') : start).toUpperCase(),
+    );
 }
 
 function addBlank(key: string, label: string, into: Rendered, scope: Scope, pen: Pen): void {
@@ -67,7 +69,7 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
             );
         } else if (part.type === 'slot') {
             addSlot(part.name, into, scope, pen);
-            if (SENTENCE_START.test(before.slice(-8))) {
+            if (before === '' || SENTENCE_START.test(before.slice(-8))) {
                 into.text = before + capitalised(into.text.slice(before.length), pen.language);
             }
         } else if (part.type === 'prop') {

@@ -34,20 +34,19 @@ function ideaWordsIn(line: string, idea: ReadonlySet<string>): number {
 }
 
 /** Every hook that fits, best first, in an order that no counter changes. */
-function openings(draft: Draft): Opening[] {
+function* openings(draft: Draft): Generator<Opening, undefined> {
     const { scope, storyline, template, pack, request } = draft;
     const pen = penFor(draft, 'hook order', FIRST_VERSION);
     const shared = template.hookPatterns.flatMap((id) => pack.common.hooks[id] ?? []);
     const face = CAMERAWORK[request.videoType].face * FACE_WEIGHT;
     const idea = new Set(wordsOf(draft.idea.text.toLowerCase()));
 
-    const fitting = [...storyline.hooks, ...shared]
+    const written = [...storyline.hooks, ...shared]
         .filter(([line, , picture]) =>
             [line, picture].every((part) => isUsable(parseWording(part), scope)),
         )
-        .map((wording) => ({ wording, line: render(parseWording(wording[0]), scope, pen).text }))
-        .filter(({ line }) => hookFit(line, request.language).cut === null);
-    const ordered = bestFirst(fitting, ({ wording, line }) => {
+        .map((wording) => ({ wording, line: render(parseWording(wording[0]), scope, pen).text }));
+    const ordered = bestFirst(written, ({ wording, line }) => {
         const spoken = parseWording(wording[0]);
         return (
             merit(spoken, scope, pen) +
@@ -58,14 +57,18 @@ function openings(draft: Draft): Opening[] {
             (shared.includes(wording) ? SHARED : 0)
         );
     });
-    return ordered.filter(
-        ({ line }, at) => ordered.findIndex((other) => other.line === line) === at,
-    );
+    const seen = new Set<string>();
+    for (const opening of ordered) {
+        if (!seen.has(opening.line) && hookFit(opening.line, request.language).cut === null)
+            yield opening;
+        seen.add(opening.line);
+    }
 }
 
 /** Deals the hooks like cards, so that none comes back before all have been seen. */
 function deal(draft: Draft, counter: number, taken: readonly string[]): Opening | undefined {
-    const all = openings(draft);
+    if (counter === 0) return openings(draft).next().value;
+    const all = [...openings(draft)];
     const from = counter % all.length;
     return [...all.slice(from), ...all].find(({ line }) => !taken.includes(line)) ?? all[from];
 }

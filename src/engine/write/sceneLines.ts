@@ -17,7 +17,7 @@ const MOST_SCRAPS = 2;
 const TALKATIVE = { least: 0.9, most: 1 };
 const MAX_BLANKS_PER_SCENE = 2;
 /** An optional line may not leave more of a scene's speech than this to blanks. */
-const MAX_BLANK_SHARE = 0.56;
+const MAX_BLANK_SHARE = 0.6;
 
 export function secondsOf(lines: readonly Line[]): number {
     return sum(lines.map((line) => line.seconds));

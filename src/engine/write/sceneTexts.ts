@@ -1,10 +1,12 @@
 import type { Hook, Scene } from '@/domain/script';
 
 import { mentionsSubject } from '../overlap';
+import type { Wording } from '../pack';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import type { Setting } from '../plan/settings';
-import { phrase } from '../wording/render';
-import { withValues } from '../wording/scope';
+import { ranked } from '../wording/rank';
+import { phrase, render } from '../wording/render';
+import { usable, withValues, type Scope } from '../wording/scope';
 
 export type SceneText = Pick<Scene, 'heading' | 'summary' | 'beat'>;
 
@@ -15,9 +17,20 @@ export function writeSceneTexts(
     version: Version,
 ): SceneText[] {
     const pen = penFor(draft, 'scenes', version);
-    const scenes = settings.map(({ key, beat, scope }): SceneText => {
+    // The outline should open by saying what it is about.
+    const naming = (summaries: readonly Wording[], scope: Scope): string | undefined =>
+        ranked(usable(summaries, scope), scope, pen)
+            .map((wording) => render(wording, scope, pen).text)
+            .find(
+                (text) =>
+                    mentionsSubject(text, draft.brief.subject) && !version.replaces.includes(text),
+            );
+    const scenes = settings.map(({ key, beat, scope }, position): SceneText => {
         const heading = phrase(beat.headings, scope, pen) ?? '';
-        const summary = phrase(beat.summaries, scope, pen) ?? '';
+        const summary =
+            (position === 0 ? naming(beat.summaries, scope) : undefined) ??
+            phrase(beat.summaries, scope, pen) ??
+            '';
         pen.said += `${summary.toLowerCase()}\n`;
         return { heading, summary, beat: key };
     });

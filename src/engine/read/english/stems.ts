@@ -16,10 +16,13 @@ const GENRE_WORDS = /\bday (in (the|my) life|as)\b|\bbefore and after\b|\bbeing\
 
 /** Each English word with every dictionary form that it might have. A wrong guess matches nothing. */
 export function englishStems(text: string): string[] {
-    return wordsOf(text.toLowerCase().replace(GENRE_WORDS, '')).flatMap((word) => [
-        word,
-        ...ENDINGS.filter(([ending]) => ending.test(word)).map(([ending, base]) =>
-            word.replace(ending, base),
-        ),
-    ]);
+    const words = wordsOf(text.toLowerCase().replace(GENRE_WORDS, ''));
+    const guesses = words
+        .filter((word) => /[sgd]$/.test(word))
+        .flatMap((word) =>
+            ENDINGS.filter(([ending]) => ending.test(word)).map(([ending, base]) =>
+                word.replace(ending, base),
+            ),
+        );
+    return [...words, ...guesses];
 }
