@@ -231,3 +231,20 @@ describe('in other languages', () => {
         expect(turkish('pilav ısıtılır mı').form).toBe('question');
     });
 });
+
+describe('with a story template', () => {
+    test('the last sentence of a twist drama is its twist', () => {
+        const { slots } = read(
+            'Un niño pide pan cada tarde, sin pagar. Lo lleva a su abuela',
+            'twist-drama',
+        );
+        expect(slots).toMatchObject({
+            title: 'Un niño pide pan cada tarde, sin pagar',
+            twist: 'Lo lleva a su abuela',
+        });
+    });
+
+    test('laughter is not spoken', () => {
+        expect(read('mi loro me imita jajaja', 'comedy').slots.premise).toBe('mi loro me imita');
+    });
+});

@@ -18,6 +18,12 @@ export function trimmed(text: string): string {
     return text.replace(EDGES, '');
 }
 
+const SENTENCE_END = /(?<=\S{4})[.:]\s+|[。।：]\s*|(?<=[!?؟！？])\s+/;
+
+export function sentencesOf(text: string): string[] {
+    return text.split(SENTENCE_END).map(trimmed).filter(Boolean);
+}
+
 /** Rewrites "Tea 1. boil 2. pour" as "Tea: boil; pour". */
 export function withoutItemNumbers(text: string): string {
     if (!NUMBERED.test(text)) return text;

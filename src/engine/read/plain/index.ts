@@ -8,7 +8,8 @@ import { cueFinder, type CueFinder, type CueKind, type PlainLexicon } from './cu
 import { nounReader } from './nouns';
 import { namesPrice, takeApart } from './parts';
 
-const LONGEST_TITLE = 90;
+/** A cut title reads as a broken sentence, so only a run-on is cut. */
+const LONGEST_TITLE = 160;
 const SIDE_EDGE = /[:,،]\s|[：，、¿?？؟]/;
 const CUED_FORMS = ['notice', 'howto', 'situation', 'routine', 'change', 'review'] as const;
 const CUED_TRAITS = ['owner', 'against', 'sensitive'] as const;
@@ -27,8 +28,8 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
     const nounsIn = nounReader(lexicon, find);
     const has = (kind: CueKind, text: string): boolean => find(kind, text).length > 0;
 
-    return (text): Brief => {
-        const { main, twist, facts, items } = takeApart(text, lexicon, find);
+    return (text, template = null): Brief => {
+        const { main, twist, facts, items } = takeApart(text, template, lexicon, find);
         const count = promisedCount(main, lexicon, find);
         const sides = sidesOf(main, find);
         const asks = /[?？؟]$/.test(main) || has('question', main);

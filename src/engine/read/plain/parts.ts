@@ -1,5 +1,14 @@
+import type { TemplateId } from '@/domain/options';
+
 import type { Fact, FactKind } from '../../brief';
-import { clausesOf, LIST_COLON, LONGEST_CLAUSE, trimmed, withoutItemNumbers } from './clauses';
+import {
+    clausesOf,
+    LIST_COLON,
+    LONGEST_CLAUSE,
+    sentencesOf,
+    trimmed,
+    withoutItemNumbers,
+} from './clauses';
 import { promisedCount } from './count';
 import type { CueFinder, PlainLexicon } from './cues';
 
@@ -11,6 +20,8 @@ export interface Parts {
     items: string[];
 }
 
+const LAUGHTER =
+    /[ㅋㅎㅠㅜ]{2,}|(?<=^|[\s\u0e00-\u0e7f\u3040-\u9fff])(?:5{3,}$|k{3,}|w{2,}$|(?:[jh]a){2,}|(?:wk){2,}|mdr|lol)(?![\p{L}\d])/giu;
 const CURRENCY = /[$£€¥₹₩₽₺₫฿]/;
 
 function withoutLabel(text: string, find: CueFinder): string {
@@ -24,9 +35,13 @@ function withoutLabel(text: string, find: CueFinder): string {
     return trimmed(words.slice(from, to)) || text;
 }
 
+export function namesPrice(text: string, find: CueFinder): boolean {
+    return /\d/.test(text) && (CURRENCY.test(text) || find('money', text).length > 0);
+}
+
 function factKind(clause: string, find: CueFinder): FactKind {
-    if (/\d/.test(clause) && (CURRENCY.test(clause) || find('money', clause).length > 0))
-        return 'price';
+    if (/[?？؟]$/.test(clause)) return 'detail';
+    if (namesPrice(clause, find)) return 'price';
     if (find('drawback', clause).length > 0) return 'drawback';
     return find('terms', clause).length > 0 ? 'terms' : 'detail';
 }
@@ -40,8 +55,22 @@ function asPromised(items: string[], count: number | null, find: CueFinder): str
         : items;
 }
 
-export function takeApart(idea: string, lexicon: PlainLexicon, find: CueFinder): Parts {
-    const text = withoutItemNumbers(withoutLabel(idea, find));
+/** A story is told a sentence at a time, and in a twist drama the last one is the twist. */
+function asStory(told: string, cued: string | undefined, endsInTwist: boolean): Parts {
+    const [main = told, ...rest] = sentencesOf(told);
+    const twist = cued ?? (endsInTwist ? rest.pop() : undefined);
+    return { main, twist, facts: rest.map((text) => ({ kind: 'detail', text })), items: [] };
+}
+
+export function takeApart(
+    idea: string,
+    template: TemplateId | null,
+    lexicon: PlainLexicon,
+    find: CueFinder,
+): Parts {
+    const text = withoutItemNumbers(
+        withoutLabel(trimmed(idea.replace(LAUGHTER, '')) || idea, find),
+    );
     const countIn = (words: string): number | null => promisedCount(words, lexicon, find);
     const instructs = (words: string): boolean =>
         countIn(words) !== null || find('howto', words).length > 0;
@@ -72,6 +101,9 @@ export function takeApart(idea: string, lexicon: PlainLexicon, find: CueFinder):
         return list(trimmed(head), listed);
     if (rest.length >= 2 && enumerates(main) && !priced) return list(main, rest);
 
+    const isStory = (template === 'twist-drama' || template === 'comedy') && !priced;
+    if (isStory) return asStory(told, twist, template === 'twist-drama');
+
     // One comma with no fact after it, or with "but", makes an ordinary sentence, unless a
     // seller or a complaint goes on to give its reason.
     const argues = find(['owner', 'against'], main).length > 0;
@@ -81,8 +113,4 @@ export function takeApart(idea: string, lexicon: PlainLexicon, find: CueFinder):
     const isOneSentence = compares || (facts.length === 1 && facts.every(continues));
     if (isOneSentence && told.length <= LONGEST_CLAUSE) return list(trimmed(told), []);
     return { main, twist, facts, items: [] };
-}
-
-export function namesPrice(clause: string, find: CueFinder): boolean {
-    return factKind(clause, find) === 'price';
 }
