@@ -43,6 +43,14 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
     const stagings = draft.pack.common.staging[videoType][wording.face ? 'face' : 'away'];
     const staged = order.leads || againstType ? write(stagings, stage(), pen) : undefined;
 
+    // Where a niche leaves only one thing to film, a new version films it another way.
+    const isRetake = pen.counter > 0 && seen.slots.some((slot) => slot.startsWith('own.'));
+    const action = withNote(
+        { action: (staged ?? seen).text },
+        isRetake ? phrase('{retake}', scope, pen) : undefined,
+        draft,
+    ).action;
+
     const ownProps = draft.brief.props.filter(({ word }) => mentions(seen.text, word));
     const props = [...ownProps.map(({ name }) => name), ...seen.props, ...(staged?.props ?? [])];
     // A kit's action happens where the kit says, whatever the beat's own place.
@@ -51,7 +59,7 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
         actionPlace ?? (order.place && phrase(order.place, scope, pen)) ?? valueOf('place1', scope);
     return {
         framing: wording.framing,
-        action: (staged ?? seen).text,
+        action,
         props: [...new Set(props.map((prop) => capitalised(prop, language)))],
         place: place === undefined ? null : capitalised(place, language),
     };

@@ -54,7 +54,8 @@ export class SceneLines {
         this.addTails(most);
         if (roomForMore) this.addOptional(3, this.isUnder(least) || (!calm && closes) ? most : 0);
         this.addTails(most);
-        this.lengthen(least);
+        // The longest lines are always the same ones, so a new version does without them.
+        if (this.voice.counter === 0) this.lengthen(least);
         if (this.voice.talkative && !closes) this.addAside();
 
         return this.inOrder();

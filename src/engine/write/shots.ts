@@ -5,12 +5,11 @@ import type { Wording } from '../pack';
 import { factsOf } from '../plan/briefScope';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { settingsOfScenes, type Setting } from '../plan/settings';
-import { phrase } from '../wording/render';
 import { usable } from '../wording/scope';
 import { candidates, firstWhere, type Line, type Voice } from './candidates';
 import { requiredSpeech } from './manner';
 import { addOnScreenText } from './onScreen';
-import { withNote, writePicture } from './pictures';
+import { writePicture } from './pictures';
 import { SceneLines, secondsOf } from './sceneLines';
 
 /** The hook says how the type is filmed. A reminder every few scenes keeps the actions readable. */
@@ -83,12 +82,7 @@ export function writeShots(
             const own = line.wording.picture;
             const options = own && usable(own, line.scope).length > 0 ? own : line.moment.pictures;
             const order = { options, place: setting.beat.place, leads: staged && at === 0 };
-            const seen = writePicture(order, line.scope, draft, pen);
-            // Where the story leaves only one thing to film, a new version films it another way.
-            const again = version.replaces.includes(seen.action);
-            const picture = again
-                ? withNote(seen, phrase('{retake}', line.scope, pen), draft)
-                : seen;
+            const picture = writePicture(order, line.scope, draft, pen);
             pen.said += `${picture.action.toLowerCase()}\n`;
             shots.push({
                 id: `shot-${shots.length + 1}`,
