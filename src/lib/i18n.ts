@@ -10,6 +10,11 @@ const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
 i18n.interpolate = (_, message, values) =>
     message.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(values[name]));
 
+const DATE_FORMS = {
+    day: { month: 'short', day: 'numeric' },
+    dayAndYear: { year: 'numeric', month: 'short', day: 'numeric' },
+} as const;
+
 export interface Translation {
     language: Language;
     t: Translate;
@@ -37,9 +42,9 @@ function createTranslation(language: Language): Translation {
         const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
         if (date.toDateString() === now.toDateString()) return t('dates.today');
         if (date.toDateString() === yesterday.toDateString()) return t('dates.yesterday');
-        const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
-        const parts = { ...(year && { year }), month: 'short', day: 'numeric' } as const;
-        return (dateFormats[year ?? ''] ??= new Intl.DateTimeFormat(locale, parts)).format(date);
+        const form = date.getFullYear() === now.getFullYear() ? 'day' : 'dayAndYear';
+        dateFormats[form] ??= new Intl.DateTimeFormat(locale, DATE_FORMS[form]);
+        return dateFormats[form].format(date);
     }
 
     return { language, t, formatNumber: (value) => number.format(value), formatDay };
