@@ -7,6 +7,11 @@ jest.mock('expo-secure-store', () => jest.requireActual('../services/device/expo
 jest.mock('expo-network', () => jest.requireActual('../services/device/expo-network'));
 // expo-router's test helpers would swap in Reanimated's mock, on which the bottom sheet cannot run.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// Empty, as metro.config.js makes them.
+for (const name of ['expo-symbols', '@expo/ui/jetpack-compose']) {
+    jest.doMock(require.resolve(name, { paths: [require.resolve('expo-router')] }), () => ({}));
+}
+
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
