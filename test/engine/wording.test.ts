@@ -1,6 +1,6 @@
 import { parseWording } from '@/engine/wording/parse';
 import { write } from '@/engine/wording/render';
-import { EMPTY_SCOPE, withValues } from '@/engine/wording/scope';
+import { scopeOf, withValues } from '@/engine/wording/scope';
 
 const pen = (more = {}) => ({
     language: 'en',
@@ -13,7 +13,7 @@ const pen = (more = {}) => ({
     blanks: [{ 'step {n}': ['What is step {n}?', 2] }],
     ...more,
 });
-const scope = (values, ...flags) => withValues({ ...EMPTY_SCOPE, flags: new Set(flags) }, values);
+const scope = (values, ...flags) => withValues(scopeOf('funny', flags), values);
 
 test('a slot gets a capital where it starts a sentence, unless it is a name like iPhone', () => {
     const text = write(

@@ -10,7 +10,7 @@ import {
 } from '../brief';
 import { mentions } from '../overlap';
 import type { Pack } from '../pack';
-import { EMPTY_SCOPE, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
+import { scopeOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 
 export function factsOf(brief: Brief, kind: FactKind): string[] {
     return brief.facts.filter((fact) => fact.kind === kind).map((fact) => fact.text);
@@ -20,8 +20,7 @@ export function factsOf(brief: Brief, kind: FactKind): string[] {
 export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Scope {
     const isAmong = (kinds: readonly ObjectKind[]): boolean => kinds.includes(brief.kind);
     const listed = (texts: string[]): string => texts.join(pack.common.joiners.list);
-    const flags = new Set([
-        request.style,
+    const options = scopeOf(request.style, [
         `type:${request.videoType}`,
         `on:${request.platform}`,
         `length:${request.lengthSec}`,
@@ -30,19 +29,14 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
         `kind:${brief.kind}`,
         ...brief.traits,
     ]);
-    const flagged = withFlags(
-        { ...EMPTY_SCOPE, flags },
-        {
-            handheld: isAmong(HANDHELD_KINDS),
-            physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
-            visitable: isAmong(VENUE_KINDS),
-            items: brief.items.length > 0,
-            priceInTitle: factsOf(brief, 'price').some((price) =>
-                mentions(brief.slots.title, price),
-            ),
-            rich: brief.facts.length > 1,
-        },
-    );
+    const flagged = withFlags(options, {
+        handheld: isAmong(HANDHELD_KINDS),
+        physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
+        visitable: isAmong(VENUE_KINDS),
+        items: brief.items.length > 0,
+        priceInTitle: factsOf(brief, 'price').some((price) => mentions(brief.slots.title, price)),
+        rich: brief.facts.length > 1,
+    });
     const filled = withValues(flagged, {
         ...brief.slots,
         details: listed(factsOf(brief, 'detail')),

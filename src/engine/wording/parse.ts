@@ -22,6 +22,8 @@ export type Part =
 
 export interface ParsedWording {
     conditions: Condition[];
+    /** Those of them that are not on the style. */
+    demands: Condition[];
     parts: Part[];
     /** `parts` with the optional tail. Null when it has none. */
     extended: Part[] | null;
@@ -123,6 +125,7 @@ export const parseWording = remembered((wording: Wording): ParsedWording => {
     const gap = /[。！？，；：]/.test(own) ? '' : ' ';
     return {
         conditions: parseConditions(conditions),
+        demands: parseConditions(conditions).filter(({ onStyle }) => !onStyle),
         parts,
         extended: tail === undefined ? null : parseParts(body + gap + tail),
         slots: neededSlots(parts),
@@ -133,7 +136,16 @@ export const parseWording = remembered((wording: Wording): ParsedWording => {
     };
 });
 
-/** For the pack's own lists, which are remembered by identity. */
-export const parseWordings = remembered((wordings: Wording | readonly Wording[]): ParsedWording[] =>
-    [wordings].flat().map(parseWording),
+/** A pack's list without the wordings of other styles, which are most of it. Remembered by identity. */
+export const wordingsInStyle = remembered((style: string) =>
+    remembered((wordings: Wording | readonly Wording[]): ParsedWording[] =>
+        [wordings]
+            .flat()
+            .map(parseWording)
+            .filter(({ conditions }) =>
+                conditions.every(
+                    ({ onStyle, names, negated }) => !onStyle || names.includes(style) !== negated,
+                ),
+            ),
+    ),
 );

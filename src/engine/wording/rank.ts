@@ -8,6 +8,7 @@ import { lookUp, type Scope } from './scope';
 const CHANCE = 2.2;
 const IN_STYLE = 1.7;
 const PER_CONDITION = 0.9;
+const HANDLING = 1.2;
 const NICHE = 3.8;
 const STYLED_LINES_KEPT = 0.25;
 const ALREADY_USED = -6;
@@ -69,6 +70,8 @@ function timesIn(text: string, words: string): number {
 }
 
 function worthOf(slot: string, scope: Scope, said: string): number | undefined {
+    // Every handling of an object names it.
+    if (slot.startsWith('kind.')) return HANDLING;
     const value = lookUp(slot, scope);
     if (typeof value === 'string') return WORTH.get(slot)?.[timesIn(said, value.toLowerCase())];
     // A niche's own shots and lines say more about the idea than any general wording, once.
@@ -81,6 +84,7 @@ function worthOf(slot: string, scope: Scope, said: string): number | undefined {
 
 /** The most that any of its slots adds, or the cost of one that would only repeat itself. */
 function slotWorth(wording: ParsedWording, scope: Scope, said: string): number {
+    if (wording.slots.length === 0) return 0;
     let best: number | undefined;
     for (const slot of wording.slots) {
         const worth = worthOf(slot, scope, said);

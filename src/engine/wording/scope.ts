@@ -1,8 +1,11 @@
+import type { Style } from '@/domain/options';
+
 import type { Phrases, Wording } from '../pack';
-import { parseConditions, parseWordings, type Condition, type ParsedWording } from './parse';
+import { parseConditions, wordingsInStyle, type Condition, type ParsedWording } from './parse';
 
 /** What wordings can refer to. */
 export interface Scope {
+    inStyle: (wordings: Wording | readonly Wording[]) => ParsedWording[];
     flags: ReadonlySet<string>;
     /** Each phrase's wordings, followed by those that it stands in front of. */
     phrases: ReadonlyMap<string, (Wording | Wording[])[]>;
@@ -10,14 +13,21 @@ export interface Scope {
     values: readonly ReadonlyMap<string, string>[];
 }
 
-export const EMPTY_SCOPE: Scope = { flags: new Set(), phrases: new Map(), values: [] };
+export function scopeOf(style: Style, flags: readonly string[]): Scope {
+    return {
+        inStyle: wordingsInStyle(style),
+        flags: new Set([style, ...flags]),
+        phrases: new Map(),
+        values: [],
+    };
+}
 
 export function withFlags(scope: Scope, states: Record<string, boolean | undefined>): Scope {
     const added = Object.keys(states).filter((flag) => states[flag]);
     if (added.length === 0) return scope;
     const flags = new Set(scope.flags);
     for (const flag of added) flags.add(flag);
-    return { flags, phrases: scope.phrases, values: scope.values };
+    return { inStyle: scope.inStyle, flags, phrases: scope.phrases, values: scope.values };
 }
 
 /** An empty value leaves its slot unfilled. */
@@ -25,7 +35,12 @@ export function withValues(scope: Scope, texts: Record<string, string | undefine
     const added = new Map<string, string>();
     for (const name in texts) if (texts[name]) added.set(name, texts[name]);
     if (added.size === 0) return scope;
-    return { flags: scope.flags, phrases: scope.phrases, values: [added, ...scope.values] };
+    return {
+        inStyle: scope.inStyle,
+        flags: scope.flags,
+        phrases: scope.phrases,
+        values: [added, ...scope.values],
+    };
 }
 
 /** Each table's names get its prefix. A later table stands in front of an earlier one. */
@@ -40,12 +55,13 @@ export function withPhrases(
             phrases.set(name, [wordings, ...(phrases.get(name) ?? [])]);
         }
     }
-    return { flags: scope.flags, phrases, values: scope.values };
+    return { inStyle: scope.inStyle, flags: scope.flags, phrases, values: scope.values };
 }
 
 export function valueOf(name: string, scope: Scope): string | undefined {
-    for (const values of scope.values) {
-        const value = values.get(name);
+    // Counted loops here and below: these run thousands of times a script, and Hermes has no JIT.
+    for (let at = 0; at < scope.values.length; at++) {
+        const value = scope.values[at]?.get(name);
         if (value !== undefined) return value;
     }
     return undefined;
@@ -65,14 +81,16 @@ function isFilled(name: string, scope: Scope): boolean {
 }
 
 function anySet({ names, onlyFlags }: Condition, scope: Scope): boolean {
-    for (const name of names) {
+    for (let at = 0; at < names.length; at++) {
+        const name = names[at] as string;
         if (scope.flags.has(name) || (!onlyFlags && isFilled(name, scope))) return true;
     }
     return false;
 }
 
 export function allHold(conditions: readonly Condition[], scope: Scope): boolean {
-    for (const condition of conditions) {
+    for (let at = 0; at < conditions.length; at++) {
+        const condition = conditions[at] as Condition;
         if (anySet(condition, scope) === condition.negated) return false;
     }
     return true;
@@ -83,7 +101,8 @@ export function holds(when: string | undefined, scope: Scope): boolean {
 }
 
 export function hasSlots(slots: readonly string[], scope: Scope): boolean {
-    for (const slot of slots) if (!isFilled(slot, scope)) return false;
+    for (let at = 0; at < slots.length; at++)
+        if (!isFilled(slots[at] as string, scope)) return false;
     return true;
 }
 
@@ -91,10 +110,17 @@ export function isUsable(wording: ParsedWording, scope: Scope): boolean {
     return allHold(wording.conditions, scope) && hasSlots(wording.slots, scope);
 }
 
+function meetsDemands({ demands, slots }: ParsedWording, scope: Scope): boolean {
+    return (
+        (demands.length === 0 || allHold(demands, scope)) &&
+        (slots.length === 0 || hasSlots(slots, scope))
+    );
+}
+
 function anyUsable(wordings: Wording | readonly Wording[], scope: Scope): boolean {
-    return parseWordings(wordings).some((wording) => isUsable(wording, scope));
+    return scope.inStyle(wordings).some((wording) => meetsDemands(wording, scope));
 }
 
 export function usable(wordings: Wording | readonly Wording[], scope: Scope): ParsedWording[] {
-    return parseWordings(wordings).filter((wording) => isUsable(wording, scope));
+    return scope.inStyle(wordings).filter((wording) => meetsDemands(wording, scope));
 }

@@ -73,13 +73,13 @@ export function addOnScreenText(
     if (!mentionsSubject(all.join('\n'), brief.subject)) placed.unshift([title, 0]);
 
     return shots.map((shot, position) => {
+        const isLast = position === shots.length - 1;
         const texts = placed
             .filter(([, at]) => at === position)
             .map(([text]) => capitalised(text, request.language));
+        if (texts.length === 0 && !isLast) return shot;
         const scope = withValues(draft.scope, { text: texts.join(' · ') });
         const shown = withNote(shot, phrase('{onScreenNote}', scope, pen), draft);
-        return position === shots.length - 1
-            ? withNote(shown, phrase('{endingNote}', scope, pen), draft)
-            : shown;
+        return isLast ? withNote(shown, phrase('{endingNote}', scope, pen), draft) : shown;
     });
 }

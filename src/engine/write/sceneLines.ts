@@ -78,8 +78,8 @@ export class SceneLines {
 
     private scope(): Scope {
         const { facts } = this.draft.brief;
-        if (facts.length === 0) return this.setting.scope;
         const unsaid = facts.filter(({ text }) => !this.voice.said.includes(text.toLowerCase()));
+        if (unsaid.length === 0) return this.setting.scope;
         const [detail, price, terms] = SELLING_FACTS.map((kind) => {
             const own = unsaid.filter((fact) => fact.kind === kind);
             // Scraps such as "cleaned" and "resoled" sound right only as the run that was typed.
