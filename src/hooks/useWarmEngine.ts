@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 
+import { loadPack } from '@/content/packs';
+import type { Language } from '@/domain/languages';
 import type { ScriptRequest } from '@/domain/options';
 import { warmUp } from '@/services/warmUp';
 
@@ -12,4 +14,9 @@ export function useWarmEngine(request: ScriptRequest): void {
         const timer = setTimeout(() => warmUp(request).catch(() => {}), PAUSE_MS);
         return () => clearTimeout(timer);
     }, [request]);
+}
+
+/** A browser must have the pack before it goes offline, so it is fetched along with the page. */
+export function usePreloadedPack(language: Language): void {
+    useEffect(() => void loadPack(language).catch(() => {}), [language]);
 }

@@ -72,20 +72,18 @@ export function clipboard(page) {
     return page.evaluate(() => navigator.clipboard.readText());
 }
 
-export function fetchedPacks(page) {
-    return page.evaluate(
-        () =>
-            performance
-                .getEntriesByType('resource')
-                .filter(({ name }) => /\/index-\w+\.js$/.test(name)).length,
+export const PACK_FILE = /\/index-\w+\.js$/;
+
+export async function fetchedPacks(page) {
+    const files = await page.evaluate(() =>
+        performance.getEntriesByType('resource').map(({ name }) => name),
     );
+    return files.filter((file) => PACK_FILE.test(file)).length;
 }
 
-/** A browser fetches the language pack when New opens. A phone has it from the install. */
+/** A browser fetches the language pack at launch. A phone has it from the install. */
 export async function goOffline(app) {
-    await app.tab('New').click();
     await expect.poll(() => fetchedPacks(app.page)).toBe(1);
-    await app.tab('Projects').click();
     await app.page.context().setOffline(true);
 }
 

@@ -1,4 +1,4 @@
-import { expect, fetchedPacks, IDEA, sceneSeconds, test } from './fixtures';
+import { expect, fetchedPacks, IDEA, PACK_FILE, sceneSeconds, test } from './fixtures';
 
 test('an over-long idea stays in the field, counted as people count', async ({ app }) => {
     const family = '👨‍👩‍👧';
@@ -75,20 +75,16 @@ test('Change idea or options makes a new project from a pre-filled form', async 
     await expect(app.projects).toHaveCount(2);
 });
 
-test('launch fetches no pack, and one that could not be fetched is tried again', async ({
-    app,
-    page,
-    context,
-}) => {
-    await expect(app.text('No projects yet')).toBeVisible();
+test('launch fetches one pack, and tries again if it could not', async ({ app, page }) => {
     await page.waitForLoadState('networkidle');
-    expect(await fetchedPacks(page)).toBe(0);
+    expect(await fetchedPacks(page)).toBe(1);
 
-    await context.setOffline(true);
+    await page.route(PACK_FILE, (route) => route.abort());
+    await page.reload();
     await app.fillForm(IDEA);
     await app.button('Generate').click();
     await expect(app.alert('The script couldn’t be written.')).toBeVisible();
-    await context.setOffline(false);
+    await page.unroute(PACK_FILE);
     await app.button('Generate').click();
     await app.scriptIsOpen();
 });

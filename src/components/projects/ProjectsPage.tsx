@@ -8,11 +8,13 @@ import { ScreenTitle } from '@/components/ui/Headings';
 import { Screen } from '@/components/ui/Screen';
 import { useProjectList } from '@/hooks/useProjects';
 import { useTranslation } from '@/hooks/useTranslation';
+import { usePreloadedPack } from '@/hooks/useWarmEngine';
 
 import { ProjectList } from './ProjectList';
 
 export function ProjectsPage(): ReactNode {
-    const { t } = useTranslation();
+    const { t, language } = useTranslation();
+    usePreloadedPack(language);
     const { data: projects, isError, refetch } = useProjectList();
     return (
         <Screen>
