@@ -34,9 +34,9 @@ function noticeKind({ main, opening }: Idea): Trait | null {
         hasWord(main, 'wanted', 'needed') ||
         (hasWord(main, 'looking', 'need') &&
             hasWord(opening, 'apply', 'cv', 'resume', 'part-time', 'full-time'));
+    const seeking = /^we(?:(?:'re| are) looking for| need)(?= an? )/i.exec(say(main.slice(0, 6)));
     const seeksSomeone =
-        /^we(?:'re| are) looking for an? /i.test(say(main.slice(0, 6))) &&
-        nounPhraseAt(main, 4)?.kind === 'person';
+        seeking && nounPhraseAt(main, hasWord(main.slice(0, 2), 'need') ? 2 : 4)?.kind === 'person';
     if (seeksSomeone || (hasCue(main, 'hiring') && !hasCue(main, 'tips', 'mistakes')) || seeksStaff)
         return 'notice:hiring';
     if (hasCue(main, 'closure')) return 'notice:closure';
