@@ -1,4 +1,4 @@
-import { totalSeconds } from '@/domain/pacing';
+import { sum, totalSeconds } from '@/domain/pacing';
 import type { Blank, Scene, Script, Shot } from '@/domain/script';
 
 import type { Wording } from '../pack';
@@ -49,7 +49,7 @@ function linesWithin(seconds: number, setting: Setting, draft: Draft, voice: Voi
     return [line];
 }
 
-/** Each scene's lines. A script that comes out too quiet is spoken again, more fully. */
+/** Each scene's lines. A script that comes out too quiet, or mostly blanks, is spoken again, more fully. */
 function linesFor(
     settings: readonly (Setting & { scene: Scene })[],
     draft: Draft,
@@ -60,9 +60,19 @@ function linesFor(
     const lines = speak(newVoice());
     const required =
         totalSeconds(settings.map(({ scene }) => scene)) * requiredSpeech(draft.request);
-    return secondsOf(lines.flat()) + SHORTEST_HOOK >= required
-        ? lines
-        : speak({ ...newVoice(), talkative: true });
+    const spoken = secondsOf(lines.flat()) + SHORTEST_HOOK;
+    const leftOpen = sum(
+        lines.flat().flatMap(({ blanks }) => blanks.map(({ seconds }) => seconds)),
+    );
+    if (spoken >= required && leftOpen <= spoken / 2) return lines;
+    const voice = newVoice();
+    // A saved blank keeps its seconds, so only a first version can allow answers less time.
+    const shorterAnswers = leftOpen > spoken / 2 && voice.counter === 0;
+    return speak({
+        ...voice,
+        talkative: true,
+        answerScale: shorterAnswers ? 1 : voice.answerScale,
+    });
 }
 
 /** Shots for the scenes as they stand, and the blanks that their lines ask for. */
