@@ -10,9 +10,13 @@ export function mentions(text: string, phrase: string): boolean {
     return text.toLowerCase().includes(phrase.toLowerCase());
 }
 
+export function headWord(phrase: string): string {
+    return phrase.slice(phrase.lastIndexOf(' ') + 1);
+}
+
 /** "The cookie" is enough to recall a pistachio cookie. */
 export function mentionsSubject(text: string, subject: string): boolean {
-    return mentions(text, subject.slice(subject.lastIndexOf(' ') + 1));
+    return mentions(text, headWord(subject));
 }
 
 /** The words of `text` that `other` does not have. */

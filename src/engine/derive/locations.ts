@@ -1,6 +1,7 @@
 import {
     HOOK_ID,
     LIST_LIMIT,
+    shotsOfScene,
     toListItems,
     type LocationItem,
     type Script,
@@ -32,7 +33,7 @@ export function deriveLocations(script: Filmed, draft: Draft, version: Version):
     film(script.hook, HOOK_ID);
     for (const scene of script.scenes) {
         const named = scene.beat === null ? placeNamedIn(scene.summary, draft) : undefined;
-        const shots = script.shots.filter((shot) => shot.sceneId === scene.id);
+        const shots = shotsOfScene(script.shots, scene.id);
         for (const shot of shots.length > 0 ? shots : [undefined]) film(shot, scene.id, named);
     }
     const spare = version.counter > 0 ? phrase('{sparePlace}', draft.scope, pen) : undefined;

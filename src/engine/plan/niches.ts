@@ -1,6 +1,7 @@
 import type { Brief } from '../brief';
-import { wordsOf } from '../overlap';
+import { headWord, wordsOf } from '../overlap';
 import type { NicheRow, NicheTable, Pack, Phrases } from '../pack';
+import { remembered } from '../remembered';
 import { holds, type Scope } from '../wording/scope';
 
 /** What the pack knows about the idea's own narrow subject. */
@@ -17,11 +18,7 @@ interface Trigger {
     row: NicheRow;
 }
 
-const indexes = new WeakMap<NicheTable, Map<string, Trigger[]>>();
-
-function triggersByFirstWord(table: NicheTable): Map<string, Trigger[]> {
-    const known = indexes.get(table);
-    if (known) return known;
+const triggersByFirstWord = remembered((table: NicheTable): Map<string, Trigger[]> => {
     const index = new Map<string, Trigger[]>();
     for (const row of table.rows) {
         for (const trigger of row[0].split(', ')) {
@@ -30,9 +27,8 @@ function triggersByFirstWord(table: NicheTable): Map<string, Trigger[]> {
             index.set(first, [...(index.get(first) ?? []), { words, row }]);
         }
     }
-    indexes.set(table, index);
     return index;
-}
+});
 
 const SHORTEST_TELLING_WORD = 4;
 const rowStems = new WeakMap<NicheRow, Set<string>>();
@@ -59,7 +55,7 @@ function bestRow(
     const central = new Set(pack.stemsOf(about));
     const subject = new Set(
         [brief.subject, brief.slots.cast ?? brief.slots.thing ?? ''].flatMap((noun) =>
-            pack.stemsOf(noun.slice(noun.lastIndexOf(' ') + 1)),
+            pack.stemsOf(headWord(noun)),
         ),
     );
     const weight = (word: string): number =>

@@ -3,6 +3,7 @@ import { FRAMINGS, type Framing } from '@/domain/script';
 
 import type { Wording } from '../pack';
 import { seedOf } from '../random';
+import { remembered } from '../remembered';
 
 /** Holds when any of its names is set, or, negated, when none is. */
 export interface Condition {
@@ -35,18 +36,6 @@ export interface ParsedWording {
     face: boolean;
     /** The picture that a line brings along. */
     picture: Wording | null;
-}
-
-/** Content is parsed on first use, so loading a pack costs no more than reading its JSON. */
-function remembered<Source, T>(parse: (source: Source) => T): (source: Source) => T {
-    const parsed = new Map<Source, T>();
-    return (source) => {
-        const known = parsed.get(source);
-        if (known !== undefined) return known;
-        const result = parse(source);
-        parsed.set(source, result);
-        return result;
-    };
 }
 
 export const parseConditions = remembered((source: string): Condition[] =>
