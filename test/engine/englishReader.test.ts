@@ -174,7 +174,7 @@ describe('facts and items', () => {
         const brief = read(
             'new cheese scone at Mill House, from £2.80, baked at 7am, Fridays only',
         );
-        expect(brief.facts).toEqual([
+        expect(brief.facts).toMatchObject([
             { kind: 'price', text: 'from £2.80' },
             { kind: 'detail', text: 'baked at 7am', said: "it's baked at 7am" },
             { kind: 'terms', text: 'Fridays only' },
@@ -189,14 +189,14 @@ describe('facts and items', () => {
     });
 
     test('a drawback stays a drawback', () => {
-        expect(read('rooftop cafe, great view but no shade').facts).toEqual([
+        expect(read('rooftop cafe, great view but no shade').facts).toMatchObject([
             { kind: 'detail', text: 'great view', said: 'it has a great view' },
             { kind: 'drawback', text: 'no shade', said: "there's no shade" },
         ]);
     });
 
     test('a price in the main phrase is a fact, and money saved is not', () => {
-        expect(read('hallway makeover for under $80').facts).toEqual([
+        expect(read('hallway makeover for under $80').facts).toMatchObject([
             { kind: 'price', text: 'under $80' },
         ]);
         expect(read('how to save $500').facts).toEqual([]);

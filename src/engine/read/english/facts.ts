@@ -10,11 +10,13 @@ import {
     isTag,
     isWord,
     last,
+    say,
     type Phrase,
     type Token,
 } from './words/token';
 
 const CLOCK_TIME = /\d(?:[ap]m|:\d\d)/;
+const HOURS = /\b\d\d?(?:-| to | till | until )\d\d?\b/;
 const LOW_SCORE = /^(?:[0-5]\/10|[0-2]\/5)$/;
 
 function isSum(phrase: Phrase, index: number): boolean {
@@ -25,11 +27,11 @@ function isSum(phrase: Phrase, index: number): boolean {
 }
 
 function isDay(token: Token, index: number, phrase: Phrase): boolean {
-    const isMonth =
-        isWord(token, 'march', 'may') &&
+    const isDate =
+        isWord(token, 'march', 'may', 'sat', 'sun') &&
         [index - 1, index + 1].some((near) => at(phrase, near).tag === 'num');
     return (
-        isMonth ||
+        isDate ||
         (isCue(token, 'day') && !at(phrase, index + 1).sense?.cast) ||
         /^(?:mon|tues?|wed|thu|fri|sat)\w*-(?:fri|sat|sun)/.test(token.low)
     );
@@ -37,6 +39,10 @@ function isDay(token: Token, index: number, phrase: Phrase): boolean {
 
 export function isDated(phrase: Phrase): boolean {
     return phrase.some((token, index) => isDay(token, index, phrase) || CLOCK_TIME.test(token.low));
+}
+
+export function hasDayAndHour(phrase: Phrase): boolean {
+    return phrase.some(isDay) && (CLOCK_TIME.test(say(phrase)) || HOURS.test(say(phrase)));
 }
 
 function isTerms(phrase: Phrase): boolean {

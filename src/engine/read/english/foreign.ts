@@ -1,5 +1,5 @@
 import type { Brief } from '../../brief';
-import { first, isTag, type Phrase } from './words/token';
+import { first, hasWord, isTag, type Phrase } from './words/token';
 
 /** Short words such as "a", "die" and "con" are English by accident, so they count for less. */
 export function isEnglish(tokens: Phrase): boolean {
@@ -7,6 +7,13 @@ export function isEnglish(tokens: Phrase): boolean {
     let unknown = 0;
     for (const token of tokens) {
         if (isTag(token, 'mark', 'num', 'price', 'quote')) continue;
+        if (
+            /^[A-Z]{2,4}$/.test(token.text) &&
+            !token.classes &&
+            !token.closed &&
+            hasWord(tokens, 'vs')
+        )
+            continue;
         const isLatin = /^[\u0020-\u024f]+$/.test(token.low);
         if (
             token.sense?.isListed ||

@@ -2,30 +2,26 @@ import type { TemplateId } from '@/domain/options';
 
 import type { Fields } from './fields';
 import type { Hint } from './lexicon';
+import { isNote, splitDirections } from './notes';
 import { withArticle } from './slots/thing';
 import { readClause, type Clause } from './syntax/clause';
 import { nounPhraseAt } from './syntax/nounPhrase';
 import { splitParts, type Part } from './syntax/parts';
 import { withClausesApart, withMissingCommas } from './syntax/runOns';
+import { withComplaints } from './tagging/complaints';
 import { retagFor } from './tagging/headline';
 import { splitTwist } from './twist';
 import {
     at,
-    findCue,
     first,
     hasCue,
-    hasTag,
-    hasWord,
     inGroup,
-    isCue,
     isTag,
     isVerb,
     isWord,
-    last,
     say,
     skip,
     trim,
-    until,
     type Phrase,
 } from './words/token';
 
@@ -53,42 +49,6 @@ export interface Idea extends Context {
     ending: Phrase;
 }
 
-/** "…and maybe end with me asleep" is for the camera, not the script. */
-function splitEnding(tokens: Phrase): { told: Phrase; ending: Phrase } {
-    const cue = findCue(tokens, 'ending');
-    if (!cue || !isTag(at(tokens, cue.start - 1), 'mark', 'conj', 'adv'))
-        return { told: tokens, ending: [] };
-    let end = cue.start;
-    while (
-        isTag(at(tokens, end - 1), 'conj') ||
-        isWord(at(tokens, end - 1), 'maybe', 'please', 'just')
-    )
-        end--;
-    const ending = until(tokens.slice(cue.end), (token) => token.low === '.');
-    return {
-        told: [...tokens.slice(0, end), ...tokens.slice(cue.end + ending.length)],
-        ending: trim(ending),
-    };
-}
-
-/** "Keep it light" asks for what the style option already decides. */
-function isToneNote(phrase: Phrase): boolean {
-    if (hasCue(phrase.slice(0, 3), 'aside')) return true;
-    if (first(phrase).low === 'not' && hasWord(phrase, 'vibe', 'vibes')) return true;
-    const cue = findCue(phrase, 'direction');
-    return cue !== null && cue.start <= 1 && !hasTag(phrase.slice(cue.end), 'noun', 'num', 'price');
-}
-
-/** What a published title adds about itself: "AMA", "part 2", "winter edition". */
-function isClutter(phrase: Phrase): boolean {
-    const words = phrase.filter((token) => token.tag !== 'num');
-    return (
-        words.length <= 3 &&
-        !hasCue(words, 'terms') &&
-        (isCue(last(words), 'clutter') || /^r\/\w/.test(first(words).low))
-    );
-}
-
 /** Diary style leaves out the speaker: "built a desk for my son". */
 function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     const words = skip(tokens, (token) => token.tag === 'adv');
@@ -98,7 +58,10 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     const isDiary =
         (isVerb(verb, 'past') &&
             verb.isFinite &&
-            !(at(words, 1).tag === 'conj' && at(words, 2).tag === 'adj')) ||
+            !(
+                at(words, 1).tag === 'conj' &&
+                (at(words, 2).tag === 'adj' || isTag(at(words, 3), 'edge', 'mark'))
+            )) ||
         (verb.low === 'was' &&
             (isTag(at(words, 1), 'verb', 'adv') ||
                 (at(words, 1).tag === 'adj' && isTag(at(words, 2), 'prep', 'to')))) ||
@@ -137,16 +100,21 @@ function splitSeries(part: Part, index: number): Part[] {
 
 export function takeApart(tokens: Phrase, context: Context): Idea {
     const { template, lex } = context;
-    const tagged = retagFor(template, withCredential(tokens, lex));
+    const isReview =
+        template === 'store-review' || context.hint === 'review' || hasCue(tokens, 'review');
+    const tagged = retagFor(
+        template,
+        withCredential(isReview ? withComplaints(tokens) : tokens, lex),
+    );
     const words =
         template === 'store-review' || template === 'product-seeding'
             ? withClausesApart(tagged)
             : tagged;
-    const { told, ending } = splitEnding(withMissingCommas(withSpeaker(words, lex)));
+    const { told, ending } = splitDirections(withMissingCommas(withSpeaker(words, lex)));
     const { opening, twist } = splitTwist(told, lex, template);
     const [lead, ...others] = splitParts(opening).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
-    const rest = others.filter((part) => !isToneNote(part.tokens) && !isClutter(part.tokens));
+    const rest = others.filter((part) => !isNote(part));
     return {
         ...context,
         main,

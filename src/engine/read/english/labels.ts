@@ -34,13 +34,13 @@ const EXPANSIONS: [RegExp, string][] = [
     ],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [
-        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|wife|husband|boyfriend|girlfriend|grandma|grandpa))s(?= [a-z\d])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler))s(?= (?:room|bedroom|first|birthday|wedding|hair|old)\b)/g,
+        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|mother|father|wife|husband|boyfriend|girlfriend|partner|landlord|grandma|grandpa|grandad|gran|nan|nana))s(?= [a-z\d])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler|baby|dog|cat|neighbou?r|roommate|friend))s(?= (?:room|bedroom|first|last|birthday|wedding|hair|old|new|bedtime|morning|daily|favou?rite|lunchbox|reaction|car|garden|house|bed)\b)/g,
         "'s",
     ],
     [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],
     [/^come (?:and )?(?:try|taste|see|check out) (?=our )/i, ''],
     [
-        /\bits(?= (?:all|always|never|still|only|like|me|him|you|in|on|at|for|from|about|time to|gonna|going|getting|now|literally|basically|got|\d+ ?(?:[ap]m|degrees))\b)/gi,
+        /\bits(?= (?:where|because|gone|out|all|always|never|still|only|like|me|him|you|in|on|at|for|from|about|time to|gonna|going|getting|now|literally|basically|got|\d+ ?(?:[ap]m|degrees))\b)/gi,
         "it's",
     ],
     [
@@ -51,14 +51,17 @@ const EXPANSIONS: [RegExp, string][] = [
         /,? (?:and|but) (?:i (?:honestly |really )?(?:don'?t (?:really )?(?:do much|know (?:what to (?:say|film|post)|how to (?:film|make it|start)))|feel like there'?s a video)|idk (?:what|how))\b[^.,]*/i,
         '',
     ],
-    [/^(?:i )?(?:want to|wanna) (?:do one (?:where|about)|talk about) /i, ''],
+    [
+        /^(?:i )?(?:want to|wanna) (?:do one (?:where|about)|(?:talk|rant|vent|chat|moan) about) /i,
+        '',
+    ],
     [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i, '.'],
     [
         /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
         '',
     ],
     [
-        /(?<=\b(?:but|because|says?|said|thinks?|(?:tells?|told) (?:me|him|her|us|them)) )its(?= [a-z]+(?:[.,!?]|$))/gi,
+        /(?<=\b(?:but|now|because|says?|said|thinks?|(?:tells?|told) (?:me|him|her|us|them)) )its(?= [a-z]+(?:[.,!?]|$))/gi,
         "it's",
     ],
     [
@@ -73,6 +76,11 @@ const EXPANSIONS: [RegExp, string][] = [
         '',
     ],
     [/^(?:(?:i'?m |i was )?thinking of(?= an? )|(?:soft|hard) sell for) /i, ''],
+    [
+        /^(?:(?:can|could) (?:you|u|we) |please |let's )?(?:do|make|write)(?: me)? one (?=about|on|where|for)/i,
+        'make a video ',
+    ],
+    [/\beach others\b/gi, "each other's"],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],
@@ -109,6 +117,14 @@ function withoutSideLabels(text: string): string {
     return text
         .replace(/^expectations?: ?([^:]{1,200}?)[.,;]? (?:vs )?reality: ?/i, '$1 vs ')
         .replace(/^before: ?([^:]{1,200}?)[.,;]? after: ?/i, '$1 → ');
+}
+
+/** "I want to film the school run like a heist" recasts one thing as another. */
+function withoutStaging(text: string): string {
+    return text.replace(
+        /^(?:i )?(?:want to|wanna) (?:do|film|tell) ((?:my|our|the) [^.,]{1,60}?) (?:like|as if it'?s) (?=an? )/i,
+        "$1 but it's ",
+    );
 }
 
 /** Sets aside what frames an idea: labels, a request for a video, and chatter. */
@@ -150,14 +166,17 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
         // The question mark was the request's. A question of the idea's own shows in its word order.
         const subject = words.slice(start).join(' ').replace('?', '.');
         return start > 0
-            ? subject.replace(/^how (?=(?:everyone|everybody|nobody|people|my|every)\b)/i, '')
+            ? subject.replace(
+                  /^how (?=(?:everyone|everybody|nobody|people|my|every|i (?:always|never|still|can'?t|go|end up|say|forget|feel|keep \w+ing))\b)/i,
+                  '',
+              )
             : text;
     }
 
     return (idea) => {
         let text = EXPANSIONS.reduce(
             (current, [pattern, words]) => current.replace(pattern, () => inCaseOf(idea, words)),
-            withoutSideLabels(idea),
+            withoutStaging(withoutSideLabels(idea)),
         );
         // One arrow leads from a before to an after. Several are steps.
         const sides = text.split(ARROW);

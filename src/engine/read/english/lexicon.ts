@@ -25,6 +25,7 @@ export type VerbGroup =
     | 'needsPlace'
     | 'reports'
     | 'states'
+    | 'urges'
     | 'offers';
 
 /** A list of words and phrases that some rule looks for. */
@@ -111,6 +112,16 @@ export type Cue =
     | 'admission'
     | 'neglected'
     | 'genre'
+    | 'topical'
+    | 'slight'
+    | 'amenity'
+    | 'imitation'
+    | 'complaint'
+    | 'tone'
+    | 'filming'
+    | 'channel'
+    | 'harmless'
+    | 'harrowing'
     | 'opinion';
 
 export interface Lexicon {
@@ -139,8 +150,13 @@ export interface Lexicon {
         /** singular:plural. */
         plurals: WordList;
     };
-    /** A typo is wrong:right, with an underscore for a space. */
-    spelling: { typos: WordList; names: WordList };
+    spelling: {
+        /** A typo is wrong:right, with an underscore for a space. */
+        typos: WordList;
+        names: WordList;
+        /** Everyday words that are names when typed in capitals. */
+        acronyms: WordList;
+    };
     labels: { hints: Record<Hint, WordList>; fields: Record<FieldRole, WordList> } & Record<
         | 'bare'
         | 'request'

@@ -7,6 +7,7 @@ import { actionOf, innerAction, isPast, isSpeakers } from './syntax/clause';
 import { nounPhrasesIn } from './syntax/nounPhrase';
 import {
     at,
+    findCue,
     first,
     hasCue,
     hasWord,
@@ -82,10 +83,23 @@ function tellsOfDeath(phrase: Phrase): boolean {
     });
 }
 
+/** Without such phrases as "death metal", which only sound grave. */
+function withoutHarmless(phrase: Phrase): Phrase {
+    const cue = findCue(phrase, 'harmless');
+    return cue ? [...phrase.slice(0, cue.start), ...phrase.slice(cue.end)] : phrase;
+}
+
+/** A death in a made-up story is only its plot. */
+function isSensitive({ opening, twist }: Idea, { form }: Draft): boolean {
+    const told = withoutHarmless(form === 'plot' ? opening : [...opening, ...twist]);
+    const isMadeUp =
+        (form === 'plot' || form === 'whatif') && !hasWord(told, 'i', 'my', 'we', 'our');
+    return isMadeUp ? hasCue(told, 'harrowing') : hasCue(told, 'sensitive') || tellsOfDeath(told);
+}
+
 export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
-    const { main, opening, twist } = idea;
+    const { main, opening } = idea;
     const { clause, thing, form } = draft;
-    const whole = form === 'plot' ? opening : [...opening, ...twist];
     // A story's characters may love or hate things without its teller taking a side.
     const isStory = form === 'plot' || form === 'situation';
     const isAgainst =
@@ -126,7 +140,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
                 ),
                 'praise',
             ),
-        sensitive: hasCue(whole, 'sensitive') || tellsOfDeath(whole),
+        sensitive: isSensitive(idea, draft),
         advice: idea.hint === 'advice',
         new: affirms(
             OFFER_FORMS.includes(form) && thing

@@ -7,12 +7,14 @@ import {
     at,
     findCue,
     first,
+    hasCue,
     hasTag,
     hasWord,
     inGroup,
     isTag,
     isWord,
     last,
+    say,
     skip,
     trim,
     until,
@@ -42,6 +44,17 @@ function introduce(subject: Phrase, actor: NounPhrase, lex: Lex): Phrase {
     return [...subject, ...lex(actor.head.isPlural ? 'have a secret' : 'has a secret')];
 }
 
+function wasSoAllAlong(predicate: Phrase): boolean {
+    const words = trim(predicate);
+    return (
+        hasTag(words.slice(0, 2), 'be') &&
+        !hasTag(words, 'mark', 'conj') &&
+        !hasTag(words.slice(1), 'verb') &&
+        words.some((token) => token.sense?.cast) &&
+        /(?:all along|(?:the|this) (?:whole|entire) time)$/.test(say(words))
+    );
+}
+
 /** "The cleaner is actually the owner", or "turns out to be". */
 function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
     const clause = readClause(tokens);
@@ -53,6 +66,11 @@ function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
         isWord(at(predicate, 1), 'actually', 'secretly', 'really') &&
         isAnimate(actor);
     const truth = predicate.slice(turnsOut ? 4 : 2);
+    if (!turnsOut && wasSoAllAlong(predicate))
+        return {
+            opening: introduce(subject, actor, lex),
+            twist: [...definite(actor, lex), ...predicate],
+        };
     if (!turnsOut && !(isUnmasked && isTag(first(truth), 'det', 'poss', 'num'))) return null;
     const [present, past] = actor.head.isPlural ? ['are', 'were'] : ['is', 'was'];
     const be = lex(isPast(clause) ? past : present);
@@ -179,6 +197,23 @@ function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
     return null;
 }
 
+/** In a drama, "the new lodger is her lost son" gives away who someone is. */
+function splitRelation(tokens: Phrase, lex: Lex): Told | null {
+    const clause = readClause(trim(tokens));
+    if (clause?.actor?.kind !== 'person' || clause.finite.tag !== 'be') return null;
+    const { actor, subject, predicate } = clause;
+    const isSomeone =
+        nounPhraseAt(predicate, 1)?.kind === 'person' &&
+        isWord(at(predicate, 1), 'the', 'his', 'her', 'my', 'their') &&
+        !hasCue(predicate, 'superlative');
+    return isSomeone
+        ? {
+              opening: introduce(subject, actor, lex),
+              twist: [...definite(actor, lex), ...predicate],
+          }
+        : null;
+}
+
 /** Two sentences about somebody else are a set-up and its reveal. */
 function isTale(tokens: Phrase): boolean {
     const hero = nounPhraseAt(tokens);
@@ -199,7 +234,7 @@ export function splitTwist(tokens: Phrase, lex: Lex, template: TemplateId | null
         splitIdentity(tokens, lex) ??
         splitAtCue(tokens, lex) ??
         splitSetting(tokens, lex) ??
-        (isDrama ? splitLastThought(tokens, lex) : null) ??
+        (isDrama ? (splitLastThought(tokens, lex) ?? splitRelation(tokens, lex)) : null) ??
         (isReport ? null : splitAtCorrection(tokens)) ?? { opening: tokens, twist: [] }
     );
 }

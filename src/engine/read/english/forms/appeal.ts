@@ -17,7 +17,9 @@ export function readAppeal({ main, opening, clause, rest, template }: Idea): Dra
               nounPhraseAt(main.length === 1 ? (rest[0]?.tokens ?? []) : []));
     const isSearch =
         hasWord(main, 'lost', 'missing', 'found', 'stolen') &&
-        (hasCue(opening, 'search') || (start === 0 && sought?.kind === 'pet' && !clause));
+        (hasCue(opening, 'search') ||
+            (main.length === 1 && rest[0]?.opener.low === ':') ||
+            (start === 0 && sought?.kind === 'pet' && !clause));
     const isCollection =
         hasCue(main, 'fundraising') && !(clause && isPast(clause)) && first(main).tag !== 'wh';
     if (!isSearch && !isCollection) return null;

@@ -61,6 +61,17 @@ function leavesChanged(verb: Token, thing: NounPhrase): boolean {
     return isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS, ['unknown']);
 }
 
+/** Having, finding or buying a thing comes before the work on it. */
+export function asWork(task: Phrase): Phrase {
+    const verb = first(task);
+    const isPrelude =
+        inGroup(verb, 'states') ||
+        inGroup(verb, 'reports') ||
+        verb.meaning === 'finds' ||
+        verb.meaning === 'buys';
+    return isPrelude ? [] : task;
+}
+
 /** "Turning the shed into a studio", "I restored a bike". */
 function fromAction(idea: Idea): Draft | null {
     const { main, clause } = idea;
@@ -99,7 +110,8 @@ function fromAction(idea: Idea): Draft | null {
     return {
         form: 'change',
         thing,
-        task: later > 0 ? [at(task, later), ...thing.tokens, ...task.slice(later + 2)] : task,
+        task:
+            later > 0 ? [at(task, later), ...thing.tokens, ...task.slice(later + 2)] : asWork(task),
         clause,
         traits: ['me'],
         listing: 'steps',

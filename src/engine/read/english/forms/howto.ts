@@ -155,7 +155,10 @@ function fromResult(idea: Idea): Phrase | null {
         isOneOf(result, HANDHELD_KINDS, ['furniture']) && result.kind !== 'gadget' && !isLook;
     if (!isMade && !isLook && !isLesson && !isWord(first(main), 'diy')) return null;
     const verb =
-        isMade || !(isLesson || isLook) || hasWord(main, 'recipe')
+        isMade ||
+        !(isLesson || isLook) ||
+        hasWord(main, 'recipe') ||
+        (hasWord(main, 'scratch') && !result.head.sense?.isListed)
             ? 'make'
             : isOneOf(result, ['software', 'gadget', 'appliance'])
               ? 'use'
@@ -174,7 +177,7 @@ export function readHowTo(idea: Idea): Draft | null {
         until(idea.main, (token) => isCue(token, 'howto') || !isTag(token, 'noun')),
     );
     // Getting a stone out of a peach is about the peach.
-    const source = isWord(first(task), 'get', 'remove')
+    const source = isWord(first(task), 'get', 'remove', 'getting', 'removing')
         ? nounPhrasesIn(task).find(
               (noun) =>
                   isWord(at(task, noun.start - 1), 'of', 'off', 'from') &&

@@ -1,5 +1,6 @@
 import type { Idea } from '../idea';
 import { findThing } from '../slots/thing';
+import { isTag } from '../words/token';
 import { readAppeal, readThanks } from './appeal';
 import { readChange } from './change';
 import { readComparison } from './comparison';
@@ -49,5 +50,11 @@ export function readForm(idea: Idea): Draft {
         if (draft) return draft;
     }
     const thing = findThing(idea.main);
-    return { form: 'unknown', thing: thing?.head.sense?.isListed ? thing : null };
+    const isBareTopic =
+        idea.opening.length <= 3 && idea.opening.every((token) => isTag(token, 'noun', 'adj'));
+    return {
+        form: 'unknown',
+        thing: thing?.head.sense?.isListed ? thing : null,
+        topic: isBareTopic ? idea.main : undefined,
+    };
 }

@@ -1,15 +1,22 @@
 import type { Trait } from '../../../brief';
-import { isDated } from '../facts';
+import { hasDayAndHour, isDated } from '../facts';
 import type { Idea } from '../idea';
 import { roleSlots } from '../slots/role';
 import { findThing } from '../slots/thing';
 import { isPast } from '../syntax/clause';
-import { isAnimate, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
+import {
+    isAnimate,
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+} from '../syntax/nounPhrase';
 import {
     at,
     findCue,
     first,
     hasCue,
+    hasTag,
     hasWord,
     isCue,
     isTag,
@@ -29,17 +36,47 @@ function isDiscount(phrase: Phrase): boolean {
     );
 }
 
-function noticeKind({ main, opening }: Idea): Trait | null {
+/** "The netball club needs a coach, Fridays at 6". */
+function seeksHelper({ main, opening }: Idea): boolean {
+    const verb = main.findIndex((token) => isWord(token, 'needs', 'seeks', 'seeking'));
+    return (
+        verb >= 0 &&
+        nounPhraseAt(main, verb + 1)?.kind === 'person' &&
+        (isDated(opening) || hasWord(opening, 'volunteer', 'experience', 'apply'))
+    );
+}
+
+/** Whatever is given a day and an hour is an event, unless it is for sale or somebody's own day. */
+function isScheduled({ main, opening, template }: Idea): boolean {
+    if (template !== null || !hasDayAndHour(opening) || hasWord(opening, 'i', 'me', 'my'))
+        return false;
+    const lead = nounPhraseAt(main);
+    return (
+        lead !== null &&
+        isSubstantial(lead) &&
+        isOneOf(lead, ['abstract', 'unknown']) &&
+        !hasCue(main, 'routine')
+    );
+}
+
+function noticeKind(idea: Idea): Trait | null {
+    const { main, opening } = idea;
     const seeksStaff =
-        hasWord(main, 'wanted', 'needed') ||
+        (hasWord(main, 'wanted', 'needed') && !hasTag(main, 'pron')) ||
         (hasWord(main, 'looking', 'need') &&
             hasWord(opening, 'apply', 'cv', 'resume', 'part-time', 'full-time'));
     const seeking = /^we(?:(?:'re| are) looking for| need)(?= an? )/i.exec(say(main.slice(0, 6)));
     const seeksSomeone =
         seeking && nounPhraseAt(main, hasWord(main.slice(0, 2), 'need') ? 2 : 4)?.kind === 'person';
-    if (seeksSomeone || (hasCue(main, 'hiring') && !hasCue(main, 'tips', 'mistakes')) || seeksStaff)
+    if (
+        seeksSomeone ||
+        (hasCue(main, 'hiring') && !hasCue(main, 'tips', 'mistakes')) ||
+        seeksStaff ||
+        seeksHelper(idea)
+    )
         return 'notice:hiring';
-    if (hasCue(main, 'closure')) return 'notice:closure';
+    if (hasCue(main, 'closure') || (hasWord(main, 'shut') && isDated(main)))
+        return 'notice:closure';
     const event = findCue(main, 'event');
     const isOccasion =
         event !== null &&
@@ -62,18 +99,24 @@ export function readNotice(idea: Idea): Draft | null {
     const isTold =
         clause !== null &&
         !(isWord(last(main), 'wanted', 'needed') && clause.actor?.end === main.length - 1) &&
-        (isPast(clause) ||
+        ((isPast(clause) && clause.finite.low !== 'shut') ||
             !(
                 hasWord(clause.subject, 'we', 'our') ||
-                (clause.actor && clause.actor.kind !== 'person' && isDated(opening))
+                (clause.actor &&
+                    clause.actor.kind !== 'person' &&
+                    (isDated(opening) || seeksHelper(idea)))
             ));
     const isTopic =
         isTag(first(main), 'wh', 'sub') ||
         isWord(first(main), 'me') ||
+        (idea.template === 'day-in-life' && hasCue(main, 'routine')) ||
         (isVerb(first(main), 'ing') &&
             !hasCue(main.slice(0, 1), 'hiring', 'closure') &&
             !isWord(first(main), 'looking'));
-    const kind = hint !== 'none' || isTold || isTopic || idea.isAsked ? null : noticeKind(idea);
+    const kind =
+        hint !== 'none' || isTold || isTopic || idea.isAsked
+            ? null
+            : (noticeKind(idea) ?? (isScheduled(idea) ? 'notice:event' : null));
     if (!kind) return null;
     const isPublic =
         hasWord(main, 'market', 'festival', 'fair') && !hasWord(opening, 'our', 'we', 'us', 'my');

@@ -80,6 +80,11 @@ function reported(question: Phrase, lex: Lex): Phrase | undefined {
     const predicate = skip(question.slice(subject.end), (token) => isWord(token, 'even', 'ever'));
     if (!isTag(first(predicate), 'verb', 'adj', 'adv') && first(predicate).low !== 'so')
         return undefined;
+    if (
+        helper.tag === 'be' &&
+        (first(question).low === 'what' ? predicate.length === 1 : isVerb(first(predicate), 'base'))
+    )
+        return undefined;
     return asTopic([
         ...(start > 0 ? [first(question)] : lex('whether')),
         ...subject.tokens,

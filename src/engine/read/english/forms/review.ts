@@ -9,6 +9,7 @@ import {
     findCue,
     first,
     hasCue,
+    hasTag,
     hasWord,
     inGroup,
     isCue,
@@ -112,12 +113,18 @@ function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhr
         findSpan(main, 'after')
     )
         return thing;
+    // "Castles" is a subject, and no castle in particular.
+    if (thing.head.isPlural && thing.end === opening.length && template !== 'store-review')
+        return null;
     const isOwn =
         hasWord(opening, 'our', 'we', 'us') ||
         (hasWord(thing.determiner, 'my') &&
             !hasCue(thing.core, 'praise') &&
             !hasWord(thing.core, 'local'));
-    const isCriticised = rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
+    const isCriticised =
+        template !== 'tutorial' &&
+        template !== 'day-in-life' &&
+        rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
     const isRanked =
         isWord(
             first(thing.core),
@@ -142,6 +149,11 @@ function reviewedIn(noun: NounPhrase): NounPhrase {
     };
 }
 
+/** "Taste test" names the kind of video, and is no fact about the thing. */
+function isLabel(phrase: Phrase): boolean {
+    return hasCue(phrase, 'review') && !hasTag(phrase, 'num', 'price', 'prep', 'pron', 'be');
+}
+
 export function readReview(idea: Idea): Draft | null {
     const asked = questioned(idea);
     const found = asked ?? labelled(idea) ?? tried(idea) ?? visitedOrUsed(idea);
@@ -151,6 +163,7 @@ export function readReview(idea: Idea): Draft | null {
         form: 'review',
         thing: reviewedIn(found),
         cast: null,
+        rest: idea.rest.filter(({ tokens }) => !isLabel(tokens)),
         clause: idea.clause,
         isAsked: asked !== null,
         slots: {

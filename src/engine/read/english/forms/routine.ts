@@ -136,6 +136,7 @@ export function readRoutine(idea: Idea): Draft | null {
     const isStint =
         noun !== null &&
         opener.low !== 'every' &&
+        !(idea.template === 'talking-head' && opener.low === 'the') &&
         (isCue(noun.head, 'stint', 'routine') ||
             (isOneOf(noun, ['person', 'abstract']) &&
                 isCue(weekday, 'stint') &&

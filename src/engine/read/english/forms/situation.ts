@@ -99,7 +99,11 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
         if (isPlaced && !hasCue(after, 'time', 'day')) return doing;
         if (isPlaced && first(after).low === 'on' && !last(after).isPlural)
             return [...lex("it's"), ...after.slice(1)];
-        if (isWord(first(after), 'who') && !isWord(first(main), 'a', 'an'))
+        if (
+            isWord(first(after), 'who') &&
+            !isWord(first(main), 'a', 'an') &&
+            (template === 'comedy' || !isVerb(at(after, 1), 'past'))
+        )
             return [...actor.tokens, ...after.slice(1)];
     }
     // "My plants after one day without me".

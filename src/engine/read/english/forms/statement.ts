@@ -127,7 +127,7 @@ function fromClause(idea: Idea): Draft | null {
 }
 
 /** "What nobody says about renting", "how tides work", "the truth about oat milk". */
-function fromHeading({ main }: Idea): Draft | null {
+function fromHeading({ main, template }: Idea): Draft | null {
     const noun = nounPhraseAt(main);
     const about = main.findIndex((token, index) => {
         const before = at(main, index - 1);
@@ -147,12 +147,19 @@ function fromHeading({ main }: Idea): Draft | null {
         isWord(first(main), 'being') ||
         (about === 1 && first(main).low === 'talking') ||
         isPoint ||
-        (about > 0 && noun !== null && (noun.kind === 'abstract' || isCue(noun.head, 'angle')));
+        (about > 0 &&
+            noun !== null &&
+            ((noun.kind === 'abstract' && template !== 'product-seeding') ||
+                isCue(noun.head, 'angle')));
     if (!isHeading || main.length < 2) return null;
     const subject = about > 0 ? main.slice(about + 1) : main;
     return {
         form: 'statement',
-        thing: findThing(isPoint && about < 0 ? main.slice(noun.end) : subject),
+        thing: findThing(
+            isPoint && about < 0
+                ? main.slice(noun.end)
+                : until(subject, (token) => token.low === 'works'),
+        ),
         topic: asTopic(subject),
         traits: isWord(first(main), 'why') ? ['why'] : [],
         listing: 'points',

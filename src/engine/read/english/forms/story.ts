@@ -80,6 +80,10 @@ export function readPlot({ main, clause, hint, twist, lex }: Idea): Draft | null
         premise: told,
         slots: { claim: say(told), ...clauseSlots('setup', told) },
         clause,
+        cast:
+            actor && isAnimate(actor) && actor.head.isPlural && actor.tokens.length === 1
+                ? actor
+                : undefined,
         thing: tangible ?? (actor && isAnimate(actor) ? null : thing),
         listing: 'story',
     };

@@ -38,7 +38,8 @@ export function findQualifier(
     const [opener, next] = [first(words), at(words, 1)];
     if (words.length < 2 || hasTag(words, 'price') || hasCue(words, 'currency', 'change'))
         return null;
-    if (opener.low === 'where') return readClause(words.slice(1)) && words.slice(1);
+    if (opener.low === 'where')
+        return readClause(words.slice(1)) && last(words).tag !== 'be' ? words.slice(1) : null;
     if (isWord(opener, 'that', 'which'))
         return next.isFinite && words.length > 2 ? words.slice(next.low === "'s" ? 2 : 1) : null;
     if (words.some((token) => token.isFinite) && !hasWord(words, 'who', 'that')) return null;

@@ -68,6 +68,10 @@ function endsTask(action: Phrase, index: number): boolean {
         );
     if (isWord(token, 'last', 'next', 'this'))
         return isCue(next, 'time', 'day') && !isTag(at(action, index - 1), 'det', 'poss', 'prep');
+    if (token.low === 'the' && isCue(next, 'time'))
+        return (
+            at(action, index - 1).tag !== 'prep' && isWord(at(action, index + 2), 'before', 'after')
+        );
     if (token.low === 'vlog') return next.tag === 'edge' && at(action, index - 1).tag === 'noun';
     return isWord(token, 'today', 'yesterday', 'tomorrow', 'tonight');
 }

@@ -91,6 +91,7 @@ export function labelOf({ core, head }: NounPhrase): Phrase {
         const pair =
             first(words).tag === 'num' ||
             at(words, 1).tag === 'conj' ||
+            (first(words).tag === 'noun' && at(words, 1).verb?.form === 'past') ||
             at(words, 1).nounLength === 2;
         words = words.slice(pair ? 2 : 1);
     }
@@ -139,8 +140,13 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
         say(isUnclear && sort.tag === 'noun' ? label.slice(-1 - sort.nounLength) : headOf(noun)),
     ];
     const isCountable = hasWord(determiner, 'a', 'an') || !isMass(noun);
+    const isGeneral =
+        head.isPlural &&
+        noun.kind === 'abstract' &&
+        first(noun.core).tag !== 'num' &&
+        !hasCue(label, 'superlative');
     const isIdea =
-        !isCountable &&
+        (!isCountable || isGeneral) &&
         determiner.length === 0 &&
         (isOneOf(noun, ['abstract', 'skill']) ||
             (isCue(head, 'mass') &&
@@ -221,6 +227,18 @@ export function namesSubject(noun: NounPhrase): boolean {
     );
 }
 
+/** A lone word that names nothing to show or discuss, or that may really be a verb. */
+function isSlight({ core, head, determiner, start }: NounPhrase): boolean {
+    const mayBeVerb =
+        start > 0 &&
+        determiner.length === 0 &&
+        !head.isName &&
+        !head.sense?.isListed &&
+        !isCue(head, 'mass') &&
+        head.verb?.form === 'base';
+    return core.length === 1 && (mayBeVerb || isCue(head, 'slight'));
+}
+
 /** The first noun phrase that is neither a character nor a mere circumstance. */
 export function findThing(phrase: Phrase): NounPhrase | null {
     const leadOf = (noun: NounPhrase): Token => at(phrase, noun.start - 1);
@@ -235,10 +253,17 @@ export function findThing(phrase: Phrase): NounPhrase | null {
         )
             return false;
         const isQuality = leadOf(noun).tag === 'be' && noun.start > 2 && !noun.head.sense?.isListed;
+        // Nobody needs a bus at hand to draw a bus.
+        const isPictured =
+            ['draw', 'sketch', 'sculpt'].includes(leadOf(noun).verb?.base ?? '') &&
+            isOneOf(noun, FIXED_KINDS, ['abstract']) &&
+            !hasTag(noun.determiner, 'poss');
         return (
             isSubstantial(noun) &&
             !isAnimate(noun) &&
             !isQuality &&
+            !isPictured &&
+            !isSlight(noun) &&
             !isWord(leadOf(noun), 'without', 'like', 'than', 'as')
         );
     });
@@ -246,6 +271,12 @@ export function findThing(phrase: Phrase): NounPhrase | null {
         isTag(leadOf(noun), 'prep', 'to') &&
         (!isWord(leadOf(noun), 'about', 'of') || at(phrase, noun.start - 2).low === 'out');
     const isObject = (noun: NounPhrase): boolean =>
-        isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, ['software']) && noun.kind !== 'room';
+        isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, ['software']) &&
+        noun.kind !== 'room' &&
+        !(
+            isOneOf(noun, ['fixture', 'furniture']) &&
+            noun.head.isPlural &&
+            noun.tokens.length === 1
+        );
     return nouns.find((noun) => !isCircumstance(noun)) ?? nouns.find(isObject) ?? null;
 }

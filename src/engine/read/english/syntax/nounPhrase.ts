@@ -18,6 +18,20 @@ const MOST_DETERMINERS = 2;
 const LONGEST_PHRASE = 14;
 const FOOD_KINDS: (ObjectKind | undefined)[] = ['dish', 'bread', 'cake', 'snack', 'drink'];
 
+/** A second thing that the verb takes: "paint the doors sage", "give my class homework". */
+function isComplement(phrase: Phrase, index: number, start: number): boolean {
+    const [verb, before, token] = [at(phrase, start - 1), at(phrase, index - 1), at(phrase, index)];
+    if (isCue(token, 'colour'))
+        return before.isPlural || (verb.tag === 'be' && at(phrase, index + 1).tag !== 'noun');
+    return (
+        before.sense?.cast !== undefined &&
+        token.nounLength === 1 &&
+        !token.sense?.cast &&
+        at(phrase, start).tag === 'poss' &&
+        ['give', 'teach', 'send', 'feed', 'tell', 'owe'].includes(verb.verb?.base ?? '')
+    );
+}
+
 function continuesPhrase(phrase: Phrase, index: number, start: number): boolean {
     const [before, token, next] = [at(phrase, index - 1), at(phrase, index), at(phrase, index + 1)];
     const followsNoun = index > start && before.tag === 'noun';
@@ -34,8 +48,7 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
         case 'prep':
             return isWord(token, 'by', 'of') && before.isName && next.isName;
         case 'noun':
-            // In "paint the doors sage green", the colour is what they become.
-            if (followsNoun && before.isPlural && isCue(token, 'colour')) return false;
+            if (followsNoun && isComplement(phrase, index, start)) return false;
             return !(
                 followsNoun &&
                 isCue(token, 'day', 'unit') &&
@@ -85,14 +98,31 @@ function joinsModifiers(phrase: Phrase, index: number): boolean {
 function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
     const served = at(core, core.indexOf(head) - 1);
     if (isCue(head, 'venueHead') && head.nounLength === 1) {
+        if (
+            head.low === 'bars' &&
+            ['dish', 'produce', 'snack'].includes(served.sense?.kind ?? '') &&
+            !isCue(served, 'mass')
+        )
+            return 'snack';
         if (FOOD_KINDS.includes(served.sense?.kind))
             return served.sense?.kind === 'dish' || head.low === 'bar' ? 'eatery' : 'cafe';
-        if (served.isName && isWord(head, 'place', 'spot', 'joint')) return 'eatery';
+        if (
+            (served.isName || first(core).sense?.kind === 'dish') &&
+            isWord(head, 'place', 'spot', 'joint')
+        )
+            return 'eatery';
         if (head.low === 'place' && served.tag === 'noun' && served.sense?.isListed)
             return 'outing';
     }
     if (isCue(head, 'assortment') && HANDHELD_KINDS.some((kind) => kind === served.sense?.kind))
         return served.sense?.kind ?? 'goods';
+    // A paper frog is no pet, and a knitted carrot is not for eating.
+    if (
+        isCue(served, 'imitation') &&
+        head.nounLength === 1 &&
+        ['pet', 'produce', 'vehicle'].includes(head.sense?.kind ?? '')
+    )
+        return 'toy';
     if (head.isName && served.isName && isWord(head, 'books', 'records', 'flowers')) return 'shop';
     if (head.isName && core.length === 1 && head.sense?.kind === 'person') return 'person';
     if (head.isName && FOOD_KINDS.includes(head.sense?.kind) && owner.low === "'s") return 'eatery';
@@ -106,12 +136,17 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
 
 /** The noun phrase that starts at a token, without any modifiers after its head. */
 export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
-    if (isTag(at(phrase, start), 'verb', 'mark', 'be', 'to', 'edge')) return null;
+    if (
+        isTag(at(phrase, start), 'verb', 'mark', 'be', 'to', 'edge') ||
+        at(phrase, start).low === "'s"
+    )
+        return null;
+    const owner = at(phrase, start + 1).low === 'else' ? start + 2 : start + 1;
     const isSomeones =
         at(phrase, start).tag === 'pron' &&
-        at(phrase, start + 1).low === "'s" &&
-        at(phrase, start + 1).tag === 'poss';
-    let coreStart = isSomeones ? start + 1 : start;
+        at(phrase, owner).low === "'s" &&
+        at(phrase, owner).tag === 'poss';
+    let coreStart = isSomeones ? owner : start;
     while (coreStart < start + MOST_DETERMINERS && isTag(at(phrase, coreStart), 'det', 'poss'))
         coreStart++;
     let end = coreStart;

@@ -52,6 +52,7 @@ function lacksComma(tokens: Phrase, index: number): boolean {
         isWord(before, 'each', 'downtown') ||
         at(tokens, index - 2).cues.routine === 2;
     if (index < 2 || !endsThought) return false;
+    if (token.low === 'available' && isTag(next, 'edge', 'mark')) return false;
     // In ", lifts kinda slow", the lone noun is what is slow.
     if (token.cues.afterthought) return token.tag !== 'adv' || at(tokens, index - 2).tag !== 'mark';
     if (before.tag === 'price' && isWord(token, 'book', 'order'))
@@ -89,7 +90,7 @@ export function withClausesApart(tokens: Phrase): Phrase {
         const opensClause =
             index > 3 &&
             isWord(token, 'and', 'but') &&
-            at(tokens, index - 1).tag !== 'mark' &&
+            !hasTag(tokens.slice(index - 3, index), 'mark') &&
             isTag(next, 'pron', 'det') &&
             (tokens.slice(0, index).some((word) => word.isFinite) ||
                 isWord(at(tokens, index + 2), "'m", "'s")) &&

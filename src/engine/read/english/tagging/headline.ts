@@ -1,7 +1,7 @@
 import type { TemplateId } from '@/domain/options';
 
 import { readClause } from '../syntax/clause';
-import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import { isAnimate, isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -11,7 +11,10 @@ import {
     inGroup,
     isCue,
     isTag,
+    isVerb,
     isWord,
+    makeToken,
+    say,
     until,
     type Phrase,
 } from '../words/token';
@@ -32,7 +35,7 @@ function withHeadlineVerb(tokens: Phrase): Phrase {
             token.verb?.form === (subject.head.isPlural ? 'base' : 's') &&
             (subject.kind === 'person' ||
                 (!token.sense?.isListed &&
-                    (isAnimate(subject) ||
+                    (isOneOf(subject, ['pet', 'gadget', 'appliance']) ||
                         subject.determiner.length > 0 ||
                         isTag(next, 'prep', 'adv')))) &&
             !isCue(token, 'tips', 'mistakes', 'types') &&
@@ -71,6 +74,22 @@ function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
     return [{ ...opener, tag: 'verb', isFinite: form === 'base' }, ...tokens.slice(1)];
 }
 
+/** In a shop's brief, "knit scarves, $20" names the goods and tells nobody to knit. */
+function withOpeningLabel(tokens: Phrase): Phrase {
+    const opener = first(tokens);
+    if (!isVerb(opener, 'base') || !opener.classes.includes('n') || inGroup(opener, 'urges'))
+        return tokens;
+    const lead = until(tokens, (token) => token.tag === 'mark');
+    const size = isTag(at(lead, 1), 'particle') || isWord(at(lead, 1), 'on', 'in') ? 2 : 1;
+    const goods = nounPhraseAt(lead, size);
+    const later = tokens.slice(lead.length);
+    const isBrief =
+        goods?.determiner.length === 0 &&
+        (hasTag(later, 'price') || hasCue(later, 'terms', 'currency'));
+    const label = makeToken(say(lead.slice(0, size)).replace(' ', '-'), 'adj');
+    return isBrief ? [label, ...tokens.slice(size)] : tokens;
+}
+
 /** "A tailor who sews at night" tells what "a tailor sews at night" does. */
 function withoutWho(tokens: Phrase): Phrase {
     const hero = nounPhraseAt(tokens);
@@ -88,5 +107,6 @@ function withoutWho(tokens: Phrase): Phrase {
 export function retagFor(template: TemplateId | null, tokens: Phrase): Phrase {
     if (template === 'tutorial') return withOpeningVerb(withOpeningVerb(tokens, 'ing'), 'base');
     if (template === 'comedy') return withHeadlineVerb(withOpeningVerb(tokens, 'ing'));
+    if (template === 'product-seeding' || template === null) return withOpeningLabel(tokens);
     return template === 'twist-drama' ? withHeadlineVerb(withoutWho(tokens)) : tokens;
 }

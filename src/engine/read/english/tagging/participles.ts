@@ -1,4 +1,4 @@
-import { inGroup, isCue, isTag, isWord } from '../words/token';
+import { at, inGroup, isCue, isTag, isWord } from '../words/token';
 import {
     looksNominal,
     modifiesLabel,
@@ -27,7 +27,7 @@ export function isPastVerb(position: Position): boolean {
         const hasOwner = openerBefore(position).tag === 'poss';
         if (
             before.sense?.cast ||
-            (before.isPlural && token.classes === 'v') ||
+            (before.isPlural && (token.classes === 'v' || !before.isName)) ||
             inGroup(token, 'chains') ||
             (hasOwner && !token.classes.includes('a'))
         )
@@ -49,6 +49,13 @@ export function isGerund(position: Position): boolean {
         return false;
     if (isCue(token, 'time') || isTag(before, 'det', 'poss', 'num', 'price')) return false;
     if (objectFollows(position) || isTag(next, 'particle', 'to')) return true;
+    if (
+        before.tag === 'edge' &&
+        token.sense?.kind === 'abstract' &&
+        isWord(next, 'for', 'on') &&
+        isTag(at(position.tokens, 2), 'det', 'poss')
+    )
+        return true;
     const isThing =
         token.sense?.isListed === true && !token.meaning && token.sense.kind !== 'skill';
     if (isTag(before, 'be', 'pron') || (before.tag === 'verb' && inGroup(before, 'chains')))
@@ -59,6 +66,7 @@ export function isGerund(position: Position): boolean {
         ['clothing', 'shoes', 'bag', 'accessory'].includes(next.sense?.kind ?? '');
     if (before.tag === 'adj' || isThing || isKit || modifiesLabel(position)) return false;
     if (before.tag === 'noun') {
+        if (['stop', 'prevent'].includes(position.clauseVerb?.verb?.base ?? '')) return true;
         const isDefinite = isTag(openerBefore(position), 'det', 'poss');
         if (before.sense?.cast) return isDefinite || !isTag(next, 'edge', 'mark');
         return (

@@ -54,7 +54,7 @@ export function wordsAhead({ tokens, index }: Position): Phrase {
 export function modifiesLabel(position: Position): boolean {
     return wordsAhead(position).some(
         (word) =>
-            isCue(word, 'tips', 'mistakes', 'howto', 'review', 'change', 'routine') ||
+            isCue(word, 'tips', 'mistakes', 'howto', 'review', 'change', 'routine', 'topical') ||
             word.sense?.kind === 'class' ||
             isWord(word, 'service', 'services', 'business'),
     );

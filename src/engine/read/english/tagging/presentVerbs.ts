@@ -58,6 +58,7 @@ function isInfinitive(position: Position): boolean {
     const lead = at(tokens, index - 2);
     if (lead.tag === 'wh' || isCue(lead, 'tips', 'reasons', 'picks') || inGroup(lead, 'wantsTo'))
         return true;
+    if (lead.tag === 'pron' && inGroup(at(tokens, index - 3), 'wantsTo')) return true;
     if (lead.verb?.base === 'go' && token.sense?.isListed) return false;
     return (
         objectFollows(position) ||
@@ -74,6 +75,21 @@ function agreesWith(subject: Token, { token, tokens, index }: Position): boolean
         subject.isPlural ||
         (isPair && subject.sense?.cast !== undefined) ||
         token.verb?.mayBePast === true
+    );
+}
+
+/** "Our tents zip at the side", "the porter fixes a lamp". */
+function followsDefiniteSubject(position: Position): boolean {
+    const { before, next } = position;
+    const opener = openerBefore(position);
+    if (before.sense?.cast)
+        return isWord(opener, 'a', 'an', 'the', 'my') && isWord(next, 'a', 'an', 'the');
+    return (
+        before.isPlural &&
+        !before.isName &&
+        isWord(opener, 'our', 'these') &&
+        isTag(next, 'prep', 'to') &&
+        !isWord(next, 'of', 'for', 'vs')
     );
 }
 
@@ -97,6 +113,7 @@ function isPresentAfterNoun(position: Position): boolean {
         token.verb?.form === 's' &&
         isMostlyVerb(token);
     if ((clauseVerb && !resumes) || !agreesWith(before, position)) return false;
+    if (followsDefiniteSubject(position)) return true;
     if (
         isTag(next, 'be', 'modal') ||
         isWord(next, 'of', 'vs', 'i', 'we') ||

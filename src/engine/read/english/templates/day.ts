@@ -34,7 +34,7 @@ const OPEN: Form[] = [
 
 /** The job in "what does a night porter do all day?". */
 export function jobAskedAbout(main: Phrase): Phrase | null {
-    if (first(main).low !== 'what' || !isCue(last(main), 'stint')) return null;
+    if (first(main).low !== 'what') return null;
     const job = nounPhraseAt(main, at(main, 1).low === 'does' ? 2 : 1);
     return job &&
         hasWord(job.determiner, 'a', 'an') &&
@@ -50,6 +50,7 @@ function fromJob({ main, clause, lex }: Idea): Draft | null {
     const job = clause && !isIntroduced ? null : nounPhraseAt(words);
     const isTrade =
         job?.kind === 'person' ||
+        (isIntroduced && job?.kind === 'unknown') ||
         (!job?.head.sense?.isListed && /...(?:er|or|ist|ian)$|^tech$/.test(job?.head.low ?? ''));
     if (
         !job ||
@@ -126,5 +127,9 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
     const isOccasion =
         lead !== null &&
         !(draft.thing && isOneOf(draft.thing, HANDHELD_KINDS) && idea.rest.length < 2);
-    return isOccasion ? day : null;
+    return isOccasion ||
+        draft.form === 'unknown' ||
+        (first(main).low === 'what' && last(main).low === 'like')
+        ? day
+        : null;
 }

@@ -6,7 +6,18 @@ import type { Draft } from '../forms/draft';
 import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
 import { isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
-import { at, first, hasCue, hasWord, inGroup, isTag, isVerb, isWord } from '../words/token';
+import {
+    at,
+    first,
+    hasCue,
+    hasWord,
+    inGroup,
+    isCue,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+} from '../words/token';
 import { jobAskedAbout } from './day';
 
 type Sign = (idea: Idea, draft: Draft) => boolean;
@@ -35,7 +46,7 @@ const awaitsChange: Sign = ({ main }, { form, thing }) => {
 
 /** "Night porter on a Friday", or a job with notes after it. */
 const isJob: Sign = ({ main, rest }, { form, thing }) =>
-    jobAskedAbout(main) !== null ||
+    (isCue(last(main), 'stint') && jobAskedAbout(main) !== null) ||
     (form === 'thing' &&
         thing?.kind === 'person' &&
         thing.determiner.length === 0 &&

@@ -1,7 +1,8 @@
 import { FIXED_KINDS, HANDHELD_KINDS, type Form } from '../../../brief';
 import { kindOfFact, standingAlone } from '../facts';
-import { readChange } from '../forms/change';
+import { asWork, readChange } from '../forms/change';
 import type { Draft } from '../forms/draft';
+import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
 import { happeningsOf } from '../leftovers';
 import { clauseSlots } from '../slots/clauses';
@@ -195,6 +196,44 @@ function fromObject({ main, clause, opening }: Idea, { form }: Draft): Draft | n
         : null;
 }
 
+/** "The shed is now a gym", "old sheets become a tent". */
+function fromBecoming({ clause, main }: Idea): Draft | null {
+    if (!clause?.actor || clause.actor.kind === 'person') return null;
+    const { actor, finite, predicate } = clause;
+    const hasLink = isWord(at(predicate, 1), 'now', 'into');
+    const goal = nounPhraseAt(predicate, hasLink ? 2 : 1);
+    if (!goal || !(hasLink || finite.verb?.base === 'become')) return null;
+    return { form: 'change', thing: actor, slots: { claim: say(main), goal: say(goal.tokens) } };
+}
+
+/** A sentence tells of a change if it is about hair, an object or something of the speaker's. */
+function mayHaveChanged({ clause, opening }: Idea): boolean {
+    if (!clause || hasCue(opening, 'hairdo')) return true;
+    const { actor } = clause;
+    if (!actor || actor.kind === 'person') return false;
+    return hasWord(actor.determiner, 'my', 'our')
+        ? actor.kind !== 'pet' || clause.finite.tag === 'be'
+        : isOneOf(actor, FIXED_KINDS) && clause.finite.tag === 'verb';
+}
+
+/** Whoever chose this template has a change in mind, even if no word says so. */
+function fromAnything(idea: Idea, draft: Draft): Draft | null {
+    const { main, opening, template } = idea;
+    const isOtherwise =
+        draft.traits?.includes('advice') ||
+        isOnSale(idea) ||
+        first(main).tag === 'wh' ||
+        hasCue(opening, 'routine');
+    if (template !== 'before-after' || draft.form === 'change' || isOtherwise) return null;
+    const task = shortAction(asWork(draft.task ?? []));
+    const thing = changedIn(main, idea);
+    if (task.length > 0 && !(thing && isOneOf(thing, FIXED_KINDS, HANDHELD_KINDS, ['pet'])))
+        return { ...draft, form: 'experiment', listing: undefined };
+    return task.length > 0 || mayHaveChanged(idea)
+        ? { form: 'change', thing, task, slots: { claim: draft.slots?.claim }, listing: 'steps' }
+        : null;
+}
+
 export function asMakeover(idea: Idea, draft: Draft): Draft | null {
     if (!OPEN.includes(draft.form) || (draft.slots?.goal && draft.task) || idea.twist.length > 0)
         return null;
@@ -237,10 +276,12 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
         (draft.form === 'event' || isVerb(first(idea.main), 'ing'));
     return (
         fromOutcome(idea, draft) ??
+        fromBecoming(idea) ??
         (canChange
             ? reread
             : isWork
               ? { ...draft, form: 'change', listing: 'steps' }
-              : fromObject(idea, draft))
+              : fromObject(idea, draft)) ??
+        fromAnything(idea, draft)
     );
 }

@@ -1,17 +1,30 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
+import { kindOfFact } from '../facts';
 import type { Draft } from '../forms/draft';
 import { offerOf } from '../forms/thing';
-import type { Idea } from '../idea';
+import type { Idea, Lex } from '../idea';
 import { isOccupation } from '../slots/role';
-import { readClause } from '../syntax/clause';
+import { headOf } from '../slots/thing';
+import { actionOf, isSpeakers, readClause } from '../syntax/clause';
 import {
+    isAnimate,
     isOneOf,
     isSubstantial,
     nounPhraseAt,
     nounPhrasesIn,
     type NounPhrase,
 } from '../syntax/nounPhrase';
-import { at, first, hasCue, hasWord, isCue, isWord, say } from '../words/token';
+import {
+    at,
+    first,
+    hasCue,
+    hasWord,
+    isCue,
+    isVerb,
+    isWord,
+    say,
+    type Phrase,
+} from '../words/token';
 
 const OPEN: Form[] = ['thing', 'statement', 'event', 'question', 'unknown'];
 const WARES: ObjectKind[] = [
@@ -86,8 +99,36 @@ function afterNeed(idea: Idea, draft: Draft): Draft | null {
     };
 }
 
+/** What the speaker's work yields: "I teach piano", "we turn sails into bags", "I wrote a thriller". */
+function productOf(action: Phrase, lex: Lex): NounPhrase | null {
+    const verb = first(action);
+    const object = nounPhraseAt(action, 1);
+    if (!object || !isSubstantial(object) || isAnimate(object)) return null;
+    if (at(action, object.end).low === 'into') return nounPhraseAt(action, object.end + 1);
+    if (isWord(verb, 'teach', 'tutor', 'coach'))
+        return nounPhraseAt([...lex('my'), ...object.core, ...lex('lessons')]);
+    if (isWord(verb, 'wrote', 'written', 'published', 'self-published'))
+        return object.kind === 'software' ? object : { ...object, kind: 'paper' };
+    if (!isVerb(verb, 'base')) return null;
+    const trade = verb.meaning === 'fixes' ? 'repair' : verb.meaning === 'cleans' ? 'cleaning' : '';
+    if (!trade) return verb.meaning === 'makes' ? object : null;
+    const served = headOf(object).map((token) =>
+        token.isPlural && !token.isName ? { ...token, text: token.singular } : token,
+    );
+    return nounPhraseAt([...lex('the'), ...served, ...lex(`the ${trade} service`).slice(1)]);
+}
+
+function fromMaker(idea: Idea, draft: Draft): Draft | null {
+    const { clause, lex } = idea;
+    if (!clause || !isSpeakers(clause) || hasWord(idea.main, 'this', 'these')) return null;
+    const product = productOf(actionOf(clause.predicate), lex);
+    return product && { ...about(idea, draft, offerOf(product, idea)), traits: ['owner'] };
+}
+
 export function asProduct(idea: Idea, draft: Draft): Draft | null {
-    const answer = OPEN.includes(draft.form) ? afterNeed(idea, draft) : null;
+    const answer = OPEN.includes(draft.form)
+        ? (afterNeed(idea, draft) ?? fromMaker(idea, draft))
+        : null;
     if (answer) return answer;
     const isSettled =
         draft.form === 'thing' && draft.thing && isOneOf(draft.thing, WARES, ['unknown']);
@@ -108,7 +149,7 @@ function asBusiness({ main, opening }: Idea): NounPhrase | null {
         lead.head.sense?.cast === 'stranger' &&
         !lead.head.isName &&
         isOccupation(lead) &&
-        !readClause(main)
+        (first(main).low === 'my' || !readClause(main))
     )
         return { ...lead, kind: 'service' };
     if (!lead.head.isName || lead.kind !== 'unknown') return null;
@@ -125,7 +166,25 @@ function asBusiness({ main, opening }: Idea): NounPhrase | null {
     return { ...lead, kind };
 }
 
+/** "Our Lakeside weekend: great pool, awful beds". Nobody runs down what they sell. */
+function asVerdict({ main, rest }: Idea, draft: Draft): Draft | null {
+    const lead = nounPhraseAt(main);
+    const isCriticised = rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
+    if (!lead || !isCriticised || !['routine', 'service', 'notice', 'thing'].includes(draft.form))
+        return null;
+    const place = isCue(lead.head, 'stint') ? nounPhraseAt(lead.core.slice(0, -1)) : null;
+    const thing = place ?? draft.thing ?? lead;
+    const isExperience = place ? !isOneOf(place, VENUE_KINDS) : thing.kind === 'abstract';
+    return {
+        form: 'review',
+        thing: isExperience ? { ...thing, kind: 'outing' } : thing,
+        cast: null,
+    };
+}
+
 export function asVisit(idea: Idea, draft: Draft): Draft | null {
+    const verdict = asVerdict(idea, draft);
+    if (verdict) return verdict;
     const isOwn =
         draft.traits?.includes('owner') ||
         isWord(first(idea.main), 'our') ||

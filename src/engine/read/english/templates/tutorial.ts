@@ -10,7 +10,11 @@ import { first, hasCue, hasWord, isCue } from '../words/token';
 /** What one is taught to do with a thing. Null when that could be anything. */
 function verbFor(noun: NounPhrase): string | null {
     if (isCue(noun.head, 'played')) return 'play';
-    if (['photo', 'picture', 'pic', 'selfie', 'headshot', 'note'].includes(noun.head.singular))
+    if (
+        ['photo', 'picture', 'pic', 'selfie', 'headshot', 'screenshot', 'note'].includes(
+            noun.head.singular,
+        )
+    )
         return 'take';
     if (hasWord(noun.core.slice(0, -1), 'watercolor', 'watercolour', 'gouache')) return 'paint';
     if (isCue(noun.head, 'written')) return 'write';
@@ -23,6 +27,12 @@ function verbFor(noun: NounPhrase): string | null {
     )
         return 'do';
     if (isOneOf(noun, ['bread', 'cake', 'dish', 'snack', 'drink']) || hasCue(noun.core, 'crafted'))
+        return 'make';
+    if (
+        noun.kind === 'unknown' &&
+        !noun.head.classes &&
+        noun.core.some((token) => ['dish', 'produce'].includes(token.sense?.kind ?? ''))
+    )
         return 'make';
     if (noun.kind === 'produce') return noun.core.length > 1 ? 'make' : 'prepare';
     if (noun.kind === 'plant') return 'look after';

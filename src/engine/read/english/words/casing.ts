@@ -65,7 +65,8 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
         goesOn ||
         followsName ||
         before.closed === 'prep' ||
-        (before.closed === 'to' && at(tokens, index - 2).verb?.base === 'go') ||
+        (before.closed === 'to' &&
+            (!token.verb || ['go', 'answer'].includes(at(tokens, index - 2).verb?.base ?? ''))) ||
         isWord(after, "'s") ||
         isWord(before, 'called', 'named') ||
         before.sense?.cast !== undefined
@@ -73,7 +74,7 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
 }
 
 /** Puts everyday words in lower case however they were typed, and marks the rest as names. */
-export function settleCase(tokens: Phrase): void {
+export function settleCase(tokens: Phrase, acronyms: Set<string>): void {
     const inTitle = isTitleCase(tokens);
     const inCapitals = tokens.every((token) => token.text === token.text.toUpperCase());
     tokens.forEach((token, index) => {
@@ -81,7 +82,8 @@ export function settleCase(tokens: Phrase): void {
         if (token.tag === 'num' || token.tag === 'price') {
             if (inCapitals || /[ap]m$/.test(token.low)) token.text = token.low;
         } else if (isKnown(token)) {
-            token.isName = isPartOfName(tokens, index, inTitle);
+            token.isName =
+                (!inCapitals && acronyms.has(token.text)) || isPartOfName(tokens, index, inTitle);
             if (!token.isName) token.text = token.low;
         } else {
             token.isName = true;

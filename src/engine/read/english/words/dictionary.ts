@@ -21,6 +21,7 @@ export interface Dictionary {
     /** How a well-known name is spelt. */
     nameOf: (key: string) => string | undefined;
     isFirstName: (key: string) => boolean;
+    acronyms: Set<string>;
 
     /** The keys that some longer phrase starts with. */
     openings: Set<string>;
@@ -67,6 +68,7 @@ export function createDictionary(lexicon: Lexicon): Dictionary {
         lookUp: createLookUp(lexicon, senses, derivedKeyOf),
         nameOf: (key) => names.get(key) ?? (isName(key) ? capitalise(key) : undefined),
         isFirstName: (key) => derivedKeyOf(key) === FIRST_NAME_KEY && !names.has(key),
+        acronyms: new Set(wordsOf(lexicon.spelling.acronyms)),
         senses,
         cues,
         meanings,

@@ -80,6 +80,24 @@ export function createLookUp(
         );
     }
 
+    /** To "unpick" or "re-glue" is a job of the same sort as to pick or glue. */
+    function guessFromPrefix(word: string): Word | undefined {
+        const [, prefix = '', stem = ''] = /^((?:un|re|de)-?)([a-z]{3,})$/.exec(word) ?? [];
+        const verb = prefix ? readVerb(stem) : undefined;
+        if (verb?.form !== 'base' && verb?.form !== 'ing') return undefined;
+        return {
+            classes: 'vn',
+            singular: word,
+            isPlural: false,
+            verb: {
+                ...verb,
+                base: prefix + verb.base,
+                ing: prefix + verb.ing,
+                groups: ['instructs'],
+            },
+        };
+    }
+
     function guessFromShape(word: string): Word {
         const isPlural = /^[a-z-]{2,}[^siu']s$/.test(word);
         const singular = isPlural ? word.slice(0, -1) : word;
@@ -89,6 +107,8 @@ export function createLookUp(
         ];
         if (stems.some((stem) => classesOf(stem).includes('a')) || /^[a-z]{5,}ed$/.test(word))
             return { classes: 'a', singular: word, isPlural: false };
+        const prefixed = guessFromPrefix(word);
+        if (prefixed) return prefixed;
         if (singular.length < SHORTEST_DERIVED || singular.length > LONGEST_DERIVED)
             return { classes: '', singular, isPlural };
         const [classes = '', kind] =

@@ -1,6 +1,6 @@
 import type { Cue } from '../lexicon';
 import type { Dictionary } from './dictionary';
-import { at, capitalise, isCue, type Phrase, type Token } from './token';
+import { at, capitalise, isCue, isWord, type Phrase, type Token } from './token';
 
 /** A run of tokens that might be listed, keyed as typed and with its last word singular. */
 export interface Run {
@@ -62,9 +62,15 @@ export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
             if (sense && length > head.nounLength && !endsInVerb(head, at(tokens, end))) {
                 head.sense = sense;
                 head.nounLength = length;
+                if (token.cues.mass === length) markCues(head, ['mass'], 1);
                 for (const member of tokens.slice(start, end)) member.isInCompound = true;
             }
         }
+        if (
+            isWord(token, 'sat', 'sun', 'mon', 'wed') &&
+            /\d(?:[ap]m|st|nd|rd|th|[:-]\d)/.test(at(tokens, start + 1).low)
+        )
+            spellAsName([token], capitalise(token.low));
         const before = at(tokens, start - 1);
         if (isCue(token, 'model') && before.isName && before.sense?.kind === 'gadget')
             Object.assign(token, {

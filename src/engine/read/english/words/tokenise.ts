@@ -48,7 +48,7 @@ export function tokenise(text: string, dictionary: Dictionary): Phrase {
             tokens.push(token);
         });
     }
-    settleCase(tokens);
+    settleCase(tokens, dictionary.acronyms);
     markPhrases(tokens, dictionary);
     tagTokens(tokens);
     return tokens;
