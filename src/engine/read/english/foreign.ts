@@ -1,8 +1,12 @@
 import type { Brief } from '../../brief';
 import { first, hasWord, isTag, type Phrase } from './words/token';
 
+/** A lone word that can be pronounced is a subject, even if no list has it. */
+const RARE_WORD = /^(?!.*[^aeiouy]{4})(?!.*(.)\1\1)[a-z]{6,18}$/;
+
 /** Short words such as "a", "die" and "con" are English by accident, so they count for less. */
 export function isEnglish(tokens: Phrase): boolean {
+    if (tokens.length === 1 && RARE_WORD.test(first(tokens).low)) return true;
     let known = 0;
     let unknown = 0;
     for (const token of tokens) {

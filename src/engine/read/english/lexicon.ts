@@ -115,6 +115,7 @@ export type Cue =
     | 'topical'
     | 'slight'
     | 'amenity'
+    | 'gathering'
     | 'imitation'
     | 'complaint'
     | 'tone'

@@ -108,7 +108,7 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
         listKind(phrase.slice(index - 1, index + 1)) ? index - 1 : index + 1 - head.nounLength,
         index + 1,
     );
-    const kind = listKind(unit);
+    const kind = head.sense?.kind === 'body' ? null : listKind(unit);
     const after = phrase.slice(index + 1);
     const isSentence =
         clause !== null &&
@@ -116,7 +116,10 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
             (!kind && (isAnimate(noun) || !count)));
     const isRanked =
         isWord(first(phrase), 'best', 'worst', 'favorite', 'favourite') ||
-        isWord(first(main), 'top');
+        isWord(first(main), 'top') ||
+        (main[0] === head &&
+            first(after).low === 'that' &&
+            (isCue(head, 'generic') || noun.kind === 'abstract'));
     const isOffer =
         !kind &&
         ((hasTag(after.slice(0, 2), 'price') && isWord(first(after), 'for')) ||
@@ -176,7 +179,7 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
         topic: about.task
             ? undefined
             : (about.topic ??
-              (canStandAlone
+              (canStandAlone && !(named.length === 1 && asTopic(whole))
                   ? skip(named, (token) => isCue(token, 'superlative', 'praise'))
                   : asTopic(whole))),
         listing: 'points',

@@ -3,7 +3,7 @@ import { hasDayAndHour, isDated } from '../facts';
 import type { Idea } from '../idea';
 import { roleSlots } from '../slots/role';
 import { findThing } from '../slots/thing';
-import { isPast } from '../syntax/clause';
+import { isPast, type Clause } from '../syntax/clause';
 import {
     isAnimate,
     isOneOf,
@@ -22,7 +22,6 @@ import {
     isTag,
     isVerb,
     isWord,
-    last,
     say,
     type Phrase,
 } from '../words/token';
@@ -51,11 +50,22 @@ function isScheduled({ main, opening, template }: Idea): boolean {
     if (template !== null || !hasDayAndHour(opening) || hasWord(opening, 'i', 'me', 'my'))
         return false;
     const lead = nounPhraseAt(main);
+    if (!lead || hasCue(main, 'routine')) return false;
+    const isGathering =
+        lead.core.length > 1 &&
+        isCue(lead.head, 'gathering') &&
+        !hasCue(lead.core, 'day') &&
+        !hasTag(lead.core, 'adj');
+    return isGathering || (isSubstantial(lead) && isOneOf(lead, ['abstract', 'unknown']));
+}
+
+/** "Drivers wanted for June", unlike "the drivers wanted a break". */
+function isWantAd({ actor, predicate }: Clause): boolean {
     return (
-        lead !== null &&
-        isSubstantial(lead) &&
-        isOneOf(lead, ['abstract', 'unknown']) &&
-        !hasCue(main, 'routine')
+        actor !== null &&
+        isWord(first(predicate), 'wanted', 'needed') &&
+        (predicate.length === 1 ||
+            (actor.determiner.length === 0 && at(predicate, 1).tag === 'prep'))
     );
 }
 
@@ -81,7 +91,10 @@ function noticeKind(idea: Idea): Trait | null {
     const isOccasion =
         event !== null &&
         (at(main, event.end).sense === undefined || isCue(at(main, event.end), 'day', 'time'));
-    if (isOccasion && (isDated(opening) || hasWord(opening, 'join', 'tickets')))
+    if (
+        isOccasion &&
+        (isDated(opening) || hasCue(main, 'future') || hasWord(opening, 'join', 'tickets'))
+    )
         return 'notice:event';
     if (isDiscount(opening) && !findThing(main)) return 'notice:sale';
     const sale = findCue(main, 'sale');
@@ -98,7 +111,7 @@ export function readNotice(idea: Idea): Draft | null {
     const { main, opening, clause, hint } = idea;
     const isTold =
         clause !== null &&
-        !(isWord(last(main), 'wanted', 'needed') && clause.actor?.end === main.length - 1) &&
+        !isWantAd(clause) &&
         ((isPast(clause) && clause.finite.low !== 'shut') ||
             !(
                 hasWord(clause.subject, 'we', 'our') ||

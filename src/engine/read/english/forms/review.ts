@@ -142,6 +142,7 @@ function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhr
 function reviewedIn(noun: NounPhrase): NounPhrase {
     const place = isCue(noun.head, 'admission') ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
+    if (noun.kind === 'room' && noun.head.singular === 'studio') return { ...noun, kind: 'outing' };
     if (noun.kind !== 'person') return noun;
     return {
         ...noun,

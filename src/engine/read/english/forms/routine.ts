@@ -124,6 +124,12 @@ export function isAgenda(main: Phrase, rest: Part[]): boolean {
     );
 }
 
+/** "The night the dam broke" and "the school week" are subjects, and nobody's own day. */
+function isTalkedAbout({ main, template }: Idea): boolean {
+    if (first(main).low !== 'the' || template === 'day-in-life') return false;
+    return template === 'talking-head' || isVerb(last(main), 'past');
+}
+
 /** "A day as a vet", "close the cafe with me", "my night routine". */
 export function readRoutine(idea: Idea): Draft | null {
     const { main, clause, hint, opening } = idea;
@@ -136,7 +142,7 @@ export function readRoutine(idea: Idea): Draft | null {
     const isStint =
         noun !== null &&
         opener.low !== 'every' &&
-        !(idea.template === 'talking-head' && opener.low === 'the') &&
+        !isTalkedAbout(idea) &&
         (isCue(noun.head, 'stint', 'routine') ||
             (isOneOf(noun, ['person', 'abstract']) &&
                 isCue(weekday, 'stint') &&

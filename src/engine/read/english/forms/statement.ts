@@ -145,6 +145,7 @@ function fromHeading({ main, template }: Idea): Draft | null {
     const isHeading =
         (first(main).tag === 'wh' && !isWord(first(main), 'that') && !isVerb(at(main, 1), 'ing')) ||
         isWord(first(main), 'being') ||
+        (first(main).low === 'the' && at(main, noun?.end ?? -1).low === 'who') ||
         (about === 1 && first(main).low === 'talking') ||
         isPoint ||
         (about > 0 &&

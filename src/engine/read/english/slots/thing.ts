@@ -86,7 +86,8 @@ export function labelOf({ core, head }: NounPhrase): Phrase {
     while (
         say(words).length > LONGEST_THING &&
         words.indexOf(head) >= Math.max(2, head.nounLength) &&
-        !first(words).isName
+        !first(words).isName &&
+        !(first(words).isPlural && first(words).sense?.cast)
     ) {
         const pair =
             first(words).tag === 'num' ||

@@ -63,6 +63,7 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
         case 'num':
             return (
                 !followsNoun ||
+                (before.sense?.cast !== undefined && /\d(?:st|nd|rd|th)$/.test(token.low)) ||
                 (before.isName &&
                     !before.isPlural &&
                     !isCue(before, 'day') &&

@@ -62,7 +62,10 @@ function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
               object !== null &&
               (object.head.isPlural || isCue(object.head, 'mass')) &&
               !hasCue(object.core, 'tips', 'mistakes', 'howto', 'picks') &&
-              (!opener.sense?.isListed || opener.sense.kind === 'abstract');
+              (!opener.sense?.isListed ||
+                  ['abstract', 'shop'].includes(opener.sense.kind) ||
+                  (opener.sense.kind === 'produce' && object.kind === 'produce') ||
+                  at(tokens, object.end).low === 'so');
     if (
         opener.tag !== 'noun' ||
         opener.verb?.form !== form ||
@@ -75,10 +78,12 @@ function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
 }
 
 /** In a shop's brief, "knit scarves, $20" names the goods and tells nobody to knit. */
-function withOpeningLabel(tokens: Phrase): Phrase {
+function withOpeningLabel(tokens: Phrase, isSold: boolean): Phrase {
     const opener = first(tokens);
-    if (!isVerb(opener, 'base') || !opener.classes.includes('n') || inGroup(opener, 'urges'))
-        return tokens;
+    const mayDescribe = isVerb(opener, 'past', 'done')
+        ? isSold
+        : isVerb(opener, 'base') && opener.classes.includes('n');
+    if (!mayDescribe || inGroup(opener, 'urges')) return tokens;
     const lead = until(tokens, (token) => token.tag === 'mark');
     const size = isTag(at(lead, 1), 'particle') || isWord(at(lead, 1), 'on', 'in') ? 2 : 1;
     const goods = nounPhraseAt(lead, size);
@@ -103,10 +108,24 @@ function withoutWho(tokens: Phrase): Phrase {
     return isIntroduced ? tokens.filter((_, index) => index !== hero.end) : tokens;
 }
 
+/** Whoever opens a story as "a clock winder finds…" is a person, listed or not. */
+function withHero(tokens: Phrase): Phrase {
+    const hero = nounPhraseAt(tokens);
+    const isAgent = hero?.kind === 'unknown' && /..(?:er|or|ist|ian|man)$/.test(hero.head.low);
+    if (!isAgent || !at(tokens, hero.end).meaning || at(tokens, hero.end).meaning === 'fails')
+        return tokens;
+    return tokens.map((token) =>
+        token === hero.head
+            ? { ...token, sense: { kind: 'person', cast: 'stranger', isListed: false } }
+            : token,
+    );
+}
+
 /** Settles words that could be nouns or verbs by what the template expects. */
 export function retagFor(template: TemplateId | null, tokens: Phrase): Phrase {
     if (template === 'tutorial') return withOpeningVerb(withOpeningVerb(tokens, 'ing'), 'base');
     if (template === 'comedy') return withHeadlineVerb(withOpeningVerb(tokens, 'ing'));
-    if (template === 'product-seeding' || template === null) return withOpeningLabel(tokens);
-    return template === 'twist-drama' ? withHeadlineVerb(withoutWho(tokens)) : tokens;
+    if (template === 'product-seeding' || template === null)
+        return withOpeningLabel(tokens, template !== null);
+    return template === 'twist-drama' ? withHeadlineVerb(withoutWho(withHero(tokens))) : tokens;
 }

@@ -88,7 +88,7 @@ function followsDefiniteSubject(position: Position): boolean {
         before.isPlural &&
         !before.isName &&
         isWord(opener, 'our', 'these') &&
-        isTag(next, 'prep', 'to') &&
+        isTag(next, 'prep', 'to', 'noun', 'num') &&
         !isWord(next, 'of', 'for', 'vs')
     );
 }
@@ -125,7 +125,7 @@ function isPresentAfterNoun(position: Position): boolean {
     const opener = openerBefore(position);
     // "A coin rolls" cannot be one plural phrase, and "5 nail designs" must be.
     if (token.isPlural && isWord(opener, 'a', 'an', 'this', 'every', 'one')) return true;
-    if (token.isPlural && opener.tag === 'num') return false;
+    if (token.isPlural && (opener.tag === 'num' || opener.low === 'free')) return false;
     const needsVerb = isWord(
         at(position.tokens, startBefore(position) - 1),
         'how',

@@ -83,7 +83,11 @@ function tagOf(position: Position): Tag {
         (next.isPlural || next.classes.startsWith('n'))
     )
         return 'det';
-    if (token.low === 'home' && before.tag === 'verb' && !next.classes.startsWith('n'))
+    if (
+        token.low === 'home' &&
+        before.tag === 'verb' &&
+        (!next.classes.startsWith('n') || isHomeward(position))
+    )
         return 'particle';
     if (isWord(token, 'only', 'upstairs', 'downstairs') && isTag(before, 'det', 'poss'))
         return 'adj';

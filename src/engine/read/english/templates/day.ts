@@ -44,13 +44,13 @@ export function jobAskedAbout(main: Phrase): Phrase | null {
 }
 
 /** "Night porter, 9 floors", "I'm a night porter": the job is the whole subject. */
-function fromJob({ main, clause, lex }: Idea): Draft | null {
+function fromJob({ main, clause, lex }: Idea, isAskedAbout = false): Draft | null {
     const isIntroduced = clause !== null && isSpeakers(clause) && clause.finite.tag === 'be';
     const words = isIntroduced ? clause.predicate.slice(1) : main;
     const job = clause && !isIntroduced ? null : nounPhraseAt(words);
     const isTrade =
         job?.kind === 'person' ||
-        (isIntroduced && job?.kind === 'unknown') ||
+        ((isIntroduced || isAskedAbout) && job?.kind === 'unknown') ||
         (!job?.head.sense?.isListed && /...(?:er|or|ist|ian)$|^tech$/.test(job?.head.low ?? ''));
     if (
         !job ||
@@ -79,7 +79,7 @@ function fromJob({ main, clause, lex }: Idea): Draft | null {
 
 export function asDay(idea: Idea, draft: Draft): Draft | null {
     const asked = jobAskedAbout(idea.main);
-    const answer = asked && fromJob({ ...idea, main: asked, clause: null });
+    const answer = asked && fromJob({ ...idea, main: asked, clause: null }, true);
     if (answer)
         return {
             ...answer,

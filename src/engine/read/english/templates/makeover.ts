@@ -213,7 +213,7 @@ function mayHaveChanged({ clause, opening }: Idea): boolean {
     if (!actor || actor.kind === 'person') return false;
     return hasWord(actor.determiner, 'my', 'our')
         ? actor.kind !== 'pet' || clause.finite.tag === 'be'
-        : isOneOf(actor, FIXED_KINDS) && clause.finite.tag === 'verb';
+        : isOneOf(actor, FIXED_KINDS, ['plant', 'shoes']) && clause.finite.tag === 'verb';
 }
 
 /** Whoever chose this template has a change in mind, even if no word says so. */

@@ -1,7 +1,7 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
 import { kindOfFact } from '../facts';
 import type { Draft } from '../forms/draft';
-import { offerOf } from '../forms/thing';
+import { isOnSale, offerOf } from '../forms/thing';
 import type { Idea, Lex } from '../idea';
 import { isOccupation } from '../slots/role';
 import { headOf } from '../slots/thing';
@@ -22,6 +22,7 @@ import {
     isCue,
     isVerb,
     isWord,
+    last,
     say,
     type Phrase,
 } from '../words/token';
@@ -169,8 +170,15 @@ function asBusiness({ main, opening }: Idea): NounPhrase | null {
 /** "Our Lakeside weekend: great pool, awful beds". Nobody runs down what they sell. */
 function asVerdict({ main, rest }: Idea, draft: Draft): Draft | null {
     const lead = nounPhraseAt(main);
-    const isCriticised = rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
-    if (!lead || !isCriticised || !['routine', 'service', 'notice', 'thing'].includes(draft.form))
+    const isTrip =
+        draft.form === 'routine' ||
+        hasCue(main, 'journey') ||
+        isWord(last(main), 'holiday', 'stay', 'visit');
+    const isJudged = rest.some(
+        ({ tokens }) =>
+            kindOfFact(tokens, true) === 'drawback' || (isTrip && hasCue(tokens, 'praise')),
+    );
+    if (!lead || !isJudged || !['routine', 'service', 'notice', 'thing'].includes(draft.form))
         return null;
     const place = isCue(lead.head, 'stint') ? nounPhraseAt(lead.core.slice(0, -1)) : null;
     const thing = place ?? draft.thing ?? lead;
@@ -197,6 +205,12 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
     const named = isLead && draft.thing && isOneOf(draft.thing, WARES) ? draft.thing : null;
     if (named && hasCue(idea.opening, 'terms', 'new')) return null;
     const thing =
-        named ?? asBusiness(idea) ?? findOffered(idea, VENUE_KINDS) ?? findOffered(idea, WARES);
+        named ??
+        asBusiness(idea) ??
+        findOffered(idea, VENUE_KINDS) ??
+        findOffered(idea, WARES) ??
+        (draft.form === 'thing' && draft.thing?.kind === 'unknown' && !isOnSale(idea)
+            ? draft.thing
+            : null);
     return thing ? about(idea, draft, { form: 'review', thing, cast: null }) : null;
 }

@@ -44,7 +44,9 @@ function verbFor(noun: NounPhrase): string | null {
 /** A bare activity or noun phrase is something to teach. */
 export function asTutorial(idea: Idea, draft: Draft): Draft | null {
     const { main, clause, lex } = idea;
-    const isOpen = ['thing', 'service', 'statement', 'change', 'unknown'].includes(draft.form);
+    const isOpen =
+        ['thing', 'service', 'statement', 'change', 'unknown'].includes(draft.form) ||
+        (draft.form === 'routine' && first(main).tag === 'verb' && !hasCue(main, 'routine'));
     if (!isOpen || clause || draft.traits?.includes('against')) return null;
     if (first(main).tag === 'verb') return readHowTo({ ...idea, hint: 'howto' });
     const noun = nounPhraseAt(main, first(main).low === 'beginner' ? 1 : 0);
