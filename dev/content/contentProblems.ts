@@ -6,19 +6,24 @@ import { SCENE_COUNTS } from '@/domain/pacing';
 import type { Beat, HookWording, Kit, NicheTable, PackContent, Storyline } from '@/engine/pack';
 import { parseConditions } from '@/engine/wording/parse';
 
+import { fewestScenes } from './fewestScenes';
 import { commonSchema, kindsSchema, kitSchema, nicheSchema, storylineSchema } from './packSchema';
 import {
     ENGINE_PHRASES,
     IDEA_SLOTS,
+    RETAKE_PHRASE,
     exclusiveFlags,
     flagNames,
     ownNames,
     slotNames,
 } from './vocabulary';
-import { unknownNames, wordingProblems, type Surroundings, type Use } from './wordingProblems';
-
-/** A list has two items or more, which leaves this many scenes of the longest cut to other beats. */
-const BEATS_BESIDE_A_LIST = SCENE_COUNTS[90] - 2;
+import {
+    unknownNames,
+    wordingProblems,
+    type Surroundings,
+    type Survey,
+    type Use,
+} from './wordingProblems';
 
 function within(name: string, problems: readonly string[]): string[] {
     return problems.map((problem) => `${name}: ${problem}`);
@@ -72,37 +77,22 @@ function beatProblems(beat: Beat, outer: Surroundings): string[] {
 
 function structureProblems(storyline: Storyline): string[] {
     const { beats, templates } = storyline;
-    const source = JSON.stringify(storyline);
     const roles = templates.slice(0, 1).flatMap((id) => TEMPLATES[id].beatPattern);
-    const certain = beats.filter((beat) => !beat.when && !beat.each).length;
-    const needed = beats.some((beat) => beat.each && !beat.when)
-        ? BEATS_BESIDE_A_LIST
-        : SCENE_COUNTS[90];
+    const scenes = fewestScenes(beats);
     return [
-        ...(certain < needed
-            ? [`${certain} beats without a "when", but the longest cut needs ${needed}`]
-            : []),
-        ...(new Set(beats.map(({ id }) => id)).size < beats.length
+        ...(scenes < SCENE_COUNTS[90] ? [`some ideas get only ${scenes} scenes from it`] : []),
+        ...(new Set(beats.map(({ id, when }) => `${id} ${when}`)).size < beats.length
             ? ['two beats share an id']
             : []),
         ...beats
             .filter(({ role }) => !roles.includes(role))
             .map(({ id }) => `${id}: its role is none of ${roles.join(', ')}`),
-        ...[...new Set(ownNames(storyline))]
-            .filter(
-                (name) =>
-                    !['lead', 'ask', 'closer'].includes(name) && !source.includes(`{${name}}`),
-            )
-            .map((name) => `{${name}} is never used`),
-        ...Object.keys(storyline.blanks ?? {})
-            .filter((key) => !source.includes(`[${key}]`))
-            .map((key) => `[${key}] is never asked`),
     ];
 }
 
-function surroundings(language: Language, pack: PackContent, storyline?: Storyline): Surroundings {
+function surroundings(survey: Survey, pack: PackContent, storyline?: Storyline): Surroundings {
     return {
-        language,
+        ...survey,
         flags: flagNames(pack),
         exclusive: exclusiveFlags(pack),
         slots: slotNames(pack, storyline),
@@ -113,13 +103,9 @@ function surroundings(language: Language, pack: PackContent, storyline?: Storyli
     };
 }
 
-export function storylineProblems(
-    storyline: Storyline,
-    language: Language,
-    pack: PackContent,
-): string[] {
+function storylineProblems(storyline: Storyline, survey: Survey, pack: PackContent): string[] {
     const problems = checked(storylineSchema, storyline, () => {
-        const around = surroundings(language, pack, storyline);
+        const around = surroundings(survey, pack, storyline);
         const entries = Object.values(storyline.sets ?? {}).flat();
         const conditions = [
             storyline.when,
@@ -171,10 +157,24 @@ function nicheProblems(table: NicheTable, kits: readonly Kit[], around: Surround
     return within(`niches ${table.id}`, checked(nicheSchema, table, deeper));
 }
 
+/** Storylines share phrases and blanks, so one is unused only when the whole pack leaves it so. */
+function unusedNames({ common, storylines, kinds, kits }: PackContent): string[] {
+    const source = JSON.stringify([common, storylines, kinds, kits]);
+    const phrases = [...Object.keys(common.phrases), ...storylines.flatMap(ownNames)]
+        .filter((name) => ![...ENGINE_PHRASES, RETAKE_PHRASE].includes(name))
+        .map((name) => `{${name}}`);
+    const blanks = [common, ...storylines]
+        .flatMap((owner) => Object.keys(owner.blanks ?? {}))
+        .map((key) => `[${key}]`);
+    return [...new Set([...phrases, ...blanks])]
+        .filter((name) => !source.includes(name))
+        .map((name) => `${name} is never used`);
+}
+
 /** Problems in all but the storylines. */
-export function sharedProblems(language: Language, pack: PackContent): string[] {
+function sharedProblems(survey: Survey, pack: PackContent): string[] {
     const { common, kinds, kits } = pack;
-    const around = surroundings(language, pack);
+    const around = surroundings(survey, pack);
     const commonProblems = (): string[] => {
         const missing = [
             ...ENGINE_PHRASES.filter((name) => !common.phrases[name]),
@@ -214,4 +214,16 @@ export function sharedProblems(language: Language, pack: PackContent): string[] 
         ...kits.flatMap((kit) => kitProblems(kit, around)),
         ...pack.niches.flatMap((table) => nicheProblems(table, kits, around)),
     ];
+}
+
+export function packProblems(language: Language, pack: PackContent): string[] {
+    const survey: Survey = { language, reachable: new Map() };
+    const problems = [
+        ...sharedProblems(survey, pack),
+        ...pack.storylines.flatMap((storyline) => storylineProblems(storyline, survey, pack)),
+    ];
+    const unreachable = [...survey.reachable].flatMap(([source, isReached]) =>
+        isReached ? [] : `"${source}": its conditions can never hold`,
+    );
+    return [...problems, ...unreachable, ...unusedNames(pack)];
 }

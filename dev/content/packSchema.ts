@@ -22,7 +22,14 @@ const beat = z.strictObject({
     priority: z.number().int(),
     when: text.optional(),
     place: text.optional(),
-    each: z.strictObject({ reserve: byLength, ask: byLength }).optional(),
+    each: z
+        .strictObject({
+            reserve: byLength,
+            ask: byLength,
+            ofDetails: z.boolean().optional(),
+            closes: z.boolean().optional(),
+        })
+        .optional(),
     headings: some,
     summaries: some,
     moments: z

@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { resolve, sep } from 'node:path';
+import { basename, resolve, sep } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { loadPack } from '@/content/packs';
@@ -13,7 +12,7 @@ import { mixedRequest } from '../evaluation/mixedOptions';
 import { optionsLine, readingCopy } from '../evaluation/readingCopy';
 import { brokenRules } from '../evaluation/scriptFaults';
 import { countVersions, VARIED_KINDS } from '../evaluation/variety';
-import { storylineProblems } from './contentProblems';
+import { packProblems } from './contentProblems';
 
 const USAGE = 'npm run rehearse -- STORYLINE.json IDEAS [--show 4] [--from 0] [--broken]';
 const TURNS = 96;
@@ -49,12 +48,13 @@ async function main(): Promise<void> {
     );
     if (!file || !ideaFile || !language) throw new Error(USAGE);
 
-    const storyline = JSON.parse(readFileSync(file, 'utf8')) as Storyline;
     const whole = await loadPack(language);
+    const storyline = whole.storylines.find(({ id }) => id === basename(file, '.json'));
+    if (!storyline) throw new Error(`${file} is not listed in its folder's index.ts`);
     // It wins wherever it applies. The others take the ideas that it does not.
     const others = whole.storylines.filter(({ id }) => id !== storyline.id);
     const pack = { ...whole, storylines: [{ ...storyline, fit: 9 }, ...others] };
-    const problems = storylineProblems(storyline, language, pack);
+    const problems = packProblems(language, whole);
     if (problems.length > 0) throw new Error(problems.join('\n'));
 
     const ideas = readIdeaFile(ideaFile, language).map(({ idea }) => idea);
@@ -82,7 +82,6 @@ async function main(): Promise<void> {
         return `${kind} ${Math.min(...counts)}`;
     });
     console.log(`Fewest versions in ten regenerations: ${versions.join(', ')}`);
-    console.log(`${Math.round(Buffer.byteLength(JSON.stringify(storyline)) / 1000)} kB`);
 }
 
 main().catch((error: Error) => {

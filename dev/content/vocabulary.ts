@@ -1,7 +1,17 @@
 import { LENGTHS, PLATFORMS, STYLES, TEMPLATE_IDS, VIDEO_TYPES } from '@/domain/options';
 import { FRAMINGS } from '@/domain/script';
-import { BRIEF_SLOTS, FACT_KINDS, FORMS, MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
+import {
+    BRIEF_SLOTS,
+    FACT_KINDS,
+    FORMS,
+    MEANINGS,
+    OBJECT_KINDS,
+    SHAPES,
+    TRAITS,
+} from '@/engine/brief';
 import type { PackContent, Storyline } from '@/engine/pack';
+import { SPARE } from '@/engine/wording/rank';
+import { LOOKS } from '@/engine/write/manner';
 
 /** Phrases that the engine asks for by name. */
 export const ENGINE_PHRASES = [
@@ -14,13 +24,28 @@ export const ENGINE_PHRASES = [
     'sparePlace',
 ];
 
+/** The engine asks for this too, but does without it. */
+export const RETAKE_PHRASE = 'retake';
+
+const ITEM_SLOTS = ['n', 'nth', 'item', 'item.you', 'item.object'];
+
 /** These have a value only inside a repeated beat. */
-export const ITEM_NAMES = ['n', 'nth', 'item', 'item.you', 'first', 'last', 'grouped'];
+export const ITEM_NAMES = [...ITEM_SLOTS, 'first', 'last', 'grouped'];
 
 export const IDEA_SLOTS: string[] = [
     ...BRIEF_SLOTS,
     ...FACT_KINDS,
-    ...['details', 'fact', 'facts', 'emoji', 'count', 'total'],
+    ...[
+        'details',
+        'fact',
+        'facts',
+        'extras',
+        'price.said',
+        'drawback.said',
+        'emoji',
+        'count',
+        'total',
+    ],
 ];
 
 function family(name: string, members: readonly (string | number)[]): string[] {
@@ -45,6 +70,8 @@ export function exclusiveFlags(pack: PackContent): string[][] {
         family('means', MEANINGS),
         family('kind', OBJECT_KINDS),
         family('shot', FRAMINGS),
+        family('item', SHAPES),
+        family('look', LOOKS),
         family(
             'kit',
             pack.kits.map((kit) => kit.id),
@@ -68,7 +95,7 @@ export function flagNames(pack: PackContent): Set<string> {
             'priceInTitle',
             'trimmed',
         ],
-        ...['opens', 'ends', 'first', 'last', 'grouped', 'blanks', 'moves'],
+        ...['opens', 'ends', 'first', 'last', 'grouped', 'blanks', 'moves', 'whole', SPARE],
     ]);
 }
 
@@ -88,7 +115,8 @@ export function slotNames(pack: PackContent, storyline?: Storyline): Set<string>
         Math.min(most, ...pack.kits.map(count));
     return new Set([
         ...IDEA_SLOTS,
-        ...['n', 'nth', 'item', 'item.you', 'lead', 'ask'],
+        ...ITEM_SLOTS,
+        ...['lead', 'ask'],
         ...numbered('place', 3, ['', '.at']),
         ...numbered(
             'prop',

@@ -11,9 +11,15 @@ const LONGEST_LINE_SECONDS = 7;
 
 export type Use = 'line' | 'hook' | 'picture' | 'text' | 'phrase';
 
-/** Where a wording stands, and what it may refer to there. */
-export interface Surroundings {
+/** What is gathered across a whole pack. */
+export interface Survey {
     language: Language;
+    /** A shared wording need be reachable in only one of its places. */
+    reachable: Map<string, boolean>;
+}
+
+/** Where a wording stands, and what it may refer to there. */
+export interface Surroundings extends Survey {
     flags: ReadonlySet<string>;
     exclusive: readonly string[][];
     slots: ReadonlySet<string>;
@@ -52,7 +58,7 @@ export function unknownNames(conditions: readonly Condition[], around: Surroundi
         .map((name) => `unknown condition "${name}"`);
 }
 
-/** Why a wording is malformed or could never be chosen. */
+/** Why a wording is malformed. Whether it could ever be chosen goes into the survey. */
 export function wordingProblems(source: string, use: Use, around: Surroundings): string[] {
     const wording = parseWording(source);
     const parts = everyPart(wording.extended ?? wording.parts);
@@ -68,8 +74,9 @@ export function wordingProblems(source: string, use: Use, around: Surroundings):
         ({ negated, names }) => !negated && names.every((name) => ITEM_NAMES.includes(name)),
     );
 
+    around.reachable.set(source, around.reachable.get(source) || canHold(needs, around.exclusive));
+
     const faults: [found: boolean, problem: string][] = [
-        [!canHold(needs, around.exclusive), 'its conditions can never hold here'],
         [needsItem && !around.repeats, 'it needs a repeated beat'],
         [
             (use === 'picture') !== (wording.framing !== null),

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { loadPack } from '@/content/packs';
 import { LANGUAGES } from '@/domain/languages';
+import { DEPENDENTS } from '@/domain/replaceSection';
 import type { SectionKind } from '@/domain/script';
 import { generate, regenerate } from '@/engine';
 
@@ -17,7 +18,9 @@ const REGENERATED: Record<number, SectionKind> = { 3: 'shots', 7: 'hook' };
 function forReading({ script, pack }: Sample, at: number, blind: boolean): string {
     const kind = REGENERATED[at % 8];
     const heading = blind ? [] : [script.request.idea, optionsLine(script)];
-    const copy = readingCopy(kind ? regenerate(kind, script, 1, pack) : script);
+    // The app offers to refresh the sections that a regenerate leaves stale.
+    const kinds = kind ? [kind, ...DEPENDENTS[kind]] : [];
+    const copy = readingCopy(kinds.reduce((read, next) => regenerate(next, read, 1, pack), script));
     return [`## ${at + 1}`, ...heading, copy, ''].join('\n');
 }
 

@@ -119,6 +119,7 @@ export const TRAITS = [
     'habit',
     'secret',
     'against',
+    'denies',
     'praise',
     'sensitive',
     'why',
@@ -161,6 +162,13 @@ export const BRIEF_SLOTS = [
     'object.you',
     'premise',
     'premise.you',
+    'sentence',
+    'spark',
+    'spark.object',
+    'feature',
+    'flaw',
+    'sum',
+    'objects',
     'claim',
     'question',
     'topic',
@@ -169,6 +177,7 @@ export const BRIEF_SLOTS = [
     'thing.this',
     'thing.a',
     'thing.short',
+    'thing.noun',
     'thing.you',
     'task',
     'task.ing',
@@ -180,6 +189,7 @@ export const BRIEF_SLOTS = [
     'deed',
     'deed.base',
     'deed.ing',
+    'deed.you',
     'setup',
     'setup.you',
     'turn',
@@ -206,6 +216,8 @@ export const BRIEF_SLOTS = [
     'units',
 ] as const;
 
+export const SHAPES = ['command', 'sentence', 'activity'] as const;
+
 export const FACT_KINDS = ['detail', 'price', 'terms', 'drawback'] as const;
 
 export type Form = (typeof FORMS)[number];
@@ -216,16 +228,26 @@ export type BriefSlot = (typeof BRIEF_SLOTS)[number];
 export type FactKind = (typeof FACT_KINDS)[number];
 export type BriefSlots = Partial<Record<BriefSlot, string>>;
 
+/** What decides how some of the user's words can be said and filmed. */
+export interface Build {
+    /** Absent for a fragment. */
+    shape?: (typeof SHAPES)[number];
+    /** Something in them to point the camera at: "the showers". */
+    object?: string;
+}
+
 /** In the user's words, with its qualifier, and able to be said on its own. */
-export interface Fact {
+export interface Fact extends Build {
     kind: FactKind;
     text: string;
     /** A fragment made into a sentence that contains it: "it has pockets". */
     said?: string;
+    /** How it is written on screen, when `text` cannot stand alone: "it folds flat". */
+    label?: string;
 }
 
 /** A step, point or happening that the idea itself lists. */
-export interface Item {
+export interface Item extends Build {
     said: string;
     /** The same words as a direction to the creator: "my" becomes "your". */
     shown: string;

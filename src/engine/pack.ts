@@ -25,6 +25,18 @@ export interface Moment {
 /** One number for each of the four lengths. */
 export type ByLength = [number, number, number, number];
 
+/** How a beat repeats for each item. */
+export interface Repetition {
+    /** The scenes that go to other beats. */
+    reserve: ByLength;
+    /** How many items stand in for none. */
+    ask: ByLength;
+    /** The idea's details are the items, and blanks make them up to `ask`. */
+    ofDetails?: boolean;
+    /** The last item is the last scene. */
+    closes?: boolean;
+}
+
 export interface Beat {
     id: string;
     /** One of its template's `beatPattern` roles. */
@@ -33,8 +45,7 @@ export interface Beat {
     priority: number;
     when?: string;
     place?: Wording;
-    /** Repeats for each item. `reserve` scenes go to other beats; `ask` items stand in for none. */
-    each?: { reserve: ByLength; ask: ByLength };
+    each?: Repetition;
     headings: Wording[];
     summaries: Wording[];
     moments: Moment[];
@@ -94,7 +105,10 @@ export type NicheRow = [
 export interface NicheTable {
     id: string;
     when: string;
-    /** The first of these slots that the idea has must hold one of a trigger's words. */
+    /**
+     * The first of these slots that the idea has must hold one of a trigger's words. A table about
+     * the twist adds to whichever other has a row.
+     */
     about: BriefSlot[];
     /** The share of the title's longer words that a row must have. A whole story needs most. */
     cover?: number;

@@ -6,15 +6,11 @@ import { LANGUAGES } from '@/domain/languages';
 import { TEMPLATE_IDS } from '@/domain/options';
 import { OBJECT_KINDS } from '@/engine/brief';
 
-import { sharedProblems, storylineProblems } from '../../dev/content/contentProblems';
+import { packProblems } from '../../dev/content/contentProblems';
 
 describe.each(LANGUAGES)('the %s pack', (language) => {
     test('fits its schema, and every slot and wording can be reached', async () => {
-        const pack = await loadPack(language);
-        expect(sharedProblems(language, pack)).toEqual([]);
-        expect(
-            pack.storylines.flatMap((storyline) => storylineProblems(storyline, language, pack)),
-        ).toEqual([]);
+        expect(packProblems(language, await loadPack(language))).toEqual([]);
     }, 60_000);
 
     test('has a storyline that takes any idea for each template', async () => {
@@ -58,12 +54,13 @@ test.each([
     ['(funny calm) Both.', 'can never hold'],
     ['(!cast) No cast.', 'can never hold'],
     ['Number {n}.', 'repeated beat'],
-    ['It costs [price].', 'no blank may be in fiction'],
+    ['It gets [score].', 'no blank may be in fiction'],
 ])('the checks catch %j', async (line, problem) => {
     const pack = await loadPack('en');
     const storyline = JSON.parse(
         JSON.stringify(pack.storylines.find(({ id }) => id === 'case-against')),
     );
     storyline.beats[0].moments[0].lines.push(line);
-    expect(storylineProblems(storyline, 'en', pack)).toEqual([expect.stringContaining(problem)]);
+    const storylines = [...pack.storylines, storyline];
+    expect(packProblems('en', { ...pack, storylines })).toEqual([expect.stringContaining(problem)]);
 });

@@ -209,6 +209,7 @@ test('the lexicon names only kinds, meanings and traits that exist', () => {
     );
 });
 
+const ENGLISH_ONLY = ['thing.noun', 'deed.you'];
 const REQUIRED = {
     thing: ['thing', 'topic'],
     service: ['thing', 'topic'],
@@ -237,7 +238,9 @@ test('any idea gets the slots of its form, and loses no number or name', () => {
             const { text } = tidyIdea(pieces.join(''));
             fc.pre(text !== '');
             const { form, slots, facts, items, subject } = read(text, template);
-            const dotted = BRIEF_SLOTS.filter((slot) => slots[slot.split('.')[0]]);
+            const dotted = BRIEF_SLOTS.filter(
+                (slot) => slots[slot.split('.')[0]] && !ENGLISH_ONLY.includes(slot),
+            );
             const needed = [
                 form === 'unknown' ? 'title' : 'premise',
                 ...(REQUIRED[form] ?? []),

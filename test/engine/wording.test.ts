@@ -7,7 +7,7 @@ const pen = (more = {}) => ({
     seed: 1,
     counter: 0,
     idea: '',
-    answerScale: 1,
+    asked: [],
     used: new Set(),
     said: '',
     blanks: [{ 'step {n}': ['What is step {n}?', 2] }],

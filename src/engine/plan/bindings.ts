@@ -1,9 +1,9 @@
 import type { StoredPlan } from '@/domain/script';
 
 import type { Brief } from '../brief';
-import type { Kit, Phrases, Storyline } from '../pack';
+import type { Kit, Storyline } from '../pack';
 import { bestFirst, shuffled, type Random } from '../random';
-import { holds, withPhrases, withValues, type Scope } from '../wording/scope';
+import { holds, withPhrases, withValues, type PhraseTables, type Scope } from '../wording/scope';
 import type { Niche } from './niches';
 
 type Bindings = StoredPlan['bindings'];
@@ -47,7 +47,7 @@ export function boundScope(
     const location = slots.location ?? (niche?.place || undefined);
     const at = slots['place.at'];
     const values: Record<string, string | undefined> = {};
-    const tables: [string, Phrases | undefined][] = [['', storyline.phrases]];
+    const tables: PhraseTables = [['', storyline.phrases]];
 
     kit.places.forEach((place, index) => {
         values[`place${index + 1}`] = location ?? place.name;
@@ -68,5 +68,5 @@ export function boundScope(
             tables.push([`${name}.`, storyline.sets?.[name]?.[index]]);
         }
     }
-    return withPhrases(withValues(parent, values), [...tables, ['', niche?.phrases]]);
+    return withPhrases(withValues(parent, values), tables);
 }

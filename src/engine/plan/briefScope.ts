@@ -10,6 +10,7 @@ import {
 } from '../brief';
 import { mentions } from '../overlap';
 import type { Pack } from '../pack';
+import { SPARE } from '../wording/rank';
 import { scopeOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 
 export function factsOf(brief: Brief, kind: FactKind): string[] {
@@ -20,6 +21,13 @@ export function factsOf(brief: Brief, kind: FactKind): string[] {
 export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Scope {
     const isAmong = (kinds: readonly ObjectKind[]): boolean => kinds.includes(brief.kind);
     const listed = (texts: string[]): string => texts.join(pack.common.joiners.list);
+    const asSaid = (kind: FactKind): string =>
+        listed(
+            brief.facts
+                .filter((fact) => fact.kind === kind)
+                .map(({ text, said = text }, at) => (at === 0 ? said : text)),
+        );
+    const beyondTitle = brief.facts.filter(({ text }) => !mentions(brief.slots.title, text));
     const options = scopeOf(request.style, [
         `type:${request.videoType}`,
         `on:${request.platform}`,
@@ -28,6 +36,7 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
         `means:${brief.meaning}`,
         `kind:${brief.kind}`,
         ...brief.traits,
+        SPARE,
     ]);
     const flagged = withFlags(options, {
         handheld: isAmong(HANDHELD_KINDS),
@@ -43,6 +52,9 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
         price: listed(factsOf(brief, 'price')),
         terms: listed(factsOf(brief, 'terms')),
         drawback: listed(factsOf(brief, 'drawback')),
+        'price.said': asSaid('price'),
+        'drawback.said': asSaid('drawback'),
+        extras: listed(beyondTitle.map((fact) => fact.text)),
         facts: listed(brief.facts.map((fact) => fact.text)),
         total: brief.count?.toString(),
     });

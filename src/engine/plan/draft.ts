@@ -8,11 +8,18 @@ import { randomFrom, seedOf } from '../random';
 import { tidyIdea, type TidyIdea } from '../read/tidyIdea';
 import type { Pen } from '../wording/pen';
 import { phrase } from '../wording/render';
-import { holds, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
+import {
+    holds,
+    withFlags,
+    withPhrases,
+    withValues,
+    type PhraseTables,
+    type Scope,
+} from '../wording/scope';
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
-import { findNiche, type Niche } from './niches';
+import { findNiche, findReveal, type Niche } from './niches';
 import { outline, singleStep, type Outline, type Step } from './outline';
 
 /** All that is settled before a word is written. */
@@ -39,14 +46,15 @@ export interface Version {
 export function penFor(
     draft: Pick<Draft, 'request' | 'pack' | 'storyline' | 'seed'>,
     purpose: string,
-    { counter }: Version,
+    { counter, replaces }: Version,
 ): Pen {
     return {
         language: draft.request.language,
         seed: seedOf(purpose, draft.seed),
         counter,
+        replaces,
         blanks: [draft.storyline.blanks ?? {}, draft.pack.common.blanks],
-        answerScale: draft.request.lengthSec >= 60 ? 1.5 : 1,
+        asked: [],
         idea: draft.request.idea,
         used: new Set(),
         said: '',
@@ -93,10 +101,14 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     const template = pack.templates[templateId ?? chooseTemplate(asRead)];
     const templated = withFlags(asRead, { [`template:${template.id}`]: true });
     const niche = findNiche(brief, templated, pack);
+    const known: PhraseTables = [
+        ['', niche?.phrases],
+        ['', findReveal(brief, pack)],
+    ];
     const kit = kitOf(niche?.kit || (brief.kit ?? 'general'), pack);
     const chosen = withPhrases(
         withFlags(templated, { [`kit:${kit.id}`]: true, niche: niche !== undefined }),
-        [['', niche?.phrases]],
+        known,
     );
     const kept = pack.storylines.find(
         ({ id, when }) => id === stored?.storyline && holds(when, chosen),
@@ -107,7 +119,11 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
             ? stored
             : { storyline: storyline.id, bindings: chooseBindings(storyline, kit, chosen, random) };
 
-    const bound = boundScope(storyline, kit, brief, niche, plan.bindings, chosen);
+    // What the pack knows of this very subject stands in front of the storyline's stand-ins.
+    const bound = withPhrases(
+        boundScope(storyline, kit, brief, niche, plan.bindings, chosen),
+        known,
+    );
     const cut = outline(storyline, brief, lengthSec, bound);
     const trimmed = cut.count > 0 && cut.count < (brief.count ?? 0);
     const { fiction, hidesPrice } = storyline;
@@ -119,7 +135,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
         // The idea's own words would promise more items than follow.
         const pen = penFor({ request, pack, storyline, seed }, 'title', FIRST_VERSION);
         const title = phrase('{trimmedTitle}', scope, pen);
-        scope = withValues(scope, { title, premise: title, 'premise.you': title });
+        scope = withValues(scope, { title, gist: title, premise: title, 'premise.you': title });
     }
     const steps = toFullLength(cut.steps, { pack, template, request });
     return {

@@ -53,6 +53,10 @@ function bestRow(
 ): NicheRow | undefined {
     const about = table.about.map((slot) => brief.slots[slot]).find(Boolean) ?? '';
     const central = new Set(pack.stemsOf(about));
+    // One word in passing, as in "the week after Easter", is not what an idea is about.
+    const { thing, role, cast, task } = brief.slots;
+    const names = pack.stemsOf([brief.subject, thing, role, cast, task].join(' '));
+    const named = new Set(names.filter((stem) => central.has(stem)));
     const subject = new Set(
         [brief.subject, brief.slots.cast ?? brief.slots.thing ?? ''].flatMap((noun) =>
             pack.stemsOf(headWord(noun)),
@@ -64,10 +68,8 @@ function bestRow(
     let best: { row: NicheRow; score: number } | undefined;
     for (const stem of anywhere) {
         for (const { words, row } of triggersByFirstWord(table).get(stem) ?? []) {
-            if (
-                !words.every((word) => anywhere.has(word)) ||
-                !words.some((word) => central.has(word))
-            )
+            const near = words.length > 1 ? central : named;
+            if (!words.every((word) => anywhere.has(word)) || !words.some((word) => near.has(word)))
                 continue;
             const cover = coverOf(row, brief.slots.title, pack);
             const score = words.reduce((total, word) => total + weight(word), cover);
@@ -77,22 +79,37 @@ function bestRow(
     return best?.row;
 }
 
+function cellsOf(table: NicheTable, row: NicheRow | undefined): Phrases {
+    const cells = row?.slice(4) ?? [];
+    return Object.fromEntries(
+        table.fields.flatMap((field, at) => (cells[at] ? [[field, cells[at]]] : [])),
+    );
+}
+
+function isAboutTwist({ about }: NicheTable): boolean {
+    return about.includes('twist');
+}
+
 /** From the first table that applies to the idea and has a row for it. The twist is not looked at. */
 export function findNiche(brief: Brief, scope: Scope, pack: Pack): Niche | undefined {
-    const { title, premise, topic, role } = brief.slots;
+    const { title, premise, role } = brief.slots;
     const anywhere = new Set(
-        pack.stemsOf(
-            [title, premise, topic, role, ...brief.facts.map(({ text }) => text)].join(' '),
-        ),
+        pack.stemsOf([title, premise, role, ...brief.facts.map(({ text }) => text)].join(' ')),
     );
     for (const table of pack.niches) {
-        const row = holds(table.when, scope) ? bestRow(table, brief, anywhere, pack) : undefined;
+        const applies = !isAboutTwist(table) && holds(table.when, scope);
+        const row = applies ? bestRow(table, brief, anywhere, pack) : undefined;
         if (!row) continue;
-        const [, kit, place, tags, ...cells] = row;
-        const filled = table.fields.flatMap((field, at) =>
-            cells[at] ? [[field, cells[at]] as const] : [],
-        );
-        return { kit, place, tags: tags.split(' '), phrases: Object.fromEntries(filled) };
+        const [, kit, place, tags] = row;
+        return { kit, place, tags: tags.split(' '), phrases: cellsOf(table, row) };
     }
     return undefined;
+}
+
+/** How to plant and pay off the idea's own kind of twist. */
+export function findReveal(brief: Brief, pack: Pack): Phrases | undefined {
+    const { twist } = brief.slots;
+    const table = pack.niches.find(isAboutTwist);
+    if (!twist || !table) return undefined;
+    return cellsOf(table, bestRow(table, brief, new Set(pack.stemsOf(twist)), pack));
 }

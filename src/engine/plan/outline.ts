@@ -28,14 +28,32 @@ export function singleStep(beat: Beat): Step {
     return { key: beat.id, beat, numbers: [], items: [] };
 }
 
+function detailsAsItems({ facts }: Brief): Item[] {
+    return facts
+        .filter(({ kind }) => kind === 'detail')
+        .map(({ text, said = text, label = text, shape, object }) => ({
+            said,
+            shown: label,
+            shape,
+            object,
+        }));
+}
+
+/** Steps, and whatever the user wrote out, are grouped. Only unnamed tips are trimmed. */
+function countToDeliver(brief: Brief, asked: number, room: number): number {
+    if (brief.items.length > 0) return brief.items.length;
+    const wanted = brief.count ?? asked;
+    return brief.traits.includes('steps') && wanted <= room * 10 ? wanted : Math.min(wanted, room);
+}
+
 function repeatedSteps(beat: Beat, brief: Brief, lengthSec: LengthSec): Step[] {
     const cut = LENGTHS.indexOf(lengthSec);
     const room = SCENE_COUNTS[lengthSec] - (beat.each?.reserve[cut] ?? 0);
-    const wanted = brief.items.length || (brief.count ?? beat.each?.ask[cut] ?? 0);
-    // Steps, and whatever the user wrote out, are grouped. Only unnamed tips are trimmed.
-    const keepsAll =
-        brief.items.length > 0 || (brief.traits.includes('steps') && wanted <= room * 10);
-    const count = keepsAll ? wanted : Math.min(wanted, room);
+    const asked = beat.each?.ask[cut] ?? 0;
+    const items = beat.each?.ofDetails ? detailsAsItems(brief) : brief.items;
+    const count = beat.each?.ofDetails
+        ? Math.max(items.length, asked)
+        : countToDeliver(brief, asked, room);
     const scenes = Math.min(count, room);
     return Array.from({ length: scenes }, (_, scene) => {
         const from = Math.ceil((scene * count) / scenes);
@@ -44,7 +62,7 @@ function repeatedSteps(beat: Beat, brief: Brief, lengthSec: LengthSec): Step[] {
             key: `${beat.id}#${scene + 1}`,
             beat,
             numbers: Array.from({ length: to - from }, (__, offset) => from + offset + 1),
-            items: brief.items.slice(from, to),
+            items: items.slice(from, to),
         };
     });
 }
@@ -64,10 +82,10 @@ export function outline(
         (beat) => -beat.priority,
     ).map(singleStep);
     const room = SCENE_COUNTS[lengthSec] - repeated.length;
+    const closing = repeatedBeat?.each?.closes ? repeated.at(-1) : undefined;
     return {
-        steps: bestFirst(
-            [...repeated, ...singles.slice(0, room)],
-            (step) => -beats.indexOf(step.beat),
+        steps: bestFirst([...repeated, ...singles.slice(0, room)], (step) =>
+            step === closing ? -beats.length : -beats.indexOf(step.beat),
         ),
         spare: singles.slice(room),
         count: repeated.flatMap((step) => step.numbers).length,

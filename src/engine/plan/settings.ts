@@ -22,7 +22,11 @@ function settingAt(
     const { joiners, ordinals } = draft.pack.common;
     const from = step.numbers[0] ?? 0;
     const to = step.numbers.at(-1) ?? 0;
+    const only = to === from ? step.items[0] : undefined;
+    // Several details sound right only as the run that was typed.
+    const asTyped = step.beat.each?.ofDetails && to > from;
     const flagged = withFlags(parent, {
+        [`item:${only?.shape}`]: only?.shape !== undefined,
         opens: position === 0,
         ends: position === total - 1,
         first: from === 1,
@@ -35,7 +39,10 @@ function settingAt(
             : {
                   n: to > from ? `${from}–${to}` : String(from),
                   nth: to > from ? undefined : ordinals[from - 1],
-                  item: step.items.map((item) => item.said).join(joiners.list),
+                  item: step.items
+                      .map((item) => (asTyped ? item.shown : item.said))
+                      .join(joiners.list),
+                  'item.object': only?.object,
                   'item.you': step.items.map((item) => item.shown).join(joiners.list),
               };
     return { ...step, scope: withValues(flagged, values) };

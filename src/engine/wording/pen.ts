@@ -1,4 +1,5 @@
 import type { Language } from '@/domain/languages';
+import type { Blank } from '@/domain/script';
 
 import type { BlankTable } from '../pack';
 import type { ParsedWording } from './parse';
@@ -9,14 +10,18 @@ export interface Pen {
     seed: number;
     /** How often the section has been regenerated. */
     counter: number;
+    /** The words of the version that this one takes the place of. */
+    replaces: string;
     /** The storyline's table, then the language's. */
     blanks: BlankTable[];
-    /** A longer script leaves more time for an answer, and so needs fewer lines around it. */
-    answerScale: number;
+    /** The blanks that the script already has, which keep their seconds and answers. */
+    asked: readonly Blank[];
     /** The idea as typed, whose own brackets must not be taken for blanks. */
     idea: string;
     /** It writes spoken lines. */
     speaks?: boolean;
+    /** The hook's line, which no other may repeat. */
+    hook?: string;
     /** The wordings already in this section. */
     used: Set<ParsedWording>;
     /** What the section says so far, in lower case, a line each. */

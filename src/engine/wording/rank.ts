@@ -1,12 +1,16 @@
 import { BRIEF_SLOTS } from '../brief';
 import { bestFirst, randomFrom } from '../random';
-import type { ParsedWording } from './parse';
+import type { Condition, ParsedWording } from './parse';
 import type { Pen } from './pen';
 import { lookUp, type Scope } from './scope';
 
 /** Chance can outweigh one or two small merits, so that like ideas do not get like scripts. */
 const CHANCE = 2.2;
 const IN_STYLE = 1.7;
+const OF_TYPE = 3.4;
+/** Always set. It marks a wording that is only for when no other fits. */
+export const SPARE = 'spare';
+const ONLY_SPARE = -9;
 const PER_CONDITION = 0.9;
 const HANDLING = 1.2;
 const NICHE = 3.8;
@@ -20,14 +24,18 @@ type Worth = readonly [unsaid: number, saidOnce: number, saidOften: number];
 const CONTENT: Worth = [8, -3, -3];
 const PREMISE: Worth = [2.6, -2.5, -4];
 const SUBJECT: Worth = [1.4, 0.4, -0.4];
+const LONG_SUBJECT: Worth = [2.3, 0.4, -2.4];
 
 const CONTENT_SLOTS = [
+    'sentence',
     'detail',
     'fact',
     'details',
     'price',
     'terms',
     'drawback',
+    'price.said',
+    'drawback.said',
     'facts',
     'quote',
     'item',
@@ -41,6 +49,9 @@ const CONTENT_SLOTS = [
 ];
 const PREMISE_SLOTS = [
     'premise',
+    'spark',
+    'feature',
+    'flaw',
     'claim',
     'gist',
     'stat',
@@ -51,12 +62,15 @@ const PREMISE_SLOTS = [
     'tool',
     'goal',
 ];
+/** Too long to say more than twice. */
+const LONG_SLOTS = ['topic', 'task', 'task.ing', 'role.a'];
 const PRONOUN_SLOTS = ['cast.him', 'cast.his'];
 
 const WORTH = new Map<string, Worth>([
     ...BRIEF_SLOTS.filter((slot) => !PRONOUN_SLOTS.includes(slot)).map(
         (slot) => [slot, SUBJECT] as const,
     ),
+    ...LONG_SLOTS.map((slot) => [slot, LONG_SUBJECT] as const),
     ...PREMISE_SLOTS.map((slot) => [slot, PREMISE] as const),
     ...CONTENT_SLOTS.map((slot) => [slot, CONTENT] as const),
     // A quoted title reads like a form letter, so it is a last resort.
@@ -103,11 +117,16 @@ export function newsIn(
     return { carries: worth === CONTENT[0], repeats: worth <= PREMISE[1] };
 }
 
+function worthOfCondition({ negated, onStyle, names: [name = ''] }: Condition): number {
+    if (negated) return 0;
+    if (onStyle) return IN_STYLE;
+    if (name === SPARE) return ONLY_SPARE;
+    return name.startsWith('type:') ? OF_TYPE : PER_CONDITION;
+}
+
 export function merit(wording: ParsedWording, scope: Scope, pen: Pen): number {
     let score = slotWorth(wording, scope, pen.said) + (pen.used.has(wording) ? ALREADY_USED : 0);
-    for (const { negated, onStyle } of wording.conditions) {
-        if (!negated) score += onStyle ? IN_STYLE : PER_CONDITION;
-    }
+    for (const condition of wording.conditions) score += worthOfCondition(condition);
     return score;
 }
 

@@ -5,7 +5,7 @@ import type { Wording } from '../pack';
 import type { ParsedWording, Part } from './parse';
 import type { Pen } from './pen';
 import { ranked } from './rank';
-import { allHold, lookUp, usable, type Scope } from './scope';
+import { allHold, lookUp, unusedWordings, usable, type Scope } from './scope';
 
 export interface Rendered {
     text: string;
@@ -18,8 +18,7 @@ export interface Rendered {
 
 // An opening quote or an emoji may stand before the first word.
 const SENTENCE_START = /(^|\n|(?<!\.)[.!?]["”]? )[^\p{L}\d[\]]{0,4}$/u;
-/** A blank this long asks for the user's own words. A shorter one asks for a figure. */
-const OPEN_ANSWER_SECONDS = 2;
+const HANDLING = /^kind\.(?:reveal|detail|use|rest|give)$/;
 const END_MARK = /[.!?…。！？؟।]$/;
 const LEADING_STOP = /^[.?。？؟।](?!\.)/;
 
@@ -35,13 +34,15 @@ function addBlank(key: string, label: string, into: Rendered, scope: Scope, pen:
     if (!entry) throw new Error(`No question for the blank [${key}]`);
     const token = pen.idea.includes(`[${label}]`) ? `[${label}…]` : `[${label}]`;
     const question = phrase(entry[0], scope, pen) ?? label;
-    const seconds = entry[1] >= OPEN_ANSWER_SECONDS ? entry[1] * pen.answerScale : entry[1];
+    const seconds = pen.asked.find((blank) => blank.token === token)?.seconds ?? entry[1];
     into.blanks.push({ token, question, seconds, answer: null });
     into.text += token;
 }
 
 function addSlot(name: string, into: Rendered, scope: Scope, pen: Pen): void {
-    const found = lookUp(name, scope) ?? '';
+    // A niche has one way to handle its object. After that, the object's kind has more.
+    const fresh = HANDLING.test(name) ? unusedWordings(name, scope, pen.used) : undefined;
+    const found = fresh ?? lookUp(name, scope) ?? '';
     into.slots.push(name);
     if (typeof found === 'string') {
         into.text += found;

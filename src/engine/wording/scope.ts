@@ -43,11 +43,10 @@ export function withValues(scope: Scope, texts: Record<string, string | undefine
     };
 }
 
+export type PhraseTables = [prefix: string, table: Phrases | undefined][];
+
 /** Each table's names get its prefix. A later table stands in front of an earlier one. */
-export function withPhrases(
-    scope: Scope,
-    tables: readonly [prefix: string, table: Phrases | undefined][],
-): Scope {
+export function withPhrases(scope: Scope, tables: PhraseTables): Scope {
     const phrases = new Map(scope.phrases);
     for (const [prefix, table] of tables) {
         for (const [field, wordings] of Object.entries(table ?? {})) {
@@ -73,6 +72,18 @@ export function lookUp(name: string, scope: Scope): string | ParsedWording[] | u
     if (value !== undefined) return value;
     const wordings = scope.phrases.get(name)?.find((phrase) => anyUsable(phrase, scope));
     return wordings === undefined ? undefined : usable(wordings, scope);
+}
+
+/** The nearest wordings of a phrase that are not among `used`. */
+export function unusedWordings(
+    name: string,
+    scope: Scope,
+    used: ReadonlySet<ParsedWording>,
+): ParsedWording[] | undefined {
+    return scope.phrases
+        .get(name)
+        ?.map((phrase) => usable(phrase, scope).filter((wording) => !used.has(wording)))
+        .find((wordings) => wordings.length > 0);
 }
 
 function isFilled(name: string, scope: Scope): boolean {

@@ -1,4 +1,4 @@
-import type { Blank } from '@/domain/script';
+import { sum } from '@/domain/pacing';
 import { speechSeconds } from '@/domain/speech';
 
 import type { Moment } from '../pack';
@@ -20,11 +20,13 @@ export interface Line extends Rendered {
     repeats: boolean;
 }
 
-/** A pen for spoken lines, which knows how long the answers to blanks have turned out. */
-export interface Voice extends Pen {
-    answered: readonly Blank[];
-    /** Set when the script came out too quiet: every scene then says as much as it can. */
-    talkative?: boolean;
+export function secondsOf(lines: readonly Line[]): number {
+    return sum(lines.map((line) => line.seconds));
+}
+
+/** Lines as a pen remembers them. */
+export function asSaid(lines: readonly Line[]): string {
+    return lines.map(({ text }) => `${text.toLowerCase()}\n`).join('');
 }
 
 /** Most wordings have no slot, so they always take the same time in a language. */
@@ -33,15 +35,15 @@ const fixedSeconds = new WeakMap<readonly Part[], { language: string; seconds: n
 function secondsToSay(
     { text, blanks }: Rendered,
     parts: readonly Part[],
-    { language, answered }: Voice,
+    { language, asked }: Pen,
 ): number {
     const known = fixedSeconds.get(parts);
     if (known?.language === language) return known.seconds;
-    const asSaid = answered.reduce(
+    const answered = asked.reduce(
         (line, { token, answer }) => line.split(token).join(answer ?? token),
         text,
     );
-    const seconds = speechSeconds(asSaid, language, blanks);
+    const seconds = speechSeconds(answered, language, blanks);
     if (parts.every((part) => part.type === 'text')) fixedSeconds.set(parts, { language, seconds });
     return seconds;
 }
@@ -49,7 +51,7 @@ function secondsToSay(
 function spoken(
     line: Pick<Line, 'moment' | 'wording' | 'scope' | 'carries' | 'repeats'>,
     parts: readonly Part[],
-    voice: Voice,
+    voice: Pen,
 ): Line {
     const { moment, wording, scope, carries, repeats } = line;
     const rendered = render(wording, scope, voice, parts);
@@ -70,12 +72,12 @@ function spoken(
     };
 }
 
-function wasSaid(line: Line, said: string): boolean {
-    return said.includes(`\n${line.text.toLowerCase()}\n`);
+function wasSaid(line: Line, said: string, { hook }: Pen): boolean {
+    return line.text === hook || said.includes(`\n${line.text.toLowerCase()}\n`);
 }
 
 /** A moment's lines, best first. Each is written out only when it is asked for. */
-export function* candidates(moment: Moment, scope: Scope, voice: Voice): Generator<Line> {
+export function* candidates(moment: Moment, scope: Scope, voice: Pen): Generator<Line> {
     const { said } = voice;
     for (const wording of ranked(usable(moment.lines, scope), scope, voice)) {
         const line = spoken(
@@ -83,16 +85,16 @@ export function* candidates(moment: Moment, scope: Scope, voice: Voice): Generat
             wording.parts,
             voice,
         );
-        if (!wasSaid(line, said)) yield line;
+        if (!wasSaid(line, said, voice)) yield line;
     }
 }
 
 /** The line with its optional tail, if it has one. */
-export function withTail(line: Line, voice: Voice): Line | undefined {
+export function withTail(line: Line, voice: Pen): Line | undefined {
     const { extended } = line.wording;
     if (!extended || !hasSlots(neededSlots(extended), line.scope)) return undefined;
     const longer = spoken(line, extended, voice);
-    return wasSaid(longer, voice.said) ? undefined : longer;
+    return wasSaid(longer, voice.said, voice) ? undefined : longer;
 }
 
 export function firstWhere(lines: Iterable<Line>, test: (line: Line) => boolean): Line | undefined {

@@ -18,7 +18,7 @@ const FACE_WEIGHT = 0.25;
 const PER_IDEA_WORD = 0.9;
 const MOST_IDEA_WORDS = 5;
 const ONLY_THE_TITLE = -2.3;
-const SHARED = -3;
+const SHARED = -12;
 
 interface Opening {
     line: string;
@@ -86,7 +86,12 @@ export function writeHook(draft: Draft, version: Version, taken: readonly string
         own && mentionsSubject(`${opening.line} ${own}`, brief.subject)
             ? own
             : phrase('{title}', scope, pen);
-    const order = { options: picture, place: draft.storyline.hookPlace, leads: true };
+    const order = {
+        options: picture,
+        place: draft.storyline.hookPlace,
+        leads: true,
+        line: opening.line,
+    };
     const delivery = phrase(
         pack.common.delivery[brief.traits.includes('sensitive') ? 'calm' : request.style],
         scope,

@@ -16,6 +16,9 @@ export const CAMERAWORK: Record<VideoType, Camerawork> = {
     vlog: { face: 0.5, framings: ['pov', 'close'] },
 };
 
+/** The retakes of one version share a way of filming. The pack says what each is. */
+export const LOOKS = [1, 2, 3, 4, 5, 6];
+
 /** How each style shares out the time among the opening, the middle and the last two scenes. */
 const RHYTHMS: Record<Style, [opening: number, middle: number, nextToLast: number, last: number]> =
     {
@@ -39,9 +42,8 @@ export function requiredSpeech({ videoType, style }: ScriptRequest): number {
     return videoType === 'talking-head' ? 0.7 : 0.5;
 }
 
-/** The share of a scene that speech should fill. Only the user's own words may pass `most`. */
-export function speechShare({ videoType, style }: ScriptRequest): { least: number; most: number } {
-    if (videoType === 'talking-head') return { least: 0.76, most: 1 };
-    if (style === 'calm') return { least: 0.4, most: 0.88 };
-    return { least: 0.56, most: videoType === 'showcase' ? 0.9 : 0.96 };
+/** The share of a scene that speech may fill. Only the user's own words may pass it. */
+export function mostSpeech({ videoType, style }: ScriptRequest): number {
+    if (videoType === 'talking-head') return 1;
+    return style === 'calm' || videoType === 'showcase' ? 0.92 : 0.98;
 }

@@ -8,6 +8,8 @@ import { capitalised, phrase } from '../wording/render';
 import { withValues } from '../wording/scope';
 import { withNote } from './pictures';
 
+/** An action quotes what it puts on screen. */
+const IN_QUOTES = /["“「«].*["”」»]/;
 const NAME_OR_NUMBER = /^\p{Lu}.|\d/u;
 
 /** A headline may be told in other words, but its names and numbers must all come through. */
@@ -27,7 +29,8 @@ function unsaid(
     title: string,
 ): [text: string, shot: number][] {
     const { slots, facts, items } = draft.brief;
-    let told = [hook.line, hook.overlay, ...shots.map((shot) => shot.line)].join('\n');
+    const written = shots.flatMap(({ action }) => action.match(IN_QUOTES) ?? []);
+    let told = [hook.line, hook.overlay, ...shots.map((shot) => shot.line), ...written].join('\n');
     const placed: [string, number][] = [];
     const place = (text: string | undefined, shot: number): void => {
         if (text === undefined || mentions(told, text)) return;

@@ -8,7 +8,7 @@ import type { Pen } from '../wording/pen';
 import { ranked } from '../wording/rank';
 import { capitalised, keep, phrase, render, write } from '../wording/render';
 import { usable, valueOf, withFlags, withValues, type Scope } from '../wording/scope';
-import { CAMERAWORK } from './manner';
+import { CAMERAWORK, LOOKS } from './manner';
 
 const FAVOURED_FRAMING = 0.7;
 /** A type that cares this much about the speaker's face explains every shot that goes against it. */
@@ -21,6 +21,8 @@ export interface PictureOrder {
     place: Wording | undefined;
     /** The first shot of a scene says how this type of video is filmed. */
     leads: boolean;
+    /** What is said over it. An object of the idea's that it names belongs in the shot. */
+    line: string;
 }
 
 export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pen: Pen): Picture {
@@ -43,20 +45,34 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
     const stagings = draft.pack.common.staging[videoType][wording.face ? 'face' : 'away'];
     const staged = order.leads || againstType ? write(stagings, stage(), pen) : undefined;
 
-    // Where a niche leaves only one thing to film, a new version films it another way.
-    const isRetake = pen.counter > 0 && seen.slots.some((slot) => slot.startsWith('own.'));
+    const isNiches = seen.slots.some((slot) => slot.startsWith('own.'));
+    // Where there is only one thing to film, a new version films it another way.
+    const isRetake =
+        pen.counter > 0 &&
+        (isNiches || draft.storyline.fiction || pen.replaces.includes(seen.text));
     const action = withNote(
         { action: (staged ?? seen).text },
-        isRetake ? phrase('{retake}', scope, pen) : undefined,
+        isRetake
+            ? phrase(
+                  '{retake}',
+                  withFlags(scope, { [`look:${LOOKS[pen.counter % LOOKS.length]}`]: true }),
+                  pen,
+              )
+            : undefined,
         draft,
     ).action;
 
-    const ownProps = draft.brief.props.filter(({ word }) => mentions(seen.text, word));
+    const ownProps = draft.brief.props.filter(({ word }) =>
+        mentions(`${seen.text} ${order.line}`, word),
+    );
     const props = [...ownProps.map(({ name }) => name), ...seen.props, ...(staged?.props ?? [])];
-    // A kit's action happens where the kit says, whatever the beat's own place.
+    // A kit's or a niche's action happens where that says, whatever the beat's own place.
     const actionPlace = seen.slots.map((slot) => valueOf(`${slot}.place`, scope)).find(Boolean);
     const place =
-        actionPlace ?? (order.place && phrase(order.place, scope, pen)) ?? valueOf('place1', scope);
+        actionPlace ??
+        (isNiches && draft.niche?.place ? valueOf('place1', scope) : undefined) ??
+        (order.place && phrase(order.place, scope, pen)) ??
+        valueOf('place1', scope);
     return {
         framing: wording.framing,
         action,

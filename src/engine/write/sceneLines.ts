@@ -1,4 +1,3 @@
-import { sum } from '@/domain/pacing';
 import { MAX_SHOTS_PER_SCENE } from '@/domain/script';
 import { speechSeconds } from '@/domain/speech';
 
@@ -6,58 +5,71 @@ import type { Moment } from '../pack';
 import { generalBeat, type Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import { bestFirst } from '../random';
+import type { Pen } from '../wording/pen';
 import { keep } from '../wording/render';
-import { holds, withValues, type Scope } from '../wording/scope';
-import { candidates, firstWhere, shortest, withTail, type Line, type Voice } from './candidates';
-import { speechShare } from './manner';
+import { holds, withFlags, withValues, type Scope } from '../wording/scope';
+import { secondsOpen } from './answers';
+import {
+    asSaid,
+    candidates,
+    firstWhere,
+    secondsOf,
+    shortest,
+    withTail,
+    type Line,
+} from './candidates';
+import { mostSpeech } from './manner';
 
 const SELLING_FACTS = ['detail', 'price', 'terms'] as const;
 const LONGEST_SCRAP_SECONDS = 2;
 const MOST_SCRAPS = 2;
-const TALKATIVE = { least: 0.9, most: 1 };
 const MAX_BLANKS_PER_SCENE = 2;
 /** An optional line may not leave more of a scene's speech than this to blanks. */
 const MAX_BLANK_SHARE = 0.6;
 
-export function secondsOf(lines: readonly Line[]): number {
-    return sum(lines.map((line) => line.seconds));
-}
-
 function blanksAllow(lines: readonly Line[]): boolean {
     const blanks = lines.flatMap((line) => line.blanks);
-    const share = sum(blanks.map((blank) => blank.seconds)) / secondsOf(lines);
+    const share = secondsOpen(lines) / secondsOf(lines);
     return blanks.length <= MAX_BLANKS_PER_SCENE && share <= MAX_BLANK_SHARE;
 }
+
+/** From the least to the most intrusive. */
+export const WAYS_TO_SAY_MORE = ['moments', 'longer', 'aside'] as const;
+type WayToSayMore = (typeof WAYS_TO_SAY_MORE)[number];
 
 /** Fills one scene's seconds with speech: what must be said first, then what there is time for. */
 export class SceneLines {
     private lines: Line[] = [];
-    private readonly saidBefore: string;
+    private saidElsewhere: string;
 
     constructor(
         private readonly setting: Setting,
         private readonly seconds: number,
         private readonly draft: Draft,
-        private readonly voice: Voice,
+        private readonly voice: Pen,
     ) {
-        this.saidBefore = voice.said;
+        this.saidElsewhere = voice.said;
     }
 
     write(): Line[] {
-        const { least, most } = this.voice.talkative ? TALKATIVE : speechShare(this.draft.request);
-        const closes = this.setting.scope.flags.has('ends');
-        const calm = this.draft.request.style === 'calm';
-
+        const most = mostSpeech(this.draft.request);
         this.addEssentials();
         const roomForMore = this.addOptional(2, most);
-        // A third shot is for the user's words, the closing line or a scene that is too quiet.
+        // Rank 3 is for the user's words and the closing line, until the script proves too quiet.
+        if (roomForMore) this.addOptional(3, this.setting.scope.flags.has('ends') ? most : 0);
         this.addTails(most);
-        if (roomForMore) this.addOptional(3, this.isUnder(least) || (!calm && closes) ? most : 0);
-        this.addTails(most);
-        // The longest lines are always the same ones, so a new version does without them.
-        if (this.voice.counter === 0) this.lengthen(least);
-        if (this.voice.talkative && !closes) this.addAside();
+        return this.inOrder();
+    }
 
+    /** Says more, in one of the ways that a quiet script tries in turn. */
+    sayMore(way: WayToSayMore, saidElsewhere: string): Line[] {
+        this.saidElsewhere = saidElsewhere;
+        this.settle(this.lines);
+        if (way === 'moments') {
+            if (this.addOptional(2, 1)) this.addOptional(3, 1);
+            this.addTails(1);
+        } else if (way === 'longer') this.lengthen();
+        else if (!this.setting.scope.flags.has('ends')) this.addAside();
         return this.inOrder();
     }
 
@@ -66,14 +78,9 @@ export class SceneLines {
         return bestFirst(this.lines, (line) => -order.indexOf(line.moment));
     }
 
-    private isUnder(share: number): boolean {
-        return Number.isFinite(this.seconds) && secondsOf(this.lines) < this.seconds * share;
-    }
-
     private settle(lines: Line[]): void {
         this.lines = lines.map((line) => keep(line, this.voice));
-        this.voice.said =
-            this.saidBefore + lines.map((line) => `${line.text.toLowerCase()}\n`).join('');
+        this.voice.said = this.saidElsewhere + asSaid(lines);
     }
 
     private scope(): Scope {
@@ -84,8 +91,8 @@ export class SceneLines {
             const own = unsaid.filter((fact) => fact.kind === kind);
             // Scraps such as "cleaned" and "resoled" sound right only as the run that was typed.
             const run = own.findIndex(
-                ({ said, text }) =>
-                    said !== undefined ||
+                ({ shape, said, text }) =>
+                    (said ?? shape) !== undefined ||
                     speechSeconds(text, this.voice.language) > LONGEST_SCRAP_SECONDS,
             );
             const scraps = own
@@ -95,7 +102,10 @@ export class SceneLines {
                 scraps.join(this.draft.pack.common.joiners.list) || (own[0]?.said ?? own[0]?.text)
             );
         });
-        return withValues(this.setting.scope, { detail, fact: detail ?? price ?? terms });
+        const shape = unsaid.find(({ kind }) => kind === 'detail')?.shape;
+        const whole = shape === 'sentence' || shape === 'command';
+        const scope = withFlags(this.setting.scope, { whole });
+        return withValues(scope, { detail, fact: detail ?? price ?? terms });
     }
 
     private momentsOfRank(rank: number): Moment[] {
@@ -145,6 +155,7 @@ export class SceneLines {
     /** False when a moment had to be left out, since those of the next rank may lean on it. */
     private addOptional(rank: number, share: number): boolean {
         return this.momentsOfRank(rank).every((moment) => {
+            if (this.lines.some((line) => line.moment === moment)) return true;
             if (this.lines.length === MAX_SHOTS_PER_SCENE) return false;
             const taken = secondsOf(this.lines);
             const line = firstWhere(
@@ -162,11 +173,7 @@ export class SceneLines {
     /** Borrows a reaction from the general beat for a scene that has run out of its own lines. */
     private addAside(): void {
         for (const moment of generalBeat(this.draft, 0).moments.filter(({ rank }) => rank > 1)) {
-            if (
-                this.lines.length === MAX_SHOTS_PER_SCENE ||
-                !this.isUnder(speechShare(this.draft.request).least)
-            )
-                return;
+            if (this.lines.length === MAX_SHOTS_PER_SCENE) return;
             const room = this.seconds - secondsOf(this.lines);
             const line = firstWhere(
                 this.candidatesFor(moment),
@@ -195,15 +202,13 @@ export class SceneLines {
         for (const line of this.lines) this.swap(line, withTail(line, this.voice), share);
     }
 
-    /** Trades the engine's own lines for longer ones while the scene is too quiet. */
-    private lengthen(share: number): void {
+    /** Trades the engine's own lines for their longest wordings. */
+    private lengthen(): void {
         for (const { moment } of this.lines.filter((line) => !line.carries)) {
-            if (!this.isUnder(share)) return;
             for (const other of this.candidatesFor(moment)) {
                 const line = this.lines.find((chosen) => chosen.moment === moment);
                 const repeats = this.voice.used.has(other.wording) || other.repeats;
                 if (line && !repeats) this.swap(line, withTail(other, this.voice) ?? other, 1);
-                if (!this.isUnder(share)) return;
             }
         }
     }

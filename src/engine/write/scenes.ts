@@ -5,7 +5,7 @@ import { generalBeat, type Draft, type Version } from '../plan/draft';
 import { singleStep, type Step } from '../plan/outline';
 import { settingsOf, stepOf } from '../plan/settings';
 import { writeSceneTexts } from './sceneTexts';
-import { voiceFor } from './shots';
+import { voiceFor } from './speech';
 import { timeScenes } from './timing';
 
 /** A scene keeps its beat, so its shots still belong to it. One without takes a beat that is free. */

@@ -3,9 +3,11 @@ import { HOOK_SECONDS, splitSeconds, sum, type Claim } from '@/domain/pacing';
 import type { Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import { bestFirst } from '../random';
-import { candidates, shortest, type Line, type Voice } from './candidates';
+import type { Pen } from '../wording/pen';
+import { secondsOpen } from './answers';
+import { candidates, secondsOf, shortest, type Line } from './candidates';
 import { rhythmAt } from './manner';
-import { SceneLines, secondsOf } from './sceneLines';
+import { SceneLines } from './sceneLines';
 
 /** A scene's speech in seconds, from all that it could say down to the least that it must. */
 interface Appetite {
@@ -17,7 +19,7 @@ interface Appetite {
     bare: () => number;
 }
 
-function appetiteOf(setting: Setting, draft: Draft, voice: Voice): Appetite {
+function appetiteOf(setting: Setting, draft: Draft, voice: Pen): Appetite {
     const { said } = voice;
     const lines = new SceneLines(setting, Infinity, draft, voice).write();
     const essentials = lines.filter((line) => line.moment.rank === 1);
@@ -29,7 +31,8 @@ function appetiteOf(setting: Setting, draft: Draft, voice: Voice): Appetite {
             }),
         );
     return {
-        full: secondsOf(lines),
+        // An answer may be given twice its least time.
+        full: secondsOf(lines) + secondsOpen(lines),
         essential: secondsOf(lines.filter((line) => line.moment.rank === 1 || line.carries)),
         brief: () => least((line, other) => other.carries === line.carries),
         bare: () => least(() => true),
@@ -58,7 +61,7 @@ function needsWithin(total: number, appetites: readonly Appetite[]): Need[] {
 }
 
 /** Rehearses the script with no clock, then shares out the length by what each scene has to say. */
-export function timeScenes(settings: readonly Setting[], draft: Draft, voice: Voice): number[] {
+export function timeScenes(settings: readonly Setting[], draft: Draft, voice: Pen): number[] {
     const total = draft.request.lengthSec - HOOK_SECONDS;
     const appetites = needsWithin(
         total,

@@ -6,12 +6,16 @@ import { findKeywords, keyPhraseOf } from './keywords';
 import type { Emphasis } from './kit';
 import { OFFER_FORMS, sortLeftovers } from './leftovers';
 import { findProps, objectSlots } from './props';
+import { priceFact } from './sentences';
 import { castAs, findCast, type Casting } from './slots/cast';
 import { clauseSlots } from './slots/clauses';
 import { findGist } from './slots/gist';
+import { highlightSlots } from './slots/highlights';
 import { findRole, roleSlots } from './slots/role';
+import { openingSentence } from './slots/sentence';
 import { findAudience, findCondition, placeSlots } from './slots/setting';
 import { findSpan } from './slots/span';
+import { sparkSlots } from './slots/spark';
 import { findStat } from './slots/stat';
 import { shortAction, taskSlots } from './slots/task';
 import { namesSubject, thingSlots, topicOf } from './slots/thing';
@@ -25,7 +29,16 @@ import {
 import { sayToCreator } from './syntax/secondPerson';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
-import { first, hasWord, isCue, isTag, makeToken, say, type Phrase } from './words/token';
+import {
+    first,
+    hasWord,
+    isCue,
+    isNegative,
+    isTag,
+    makeToken,
+    say,
+    type Phrase,
+} from './words/token';
 
 const MOST_SUBJECT_WORDS = 3;
 const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
@@ -131,7 +144,7 @@ export function composeBrief(
         ? null
         : findPrice(premise);
     const facts: Fact[] = priced
-        ? [{ kind: 'price', text: say(priced.price) }, ...leftovers.facts]
+        ? [priceFact(priced.price, draft), ...leftovers.facts]
         : leftovers.facts;
     const mark = (draft.isAsked ?? idea.isAsked) ? '?' : '';
     const title = titleOf(draft.headline ?? premise, mark);
@@ -148,6 +161,7 @@ export function composeBrief(
                 : main,
             thing,
         ),
+        sparkSlots(draft.headline ?? premise),
         clauseSlots('twist', idea.twist),
         thing
             ? { ...thingSlots(thing), topic: topicOfThing(thing, draft) }
@@ -164,6 +178,7 @@ export function composeBrief(
                     : undefined,
             audience: idea.fields.audience ?? findAudience(opening),
             question: leftovers.question,
+            sentence: openingSentence(spoken, mark, draft, facts),
             gist: findGist(idea, draft, spoken, mark),
             stat: findStat([
                 ...leftovers.details,
@@ -175,6 +190,11 @@ export function composeBrief(
     );
     const subject = subjectOf(draft.headline ?? premise, draft, casting, { ...slots, title });
     const meaning = findMeaning(idea, draft);
+    const props = findProps(
+        [...opening, makeToken('.', 'mark'), ...idea.twist],
+        thing,
+        OFFER_FORMS.includes(draft.form),
+    );
     return {
         form: draft.form,
         meaning,
@@ -182,11 +202,12 @@ export function composeBrief(
             ...new Set([
                 ...(draft.traits ?? []),
                 ...findTraits(idea, draft, facts),
+                ...(premise.some(isNegative) ? (['denies'] as const) : []),
                 ...casting.traits,
                 ...leftovers.traits,
             ]),
         ],
-        slots: { ...slots, title },
+        slots: { ...mergeSlots(slots, highlightSlots(slots, facts, props, idea.lex)), title },
         subject: asInTitle(subject, title),
         kind: thing?.kind ?? 'unknown',
         kit: findKit(opening, {
@@ -207,11 +228,7 @@ export function composeBrief(
         count:
             draft.count ??
             (draft.form === 'list' && leftovers.items.length > 0 ? leftovers.items.length : null),
-        props: findProps(
-            [...opening, makeToken('.', 'mark'), ...idea.twist],
-            thing,
-            OFFER_FORMS.includes(draft.form),
-        ),
+        props,
         keywords: findKeywords(subject, main, opening),
     };
 }

@@ -1,9 +1,11 @@
 import type { Fact, FactKind, Form, Item, Trait } from '../../brief';
+import { buildOf } from './build';
 import { isDated, kindOfFact, standingAlone } from './facts';
 import type { Draft } from './forms/draft';
 import { isQuestion } from './forms/question';
+import { isOnSale } from './forms/thing';
 import type { Idea } from './idea';
-import { asSentence } from './sentences';
+import { asSentence, priceFact } from './sentences';
 import { findQualifier } from './slots/qualifier';
 import { shortAction } from './slots/task';
 import { isCommand, isPast, isSpeakers, readClause } from './syntax/clause';
@@ -165,8 +167,11 @@ function isActivity(entry: Phrase): boolean {
 
 function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
     const words = standingAlone(phrase);
-    const said = kind === 'detail' || kind === 'drawback' ? asSentence(words, draft) : undefined;
-    return { kind, text: say(words), ...(said && { said }) };
+    const text = say(words);
+    if (kind === 'terms') return { kind, text };
+    if (kind === 'price') return priceFact(words, draft);
+    const said = asSentence(words, draft);
+    return { kind, text, ...buildOf(words), ...(said && { said, shape: 'sentence' }) };
 }
 
 /** What is said of the thing in the first thought: "hold a pint" is spoken as "they hold a pint". */
@@ -174,7 +179,8 @@ function toQuality(words: Phrase, draft: Draft): Fact {
     if (!first(words).isFinite || isVerb(first(words), 'past', 'done'))
         return toFact(words, draft, 'detail');
     const text = say(words);
-    return { kind: 'detail', text, said: `${draft.thing?.head.isPlural ? 'they' : 'it'} ${text}` };
+    const said = `${draft.thing?.head.isPlural ? 'they' : 'it'} ${text}`;
+    return { kind: 'detail', text, ...buildOf(words), said, label: said, shape: 'sentence' };
 }
 
 /** Words to say or to drop are quoted exactly, down to a closing "but". */
@@ -190,7 +196,23 @@ function quotedItems(parts: Part[], { opening }: Idea): Item[] {
     });
 }
 
-function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): Phrase[] {
+/** After a colon, what is sold or reviewed has facts. Any other heading has items. */
+function headsList(idea: Idea, { form, thing, traits }: Draft): boolean {
+    if (form !== 'thing') return !OFFER_FORMS.includes(form) && !traits?.includes('owner');
+    if (isOnSale(idea) || idea.template === 'product-seeding' || idea.template === 'store-review')
+        return false;
+    return idea.template !== null || !thing || isOneOf(thing, ['abstract', 'skill', 'person']);
+}
+
+function pickSteps(entries: Phrase[]): Phrase[] {
+    const isStep = (entry: Phrase): boolean =>
+        isCommand(entry) || (entry.length === 1 && inGroup(first(entry), 'instructs'));
+    const isMethod = entries.length > 2 && entries.some(isStep);
+    return entries.filter((entry) => isStep(entry) || (isMethod && isActivity(entry)));
+}
+
+function pickItems(entries: Phrase[], parts: Part[], idea: Idea, draft: Draft): Phrase[] {
+    const { listing, form } = draft;
     const isIntroduced = isWord(parts[0]?.opener ?? last([]), ':', '=');
     const candidates = entries.filter(
         (entry) =>
@@ -199,18 +221,14 @@ function pickItems(entries: Phrase[], parts: Part[], { listing, form }: Draft): 
     );
     if (listing === 'story') return entries.filter((entry) => readClause(entry));
     if (form === 'routine') return candidates.filter(isActivity);
-    if (listing === 'steps')
-        return isIntroduced
-            ? candidates
-            : candidates.filter(
-                  (entry) =>
-                      isCommand(entry) ||
-                      (entry.length === 1 && inGroup(first(entry), 'instructs')),
-              );
+    if (listing === 'steps') return isIntroduced ? candidates : pickSteps(candidates);
     const isPlainList = parts.every(
         (part) => isWord(part.opener, ',', ';', '.', ')') || part === parts[0],
     );
-    return listing && isPlainList && (isIntroduced || form !== 'statement') ? candidates : [];
+    const isListed = listing
+        ? isIntroduced || form !== 'statement'
+        : isIntroduced && headsList(idea, draft);
+    return isPlainList && isListed ? candidates : [];
 }
 
 export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
@@ -231,7 +249,7 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const isOffer = OFFER_FORMS.includes(draft.form) || draft.traits?.includes('owner') === true;
     const entries =
         draft.listing === 'story' ? happeningsOf(parts, idea) : entriesOf(parts, draft.count);
-    const picked = pickItems(entries, parts, draft);
+    const picked = pickItems(entries, parts, idea, draft);
     const items = picked.length >= 2 ? picked : [];
     const isSorted = items.length > 0 || draft.listing === 'story';
     const remarks = isSorted
@@ -261,7 +279,7 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
         ],
         items: told
             .map(standingAlone)
-            .map((item) => ({ said: say(item), shown: sayToCreator(item) })),
+            .map((item) => ({ said: say(item), shown: sayToCreator(item), ...buildOf(item) })),
         traits:
             items.length > 0 && draft.listing && draft.listing !== 'points' ? [draft.listing] : [],
     };

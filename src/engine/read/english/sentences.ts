@@ -1,4 +1,4 @@
-import { VENUE_KINDS } from '../../brief';
+import { VENUE_KINDS, type Fact } from '../../brief';
 import type { Draft } from './forms/draft';
 import { OFFER_FORMS } from './leftovers';
 import { durationAt } from './slots/span';
@@ -191,4 +191,19 @@ export function asSentence(fragment: Phrase, draft: Draft): string | undefined {
         !first(fragment).isName;
     const lead = isNote ? 'the' : clause || isCommand(fragment) ? null : leadFor(fragment, draft);
     return lead ? `${lead} ${say(fragment)}` : undefined;
+}
+
+function priceLead(words: Phrase, { form, thing }: Draft): string | null {
+    const opener = first(words);
+    if (words.some((token) => token.isFinite)) return null;
+    if (opener.low === 'from') return OFFER_FORMS.includes(form) ? 'prices start' : null;
+    if (!isTag(opener, 'price', 'num') && !isWord(opener, 'under', 'only', 'just', 'about'))
+        return null;
+    if (form === 'change' || form === 'experiment') return 'it cost';
+    return thing?.head.isPlural && form !== 'notice' ? "they're" : "it's";
+}
+
+export function priceFact(words: Phrase, draft: Draft): Fact {
+    const [text, lead] = [say(words), priceLead(words, draft)];
+    return { kind: 'price', text, ...(lead && { said: `${lead} ${text}` }) };
 }

@@ -39,10 +39,14 @@ const CUTTABLE: Form[] = [
     'thing',
 ];
 
-/** Short enough for a hook, with its numbers said in full. */
-export function fitsHook(phrase: Phrase): boolean {
+/** With its numbers said in full. */
+export function spokenLetters(phrase: Phrase): number {
     const spoken = say(phrase).replace(/[\d%\p{Sc}]/gu, 'x'.repeat(LETTERS_IN_A_DIGIT));
-    return spoken.replace(/\P{L}/gu, '').length <= MOST_LETTERS;
+    return spoken.replace(/\P{L}/gu, '').length;
+}
+
+export function fitsHook(phrase: Phrase): boolean {
+    return spokenLetters(phrase) <= MOST_LETTERS;
 }
 
 /** These hang on what follows: "never run | before breakfast", "the only guest | who stayed". */

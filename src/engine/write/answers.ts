@@ -1,0 +1,46 @@
+import { sum } from '@/domain/pacing';
+import type { Blank } from '@/domain/script';
+
+import { secondsOf, type Line } from './candidates';
+
+/** A blank this long asks for the user's own words. A shorter one asks for a figure. */
+const OPEN_ANSWER_SECONDS = 2;
+/** Enough to turn a few words into a whole sentence. */
+const MOST_EXTRA_SECONDS = 3;
+const STEP_SECONDS = 0.5;
+
+/** The time that lines leave to their blanks. */
+export function secondsOpen(lines: readonly Line[]): number {
+    return sum(lines.flatMap(({ blanks }) => blanks.map(({ seconds }) => seconds)));
+}
+
+/**
+ * Spare time goes to the user's own answers before it goes to filler, as far as each scene has room
+ * and blanks stay within half of the speech. Those already `asked` keep their seconds.
+ */
+export function withTimeToAnswer(
+    scenes: readonly Line[][],
+    seconds: readonly number[],
+    asked: readonly Blank[],
+): Line[][] {
+    const canGrow = (blank: Blank): boolean =>
+        blank.seconds >= OPEN_ANSWER_SECONDS && !asked.some(({ token }) => token === blank.token);
+    const growing = (lines: readonly Line[]): number =>
+        lines.flatMap(({ blanks }) => blanks.filter(canGrow)).length;
+    const all = scenes.flat();
+    const fairShare = (secondsOf(all) - 2 * secondsOpen(all)) / growing(all);
+
+    return scenes.map((lines, at) => {
+        if (growing(lines) === 0) return lines;
+        const room = ((seconds[at] ?? 0) - secondsOf(lines)) / growing(lines);
+        const steps = Math.floor(Math.min(MOST_EXTRA_SECONDS, fairShare, room) / STEP_SECONDS);
+        const extra = Math.max(0, steps) * STEP_SECONDS;
+        return lines.map((line) => ({
+            ...line,
+            seconds: line.seconds + extra * growing([line]),
+            blanks: line.blanks.map((blank) =>
+                canGrow(blank) ? { ...blank, seconds: blank.seconds + extra } : blank,
+            ),
+        }));
+    });
+}
