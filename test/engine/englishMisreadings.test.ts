@@ -18,13 +18,13 @@ describe.each([
         ],
     ],
     [
-        'a question is its own topic',
+        'a question's topic is what it asks about',
         [
-            ['why are flamingos pink', null, { slots: { topic: 'why flamingos are pink' } }],
+            ['why are flamingos pink', null, { slots: { topic: 'flamingos' } }],
             [
                 'should dogs wear boots?',
                 null,
-                { slots: { topic: 'whether dogs should wear boots' } },
+                { slots: { topic: 'dogs' } },
             ],
         ],
     ],

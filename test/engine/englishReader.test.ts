@@ -28,7 +28,7 @@ const EXAMPLES = [
     [
         'our gutter cleaning service, from $60',
         'service',
-        { 'thing.the': 'our gutter cleaning service', 'thing.you': 'your service' },
+        { 'thing.the': 'our gutter cleaning service', 'thing.you': 'your cleaning service' },
     ],
     [
         'my rabbit chews my charger',

@@ -8,6 +8,7 @@ import { takeApart, type Lex } from './idea';
 import { createKitFinder } from './kit';
 import { createLabelStripper } from './labels';
 import type { Lexicon } from './lexicon';
+import { withPlainSubject } from './subject';
 import { settleByTemplate } from './templates';
 import { createDictionary } from './words/dictionary';
 import { tokenise } from './words/tokenise';
@@ -27,6 +28,7 @@ export function createEnglishReader(lexicon: Lexicon, kits: Kit[]): Reader {
         const tokens = lex(spell(text));
         if (!isEnglish(tokens)) return foreignBrief(typed);
         const idea = takeApart(tokens, { hint, template, fields, lex });
-        return composeBrief(idea, settleByTemplate(idea, readForm(idea)), findKit);
+        const draft = settleByTemplate(idea, readForm(idea));
+        return composeBrief(idea, withPlainSubject(idea, draft), findKit);
     };
 }

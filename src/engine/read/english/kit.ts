@@ -1,10 +1,10 @@
-import type { Form, Meaning, ObjectKind } from '../../brief';
+import { HANDHELD_KINDS, VENUE_KINDS, type Form, type Meaning, type ObjectKind } from '../../brief';
 import type { Kit } from '../../pack';
 import { chooseKit, indexKits, type KitMatch } from '../chooseKit';
 import { isOneOf, nounPhrasesIn } from './syntax/nounPhrase';
 import { openingsOf } from './words/dictionary';
 import { runsFrom } from './words/phrases';
-import { at, hasWord, isCue, type Phrase, type Token } from './words/token';
+import { at, hasTag, hasWord, isCue, type Phrase, type Token } from './words/token';
 
 /** Which of an idea's words say most about its topic. */
 export interface Emphasis {
@@ -15,6 +15,8 @@ export interface Emphasis {
     cast: Phrase;
     main: Phrase;
 }
+
+type Mention = KitMatch & { isTelling: boolean };
 
 const WEIGHTS = { subject: 4, main: 2, cast: 1.5, aside: 0.75 };
 /** "Runs a shop" is not about running, and a modifier says less than its noun. */
@@ -47,6 +49,16 @@ const KIND_LEADS: Partial<Record<ObjectKind, Lead>> = {
 const FOODS: ObjectKind[] = ['dish', 'produce', 'snack'];
 const HOUSEHOLD: ObjectKind[] = ['room', 'fixture', 'furniture'];
 const DECISIVE = 9;
+const TALK: Form[] = ['statement', 'question', 'event', 'plot', 'situation', 'whatif', 'unknown'];
+const DOING: Form[] = ['howto', 'routine', 'change', 'experiment', 'list'];
+const EVERYDAY: ObjectKind[] = ['bread', 'kitchenware', 'furniture', 'fixture', 'decor', 'tool'];
+
+/** A loaf or a cupboard in a story does not make it one about baking or storage. */
+function isIncidental(kind: ObjectKind, form: Form): boolean {
+    const isClue =
+        form === 'plot' && kind !== 'gadget' && HANDHELD_KINDS.some((held) => held === kind);
+    return isClue || (TALK.includes(form) && EVERYDAY.includes(kind));
+}
 
 /** What is done to a thing says more than the thing: washing a shirt is laundry, not fashion. */
 function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
@@ -54,6 +66,13 @@ function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
         nounPhrasesIn(main).some((noun) => kinds.includes(noun.kind));
     const does = (...verbs: string[]): boolean =>
         main.some((token) => token.tag === 'verb' && verbs.includes(token.verb?.base ?? ''));
+    const animal =
+        kind === 'body' &&
+        main.find(
+            (token) =>
+                token.sense?.kind === 'pet' && at(main, main.indexOf(token) + 1).low === "'s",
+        );
+    if (animal) return [animal.singular, DECISIVE];
     if (meaning === 'cleans') {
         const groomed = nounPhrasesIn(main).find((noun) =>
             isOneOf(noun, ['vehicle', 'body', 'pet']),
@@ -69,9 +88,10 @@ function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
         if (form === 'change' || (form === 'thing' && kind === 'furniture'))
             return [kind === 'fixture' ? 'diy' : 'decor', 1];
     }
-    if (form === 'howto' && FOODS.includes(kind)) return ['cooking', DECISIVE];
+    if ((form === 'howto' || (form === 'routine' && does('cook'))) && FOODS.includes(kind))
+        return ['cooking', DECISIVE];
     if (form === 'howto' && kind === 'bread') return ['baking', DECISIVE];
-    if (form === 'review' && kind === 'dish') return ['restaurant', WEIGHTS.main + 1];
+    if (form === 'review' && kind === 'dish') return ['restaurant', WEIGHTS.subject + 1];
     if (form === 'routine' && meaning === 'eats') return ['cooking', DECISIVE];
     if (form === 'routine' && hasWord(main, 'morning', 'evening', 'lazy'))
         return ['morning-routine', 1];
@@ -80,6 +100,7 @@ function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
     if (form === 'howto' && (kind === 'tool' || does('hang'))) return ['diy', 1];
     if (kind === 'eatery' && hasWord(main, 'truck', 'stall', 'cart', 'stand', 'van'))
         return ['street-food', DECISIVE];
+    if (isIncidental(kind, form)) return undefined;
     // Food in a story is seldom being cooked.
     return FOODS.includes(kind) &&
         ['plot', 'situation', 'event'].includes(form) &&
@@ -115,6 +136,28 @@ function weightOf(
     );
 }
 
+/** Whether one word is enough to choose a kit, with no other to agree with it. */
+function isTelling(head: Token, next: Token, { form, subject, cast, main }: Emphasis): boolean {
+    const kind = head.sense?.kind ?? 'unknown';
+    // A student discount is not about studying.
+    const isQualifier =
+        next.tag === 'noun' &&
+        !cast.includes(head) &&
+        (form === 'plot' || (kind === 'person' && form === 'review'));
+    // A city is a sight only to those who visit it.
+    const isHome =
+        head.isName &&
+        kind === 'unknown' &&
+        !cast.includes(head) &&
+        hasWord(main, 'life', 'left', 'living', 'live', 'moved');
+    if (isHome || isQualifier || isIncidental(kind, form)) return false;
+    if (subject.includes(head) || cast.includes(head)) return true;
+    const isSetting = VENUE_KINDS.some((venue) => venue === kind) || kind === 'skill';
+    const isNamed = cast.length > 0 || hasTag(subject, 'noun');
+    const isInUse = DOING.includes(form) && !head.sense?.cast && !EVERYDAY.includes(kind);
+    return main.includes(head) && (isSetting || kind === 'pet' || !isNamed || isInUse);
+}
+
 export function createKitFinder(
     kits: Kit[],
 ): (phrase: Phrase, emphasis: Emphasis) => string | null {
@@ -122,12 +165,13 @@ export function createKitFinder(
     const openings = openingsOf(index);
     return (phrase, emphasis) => {
         const matches = phrase.flatMap((token, start) =>
-            runsFrom(phrase, start, openings).flatMap(({ key, singularKey, end }): KitMatch[] => {
+            runsFrom(phrase, start, openings).flatMap(({ key, singularKey, end }): Mention[] => {
                 const head = at(phrase, end - 1);
                 const isSingle = head === token;
                 // Half of a name says nothing: an Apple Watch is no fruit.
-                if (isSingle && token.isName && token.isInCompound && token.nounLength === 1)
-                    return [];
+                const isHalf =
+                    token.isInCompound || (token.classes !== '' && at(phrase, start - 1).isName);
+                if (isSingle && token.isName && isHalf && token.nounLength === 1) return [];
                 const stems =
                     isSingle && token.verb && (token.tag === 'verb' || token.verb.form === 'ing')
                         ? [token.verb.ing, token.verb.base]
@@ -141,12 +185,24 @@ export function createKitFinder(
                         word,
                         start,
                         end,
+                        isTelling: isIdiom || isTelling(head, at(phrase, end), emphasis),
                         weight: isIdiom ? 0 : weightOf(head, at(phrase, end), emphasis, isSingle),
                     },
                 ];
             }),
         );
         const [word, weight] = leadOf(emphasis) ?? ['', 0];
-        return chooseKit(index, [...matches, { word, start: -1, end: -1, weight }]);
+        const mentions = [...matches, { word, start: -1, end: -1, weight, isTelling: true }];
+        const agree = (one: Mention, other: Mention): boolean =>
+            (one.end <= other.start || other.end <= one.start) &&
+            (index.get(one.word) ?? []).some((id) => index.get(other.word)?.includes(id));
+        return chooseKit(
+            index,
+            mentions.map((one) =>
+                one.isTelling || mentions.some((other) => agree(one, other))
+                    ? one
+                    : { ...one, weight: 0 },
+            ),
+        );
     };
 }

@@ -26,6 +26,7 @@ export type VerbGroup =
     | 'reports'
     | 'states'
     | 'urges'
+    | 'launches'
     | 'offers';
 
 /** A list of words and phrases that some rule looks for. */
@@ -123,12 +124,17 @@ export type Cue =
     | 'channel'
     | 'harmless'
     | 'harrowing'
+    | 'shunned'
+    | 'charity'
+    | 'plea'
     | 'opinion';
 
 export interface Lexicon {
     words: WordTable;
     nouns: Partial<Record<ObjectKind, WordList>>;
     cast: Record<CastGroup, WordList>;
+    /** A place to film, and the nouns that name or imply it. */
+    places: Record<string, WordList>;
     cues: Record<Cue, WordList>;
     verbs: {
         meanings: Record<Meaning, WordList>;

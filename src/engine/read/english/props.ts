@@ -13,7 +13,17 @@ import {
     nounPhrasesIn,
     type NounPhrase,
 } from './syntax/nounPhrase';
-import { at, capitalise, hasWord, isCue, isWord, say, skip, type Phrase } from './words/token';
+import {
+    at,
+    capitalise,
+    hasWord,
+    isCue,
+    isTag,
+    isWord,
+    say,
+    skip,
+    type Phrase,
+} from './words/token';
 
 const MOST_PROPS = 8;
 const FOODS: ObjectKind[] = ['dish', 'snack', 'produce', 'drink', 'plant'];
@@ -68,7 +78,24 @@ function objectsIn(phrase: Phrase, thing: NounPhrase | null): NounPhrase[] {
         );
 }
 
-/** The objects that a text names and that could be carried to a shoot. */
+/** An unlisted noun is taken for an object when it is counted or owned: "a trug", "my theremin". */
+function isProp(noun: NounPhrase, phrase: Phrase): boolean {
+    if (noun.kind !== 'unknown')
+        return isOneOf(noun, HANDHELD_KINDS, ['appliance', 'vehicle', 'furniture']);
+    const { head, determiner } = noun;
+    const lead = at(phrase, noun.start - 1);
+    return (
+        (!isTag(lead, 'prep', 'to', 'be') || lead.low === 'with') &&
+        determiner.length > 0 &&
+        !head.isName &&
+        !head.verb &&
+        !head.isCued &&
+        !head.place &&
+        !head.classes.includes('a')
+    );
+}
+
+/** The objects that a text names and that a shoot would need. */
 export function findProps(phrase: Phrase, thing: NounPhrase | null, isOffer: boolean): OwnProp[] {
     const props = new Map<string, OwnProp>();
     const isProduct = isOffer && thing !== null && isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS);
@@ -78,8 +105,9 @@ export function findProps(phrase: Phrase, thing: NounPhrase | null, isOffer: boo
         const isPart =
             isProduct &&
             noun !== thing &&
-            (isOneOf(noun, FOODS) || isCue(noun.head, 'material', 'feature', 'mass'));
-        if (!isOneOf(noun, HANDHELD_KINDS) || isPart || props.has(word)) continue;
+            (isOneOf(noun, FOODS, ['unknown', 'appliance']) ||
+                isCue(noun.head, 'material', 'feature', 'mass'));
+        if (!isProp(noun, phrase) || isPart || props.has(word)) continue;
         const label = skip(
             labelOf(noun),
             (token) =>

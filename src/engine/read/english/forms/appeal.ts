@@ -1,7 +1,7 @@
 import type { Idea } from '../idea';
 import { isPast, isSpeakers } from '../syntax/clause';
 import { nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
-import { at, findCue, first, hasCue, hasWord, isWord, skip } from '../words/token';
+import { at, findCue, first, hasCue, hasWord, isCue, isWord, skip } from '../words/token';
 import type { Draft } from './draft';
 
 /** "Lost tortoise, last seen on Monday", "raising money for the school roof". */
@@ -20,8 +20,15 @@ export function readAppeal({ main, opening, clause, rest, template }: Idea): Dra
         (hasCue(opening, 'search') ||
             (main.length === 1 && rest[0]?.opener.low === ':') ||
             (start === 0 && sought?.kind === 'pet' && !clause));
+    const isRequest =
+        template !== 'comedy' &&
+        hasCue(opening, 'charity') &&
+        hasCue(main, 'plea') &&
+        !hasWord(main, 'you', 'how', 'things');
     const isCollection =
-        hasCue(main, 'fundraising') && !(clause && isPast(clause)) && first(main).tag !== 'wh';
+        (hasCue(main, 'fundraising') || isRequest) &&
+        !(clause && isPast(clause) && !isCue(clause.finite, 'plea')) &&
+        first(main).tag !== 'wh';
     if (!isSearch && !isCollection) return null;
     const [next, ...others] = rest;
     return {

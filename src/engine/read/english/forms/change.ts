@@ -142,7 +142,13 @@ function fromLabel(idea: Idea): Draft | null {
         ({ tokens }) =>
             hasCue(tokens, 'terms') || (first(tokens).low === 'from' && hasTag(tokens, 'price')),
     );
-    if (first(main).tag === 'wh' || first(main).isFinite || isOnOffer) return null;
+    if (
+        first(main).tag === 'wh' ||
+        first(main).isFinite ||
+        isOnOffer ||
+        (last(main).low === 'day' && idea.template === 'day-in-life')
+    )
+        return null;
     if (last(main).low === 'progress' && nounPhraseAt(main)?.end === main.length)
         return { form: 'change', thing: nounPhraseAt(main) };
     const origin = first(main).low === 'from' && hasTag(main, 'to') ? nounPhraseAt(main, 1) : null;

@@ -70,7 +70,8 @@ function opensQualifier(side: Phrase, index: number): boolean {
     if (token.tag === 'conj') return readClause(side.slice(index + 1)) !== null;
     if (isWord(token, 'from', 'as', 'by'))
         return next.tag === 'pron' || nounPhraseAt(side, index + 1)?.kind === 'person';
-    if (isWord(token, 'after', 'on')) return before.tag === 'noun' && isTag(next, 'num', 'det');
+    if (isWord(token, 'after', 'on'))
+        return before.tag === 'noun' && isTag(next, 'num', 'det', 'verb');
     return isWord(token, 'for', 'in', 'which', 'when', 'according') && before.low !== 'ready';
 }
 
@@ -87,6 +88,7 @@ export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draf
         !clause &&
         !isTag(first(words), 'wh', 'be', 'modal') &&
         !first(words).isFinite &&
+        !hasTag(words, 'mark') &&
         (isAsked || words.length <= 5);
     const versus = words.findIndex((token) => isWord(token, 'vs', 'versus', 'v'));
     const index =

@@ -64,11 +64,12 @@ function afterMethod({ main, clause }: Idea): Phrase | null {
         : null;
 }
 
-function hasSteps({ rest }: Idea): boolean {
+function hasSteps({ rest, opening }: Idea): boolean {
     const steps = rest.filter(({ tokens }) => isCommand(tokens) && !isCue(first(tokens), 'terms'));
     const isRecipe =
         rest.length > 2 &&
         rest[0] === steps[0] &&
+        !hasTag(opening, 'price') &&
         isWord(rest[0]?.opener ?? first([]), ':', '=', '-');
     return steps.length >= 2 || isRecipe;
 }

@@ -13,6 +13,7 @@ import {
 import {
     at,
     first,
+    hasCue,
     hasTag,
     hasWord,
     isCue,
@@ -46,10 +47,31 @@ function listKind(unit: Phrase): Trait | null {
     return kind ? `list:${kind}` : null;
 }
 
+/** What is to be done with the items outweighs their name: "habits to quit" are mistakes. */
+function kindByPurpose(head: Token, after: Phrase): Trait | null {
+    const does = (...verbs: string[]): boolean =>
+        after.some((token) => verbs.includes(token.verb?.base ?? ''));
+    const isThings = head.singular === 'thing';
+    if (isThings && does('say')) return 'list:phrases';
+    const isMeans =
+        isCue(head, 'reasons', 'types', 'wording') ||
+        (isCue(head, 'tips') && head.singular !== 'habit');
+    if (
+        !isMeans &&
+        hasCue(
+            until(after, (token) => isWord(token, 'who', 'if', 'when', 'before', 'after')),
+            'shunned',
+        )
+    )
+        return 'list:mistakes';
+    return isThings && does('know', 'learn', 'tell', 'check') ? 'list:tips' : null;
+}
+
 /** What the items are about: the activity after "for" or "before", or the words before the unit. */
 function aboutOf(modifiers: Phrase, after: Phrase): Pick<Draft, 'topic' | 'task'> {
     if (
         first(after).tag === 'to' &&
+        last(after).tag !== 'prep' &&
         isTag(at(after, 2), 'det', 'poss', 'noun', 'adj') &&
         modifiers.every((token) => token.tag !== 'noun')
     )
@@ -112,6 +134,7 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
     const after = phrase.slice(index + 1);
     const isSentence =
         clause !== null &&
+        !(count && hasCue(after, 'review')) &&
         (first(skip(after, (token) => token.tag === 'adv')).isFinite ||
             (!kind && (isAnimate(noun) || !count)));
     const isRanked =
@@ -157,9 +180,7 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
         kind && !(kind === 'list:picks' && canStandAlone)
             ? aboutOf(phrase.slice(0, index + 1 - unit.length), after)
             : {};
-    const isAdvice =
-        head.singular === 'thing' &&
-        after.some((token) => ['know', 'learn', 'tell'].includes(token.verb?.base ?? ''));
+
     return {
         form: 'list',
         slots: {
@@ -168,12 +189,9 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
             units: say(unit),
         },
         traits: [
-            head.singular === 'thing' && after.some((token) => token.verb?.base === 'say')
-                ? 'list:phrases'
-                : isAdvice
-                  ? 'list:tips'
-                  : (kind ??
-                    (isAnimate(noun) && noun.kind === 'person' ? 'list:types' : 'list:picks')),
+            kindByPurpose(head, after) ??
+                kind ??
+                (noun.kind === 'person' ? 'list:types' : 'list:picks'),
         ],
         task: about.task,
         topic: about.task

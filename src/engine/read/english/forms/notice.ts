@@ -18,6 +18,7 @@ import {
     hasCue,
     hasTag,
     hasWord,
+    inGroup,
     isCue,
     isTag,
     isVerb,
@@ -69,6 +70,17 @@ function isWantAd({ actor, predicate }: Clause): boolean {
     );
 }
 
+/** "Choir starts on June 3". */
+function isStarting({ clause, main, template }: Idea): boolean {
+    return (
+        template === null &&
+        !!clause?.actor &&
+        isOneOf(clause.actor, ['class', 'skill']) &&
+        inGroup(clause.finite, 'launches') &&
+        isDated(main)
+    );
+}
+
 function noticeKind(idea: Idea): Trait | null {
     const { main, opening } = idea;
     const seeksStaff =
@@ -96,6 +108,7 @@ function noticeKind(idea: Idea): Trait | null {
         (isDated(opening) || hasCue(main, 'future') || hasWord(opening, 'join', 'tickets'))
     )
         return 'notice:event';
+    if (isStarting(idea)) return 'notice:event';
     if (isDiscount(opening) && !findThing(main)) return 'notice:sale';
     const sale = findCue(main, 'sale');
     return isDiscount(main) ||
@@ -122,6 +135,7 @@ export function readNotice(idea: Idea): Draft | null {
     const isTopic =
         isTag(first(main), 'wh', 'sub') ||
         isWord(first(main), 'me') ||
+        (idea.template === 'store-review' && !hasWord(opening, 'our', 'we', 'us', 'my')) ||
         (idea.template === 'day-in-life' && hasCue(main, 'routine')) ||
         (isVerb(first(main), 'ing') &&
             !hasCue(main.slice(0, 1), 'hiring', 'closure') &&

@@ -1,7 +1,7 @@
-import type { Idea, Lex } from '../idea';
+import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
 import { articleFor, findThing, lacksArticle, topicOf } from '../slots/thing';
-import { nounPhraseAt } from '../syntax/nounPhrase';
+import { isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -9,7 +9,6 @@ import {
     isVerb,
     isWord,
     say,
-    skip,
     until,
     type Phrase,
     type Token,
@@ -70,30 +69,20 @@ export function readExplainer({ main, lex }: Idea): Draft | null {
     };
 }
 
-/** A question as it is reported: "why are flamingos pink" gives "why flamingos are pink". */
-function reported(question: Phrase, lex: Lex): Phrase | undefined {
-    const start = isWord(first(question), 'why', 'how', 'when', 'where', 'what') ? 1 : 0;
-    const helper = at(question, start);
+/** What is asked about: "flamingos" in "why are flamingos pink". */
+function askedAbout(question: Phrase): Phrase | undefined {
+    const start = first(question).tag === 'wh' ? 1 : 0;
     const subject = nounPhraseAt(question, start + 1);
-    if (!subject || !isHelper(helper) || (helper.tag === 'verb' && helper.low !== 'do'))
-        return undefined;
-    const predicate = skip(question.slice(subject.end), (token) => isWord(token, 'even', 'ever'));
-    if (!isTag(first(predicate), 'verb', 'adj', 'adv') && first(predicate).low !== 'so')
-        return undefined;
-    if (
-        helper.tag === 'be' &&
-        (first(question).low === 'what' ? predicate.length === 1 : isVerb(first(predicate), 'base'))
-    )
-        return undefined;
-    return asTopic([
-        ...(start > 0 ? [first(question)] : lex('whether')),
-        ...subject.tokens,
-        ...(helper.low === 'do' ? [] : [helper]),
-        ...predicate,
-    ]);
+    const isWhole =
+        subject &&
+        isHelper(at(question, start)) &&
+        isSubstantial(subject) &&
+        subject.end < question.length &&
+        at(question, subject.end).low !== 'of';
+    return isWhole ? asTopic(subject.tokens) : undefined;
 }
 
-export function readQuestion({ main, isAsked, lex }: Idea): Draft | null {
+export function readQuestion({ main, isAsked }: Idea): Draft | null {
     if (!isQuestion(main) && !(isAsked && main.some((token) => token.isFinite))) return null;
     const thing = findThing(main);
     const isChoice = isWord(first(main), 'should') && isWord(at(main, 1), 'i', 'you', 'we');
@@ -111,6 +100,6 @@ export function readQuestion({ main, isAsked, lex }: Idea): Draft | null {
         isAsked: true,
         thing,
         task: isChoice ? until(main.slice(2), (token) => token.low === 'or') : [],
-        topic: reported(main, lex),
+        topic: askedAbout(main),
     };
 }

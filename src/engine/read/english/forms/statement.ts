@@ -64,6 +64,7 @@ function fromCommand({ main }: Idea): Draft | null {
 }
 
 function topicOfClause({ subject, actor, predicate }: Clause): string | undefined {
+    if (first(subject).low === 'being') return say(subject);
     if (isVerb(first(subject), 'ing')) return taskSlots(shortAction(subject))['task.ing'];
     if (actor)
         return isAnimate(actor) &&

@@ -17,7 +17,8 @@ const LONGEST_TOPIC = 44;
 
 /** The phrase, if "let's talk about…" can be said of it. */
 export function asTopic(phrase: Phrase): Phrase | undefined {
-    return say(phrase).length <= LONGEST_TOPIC && !isTag(first(phrase), 'pron', 'num', 'price')
+    return say(phrase).length <= LONGEST_TOPIC &&
+        !isTag(first(phrase), 'pron', 'num', 'price', 'prep')
         ? phrase
         : undefined;
 }

@@ -27,12 +27,53 @@ import { findThing, labelOf, thingSlots } from './thing';
 const LONGEST_ASIDE = 48;
 
 function isBusinessName(noun: NounPhrase, lead: string): boolean {
-    const isNamed = noun.head.isName && !noun.core.some((token) => isCue(token, 'day', 'time'));
+    const isNamed =
+        noun.head.isName && !noun.core.some((token) => isCue(token, 'day', 'time', 'celebration'));
     return isNamed && (isOneOf(noun, VENUE_KINDS) || (lead === 'at' && noun.kind !== 'software'));
 }
 
 function locationOf(noun: NounPhrase): string {
     return capitalise(say(skip(labelOf(noun), (token) => token.tag === 'adj' && !token.isName)));
+}
+
+/** "On the bus", "reseal a bathtub", "leaving the gym". Buses in general are nowhere. */
+function impliedLocation(phrase: Phrase): string | undefined {
+    const present = nounPhrasesIn(phrase).filter(
+        (noun) =>
+            isSubstantial(noun) &&
+            !noun.head.isName &&
+            !isWord(
+                at(phrase, noun.start - 1),
+                'without',
+                'like',
+                'than',
+                'as',
+                'for',
+                'into',
+                'vs',
+            ) &&
+            !(
+                isOneOf(noun, ['vehicle', 'abstract', 'outing']) &&
+                at(phrase, noun.start - 1).low !== 'at' &&
+                !isParticular(noun, phrase)
+            ),
+    );
+    const named = present.find(
+        (noun) =>
+            isOneOf(noun, VENUE_KINDS, ['room']) &&
+            isParticular(noun, phrase) &&
+            !isCue(noun.head, 'dwelling') &&
+            at(phrase, noun.start - 1).low !== 'from',
+    );
+    return present.find(({ head }) => head.place)?.head.place ?? (named && locationOf(named));
+}
+
+function isParticular({ head, determiner, start }: NounPhrase, phrase: Phrase): boolean {
+    return (
+        !head.isPlural &&
+        (hasWord(determiner, 'the', 'my', 'your', 'our') ||
+            (determiner.length > 0 && isWord(at(phrase, start - 1), 'on', 'in', 'at')))
+    );
 }
 
 /** Where it happens, where it could be filmed, and the business that it names. */
@@ -71,6 +112,9 @@ export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots
         if (isInside && hasWord(noun.determiner, 'our') && noun.kind !== 'room')
             slots.venue ??= say(noun.tokens);
     }
+    slots.location ??= impliedLocation(
+        until(phrase, (token) => token.tag === 'mark' || token.low === 'that'),
+    );
     return slots;
 }
 

@@ -30,7 +30,7 @@ const LONGEST_THING = 28;
 /** A short pair of nouns is one name: nobody calls a rice cooker "the cooker". */
 const LONGEST_KEPT_PAIR = 13;
 
-function isMass({ head, determiner, start, kind }: NounPhrase): boolean {
+function isMass({ head, determiner, start, kind, isUncounted = false }: NounPhrase): boolean {
     const isActivity =
         /...ing$/.test(head.low) &&
         (!head.sense?.isListed || ['skill', 'service', 'class'].includes(kind));
@@ -38,6 +38,7 @@ function isMass({ head, determiner, start, kind }: NounPhrase): boolean {
     const isUsedBare =
         start > 0 && determiner.length === 0 && !head.isPlural && !head.sense?.isListed;
     return (
+        isUncounted ||
         isCue(head, 'mass') ||
         isActivity ||
         isUsedBare ||
@@ -69,6 +70,7 @@ export function labelOf({ core, head }: NounPhrase): Phrase {
                     'many',
                     'much',
                     'few',
+                    'enough',
                     'same',
                 ) &&
                 !token.isName &&
@@ -127,10 +129,10 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const determiner = skip(noun.determiner, (token) => isWord(token, 'all', 'both'));
     const label = labelOf(noun);
     const isUnclear =
-        (isCue(head, 'container', 'assortment', 'partial') ||
+        (isCue(head, 'container', 'assortment', 'partial', 'venueHead') ||
             !head.sense?.isListed ||
             (label.length === 2 && say(label).length <= LONGEST_KEPT_PAIR) ||
-            noun.kind === 'abstract') &&
+            isOneOf(noun, ['abstract', 'class', 'service'])) &&
         !head.isName &&
         label.length > 1 &&
         last(label) === head &&
@@ -150,7 +152,8 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
         (!isCountable || isGeneral) &&
         determiner.length === 0 &&
         (isOneOf(noun, ['abstract', 'skill']) ||
-            (isCue(head, 'mass') &&
+            noun.isUncounted === true ||
+            ((isCue(head, 'mass') || head.low.endsWith('ing')) &&
                 !head.isPlural &&
                 isOneOf(noun, ['outing', 'service', 'unknown'])));
     if (

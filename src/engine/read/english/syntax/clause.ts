@@ -40,6 +40,7 @@ export function withoutLeadIn(phrase: Phrase): Phrase {
             isCue(noun.head, 'time', 'day') &&
             isWord(opener, 'every', 'each', 'last', 'next', 'this', 'one'));
     const after = words.slice(noun?.end ?? start + 1);
+    if (first(after).low === 'later' && noun && isCue(noun.head, 'unit')) return after.slice(1);
     return isAdverbial && isTag(first(after), 'pron', 'det', 'poss') ? after : words;
 }
 
@@ -81,7 +82,7 @@ export function readClause(phrase: Phrase): Clause | null {
         canBeSubject(opener) ||
         (opener.low === 'me' && at(words, 1).low === 'and') ||
         (isWord(opener, 'that', 'both', 'all') && at(words, 1).isFinite);
-    if (!actor && !isPronoun && !isVerb(opener, 'ing')) return null;
+    if (!actor && !isPronoun && !isVerb(opener, 'ing') && opener.low !== 'being') return null;
     const verbIndex = findOwnVerb(words, actor?.end ?? 1);
     if (verbIndex < 0) return null;
     let split = verbIndex;

@@ -9,6 +9,8 @@ export interface NounPhrase {
     core: Phrase;
     head: Token;
     kind: ObjectKind;
+    /** Typed with no article where it would need one if it could be counted. */
+    isUncounted?: boolean;
     /** Where it stands in the phrase that it was read from. */
     start: number;
     end: number;
@@ -40,7 +42,10 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
         followsNoun &&
         (isCue(before, 'mistakes') ||
             before.singular === 'thing' ||
-            (before.isPlural && !before.isName && token.isPlural && token.sense?.cast)) &&
+            ((before.isPlural || isCue(before, 'howto', 'tips')) &&
+                !before.isName &&
+                token.isPlural &&
+                token.sense?.cast)) &&
         token.low !== "'s"
     )
         return false;
@@ -90,6 +95,7 @@ function joinsModifiers(phrase: Phrase, index: number): boolean {
     return (
         !before.isPlural &&
         next.tag === 'noun' &&
+        next.verb?.form !== 'ing' &&
         !next.isInCompound &&
         at(phrase, index + 2).tag === 'noun' &&
         at(phrase, index - 2).tag !== 'noun'
@@ -108,7 +114,9 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
         if (FOOD_KINDS.includes(served.sense?.kind))
             return served.sense?.kind === 'dish' || head.low === 'bar' ? 'eatery' : 'cafe';
         if (
-            (served.isName || first(core).sense?.kind === 'dish') &&
+            (served.isName ||
+                isWord(served, 'vegan', 'vegetarian', 'halal', 'kosher') ||
+                first(core).sense?.kind === 'dish') &&
             isWord(head, 'place', 'spot', 'joint')
         )
             return 'eatery';

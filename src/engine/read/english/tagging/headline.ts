@@ -17,6 +17,7 @@ import {
     say,
     until,
     type Phrase,
+    type Verb,
 } from '../words/token';
 
 /** In a story, "clown books wrong party" is something that happens, not a pile of nouns. */
@@ -48,6 +49,19 @@ function withHeadlineVerb(tokens: Phrase): Phrase {
     );
 }
 
+/** "Fix screen flicker", "budget on a low wage". */
+function opensWork(tokens: Phrase): boolean {
+    const opener = first(tokens);
+    if (hasCue(tokens.slice(1, 3), 'tips', 'mistakes', 'howto')) return false;
+    const isAbstract = (opener.sense?.kind ?? 'abstract') === 'abstract';
+    return (
+        opener.meaning === 'fixes' ||
+        (inGroup(opener, 'instructs') &&
+            isAbstract &&
+            isWord(at(tokens, 1), 'on', 'with', 'without', 'like'))
+    );
+}
+
 /** In a tutorial "label freezer bags" is a command, and in a sketch "jogging" is something done. */
 function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
     const opener = first(tokens);
@@ -58,14 +72,16 @@ function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
               !isWord(at(tokens, 1), 'vs', 'of') &&
               !isCue(opener, 'celebration', 'time') &&
               !tokens.some((token) => token.isFinite)
-            : inGroup(opener, 'instructs') &&
-              object !== null &&
-              (object.head.isPlural || isCue(object.head, 'mass')) &&
-              !hasCue(object.core, 'tips', 'mistakes', 'howto', 'picks') &&
-              (!opener.sense?.isListed ||
-                  ['abstract', 'shop'].includes(opener.sense.kind) ||
-                  (opener.sense.kind === 'produce' && object.kind === 'produce') ||
-                  at(tokens, object.end).low === 'so');
+            : opensWork(tokens) ||
+              (inGroup(opener, 'instructs') &&
+                  object !== null &&
+                  (object.head.isPlural || isCue(object.head, 'mass')) &&
+                  !hasCue(object.core, 'tips', 'mistakes', 'howto', 'picks') &&
+                  (!opener.sense?.isListed ||
+                      at(tokens, 1).tag === 'adj' ||
+                      ['abstract', 'shop'].includes(opener.sense.kind) ||
+                      (opener.sense.kind === 'produce' && object.kind === 'produce') ||
+                      at(tokens, object.end).low === 'so'));
     if (
         opener.tag !== 'noun' ||
         opener.verb?.form !== form ||
@@ -121,11 +137,75 @@ function withHero(tokens: Phrase): Phrase {
     );
 }
 
+/** Whatever follows "how to" is a verb, listed or not. */
+function withTaughtVerb(tokens: Phrase): Phrase {
+    const index = tokens.findIndex(
+        (_, place) => at(tokens, place - 2).low === 'how' && at(tokens, place - 1).tag === 'to',
+    );
+    const word = at(tokens, index);
+    if (!isTag(word, 'noun', 'adj') && word.low !== 'back') return tokens;
+    const next = at(tokens, index + 1);
+    const isPair = next.nounLength === 2 || (!word.verb && next.verb?.form === 'base');
+    const [stem, head] = isPair ? [`${word.text} `, next] : ['', word];
+    const verb: Verb = {
+        base: stem + head.low,
+        form: 'base',
+        ing: stem + (head.verb?.ing ?? `${head.low.replace(/([^aeiou])e$/, '$1')}ing`),
+        mayBePast: false,
+        groups: ['instructs'],
+    };
+    return [
+        ...tokens.slice(0, index),
+        { ...makeToken(verb.base, 'verb'), verb },
+        ...tokens.slice(index + (isPair ? 2 : 1)),
+    ];
+}
+
+/** In "the album lands Friday", the word before the date is what the product does. */
+function withLaunchVerb(tokens: Phrase): Phrase {
+    const index = tokens.findIndex(
+        (token, place) =>
+            token.verb?.form === 's' &&
+            inGroup(token, 'launches') &&
+            isTag(at(tokens, place - 1), 'noun', 'adj') &&
+            at(tokens, place - 1).classes.includes('n') &&
+            (isCue(at(tokens, place + 1), 'day') ||
+                isWord(at(tokens, place + 1), 'this', 'next', 'on', 'at', 'soon')),
+    );
+    if (index < 0) return tokens;
+    return [
+        ...tokens.slice(0, index - 1),
+        { ...at(tokens, index - 1), tag: 'noun' },
+        { ...at(tokens, index), tag: 'verb', isFinite: true },
+        ...tokens.slice(index + 1),
+    ];
+}
+
+/** "Our camp stool packs small" says what it does, where "our oak covers for radiators" names it. */
+function withProductVerb(tokens: Phrase): Phrase {
+    const product = isWord(first(tokens), 'our', 'this') ? nounPhraseAt(tokens) : null;
+    const isNamed =
+        product?.head.isPlural && isWord(at(tokens, product.end), 'for', 'with', 'from', 'in');
+    return product && !isNamed ? withHeadlineVerb(tokens) : tokens;
+}
+
+/** "Rowing for beginners, $10" offers an activity, and nobody in it rows. */
+function withOpeningActivity(tokens: Phrase): Phrase {
+    const opener = first(tokens);
+    const isOffered =
+        isVerb(opener, 'ing') &&
+        ['skill', 'service'].includes(opener.sense?.kind ?? '') &&
+        at(tokens, 1).tag === 'prep';
+    return isOffered ? [{ ...opener, tag: 'noun' }, ...tokens.slice(1)] : tokens;
+}
+
 /** Settles words that could be nouns or verbs by what the template expects. */
-export function retagFor(template: TemplateId | null, tokens: Phrase): Phrase {
+export function retagFor(template: TemplateId | null, typed: Phrase): Phrase {
+    const tokens = withTaughtVerb(typed);
     if (template === 'tutorial') return withOpeningVerb(withOpeningVerb(tokens, 'ing'), 'base');
     if (template === 'comedy') return withHeadlineVerb(withOpeningVerb(tokens, 'ing'));
-    if (template === 'product-seeding' || template === null)
-        return withOpeningLabel(tokens, template !== null);
+    if (template === null) return withOpeningLabel(withLaunchVerb(tokens), false);
+    if (template === 'product-seeding')
+        return withOpeningLabel(withProductVerb(withLaunchVerb(withOpeningActivity(tokens))), true);
     return template === 'twist-drama' ? withHeadlineVerb(withoutWho(withHero(tokens))) : tokens;
 }

@@ -111,7 +111,9 @@ function isPresentAfterNoun(position: Position): boolean {
         objectFollows(position) &&
         !isWord(next, 'every', 'this', 'all') &&
         token.verb?.form === 's' &&
-        isMostlyVerb(token);
+        (isMostlyVerb(token) ||
+            isWord(next, 'me', 'him', 'them', 'us') ||
+            (next.low === 'her' && at(position.tokens, position.index + 2).tag === 'det'));
     if ((clauseVerb && !resumes) || !agreesWith(before, position)) return false;
     if (followsDefiniteSubject(position)) return true;
     if (
@@ -153,6 +155,14 @@ function isPresentAfterNoun(position: Position): boolean {
     )
         return true;
     if (token.verb?.base === 'cost' && !isTag(next, 'edge', 'mark', 'prep')) return true;
+    if (
+        before.isPlural &&
+        !before.isName &&
+        token.meaning &&
+        !token.sense?.isListed &&
+        next.isPlural
+    )
+        return true;
     const isActor = before.sense?.cast !== undefined;
     const isSecondClause =
         isWord(at(position.tokens, startBefore(position) - 1), 'and', 'but') &&
@@ -241,11 +251,16 @@ export function isPresentVerb(position: Position): boolean {
             : objectFollows(position) ||
                   (isMostlyVerb(token) && position.index > 0 && !isTag(next, 'edge', 'mark', 'be'));
     if (before.tag === 'conj') {
-        const continues = lastVerb?.verb?.form === token.verb?.form;
+        const tensed = position.tokens.slice(0, position.index).findLast((word) => word.isFinite);
+        const continues = [lastVerb, tensed].some((verb) => verb?.verb?.form === token.verb?.form);
         const isPair = at(position.tokens, position.index - 2) === lastVerb;
         return (
             objectFollows(position) ||
-            (continues && (isPair || isMostlyVerb(token) || next.tag === 'particle'))
+            (continues &&
+                (isPair ||
+                    isMostlyVerb(token) ||
+                    next.tag === 'particle' ||
+                    (!isBase && next.verb?.form === 'ing')))
         );
     }
     if (before.tag === 'noun') return isPresentAfterNoun(position);

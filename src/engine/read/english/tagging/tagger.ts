@@ -46,7 +46,12 @@ function tagOfNonVerb({ token, before, next, tokens, index }: Position): Tag {
 
 function readsAsVerb(position: Position): boolean {
     const form = position.token.verb?.form;
-    if (form === 'ing') return isGerund(position);
+    const actsOnSomeones =
+        position.index === 0 &&
+        position.next.sense?.cast !== undefined &&
+        at(position.tokens, 2).low === "'s" &&
+        !position.token.sense?.isListed;
+    if (form === 'ing') return actsOnSomeones || isGerund(position);
     if (form === 'past' || form === 'done') return isPastVerb(position);
     return form !== undefined && isPresentVerb(position);
 }
@@ -65,6 +70,7 @@ function tagOf(position: Position): Tag {
     const { token, before, next } = position;
     if (token.low === "'s") return tagOfApostropheS(position);
     if (token.isName || token.isInCompound) return 'noun';
+    if (token.low === 'one' && before.low === 'the' && next.verb?.form === 'ing') return 'noun';
     if (isCue(token, 'number') && !token.isPlural)
         return token.low === 'one' && !looksNominal(next) && next.low !== 'very' ? 'noun' : 'num';
     if (token.low === 'her' && !looksNominal(next)) return 'pron';
@@ -91,6 +97,13 @@ function tagOf(position: Position): Tag {
         return 'particle';
     if (isWord(token, 'only', 'upstairs', 'downstairs') && isTag(before, 'det', 'poss'))
         return 'adj';
+    if (token.low === 'past' && before.tag === 'verb') return 'prep';
+    if (
+        token.low === 'right' &&
+        before.tag !== 'det' &&
+        isWord(next, 'before', 'after', 'now', 'away')
+    )
+        return 'adv';
     if (token.low === 'thanks' && next.tag === 'to') return 'prep';
     if (token.low === 'run' && next.low === 'by' && before.tag === 'noun') return 'adj';
     if (
@@ -162,7 +175,7 @@ function startsClause(token: Token, next: Token): boolean {
         isWord(token, 'before', 'after', 'since') ||
         (token.tag === 'verb' && inGroup(token, 'reports') && token.meaning !== 'finds');
     return (
-        (isJoint && isTag(next, 'det', 'poss', 'pron')) ||
+        (isJoint && (isTag(next, 'det', 'poss', 'pron') || next.low === 'people')) ||
         (token.tag === 'noun' && canBeSubject(next))
     );
 }

@@ -115,7 +115,12 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
             isVerb(clause.finite, 'base') &&
             draft.form === 'statement' &&
             !inGroup(clause.finite, 'states');
-        return isWayOfLife ? { ...day, slots: { ...day.slots, claim: say(main) } } : null;
+        return isWayOfLife ||
+            (idea.template === 'day-in-life' &&
+                idea.twist.length === 0 &&
+                !draft.traits?.includes('advice'))
+            ? { ...day, slots: { ...day.slots, claim: say(main) } }
+            : null;
     }
     const lead = nounPhraseAt(main);
     const isNamed =
@@ -128,6 +133,7 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
         lead !== null &&
         !(draft.thing && isOneOf(draft.thing, HANDHELD_KINDS) && idea.rest.length < 2);
     return isOccasion ||
+        (idea.template === 'day-in-life' && main.length > 2) ||
         draft.form === 'unknown' ||
         (first(main).low === 'what' && last(main).low === 'like')
         ? day

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type Form } from '../../../brief';
+import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, type Form } from '../../../brief';
 import { kindOfFact, standingAlone } from '../facts';
 import { asWork, readChange } from '../forms/change';
 import type { Draft } from '../forms/draft';
@@ -48,6 +48,15 @@ const OPEN: Form[] = [
     'routine',
     'unknown',
 ];
+
+/** Work on an object or a place is a change. Work on a skill or a habit is an experiment. */
+function isWorkedOn(thing: NounPhrase | null | undefined): boolean {
+    return (
+        !!thing &&
+        (isOneOf(thing, FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, ['pet', 'software']) ||
+            (thing.kind === 'unknown' && thing.determiner.length > 0))
+    );
+}
 
 /** What changes: a named object or skill, or else the speaker's hair or progress. */
 function changedIn(phrase: Phrase, { opening, lex }: Idea): NounPhrase | null {
@@ -227,7 +236,7 @@ function fromAnything(idea: Idea, draft: Draft): Draft | null {
     if (template !== 'before-after' || draft.form === 'change' || isOtherwise) return null;
     const task = shortAction(asWork(draft.task ?? []));
     const thing = changedIn(main, idea);
-    if (task.length > 0 && !(thing && isOneOf(thing, FIXED_KINDS, HANDHELD_KINDS, ['pet'])))
+    if (task.length > 0 && (!isWorkedOn(thing) || hasCue(main, 'habit')))
         return { ...draft, form: 'experiment', listing: undefined };
     return task.length > 0 || mayHaveChanged(idea)
         ? { form: 'change', thing, task, slots: { claim: draft.slots?.claim }, listing: 'steps' }
@@ -235,6 +244,12 @@ function fromAnything(idea: Idea, draft: Draft): Draft | null {
 }
 
 export function asMakeover(idea: Idea, draft: Draft): Draft | null {
+    if (
+        draft.form === 'experiment' &&
+        inGroup(first(draft.task ?? []), 'changes') &&
+        isWorkedOn(draft.thing)
+    )
+        return { ...draft, form: 'change', listing: 'steps' };
     if (!OPEN.includes(draft.form) || (draft.slots?.goal && draft.task) || idea.twist.length > 0)
         return null;
     const pairs = idea.rest
@@ -257,7 +272,7 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
         draft.form === 'event' &&
         span &&
         shortAction(draft.task ?? []).length > 0 &&
-        !(draft.thing && isOneOf(draft.thing, FIXED_KINDS, HANDHELD_KINDS))
+        !isWorkedOn(draft.thing)
     )
         return { ...draft, form: 'experiment', listing: undefined };
     const reread = draft.form === 'change' ? null : readChange({ ...idea, hint: 'change' });

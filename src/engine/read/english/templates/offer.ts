@@ -126,14 +126,34 @@ function fromMaker(idea: Idea, draft: Draft): Draft | null {
     return product && { ...about(idea, draft, offerOf(product, idea)), traits: ['owner'] };
 }
 
+/** Whatever "my …" does or is, at a price, is the product, listed or not. */
+function ownSubject(idea: Idea): NounPhrase | undefined {
+    const actor = idea.clause?.actor;
+    return actor && !isAnimate(actor) && hasWord(actor.determiner, 'my', 'our') && isOnSale(idea)
+        ? actor
+        : undefined;
+}
+
+/** "Pasta night, $30 a head" is sold by the seat, and a shop with no verdict is being shown off. */
+function fromOccasion(idea: Idea, { form, thing }: Draft): Draft | null {
+    const lead = idea.clause ? null : nounPhraseAt(idea.main);
+    if (!lead) return null;
+    if (form === 'routine' && isOnSale(idea) && !hasCue(idea.main, 'routine'))
+        return offerOf({ ...lead, kind: 'class' }, idea);
+    return form === 'review' && thing?.end === idea.opening.length ? offerOf(thing, idea) : null;
+}
+
 export function asProduct(idea: Idea, draft: Draft): Draft | null {
     const answer = OPEN.includes(draft.form)
         ? (afterNeed(idea, draft) ?? fromMaker(idea, draft))
-        : null;
+        : fromOccasion(idea, draft);
     if (answer) return answer;
     const isSettled =
         draft.form === 'thing' && draft.thing && isOneOf(draft.thing, WARES, ['unknown']);
-    const product = OPEN.includes(draft.form) && !isSettled ? findOffered(idea, WARES) : undefined;
+    const product =
+        OPEN.includes(draft.form) && !isSettled
+            ? (findOffered(idea, WARES) ?? ownSubject(idea))
+            : undefined;
     const isInPassing = product?.determiner.length === 0 && product.head !== draft.thing?.head;
     if (!product || isInPassing || draft.traits?.includes('owner')) return null;
     return about(idea, draft, offerOf(product, idea));
@@ -203,13 +223,17 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
     if (!OPEN.includes(draft.form) || isOwn) return null;
     const isLead = draft.form === 'thing' || idea.clause?.finite.low === 'paid';
     const named = isLead && draft.thing && isOneOf(draft.thing, WARES) ? draft.thing : null;
-    if (named && hasCue(idea.opening, 'terms', 'new')) return null;
+    if (named && hasCue(idea.opening, 'terms', 'new') && !hasWord(idea.main, 'at', 'from'))
+        return null;
     const thing =
         named ??
         asBusiness(idea) ??
         findOffered(idea, VENUE_KINDS) ??
         findOffered(idea, WARES) ??
-        (draft.form === 'thing' && draft.thing?.kind === 'unknown' && !isOnSale(idea)
+        (draft.form === 'thing' &&
+        draft.thing &&
+        isOneOf(draft.thing, ['unknown', 'skill']) &&
+        !isOnSale(idea)
             ? draft.thing
             : null);
     return thing ? about(idea, draft, { form: 'review', thing, cast: null }) : null;

@@ -1,11 +1,17 @@
+import { FIXED_KINDS, HANDHELD_KINDS, type Form } from '../../../brief';
+import { asWork } from '../forms/change';
 import type { Draft } from '../forms/draft';
 import { readHowTo } from '../forms/howto';
 import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
 import { findTool } from '../slots/setting';
+import { shortAction } from '../slots/task';
 import { articleFor, lacksArticle } from '../slots/thing';
+import { isCommand, readClause } from '../syntax/clause';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
-import { first, hasCue, hasWord, isCue } from '../words/token';
+import { first, hasCue, hasTag, hasWord, isCue, until } from '../words/token';
+
+const KEPT: Form[] = ['howto', 'list', 'comparison', 'notice', 'whatif', 'plot', 'situation'];
 
 /** What one is taught to do with a thing. Null when that could be anything. */
 function verbFor(noun: NounPhrase): string | null {
@@ -41,27 +47,97 @@ function verbFor(noun: NounPhrase): string | null {
         : null;
 }
 
-/** A bare activity or noun phrase is something to teach. */
-export function asTutorial(idea: Idea, draft: Draft): Draft | null {
-    const { main, clause, lex } = idea;
-    const isOpen =
-        ['thing', 'service', 'statement', 'change', 'unknown'].includes(draft.form) ||
-        (draft.form === 'routine' && first(main).tag === 'verb' && !hasCue(main, 'routine'));
-    if (!isOpen || clause || draft.traits?.includes('against')) return null;
-    if (first(main).tag === 'verb') return readHowTo({ ...idea, hint: 'howto' });
-    const noun = nounPhraseAt(main, first(main).low === 'beginner' ? 1 : 0);
-    const verb =
-        noun && !(isOnSale(idea) && hasCue(idea.opening, 'terms')) && !hasWord(main, 'our', 'every')
-            ? verbFor(noun)
-            : null;
-    if (!noun || !verb) return null;
-    const article = lacksArticle(noun) ? lex(articleFor(first(noun.tokens).text)) : [];
+/** For a thing that no one verb goes with. */
+function generalVerbFor(noun: NounPhrase, { rest, opening }: Idea): string {
+    if (
+        hasCue(opening, 'neglected', 'complaint', 'dirt') ||
+        hasWord(opening, 'fix', 'when', "won't", 'keeps')
+    )
+        return 'fix';
+    const isRecipe =
+        rest.length > 1 &&
+        rest[0]?.opener.low === ':' &&
+        noun.kind === 'unknown' &&
+        !noun.head.classes;
+    if (isRecipe || hasWord(opening, 'recipe', 'ingredients')) return 'make';
+    if (isOneOf(noun, ['clothing', 'shoes', 'accessory'])) return 'style';
+    if (noun.kind === 'room') return 'set up';
+    if (
+        first(noun.tokens).tag === 'adj' &&
+        !isCue(first(noun.tokens), 'opinion', 'superlative') &&
+        isOneOf(noun, FIXED_KINDS)
+    )
+        return 'get';
+    return isOneOf(noun, FIXED_KINDS, HANDHELD_KINDS)
+        ? 'tackle'
+        : noun.kind === 'pet'
+          ? 'look after'
+          : 'master';
+}
+
+function lessonOn(noun: NounPhrase, verb: string, { main, rest, lex }: Idea): Draft {
+    const isCounted =
+        verb === 'master'
+            ? noun.head.sense?.isListed && lacksArticle({ ...noun, kind: 'goods' })
+            : lacksArticle(noun);
+    const article = isCounted ? lex(articleFor(first(noun.tokens).text)) : [];
     const task = [...lex(`how to ${verb}`).slice(2), ...article, ...noun.tokens];
     return {
         form: 'howto',
         task,
         thing: noun,
-        slots: { tool: findTool([...task, ...main.slice(noun.end)], idea.rest) },
+        slots: { tool: findTool([...task, ...main.slice(noun.end)], rest) },
         listing: 'steps',
     };
+}
+
+function fromNoun(idea: Idea, { thing }: Draft): Draft | null {
+    const named = until(
+        idea.main,
+        (token, index) => index > 0 && !token.isInCompound && isCue(token, 'howto'),
+    );
+    const noun = nounPhraseAt(named, first(named).low === 'beginner' ? 1 : 0) ?? thing;
+    return noun && noun.kind !== 'person'
+        ? lessonOn(noun, verbFor(noun) ?? generalVerbFor(noun, idea), idea)
+        : null;
+}
+
+/** "Gate squeaks? Oil the hinge", "I fold my socks in thirds", "your knife is blunt". */
+function fromSentence(idea: Idea, draft: Draft): Draft | null {
+    const lesson = idea.rest
+        .map(({ tokens }) =>
+            readHowTo({
+                ...idea,
+                main: tokens,
+                clause: readClause(tokens),
+                rest: [],
+                hint: isCommand(tokens) ? 'howto' : 'none',
+            }),
+        )
+        .find((found) => found?.thing);
+    if (lesson) return lesson;
+    if (shortAction(asWork(draft.task ?? [])).length > 0)
+        return { ...draft, form: 'howto', listing: 'steps' };
+    const { thing, isAsked } = draft;
+    if (!thing?.head.sense?.isListed) return null;
+    const verb = generalVerbFor(thing, idea);
+    return { ...lessonOn(thing, verb === 'fix' ? verb : (verbFor(thing) ?? verb), idea), isAsked };
+}
+
+/** Whatever has no marked form of its own is something to teach. */
+export function asTutorial(idea: Idea, draft: Draft): Draft | null {
+    const { main, clause, opening } = idea;
+    const isExplained =
+        draft.traits?.includes('why') ||
+        draft.meaning === 'explains' ||
+        hasWord(main, 'explained') ||
+        (first(main).tag === 'wh' && !hasWord(main, 'to', 'i', 'you'));
+    const isSold =
+        (isOnSale(idea) && hasCue(opening, 'terms') && hasTag(opening, 'price')) ||
+        draft.traits?.includes('owner');
+    if (KEPT.includes(draft.form) || isExplained || isSold) return null;
+    if (clause || idea.isAsked || draft.form === 'question') return fromSentence(idea, draft);
+    return first(main).tag === 'verb'
+        ? (readHowTo({ ...idea, hint: 'howto' }) ?? fromSentence(idea, draft))
+        : (fromNoun(idea, draft) ?? fromSentence(idea, draft));
 }

@@ -18,6 +18,7 @@ export interface Dictionary {
     senses: Map<string, Sense>;
     cues: Map<string, Cue[]>;
     meanings: Map<string, Meaning>;
+    places: Map<string, string>;
     /** How a well-known name is spelt. */
     nameOf: (key: string) => string | undefined;
     isFirstName: (key: string) => boolean;
@@ -59,6 +60,7 @@ export function createDictionary(lexicon: Lexicon): Dictionary {
     const senses = indexSenses(lexicon);
     const meanings = new Map(entriesOf(lexicon.verbs.meanings));
     const cues = groupsByWord(lexicon.cues);
+    const places = new Map(entriesOf(lexicon.places));
     const names = new Map(
         wordsOf(lexicon.spelling.names).map((name) => [name.toLowerCase(), name]),
     );
@@ -72,6 +74,7 @@ export function createDictionary(lexicon: Lexicon): Dictionary {
         senses,
         cues,
         meanings,
-        openings: openingsOf(senses, cues, meanings, names),
+        places,
+        openings: openingsOf(senses, cues, meanings, names, places),
     };
 }

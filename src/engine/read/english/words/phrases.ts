@@ -46,13 +46,15 @@ function markCues(token: Token, cues: Cue[] | undefined, length: number): void {
 
 /** Marks the names, cues, compound nouns and verb meanings that the lexicon lists. */
 export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
-    const { cues, meanings, nameOf, openings, senses } = dictionary;
+    const { cues, meanings, nameOf, openings, places, senses } = dictionary;
     tokens.forEach((token, start) => {
         for (const { key, singularKey, end } of runsFrom(tokens, start, openings)) {
             const head = at(tokens, end - 1);
             const length = end - start;
             markCues(token, cues.get(key), length);
             if (singularKey !== key) markCues(token, cues.get(singularKey), length);
+            if (length >= head.nounLength)
+                head.place ??= places.get(key) ?? places.get(singularKey);
             const name = nameOf(key);
             const isUnit = token.cues.unit && at(tokens, start - 1).tag === 'num';
             if (name && !isUnit) spellAsName(tokens.slice(start, end), name);

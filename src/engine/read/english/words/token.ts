@@ -67,6 +67,8 @@ export interface Token extends Word {
     nounLength: number;
     isInCompound: boolean;
     meaning?: Meaning;
+    /** Where the noun that ends here is found: "Bathroom" for a shower head. */
+    place?: string;
 }
 
 export type Phrase = Token[];
@@ -91,6 +93,7 @@ export function makeToken(text: string, tag: Tag, word?: Word): Token {
         nounLength: 1,
         isInCompound: false,
         meaning: undefined,
+        place: undefined,
     };
 }
 

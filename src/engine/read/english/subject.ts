@@ -1,0 +1,63 @@
+import type { Form } from '../../brief';
+import type { Draft } from './forms/draft';
+import { isOnSale } from './forms/thing';
+import type { Idea } from './idea';
+import { shortAction, taskSlots } from './slots/task';
+import { topicOf } from './slots/thing';
+import { isOneOf, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
+import { at, first, hasTag, inGroup, isTag, isWord, say, type Phrase } from './words/token';
+
+const LONGEST_TOPIC = 28;
+const DISCUSSED: Form[] = ['statement', 'question', 'unknown', 'thing'];
+
+/** Goods and a story's objects drop their article only because the idea is a headline. */
+function isUncounted(noun: NounPhrase, idea: Idea, form: Form): boolean {
+    const { head, determiner } = noun;
+    if (determiner.length > 0 || head.isPlural || head.isName || !DISCUSSED.includes(form))
+        return false;
+    const isTalk = idea.template === 'talking-head' || form !== 'thing';
+    if (head.cues.mass) return isTalk;
+    const isTopic =
+        isTalk ||
+        ((idea.template ?? 'comedy') === 'comedy' && idea.rest.length === 0 && !isOnSale(idea));
+    return isTopic && !head.sense?.isListed && isOneOf(noun, ['abstract', 'unknown']);
+}
+
+/** The verb and its object, if what follows them can go: "sell the van (for a tent)". */
+function coreOf(task: Phrase): Phrase {
+    const [object] = nounPhrasesIn(task);
+    if (!object || object.start > 2 || hasTag(task.slice(0, object.start), 'wh')) return [];
+    const next = at(task, object.end);
+    const isWhole = inGroup(first(task), 'needsPlace')
+        ? isWord(next, 'without', 'before', 'after', 'by') ||
+          (first(task).verb?.base === 'leave' && next.low === 'for')
+        : isTag(next, 'prep', 'conj', 'wh') && !isWord(next, 'of', 'from', 'into');
+    return isWhole ? task.slice(0, object.end) : [];
+}
+
+/** A clause or a long activity gives way to a few words that name the same subject. */
+function shortTopic({ topic, task = [], thing, slots, form }: Draft): string | undefined {
+    if (slots?.topic) return slots.topic.startsWith('when ') ? undefined : slots.topic;
+    if (topic) return thing && first(topic).tag === 'wh' ? topicOf(thing) : undefined;
+    const action = shortAction(task);
+    if (say(action).length <= LONGEST_TOPIC) return undefined;
+    const core = coreOf(action);
+    if (core.length > 0 && say(core).length <= LONGEST_TOPIC) return taskSlots(core)['task.ing'];
+    return thing && (form === 'howto' || form === 'change') ? topicOf(thing) : undefined;
+}
+
+/** Settles how the subject is spoken of, whichever rule found it. */
+export function withPlainSubject(idea: Idea, draft: Draft): Draft {
+    const thing =
+        draft.thing && isUncounted(draft.thing, idea, draft.form)
+            ? { ...draft.thing, isUncounted: true }
+            : draft.thing;
+    const topic =
+        first(draft.topic ?? []).tag === 'wh' && draft.form !== 'routine' ? undefined : draft.topic;
+    return {
+        ...draft,
+        thing,
+        topic,
+        slots: { ...draft.slots, topic: shortTopic({ ...draft, thing }) },
+    };
+}

@@ -1,0 +1,131 @@
+import { pack } from '@/content/en';
+
+describe.each([
+    [
+        'the chosen template is trusted',
+        [
+            ['how to shuvit', null, { form: 'howto', slots: { task: 'shuvit' } }],
+            [
+                'mental arithmetic',
+                'tutorial',
+                { form: 'howto', slots: { task: 'master mental arithmetic' } },
+            ],
+            ['rusty gate', 'tutorial', { slots: { task: 'fix a rusty gate' } }],
+            ['lifting lino and finding tiles', 'before-after', { form: 'change' }],
+            ['our zine launches Monday', 'product-seeding', { slots: { thing: 'zine' } }],
+            ['pie at the Old Bell, £9, book ahead', 'store-review', { form: 'review' }],
+        ],
+    ],
+    [
+        'parts after a heading are items',
+        [
+            [
+                'before a long hike: eat well, pack socks',
+                'talking-head',
+                { items: [{ said: 'eat well' }, { said: 'pack socks' }] },
+            ],
+            [
+                'how to steam leeks, trim them, low heat, lid on',
+                'tutorial',
+                { items: { length: 3 } },
+            ],
+            ['cork mat: light, grippy, $30', 'product-seeding', { items: [] }],
+        ],
+    ],
+    [
+        'the subject is named plainly',
+        [
+            [
+                'llama trekking',
+                'store-review',
+                { form: 'review', kind: 'skill', slots: { 'thing.the': 'llama trekking' } },
+            ],
+            ['wanderlust', 'talking-head', { slots: { 'thing.the': 'wanderlust' } }],
+            ['what zinc really does', 'talking-head', { slots: { topic: 'zinc' } }],
+            [
+                'why I sold my van for a tent and two bikes',
+                null,
+                { slots: { topic: 'selling my van' } },
+            ],
+            ['trombone lessons, $20', null, { slots: { 'thing.short': 'the trombone lessons' } }],
+        ],
+    ],
+    [
+        'requests and warnings are told apart',
+        [
+            [
+                'the cat shelter needs old towels',
+                null,
+                { traits: expect.arrayContaining(['notice:appeal']) },
+            ],
+            [
+                '3 habits to quit before exams',
+                null,
+                { traits: expect.arrayContaining(['list:mistakes']) },
+            ],
+            [
+                '4 novels for people who hate endings',
+                null,
+                { traits: expect.arrayContaining(['list:picks']) },
+            ],
+        ],
+    ],
+    [
+        'a word in passing chooses no kit',
+        [
+            ['a judge finds a photo in her robe', 'twist-drama', { kit: null }],
+            ['never throw bread at swans', null, { kit: null }],
+            ['a kettle that packs like a suitcase', 'product-seeding', { kit: 'cooking' }],
+        ],
+    ],
+    [
+        'places and props come from the idea',
+        [
+            ['when someone sings on the bus', 'comedy', { slots: { location: 'Bus' } }],
+            ['how to descale a shower head', null, { slots: { location: 'Bathroom' } }],
+            [
+                'my uncle hides his theremin behind the fridge',
+                null,
+                { props: [{ word: 'theremin' }, { word: 'fridge' }] },
+            ],
+        ],
+    ],
+    [
+        'verbs and nouns are told apart',
+        [
+            [
+                'our camp stool folds flat enough for a tote',
+                'product-seeding',
+                { slots: { thing: 'camp stool' } },
+            ],
+            ['Rowing for beginners, Mondays, $10', 'product-seeding', { form: 'service' }],
+            ['pasta night, $30 a head', 'product-seeding', { form: 'service' }],
+            ['fix screen flicker', 'tutorial', { slots: { task: 'fix screen flicker' } }],
+            ['how to back up a phone', null, { slots: { task: 'back up a phone' } }],
+            [
+                "turning nan's scarves into a cushion",
+                'before-after',
+                { slots: { thing: 'scarves' } },
+            ],
+            ["don't dye your hair right before a swim", null, { slots: { thing: 'hair' } }],
+            ['choir starts June 3, all welcome', null, { form: 'notice' }],
+            ["how to brush my cat's hair", null, { kit: 'cats' }],
+            [
+                'A nurse helps a boy. Ten years later he is her doctor',
+                'twist-drama',
+                { slots: { twist: 'ten years later he is her doctor' } },
+            ],
+        ],
+    ],
+])('%s', (_, cases) => {
+    test.each(cases)('%s', (idea, template, brief) => {
+        expect(pack.read(idea, template)).toMatchObject(brief);
+    });
+});
+
+test.each(['how to fold a paper plane', 'why buses come in threes'])(
+    '"%s" implies no place',
+    (idea) => {
+        expect(pack.read(idea).slots.location).toBeUndefined();
+    },
+);
