@@ -98,8 +98,8 @@ export function hasOverlongText(content: unknown): boolean {
     return typeof content === 'object' && Object.values(content ?? {}).some(hasOverlongText);
 }
 
-function withoutOldProps<T extends Take>(take: T, before: Take | undefined): T {
-    return take.action === before?.action ? take : { ...take, props: [] };
+function withoutOldSetting<T extends Take>(take: T, before: Take | undefined): T {
+    return take.action === before?.action ? take : { ...take, props: [], place: null };
 }
 
 /** What the engine noted about a text no longer holds once the user has rewritten that text. */
@@ -107,7 +107,7 @@ export function forgetRewritten(
     edited: Sections,
     before: Sections,
 ): Pick<Sections, 'hook' | 'scenes' | 'shots'> {
-    const hook = withoutOldProps(edited.hook, before.hook);
+    const hook = withoutOldSetting(edited.hook, before.hook);
     return {
         hook: hook.line === before.hook.line ? hook : { ...hook, promise: null },
         scenes: edited.scenes.map((scene) => {
@@ -115,7 +115,7 @@ export function forgetRewritten(
             return scene.summary === old?.summary ? scene : { ...scene, beat: null };
         }),
         shots: edited.shots.map((shot) =>
-            withoutOldProps(
+            withoutOldSetting(
                 shot,
                 before.shots.find(({ id }) => id === shot.id),
             ),

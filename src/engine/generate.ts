@@ -32,7 +32,7 @@ export function generate(request: ScriptRequest, pack: Pack): Script {
         hook,
         scenes,
         shots,
-        props: deriveProps({ hook, shots, props: [] }, draft, FIRST_VERSION),
+        props: deriveProps({ hook, scenes, shots, props: [] }, draft, FIRST_VERSION),
         locations: deriveLocations({ hook, scenes, shots }, draft, FIRST_VERSION),
         checklist: deriveChecklist({ hook, shots, blanks }, draft, FIRST_VERSION),
         caption: posted.caption,

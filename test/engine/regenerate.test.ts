@@ -53,6 +53,11 @@ test.each([
     expect(short.map(({ request }) => request.idea)).toEqual([]);
 });
 
+test("new props for the engine's own shots change only the optional gear", () => {
+    const needed = ({ props }) => props.slice(0, -1).map(({ text }) => text);
+    expect(needed(regenerate('props', parrot, 1, pack))).toEqual(needed(parrot));
+});
+
 describe('with a scene that the user wrote', () => {
     const own = {
         id: 'mine',

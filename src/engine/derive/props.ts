@@ -1,19 +1,25 @@
-import { LIST_LIMIT, toListItems, type ListItem, type Script, type Take } from '@/domain/script';
+import {
+    LIST_LIMIT,
+    shotsOfScene,
+    toListItems,
+    type ListItem,
+    type Script,
+    type Take,
+} from '@/domain/script';
 
 import { mentions } from '../overlap';
 import type { Draft, Version } from '../plan/draft';
-import { tidyIdea } from '../read/tidyIdea';
 import { capitalised } from '../wording/render';
+import { readOwnWords } from './ownWords';
 
-type Filmed = Pick<Script, 'hook' | 'shots' | 'props'>;
+type Filmed = Pick<Script, 'hook' | 'scenes' | 'shots' | 'props'>;
 
-/** For an action that came with no props: the listed ones that it mentions, and objects it names. */
+/** For an action in someone else's words: the listed ones that it mentions, and objects it names. */
 function propsNamedIn({ action }: Take, listed: readonly ListItem[], draft: Draft): string[] {
     const kept = listed
         .map((item) => item.text)
         .filter((text) => text !== '' && mentions(action, text));
-    const { text } = tidyIdea(action);
-    const named = text === '' ? [] : draft.pack.read(text).props;
+    const named = readOwnWords(action, draft.pack)?.props ?? [];
     return [...kept, ...named.map(({ name }) => capitalised(name, draft.request.language))];
 }
 
@@ -31,11 +37,15 @@ function distinct(names: readonly string[]): string[] {
 
 /** What the shots use, then one piece of optional gear, which is what a regenerate varies. */
 export function deriveProps(script: Filmed, draft: Draft, { counter }: Version): ListItem[] {
+    // The engine gives each of its own takes a place, and only quotes a scene that has no beat.
+    const quoted = script.scenes
+        .filter(({ beat }) => beat === null)
+        .flatMap<Take>(({ id }) => shotsOfScene(script.shots, id));
     const needed = distinct(
         [script.hook, ...script.shots].flatMap((take) =>
-            take.props.length > 0 || counter === 0
-                ? take.props
-                : propsNamedIn(take, script.props, draft),
+            take.place === null || quoted.includes(take)
+                ? [...take.props, ...propsNamedIn(take, script.props, draft)]
+                : take.props,
         ),
     ).slice(0, LIST_LIMIT - 1);
     const { gear } = draft.pack.common;

@@ -68,7 +68,7 @@ function bestRow(
     let best: { row: NicheRow; score: number } | undefined;
     for (const stem of anywhere) {
         for (const { words, row } of triggersByFirstWord(table).get(stem) ?? []) {
-            const near = words.length > 1 ? central : named;
+            const near = words.length > 1 || isAboutTwist(table) ? central : named;
             if (!words.every((word) => anywhere.has(word)) || !words.some((word) => near.has(word)))
                 continue;
             const cover = coverOf(row, brief.slots.title, pack);
