@@ -39,7 +39,7 @@ export class App {
     }
 
     get projects(): Locator {
-        return this.page.getByTestId('project');
+        return this.page.getByTestId('project').filter({ visible: true });
     }
 
     async launch(): Promise<void> {

@@ -1,9 +1,24 @@
-import { Fragment, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { LONG_PAGE } from '@/lib/typesetting';
 
 import type { LongListProps } from './LongList';
 
 const SHORTEST_ROW = 80;
+
+interface SlotProps<T> extends Pick<LongListProps<T>, 'renderItem'> {
+    item: T | undefined;
+}
+
+/** A row is slow to make, so one that a search leaves without an item is hidden for reuse. */
+function Slot<T>({ item, renderItem }: SlotProps<T>): ReactNode {
+    const { tw } = useTheme();
+    const [last, setLast] = useState(item);
+    if (item && item !== last) setLast(item);
+    return last && <View style={!item && tw`hidden`}>{renderItem({ item: last })}</View>;
+}
 
 /**
  * Draws rows as far as the user has scrolled, and reuses them by position. Not FlashList: a browser
@@ -23,12 +38,13 @@ export function LongList<T>({ ref, data, renderItem }: LongListProps<T>): ReactN
     return (
         <ScrollView
             ref={scroller}
+            contentContainerStyle={LONG_PAGE}
             scrollEventThrottle={50}
             onScroll={({ nativeEvent }) =>
                 setPassed(Math.ceil(nativeEvent.contentOffset.y / SHORTEST_ROW))
             }>
-            {data.slice(0, passed + screenful + ahead).map((item, position) => (
-                <Fragment key={position}>{renderItem({ item })}</Fragment>
+            {Array.from({ length: passed + screenful + ahead }, (_, position) => (
+                <Slot key={position} item={data[position]} renderItem={renderItem} />
             ))}
         </ScrollView>
     );
