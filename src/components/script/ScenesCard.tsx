@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SpeechMeter } from '@/components/pacing/SpeechMeter';
@@ -14,6 +14,9 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 import { ScriptText } from './ScriptText';
 
+/** As many as a phone shows under the hook. The others follow with the cards below. */
+const FIRST_SCENES = 3;
+
 interface ScenesCardProps extends Pick<Script, 'scenes' | 'shots' | 'blanks' | 'request'> {
     anchor: Anchor;
 }
@@ -21,9 +24,10 @@ interface ScenesCardProps extends Pick<Script, 'scenes' | 'shots' | 'blanks' | '
 export function ScenesCard({ scenes, anchor, ...spoken }: ScenesCardProps): ReactNode {
     const { tw } = useTheme();
     const { t } = useTranslation();
+    const drawn = useDeferredValue(Infinity, FIRST_SCENES);
     return (
         <Card role="list" style={tw`gap-0 py-0.5`}>
-            {withSpans(scenes).map((scene, position) => (
+            {withSpans(scenes.slice(0, drawn)).map((scene, position) => (
                 <View
                     key={scene.id}
                     ref={(view) => anchor(scene.id, view)}
