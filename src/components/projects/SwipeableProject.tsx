@@ -59,11 +59,11 @@ export function SwipeableProject({ project, actions }: Omit<ProjectRowProps, 'sw
     const [swiped, setSwiped] = useState(false);
     const close = (): void => swipeable.current?.close();
 
-    // The list reuses rows, and the next project must not arrive swiped open.
+    // A row must not stay swiped open for the next project, or when its buttons change sides.
     const onReuse = useEffectEvent(() => {
         if (swiped) close();
     });
-    useEffect(() => onReuse(), [project.id]);
+    useEffect(() => onReuse(), [project.id, direction]);
 
     const renderButtons = (): ReactNode => (
         <DirectionView direction={direction} style={tw`w-44 flex-row`}>
