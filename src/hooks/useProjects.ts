@@ -5,15 +5,24 @@ import {
     type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
 
 import type { Project, ProjectRecord } from '@/domain/project';
 import { queryClient } from '@/lib/queryClient';
 import { listProjects, openProject, watchProjects } from '@/services/projects';
 
+import { useHeldWhileCovered } from './useHeldWhileCovered';
+
+/** More than a screenful. These are shown while the rest are read. */
+const FIRST_ROWS = 30;
+
 const listQuery = queryOptions({
     queryKey: ['projects'],
-    queryFn: listProjects,
+    queryFn: async ({ queryKey }): Promise<Project[]> => {
+        const newest = await listProjects(FIRST_ROWS);
+        if (newest.length < FIRST_ROWS) return newest;
+        queryClient.setQueryData(queryKey, newest);
+        return listProjects();
+    },
     gcTime: Infinity,
     structuralSharing: false,
 });
@@ -33,8 +42,9 @@ watchProjects((id, record) => {
     });
 });
 
-export function prefetchProjectList(): void {
-    void queryClient.prefetchQuery(listQuery);
+/** Reads the list once `enabled`. True when its first rows are in, or could not be read. */
+export function useProjectListRead(enabled: boolean): boolean {
+    return useQuery({ ...listQuery, enabled }).isFetched;
 }
 
 export function prefetchProject(id: string): void {
@@ -45,9 +55,7 @@ export function prefetchProject(id: string): void {
 export function useProjectList(): Pick<UseQueryResult<Project[]>, 'data' | 'isError' | 'refetch'> {
     const focused = useIsFocused();
     const { data, isError, refetch } = useQuery({ ...listQuery, subscribed: focused });
-    const [shown, setShown] = useState(data);
-    if (focused && shown !== data) setShown(data);
-    return { data: shown, isError, refetch };
+    return { data: useHeldWhileCovered(data), isError, refetch };
 }
 
 export function useProject(id: string): UseQueryResult<ProjectRecord> {

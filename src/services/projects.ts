@@ -43,8 +43,8 @@ async function find(database: Database, id: string): Promise<ProjectRecord> {
     return lastUsed?.project.id === id ? lastUsed : read(database, id);
 }
 
-export function listProjects(): Promise<Project[]> {
-    return withDatabase(selectProjects);
+export function listProjects(limit?: number): Promise<Project[]> {
+    return withDatabase((database) => selectProjects(database, limit));
 }
 
 /** Always from the database. */

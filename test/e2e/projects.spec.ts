@@ -77,10 +77,22 @@ test('of 5,000 projects only those scrolled to are drawn, also while the list is
         expect(await titles(app)).toContain('Take 4970');
     }).toPass({ intervals: [250] });
     await app.generate(IDEA);
-    expect(await app.projects.count()).toBeLessThan(100);
+    expect(await page.getByTestId('project').count()).toBeLessThan(100);
     await app.button('Back').click();
     await page.getByRole('searchbox').fill('take 1234');
     await expect.poll(() => titles(app)).toEqual(['Take 1234']);
+});
+
+test('a language chosen while the list is hidden is there when it is shown', async ({ app }) => {
+    await app.generate(IDEA, ['Comedy']);
+    await app.button('Back').click();
+    await expect(app.projects).toContainText('Today');
+    await app.tab('Settings').click();
+    await app.pick('Language', 'Deutsch');
+    await app.tab('Projekte').click();
+    await expect(app.projects).toContainText('Heute');
+    await app.tab('Neu').click();
+    await expect(app.field('Idee')).toBeVisible();
 });
 
 test('plain text downloads under a safe name', async ({ app, page }) => {

@@ -8,13 +8,11 @@ import { ScreenTitle } from '@/components/ui/Headings';
 import { Screen } from '@/components/ui/Screen';
 import { useProjectList } from '@/hooks/useProjects';
 import { useTranslation } from '@/hooks/useTranslation';
-import { usePreloadedPack } from '@/hooks/useWarmEngine';
 
 import { ProjectList } from './ProjectList';
 
 export function ProjectsPage(): ReactNode {
-    const { t, language } = useTranslation();
-    usePreloadedPack(language);
+    const { t } = useTranslation();
     const { data: projects, isError, refetch } = useProjectList();
     return (
         <Screen>

@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
-import { prefetchProjectList } from '@/hooks/useProjects';
+import { useProjectListRead } from '@/hooks/useProjects';
 import { useSettingsQuery } from '@/hooks/useSettings';
 import { FONTS } from '@/lib/fonts';
 import { problemOf } from '@/services/problems';
@@ -13,29 +13,29 @@ import { Failure } from './Failure';
 import { PromptHost } from './PromptHost';
 import { ToastHost } from './ToastHost';
 
-/** Holds the splash screen until the fonts are in and the database has opened, or failed to. */
+/** Holds the splash screen until the fonts and the first projects are in, or have failed. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
     const [fontsLoaded, fontError] = useFonts(FONTS);
     const { data: settings, error, isFetched, refetch } = useSettingsQuery();
-    const ready = (fontsLoaded || fontError !== null) && isFetched;
+    const opened = settings !== undefined;
+    const listed = useProjectListRead(opened);
+    const ready = (fontsLoaded || fontError !== null) && (opened ? listed : isFetched);
 
-    // The list is read while the fonts load and the navigators are drawn.
-    useEffect(() => {
-        if (settings) prefetchProjectList();
-    }, [settings]);
     useEffect(() => {
         if (ready) hideSplashScreen();
     }, [ready]);
 
-    return (
-        <Appearance uiLanguage={settings?.uiLanguage ?? 'system'}>
-            {ready && settings && <PromptHost>{children}</PromptHost>}
+    // One element that a change of settings leaves alone, or a browser would redraw every view.
+    const app = (
+        <>
+            {ready && opened && <PromptHost>{children}</PromptHost>}
             {ready && error && (
                 <Screen>
                     <Failure problem={problemOf(error, 'database-unreadable')} onRetry={refetch} />
                 </Screen>
             )}
             <ToastHost />
-        </Appearance>
+        </>
     );
+    return <Appearance uiLanguage={settings?.uiLanguage ?? 'system'}>{app}</Appearance>;
 }

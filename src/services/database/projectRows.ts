@@ -45,12 +45,15 @@ const LISTED: (keyof Project)[] = [
     'updatedAt',
 ];
 
+const NO_LIMIT = -1;
+
 /** Newest first. */
-export async function selectProjects(database: Database): Promise<Project[]> {
+export async function selectProjects(database: Database, limit = NO_LIMIT): Promise<Project[]> {
     // One JSON value crosses from SQLite much faster than thousands of rows do.
     const row = await database.getFirstAsync<{ list: string }>(
         `SELECT json_group_array(json_object(${LISTED.map((name) => `'${name}', ${name}`)})) AS list
-         FROM (SELECT ${LISTED} FROM Project ORDER BY updatedAt DESC, rowid DESC)`,
+         FROM (SELECT ${LISTED} FROM Project ORDER BY updatedAt DESC, rowid DESC LIMIT ?)`,
+        [limit],
     );
     return JSON.parse(row?.list ?? '[]') as Project[];
 }
