@@ -117,6 +117,21 @@ describe.each([
             ],
         ],
     ],
+    [
+        'a command or a question keeps its sense',
+        [
+            ['how to not burn toast', null, { slots: { task: 'avoid burning toast' } }],
+            ['can I freeze hummus?', 'tutorial', { slots: { task: 'freeze hummus' } }],
+            ['my scones are always flat', 'tutorial', { slots: { task: 'fix my scones' } }],
+            [
+                'avoid these 4 plants',
+                null,
+                { count: 4, traits: expect.arrayContaining(['list:mistakes']) },
+            ],
+            ['help us mend the village hall', null, { form: 'notice' }],
+            ['building a bench', 'before-after', { form: 'change' }],
+        ],
+    ],
 ])('%s', (_, cases) => {
     test.each(cases)('%s', (idea, template, brief) => {
         expect(pack.read(idea, template)).toMatchObject(brief);

@@ -18,14 +18,10 @@ describe.each([
         ],
     ],
     [
-        'a question's topic is what it asks about',
+        'the topic of a question is what it asks about',
         [
             ['why are flamingos pink', null, { slots: { topic: 'flamingos' } }],
-            [
-                'should dogs wear boots?',
-                null,
-                { slots: { topic: 'dogs' } },
-            ],
+            ['should dogs wear boots?', null, { slots: { topic: 'dogs' } }],
         ],
     ],
     [

@@ -4,7 +4,7 @@ import { chooseKit, indexKits, type KitMatch } from '../chooseKit';
 import { isOneOf, nounPhrasesIn } from './syntax/nounPhrase';
 import { openingsOf } from './words/dictionary';
 import { runsFrom } from './words/phrases';
-import { at, hasTag, hasWord, isCue, type Phrase, type Token } from './words/token';
+import { at, hasTag, hasWord, isCue, last, type Phrase, type Token } from './words/token';
 
 /** Which of an idea's words say most about its topic. */
 export interface Emphasis {
@@ -51,13 +51,14 @@ const HOUSEHOLD: ObjectKind[] = ['room', 'fixture', 'furniture'];
 const DECISIVE = 9;
 const TALK: Form[] = ['statement', 'question', 'event', 'plot', 'situation', 'whatif', 'unknown'];
 const DOING: Form[] = ['howto', 'routine', 'change', 'experiment', 'list'];
+const SETTINGS: ObjectKind[] = [...VENUE_KINDS, 'skill', 'pet'];
 const EVERYDAY: ObjectKind[] = ['bread', 'kitchenware', 'furniture', 'fixture', 'decor', 'tool'];
 
 /** A loaf or a cupboard in a story does not make it one about baking or storage. */
 function isIncidental(kind: ObjectKind, form: Form): boolean {
-    const isClue =
+    const isProp =
         form === 'plot' && kind !== 'gadget' && HANDHELD_KINDS.some((held) => held === kind);
-    return isClue || (TALK.includes(form) && EVERYDAY.includes(kind));
+    return isProp || (TALK.includes(form) && EVERYDAY.includes(kind));
 }
 
 /** What is done to a thing says more than the thing: washing a shirt is laundry, not fashion. */
@@ -136,26 +137,32 @@ function weightOf(
     );
 }
 
-/** Whether one word is enough to choose a kit, with no other to agree with it. */
-function isTelling(head: Token, next: Token, { form, subject, cast, main }: Emphasis): boolean {
+/** A student discount is not about studying, nor a city about sights to those who live there. */
+function isBackground(head: Token, next: Token, { form, main }: Emphasis): boolean {
     const kind = head.sense?.kind ?? 'unknown';
-    // A student discount is not about studying.
-    const isQualifier =
-        next.tag === 'noun' &&
-        !cast.includes(head) &&
-        (form === 'plot' || (kind === 'person' && form === 'review'));
-    // A city is a sight only to those who visit it.
-    const isHome =
-        head.isName &&
-        kind === 'unknown' &&
-        !cast.includes(head) &&
-        hasWord(main, 'life', 'left', 'living', 'live', 'moved');
-    if (isHome || isQualifier || isIncidental(kind, form)) return false;
-    if (subject.includes(head) || cast.includes(head)) return true;
-    const isSetting = VENUE_KINDS.some((venue) => venue === kind) || kind === 'skill';
-    const isNamed = cast.length > 0 || hasTag(subject, 'noun');
-    const isInUse = DOING.includes(form) && !head.sense?.cast && !EVERYDAY.includes(kind);
-    return main.includes(head) && (isSetting || kind === 'pet' || !isNamed || isInUse);
+    if (head.isName && kind === 'unknown')
+        return hasWord(main, 'life', 'left', 'living', 'live', 'moved');
+    if (next.tag === 'noun') return form === 'plot' || (kind === 'person' && form === 'review');
+    return isIncidental(kind, form) && !isCue(head, 'played');
+}
+
+/** Whether one word or phrase is enough to choose a kit, with no other to agree with it. */
+function isTelling(run: Phrase, next: Token, emphasis: Emphasis): boolean {
+    const { form, subject, cast, main } = emphasis;
+    const head = last(run);
+    const kind = head.sense?.kind ?? 'unknown';
+    if (cast.includes(head)) return true;
+    if (isBackground(head, next, emphasis)) return false;
+    if (subject.includes(head)) return true;
+    const isSetting = SETTINGS.includes(kind) || (run.length > 1 && TALK.includes(form));
+    const isNamed =
+        cast.length > 0 ||
+        (form === 'notice' && EVERYDAY.includes(kind)) ||
+        hasTag(subject, 'noun');
+    const isInUse =
+        form === 'routine' ||
+        (DOING.includes(form) && kind !== 'person' && !EVERYDAY.includes(kind));
+    return main.includes(head) && (isSetting || isInUse || !isNamed);
 }
 
 export function createKitFinder(
@@ -169,9 +176,9 @@ export function createKitFinder(
                 const head = at(phrase, end - 1);
                 const isSingle = head === token;
                 // Half of a name says nothing: an Apple Watch is no fruit.
-                const isHalf =
-                    token.isInCompound || (token.classes !== '' && at(phrase, start - 1).isName);
-                if (isSingle && token.isName && isHalf && token.nounLength === 1) return [];
+
+                if (isSingle && token.isName && token.isInCompound && token.nounLength === 1)
+                    return [];
                 const stems =
                     isSingle && token.verb && (token.tag === 'verb' || token.verb.form === 'ing')
                         ? [token.verb.ing, token.verb.base]
@@ -185,7 +192,9 @@ export function createKitFinder(
                         word,
                         start,
                         end,
-                        isTelling: isIdiom || isTelling(head, at(phrase, end), emphasis),
+                        isTelling:
+                            isIdiom ||
+                            isTelling(phrase.slice(start, end), at(phrase, end), emphasis),
                         weight: isIdiom ? 0 : weightOf(head, at(phrase, end), emphasis, isSingle),
                     },
                 ];

@@ -87,6 +87,7 @@ function isProp(noun: NounPhrase, phrase: Phrase): boolean {
     return (
         (!isTag(lead, 'prep', 'to', 'be') || lead.low === 'with') &&
         determiner.length > 0 &&
+        !head.isGlued &&
         !head.isName &&
         !head.verb &&
         !head.isCued &&

@@ -20,11 +20,12 @@ export function readAppeal({ main, opening, clause, rest, template }: Idea): Dra
         (hasCue(opening, 'search') ||
             (main.length === 1 && rest[0]?.opener.low === ':') ||
             (start === 0 && sought?.kind === 'pet' && !clause));
+    const asksForHelp = first(main).low === 'help' && at(main, 1).low === 'us';
     const isRequest =
         template !== 'comedy' &&
-        hasCue(opening, 'charity') &&
+        (asksForHelp || hasCue(opening, 'charity')) &&
         hasCue(main, 'plea') &&
-        !hasWord(main, 'you', 'how', 'things');
+        !hasWord(main, 'you', 'how', 'things', 'choose', 'pick', 'decide', 'name');
     const isCollection =
         (hasCue(main, 'fundraising') || isRequest) &&
         !(clause && isPast(clause) && !isCue(clause.finite, 'plea')) &&

@@ -1,8 +1,8 @@
 import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
-import type { Idea } from '../idea';
+import type { Idea, Lex } from '../idea';
 import { findTool } from '../slots/setting';
 import { findSpan } from '../slots/span';
-import { shortAction } from '../slots/task';
+import { inflect, shortAction } from '../slots/task';
 import { findThing, thingSlots } from '../slots/thing';
 import { actionOf, isCommand } from '../syntax/clause';
 import { isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
@@ -15,6 +15,7 @@ import {
     hasWord,
     inGroup,
     isCue,
+    isNegative,
     isTag,
     isVerb,
     isWord,
@@ -27,8 +28,17 @@ import {
 import type { Draft } from './draft';
 import { countOf } from './list';
 
+/** "Not burn garlic" is taught as "avoid burning garlic". */
+export function asAvoidance(words: Phrase, lex: Lex): Phrase | null {
+    const action = skip(words, (token) => isNegative(token) || token.tag === 'to');
+    const isDenied = words.slice(0, words.length - action.length).some(isNegative);
+    return isDenied && isVerb(first(action), 'base')
+        ? [...lex('to avoid').slice(1), ...inflect(action, 'ing')]
+        : null;
+}
+
 /** "How to…", "how do I…", "how I…". */
-function afterHow({ main, clause }: Idea): Phrase | null {
+function afterHow({ main, clause, lex }: Idea): Phrase | null {
     const how = main.findIndex((token) => token.low === 'how');
     const words = main.slice(how + 1);
     if (
@@ -38,6 +48,8 @@ function afterHow({ main, clause }: Idea): Phrase | null {
         isVerb(first(main), 'ing')
     )
         return null;
+    const avoidance = asAvoidance(words, lex);
+    if (avoidance) return avoidance;
     if (first(words).tag === 'to')
         return skip(words.slice(1), (token) => token.tag === 'adv' && token.low.endsWith('ly'));
     const subject = isWord(first(words), 'do', 'can', 'should') ? 1 : 0;

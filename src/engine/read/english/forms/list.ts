@@ -1,7 +1,7 @@
 import type { Trait } from '../../../brief';
 import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
-import { withoutLeadIn } from '../syntax/clause';
+import { isCommand, withoutLeadIn } from '../syntax/clause';
 import {
     isAnimate,
     isOneOf,
@@ -17,6 +17,7 @@ import {
     hasTag,
     hasWord,
     isCue,
+    isNegative,
     isTag,
     isVerb,
     isWord,
@@ -218,6 +219,18 @@ function afterSubject(idea: Idea): Draft | null {
     return { ...list, premise, topic: first(main).isFinite ? list.topic : asTopic(main), rest };
 }
 
+/** "Avoid these 4 plants", "try these 3 stretches". */
+function afterCommand(idea: Idea): Draft | null {
+    const { main } = idea;
+    const start = main.findIndex((token) => token.low === 'these') + 1;
+    if (start === 0 || !countOf(at(main, start)) || !isCommand(main)) return null;
+    const list = fromHeading({ ...idea, main: main.slice(start), clause: null });
+    const isWarning = isNegative(first(main)) || isCue(first(main), 'shunned');
+    return list && isWarning && !list.traits?.includes('list:phrases')
+        ? { ...list, traits: ['list:mistakes'] }
+        : list;
+}
+
 export function readList(idea: Idea): Draft | null {
-    return fromHeading(idea) ?? afterSubject(idea);
+    return fromHeading(idea) ?? afterSubject(idea) ?? afterCommand(idea);
 }

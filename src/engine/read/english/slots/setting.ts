@@ -32,6 +32,10 @@ function isBusinessName(noun: NounPhrase, lead: string): boolean {
     return isNamed && (isOneOf(noun, VENUE_KINDS) || (lead === 'at' && noun.kind !== 'software'));
 }
 
+function isOnline({ core }: NounPhrase): boolean {
+    return core.some((token) => token.low === 'online' || token.sense?.kind === 'software');
+}
+
 function locationOf(noun: NounPhrase): string {
     return capitalise(say(skip(labelOf(noun), (token) => token.tag === 'adj' && !token.isName)));
 }
@@ -42,6 +46,9 @@ function impliedLocation(phrase: Phrase): string | undefined {
         (noun) =>
             isSubstantial(noun) &&
             !noun.head.isName &&
+            !isOnline(noun) &&
+            (noun.kind !== 'furniture' ||
+                isWord(at(phrase, noun.start - 1), 'in', 'on', 'at', 'under')) &&
             !isWord(
                 at(phrase, noun.start - 1),
                 'without',
@@ -80,7 +87,7 @@ function isParticular({ head, determiner, start }: NounPhrase, phrase: Phrase): 
 export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots {
     const slots: BriefSlots = {};
     if (thing && isOneOf(thing, VENUE_KINDS, ['room']) && !thing.head.isPlural) {
-        if (!isCue(thing.head, 'dwelling') || thing.kind !== 'room')
+        if (!isOnline(thing) && (!isCue(thing.head, 'dwelling') || thing.kind !== 'room'))
             slots.location = locationOf(thing);
         if (thing.kind !== 'room') slots.venue = thingSlots(thing)['thing.the'];
     }

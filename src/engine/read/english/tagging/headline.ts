@@ -165,7 +165,8 @@ function withTaughtVerb(tokens: Phrase): Phrase {
 function withLaunchVerb(tokens: Phrase): Phrase {
     const index = tokens.findIndex(
         (token, place) =>
-            token.verb?.form === 's' &&
+            token.verb?.form === (at(tokens, place - 1).isPlural ? 'base' : 's') &&
+            !token.isInCompound &&
             inGroup(token, 'launches') &&
             isTag(at(tokens, place - 1), 'noun', 'adj') &&
             at(tokens, place - 1).classes.includes('n') &&

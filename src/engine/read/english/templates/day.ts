@@ -91,6 +91,7 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
         !(
             OPEN.includes(draft.form) ||
             isOuting ||
+            (draft.traits?.includes('list:types') && !hasCue(idea.main, 'types')) ||
             (draft.form === 'howto' && isVerb(first(idea.main), 'ing'))
         ) ||
         (!isOuting &&

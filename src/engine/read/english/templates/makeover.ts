@@ -244,12 +244,11 @@ function fromAnything(idea: Idea, draft: Draft): Draft | null {
 }
 
 export function asMakeover(idea: Idea, draft: Draft): Draft | null {
-    if (
-        draft.form === 'experiment' &&
-        inGroup(first(draft.task ?? []), 'changes') &&
-        isWorkedOn(draft.thing)
-    )
-        return { ...draft, form: 'change', listing: 'steps' };
+    const isJob =
+        draft.form === 'howto'
+            ? isVerb(first(idea.main), 'ing')
+            : draft.form === 'experiment' && inGroup(first(draft.task ?? []), 'changes');
+    if (isJob && isWorkedOn(draft.thing)) return { ...draft, form: 'change', listing: 'steps' };
     if (!OPEN.includes(draft.form) || (draft.slots?.goal && draft.task) || idea.twist.length > 0)
         return null;
     const pairs = idea.rest

@@ -19,6 +19,7 @@ import {
     first,
     hasCue,
     hasWord,
+    inGroup,
     isCue,
     isVerb,
     isWord,
@@ -126,12 +127,14 @@ function fromMaker(idea: Idea, draft: Draft): Draft | null {
     return product && { ...about(idea, draft, offerOf(product, idea)), traits: ['owner'] };
 }
 
-/** Whatever "my …" does or is, at a price, is the product, listed or not. */
+/** Whatever "my …" does or is, at a price, or whatever is launched, is the product, listed or not. */
 function ownSubject(idea: Idea): NounPhrase | undefined {
     const actor = idea.clause?.actor;
-    return actor && !isAnimate(actor) && hasWord(actor.determiner, 'my', 'our') && isOnSale(idea)
-        ? actor
-        : undefined;
+    if (!idea.clause || !actor || isAnimate(actor)) return undefined;
+    const isOffered =
+        inGroup(idea.clause.finite, 'launches') ||
+        (hasWord(actor.determiner, 'my', 'our') && isOnSale(idea));
+    return isOffered ? actor : undefined;
 }
 
 /** "Pasta night, $30 a head" is sold by the seat, and a shop with no verdict is being shown off. */

@@ -1,7 +1,7 @@
 import { FIXED_KINDS, HANDHELD_KINDS, type Form } from '../../../brief';
 import { asWork } from '../forms/change';
 import type { Draft } from '../forms/draft';
-import { readHowTo } from '../forms/howto';
+import { asAvoidance, readHowTo } from '../forms/howto';
 import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
 import { findTool } from '../slots/setting';
@@ -9,7 +9,7 @@ import { shortAction } from '../slots/task';
 import { articleFor, lacksArticle } from '../slots/thing';
 import { isCommand, readClause } from '../syntax/clause';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
-import { first, hasCue, hasTag, hasWord, isCue, until } from '../words/token';
+import { at, first, hasCue, hasTag, hasWord, isCue, isWord, until } from '../words/token';
 
 const KEPT: Form[] = ['howto', 'list', 'comparison', 'notice', 'whatif', 'plot', 'situation'];
 
@@ -24,7 +24,8 @@ function verbFor(noun: NounPhrase): string | null {
         return 'take';
     if (hasWord(noun.core.slice(0, -1), 'watercolor', 'watercolour', 'gouache')) return 'paint';
     if (isCue(noun.head, 'written')) return 'write';
-    if (noun.head.singular === 'knot') return 'tie';
+    if (isWord(noun.head, 'sketch', 'drawing', 'portrait', 'doodle')) return 'draw';
+    if (['knot', 'bowline', 'hitch', 'bow'].includes(noun.head.singular)) return 'tie';
     if (
         isCue(noun.head, 'look', 'hairdo') ||
         noun.kind === 'skill' ||
@@ -48,7 +49,8 @@ function verbFor(noun: NounPhrase): string | null {
 }
 
 /** For a thing that no one verb goes with. */
-function generalVerbFor(noun: NounPhrase, { rest, opening }: Idea): string {
+function generalVerbFor(noun: NounPhrase, { rest, opening, clause }: Idea): string {
+    if (clause?.actor?.head === noun.head && hasTag(noun.determiner, 'poss')) return 'fix';
     if (
         hasCue(opening, 'neglected', 'complaint', 'dirt') ||
         hasWord(opening, 'fix', 'when', "won't", 'keeps')
@@ -116,8 +118,17 @@ function fromSentence(idea: Idea, draft: Draft): Draft | null {
         )
         .find((found) => found?.thing);
     if (lesson) return lesson;
-    if (shortAction(asWork(draft.task ?? [])).length > 0)
-        return { ...draft, form: 'howto', listing: 'steps' };
+    const { main, lex } = idea;
+    const isAbility = first(main).low === 'can' && at(main, 1).tag === 'pron';
+    const task = isAbility ? main.slice(2) : (asAvoidance(main, lex) ?? asWork(draft.task ?? []));
+    if (shortAction(task).length > 0)
+        return {
+            ...draft,
+            form: 'howto',
+            task,
+            slots: { ...draft.slots, topic: undefined },
+            listing: 'steps',
+        };
     const { thing, isAsked } = draft;
     if (!thing?.head.sense?.isListed) return null;
     const verb = generalVerbFor(thing, idea);
