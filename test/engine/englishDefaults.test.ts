@@ -132,6 +132,31 @@ describe.each([
             ['building a bench', 'before-after', { form: 'change' }],
         ],
     ],
+    [
+        'facts keep their sense',
+        [
+            [
+                'harbour hotel, $6 waffles',
+                'store-review',
+                { facts: [{ said: 'there are the $6 waffles' }] },
+            ],
+            [
+                'our mop really gets into tight corners',
+                'product-seeding',
+                { facts: [{ said: 'it really gets into tight corners' }] },
+            ],
+            [
+                'a steel pan that beats the expensive ones',
+                'product-seeding',
+                { facts: [{ kind: 'detail' }] },
+            ],
+            [
+                "repainting my parents' old van",
+                'before-after',
+                { slots: { 'thing.short': "my parents' van" } },
+            ],
+        ],
+    ],
 ])('%s', (_, cases) => {
     test.each(cases)('%s', (idea, template, brief) => {
         expect(pack.read(idea, template)).toMatchObject(brief);

@@ -343,7 +343,10 @@ test('any mix of words gives a brief that keeps the contract', () => {
     fc.assert(
         fc.property(text, (idea) => {
             const { form, slots } = read(idea);
-            const dotted = BRIEF_SLOTS.filter((name) => name.split('.')[0] in slots);
+            // A spark need not name an object.
+            const dotted = BRIEF_SLOTS.filter(
+                (name) => name.split('.')[0] in slots && name !== 'spark.object',
+            );
             const promised = [
                 'title',
                 ...(form === 'unknown' ? [] : ['premise']),

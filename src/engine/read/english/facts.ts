@@ -87,9 +87,10 @@ function isDrawback(phrase: Phrase): boolean {
     return (
         index >= 0 &&
         !isRedeemed &&
+        !isWord(at(phrase, index + 1), 'ones', 'brands') &&
         !phrase
             .slice(0, index)
-            .some((token) => isNegative(token) || isWord(token, 'for', 'without'))
+            .some((token) => isNegative(token) || isWord(token, 'for', 'without', 'than'))
     );
 }
 

@@ -34,7 +34,7 @@ const EXPANSIONS: [RegExp, string][] = [
     ],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [
-        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|mother|father|wife|husband|boyfriend|girlfriend|partner|landlord|grandma|grandpa|grandad|gran|nan|nana))s(?= [a-z\d])(?!\w*ing\b)|(?<=\bmy (?:son|daughter|sister|brother|toddler|baby|dog|cat|neighbou?r|roommate|friend))s(?= (?:room|bedroom|first|last|birthday|wedding|hair|old|new|bedtime|morning|daily|favou?rite|lunchbox|reaction|car|garden|house|bed)\b)/g,
+        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|mother|father|wife|husband|boyfriend|girlfriend|partner|landlord|grandma|grandpa|grandad|gran|nan|nana))s(?= [a-z\d])(?!\w*ing\b)|(?<=\bmy (?:elderly |little |old |best )?(?:son|daughter|sister|brother|toddler|teenager|baby|dog|cat|neighbou?r|roommate|friend))s(?= (?:room|bedroom|first|last|birthday|wedding|hair|old|new|bedtime|morning|daily|favou?rite|lunchbox|reaction|car|garden|house|bed)\b)/g,
         "'s",
     ],
     [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],

@@ -176,8 +176,8 @@ function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
 
 /** What is said of the thing in the first thought: "hold a pint" is spoken as "they hold a pint". */
 function toQuality(words: Phrase, draft: Draft): Fact {
-    if (!first(words).isFinite || isVerb(first(words), 'past', 'done'))
-        return toFact(words, draft, 'detail');
+    const verb = first(skip(words, (token) => token.tag === 'adv'));
+    if (!verb.isFinite || isVerb(verb, 'past', 'done')) return toFact(words, draft, 'detail');
     const text = say(words);
     const said = `${draft.thing?.head.isPlural ? 'they' : 'it'} ${text}`;
     return { kind: 'detail', text, ...buildOf(words), said, label: said, shape: 'sentence' };

@@ -193,6 +193,12 @@ export function asSentence(fragment: Phrase, draft: Draft): string | undefined {
     return lead ? `${lead} ${say(fragment)}` : undefined;
 }
 
+/** "$6 waffles" is something on the menu, and not what the place costs. */
+function menuLead(item: NounPhrase): string | null {
+    if (!isOneOf(item, ['dish', 'bread', 'cake', 'snack', 'drink'])) return null;
+    return item.head.isPlural ? 'there are the' : "there's the";
+}
+
 function priceLead(words: Phrase, { form, thing }: Draft): string | null {
     const opener = first(words);
     if (words.some((token) => token.isFinite)) return null;
@@ -200,6 +206,9 @@ function priceLead(words: Phrase, { form, thing }: Draft): string | null {
     if (!isTag(opener, 'price', 'num') && !isWord(opener, 'under', 'only', 'just', 'about'))
         return null;
     if (form === 'change' || form === 'experiment') return 'it cost';
+    const item = nounPhraseAt(words);
+    if (item && isSubstantial(item) && item.head.sense?.isListed)
+        return form === 'review' ? menuLead(item) : null;
     return thing?.head.isPlural && form !== 'notice' ? "they're" : "it's";
 }
 

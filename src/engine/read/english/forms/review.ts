@@ -142,7 +142,8 @@ function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhr
 function reviewedIn(noun: NounPhrase): NounPhrase {
     const place = isCue(noun.head, 'admission') ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
-    if (noun.kind === 'room' && noun.head.singular === 'studio') return { ...noun, kind: 'outing' };
+    if (noun.head.nounLength === 1 && ['studio', 'pool'].includes(noun.head.singular))
+        return { ...noun, kind: 'outing' };
     if (noun.kind !== 'person') return noun;
     return {
         ...noun,

@@ -30,8 +30,15 @@ export function findQualifier(
     const end = Math.max(main.indexOf(last(thing?.tokens ?? [])), main.indexOf(last(task))) + 1;
     if (!QUALIFIED.includes(form) || end === 0 || isAsked || slots?.question) return null;
     // What a pitch says of its product is the selling point.
-    if (form === 'thing' && clause?.actor?.head === thing?.head && at(main, end) === clause?.finite)
-        return clause.predicate.length > 3 && !hasTag(main, 'price') ? clause.predicate : null;
+    if (
+        form === 'thing' &&
+        clause &&
+        clause.actor?.head === thing?.head &&
+        at(main, end) === first(clause.predicate)
+    )
+        return clause.predicate.length > 3 && !hasTag(clause.predicate, 'price')
+            ? clause.predicate
+            : null;
     const words = trim(
         until(main.slice(end), (token) => isTag(token, 'mark', 'sub') || token.low === 'but'),
     );
@@ -48,7 +55,9 @@ export function findQualifier(
             ? null
             : words;
     const isDescribed =
-        (opener.tag === 'adj' || isVerb(opener, 'past', 'done')) && next.tag === 'prep';
+        (opener.tag === 'adj' || isVerb(opener, 'past', 'done')) &&
+        next.tag === 'prep' &&
+        !slots?.goal;
     if (opener.low === 'with' && next.low === 'no') return task.length > 0 ? words : words.slice(1);
     const isFeature =
         opener.low === 'with' &&

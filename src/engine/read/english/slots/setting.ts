@@ -21,6 +21,7 @@ import {
     trim,
     until,
     type Phrase,
+    type Token,
 } from '../words/token';
 import { findThing, labelOf, thingSlots } from './thing';
 
@@ -40,47 +41,36 @@ function locationOf(noun: NounPhrase): string {
     return capitalise(say(skip(labelOf(noun), (token) => token.tag === 'adj' && !token.isName)));
 }
 
-/** "On the bus", "reseal a bathtub", "leaving the gym". Buses in general are nowhere. */
-function impliedLocation(phrase: Phrase): string | undefined {
-    const present = nounPhrasesIn(phrase).filter(
-        (noun) =>
-            isSubstantial(noun) &&
-            !noun.head.isName &&
-            !isOnline(noun) &&
-            (noun.kind !== 'furniture' ||
-                isWord(at(phrase, noun.start - 1), 'in', 'on', 'at', 'under')) &&
-            !isWord(
-                at(phrase, noun.start - 1),
-                'without',
-                'like',
-                'than',
-                'as',
-                'for',
-                'into',
-                'vs',
-            ) &&
-            !(
-                isOneOf(noun, ['vehicle', 'abstract', 'outing']) &&
-                at(phrase, noun.start - 1).low !== 'at' &&
-                !isParticular(noun, phrase)
-            ),
-    );
-    const named = present.find(
-        (noun) =>
-            isOneOf(noun, VENUE_KINDS, ['room']) &&
-            isParticular(noun, phrase) &&
-            !isCue(noun.head, 'dwelling') &&
-            at(phrase, noun.start - 1).low !== 'from',
-    );
-    return present.find(({ head }) => head.place)?.head.place ?? (named && locationOf(named));
-}
-
-function isParticular({ head, determiner, start }: NounPhrase, phrase: Phrase): boolean {
+/** "The bus" and "on a bus" are somewhere. Buses in general are not. */
+function isParticular({ head, determiner }: NounPhrase, lead: Token): boolean {
+    const isPlaced = determiner.length > 0 && isWord(lead, 'on', 'in');
     return (
         !head.isPlural &&
-        (hasWord(determiner, 'the', 'my', 'your', 'our') ||
-            (determiner.length > 0 && isWord(at(phrase, start - 1), 'on', 'in', 'at')))
+        (isPlaced || lead.low === 'at' || hasWord(determiner, 'the', 'my', 'your', 'our'))
     );
+}
+
+function placeImpliedBy(noun: NounPhrase, lead: Token): string | undefined {
+    const { head, kind } = noun;
+    const isVenue = isOneOf(noun, VENUE_KINDS, ['room']) && !isCue(head, 'dwelling');
+    if (!(head.place || isVenue) || head.isName || isOnline(noun) || !isSubstantial(noun))
+        return undefined;
+    if (isWord(lead, 'without', 'like', 'than', 'as', 'for', 'into', 'vs')) return undefined;
+    if (kind === 'furniture' && head.nounLength === 1)
+        return isWord(lead, 'in', 'on', 'at', 'under') ? head.place : undefined;
+    if (!isVenue && kind !== 'vehicle' && kind !== 'abstract') return head.place;
+    return isParticular(noun, lead) && lead.low !== 'from'
+        ? (head.place ?? locationOf(noun))
+        : undefined;
+}
+
+/** "On the bus", "reseal a bathtub", "leaving the gym", if the first thought says so. */
+function impliedLocation(phrase: Phrase): string | undefined {
+    const end = until(phrase, (token) => token.tag === 'mark' || token.low === 'that').length;
+    return nounPhrasesIn(phrase)
+        .filter((noun) => noun.end <= end)
+        .map((noun) => placeImpliedBy(noun, at(phrase, noun.start - 1)))
+        .find(Boolean);
 }
 
 /** Where it happens, where it could be filmed, and the business that it names. */

@@ -111,6 +111,7 @@ export function headOf(noun: NounPhrase): Phrase {
 
 export function articleFor(words: string): string {
     const [word = ''] = words.split(/[ -]/);
+    if (/^[b-df-gj-np-tv-z][a-z]{2}/.test(word)) return 'a';
     // The library misses some words that start with a "you" sound.
     if (/^(?:us[ei]|uk[eu])/i.test(word)) return 'a';
     // A long word in capitals is shouted, not spelt out.
@@ -140,7 +141,11 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const sort = at(label, label.length - 2);
     const [thing, short] = [
         say(label),
-        say(isUnclear && sort.tag === 'noun' ? label.slice(-1 - sort.nounLength) : headOf(noun)),
+        say(
+            isUnclear && (sort.tag === 'noun' || isWord(head, 'place', 'spot'))
+                ? label.slice(-1 - sort.nounLength)
+                : headOf(noun),
+        ),
     ];
     const isCountable = hasWord(determiner, 'a', 'an') || !isMass(noun);
     const isGeneral =

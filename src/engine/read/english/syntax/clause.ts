@@ -32,6 +32,14 @@ export function withoutLeadIn(phrase: Phrase): Phrase {
     const comma = words.findIndex((token) => token.low === ',');
     if (comma > 0 && (isTag(opener, 'prep', 'sub', 'to') || isWord(opener, 'when', 'every')))
         return words.slice(comma + 1);
+    // In "after he leaves she calls", the second pronoun starts the sentence itself.
+    if (
+        isWord(opener, 'after', 'before') &&
+        at(words, 2).isFinite &&
+        canBeSubject(at(words, 3)) &&
+        at(words, 4).isFinite
+    )
+        return words.slice(3);
     const start = opener.tag === 'prep' ? 1 : 0;
     const noun = nounPhraseAt(words, start);
     const isAdverbial =

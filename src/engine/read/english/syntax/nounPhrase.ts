@@ -146,7 +146,7 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
 /** The noun phrase that starts at a token, without any modifiers after its head. */
 export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
     if (
-        isTag(at(phrase, start), 'verb', 'mark', 'be', 'to', 'edge') ||
+        isTag(at(phrase, start), 'verb', 'mark', 'be', 'to', 'edge', 'wh', 'modal', 'sub') ||
         at(phrase, start).low === "'s"
     )
         return null;

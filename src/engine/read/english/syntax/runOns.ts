@@ -69,7 +69,12 @@ function lacksComma(tokens: Phrase, index: number): boolean {
             !hasTag(tokens, 'verb', 'be')
         );
     if (token.low === 'no')
-        return next.tag === 'noun' && !before.sense?.cast && !at(tokens, index + 2).isFinite;
+        return (
+            next.tag === 'noun' &&
+            !before.sense?.cast &&
+            next.low !== 'problem' &&
+            !at(tokens, index + 2).isFinite
+        );
     return opensSentence(tokens, index);
 }
 

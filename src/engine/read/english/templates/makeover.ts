@@ -87,7 +87,10 @@ function sideOf(words: Phrase, { lex }: Idea): Phrase {
 function fromPair(idea: Idea, words: Phrase): Draft | null {
     const from = words.findIndex((token) => token.low === 'from');
     const joint = words.findIndex(
-        (token, index) => index > from + 1 && isWord(token, 'to', 'into', 'turned', 'becomes'),
+        (token, index) =>
+            index > from + 1 &&
+            !token.isInCompound &&
+            isWord(token, 'to', 'into', 'turned', 'becomes'),
     );
     if (joint < 0) return null;
     const before = words.slice(

@@ -9,7 +9,17 @@ import { shortAction } from '../slots/task';
 import { articleFor, lacksArticle } from '../slots/thing';
 import { isCommand, readClause } from '../syntax/clause';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
-import { at, first, hasCue, hasTag, hasWord, isCue, isWord, until } from '../words/token';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    hasWord,
+    isCue,
+    isNegative,
+    isWord,
+    until,
+} from '../words/token';
 
 const KEPT: Form[] = ['howto', 'list', 'comparison', 'notice', 'whatif', 'plot', 'situation'];
 
@@ -147,7 +157,8 @@ export function asTutorial(idea: Idea, draft: Draft): Draft | null {
         (isOnSale(idea) && hasCue(opening, 'terms') && hasTag(opening, 'price')) ||
         draft.traits?.includes('owner');
     if (KEPT.includes(draft.form) || isExplained || isSold) return null;
-    if (clause || idea.isAsked || draft.form === 'question') return fromSentence(idea, draft);
+    if (clause || idea.isAsked || isNegative(first(main)) || draft.form === 'question')
+        return fromSentence(idea, draft);
     return first(main).tag === 'verb'
         ? (readHowTo({ ...idea, hint: 'howto' }) ?? fromSentence(idea, draft))
         : (fromNoun(idea, draft) ?? fromSentence(idea, draft));

@@ -10,7 +10,7 @@ function isKnown(token: Token): boolean {
 }
 
 function hasCapital(token: Token): boolean {
-    return token.text !== token.low && token.low !== 'i' && token.tag !== 'quote';
+    return token.text !== token.low && !isWord(token, 'i', "'s") && token.tag !== 'quote';
 }
 
 function isShouted(token: Token): boolean {
@@ -76,7 +76,9 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
 /** Puts everyday words in lower case however they were typed, and marks the rest as names. */
 export function settleCase(tokens: Phrase, acronyms: Set<string>): void {
     const inTitle = isTitleCase(tokens);
-    const inCapitals = tokens.every((token) => token.text === token.text.toUpperCase());
+    const inCapitals = tokens.every(
+        (token) => token.low === "'s" || token.text === token.text.toUpperCase(),
+    );
     tokens.forEach((token, index) => {
         if (!hasCapital(token)) return;
         if (token.tag === 'num' || token.tag === 'price') {

@@ -10,7 +10,7 @@ const ABBREVIATION = /(?:mrs?|ms|dr|st|ft|approx|ie|eg)\.|(?:[a-z]\.){2,4}|(?<= 
 const WORD =
     /(?:[#@]|~(?!\p{L}))?\p{Sc}?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}%°_\p{Sc}]|[-'/&@](?=[\p{L}\p{N}\p{Sc}])|[.,:–](?<=\d.)(?=\d)|\.(?=(?:com|co|uk|org|net|io)\b))*(?:[+#]+(?!\p{L})|(?<=s)['’](?= ))?/u;
 const PIECE = new RegExp(`${QUOTATION.source}|${ABBREVIATION.source}|${WORD.source}|\\S`, 'giu');
-const CONTRACTION = /^(?!let's)(.+)('(?:s|m|re|ve|ll|d))$/i;
+const CONTRACTION = /^(?!let's)(.+)('(?:s|m|re|ve|ll|d)|(?<=s)')$/i;
 
 /** A hyphenated word that is not listed is a describing word, if its parts are known. */
 function lookUpWhole(low: string, { lookUp }: Dictionary): Word {
@@ -42,7 +42,9 @@ export function tokenise(text: string, dictionary: Dictionary): Phrase {
     const tokens: Phrase = [];
     for (const match of text.matchAll(PIECE)) {
         (CONTRACTION.exec(match[0])?.slice(1) ?? [match[0]]).forEach((word, index) => {
-            const token = toToken(word, dictionary);
+            // The lone mark in "my parents' van" does the work of "'s".
+            const token = toToken(index > 0 && word === "'" ? "'s" : word, dictionary);
+            if (token.low === "'s") token.text = word.toLowerCase();
             const before = text.charAt(match.index - 1);
             token.isGlued = index === 0 ? /[^ ,]/.test(before) : word.startsWith("'");
             tokens.push(token);
