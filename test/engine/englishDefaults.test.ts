@@ -157,6 +157,20 @@ describe.each([
             ],
         ],
     ],
+    [
+        'a fragment finds its form',
+        [
+            ['not all moss is bad', 'talking-head', { slots: { claim: 'not all moss is bad' } }],
+            [
+                'before you hire a van',
+                null,
+                { form: 'statement', slots: { topic: 'hiring a van' } },
+            ],
+            ['the $8 manicure', 'store-review', { form: 'review' }],
+            ['two shifts and no lunch', 'day-in-life', { form: 'routine' }],
+            ['the 5 hour rule', null, { slots: { 'thing.short': 'the 5 hour rule' } }],
+        ],
+    ],
 ])('%s', (_, cases) => {
     test.each(cases)('%s', (idea, template, brief) => {
         expect(pack.read(idea, template)).toMatchObject(brief);

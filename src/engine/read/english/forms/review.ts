@@ -139,7 +139,7 @@ function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhr
 }
 
 /** A ticket stands for the place that it opens, and a tradesperson for their trade. */
-function reviewedIn(noun: NounPhrase): NounPhrase {
+export function reviewedIn(noun: NounPhrase): NounPhrase {
     const place = isCue(noun.head, 'admission') ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
     if (noun.head.nounLength === 1 && ['studio', 'pool'].includes(noun.head.singular))

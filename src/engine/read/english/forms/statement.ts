@@ -168,6 +168,19 @@ function fromHeading({ main, template }: Idea): Draft | null {
     };
 }
 
+/** "Before you hire a van", "before your first shift". */
+function fromWarning({ main }: Idea): Draft | null {
+    if (first(main).low !== 'before') return null;
+    const words = skip(main.slice(1), (token) => token.low === 'you');
+    return {
+        form: 'statement',
+        thing: findThing(words),
+        slots: { topic: activityOf(words) },
+        traits: ['advice'],
+        listing: 'points',
+    };
+}
+
 /** "A freezer hack", "pensions explained". */
 function fromLabel({ main }: Idea): Draft | null {
     const start = main.findIndex((token) =>
@@ -197,6 +210,7 @@ export function readStatement(idea: Idea): Draft | null {
         fromCommand(idea) ??
         fromClause(idea) ??
         fromHeading(idea) ??
+        fromWarning(idea) ??
         fromLabel(idea) ??
         fromActivity(idea)
     );

@@ -55,11 +55,11 @@ function placeImpliedBy(noun: NounPhrase, lead: Token): string | undefined {
     const isVenue = isOneOf(noun, VENUE_KINDS, ['room']) && !isCue(head, 'dwelling');
     if (!(head.place || isVenue) || head.isName || isOnline(noun) || !isSubstantial(noun))
         return undefined;
-    if (isWord(lead, 'without', 'like', 'than', 'as', 'for', 'into', 'vs')) return undefined;
+    if (isWord(lead, 'without', 'like', 'than', 'as', 'for', 'vs')) return undefined;
     if (kind === 'furniture' && head.nounLength === 1)
         return isWord(lead, 'in', 'on', 'at', 'under') ? head.place : undefined;
     if (!isVenue && kind !== 'vehicle' && kind !== 'abstract') return head.place;
-    return isParticular(noun, lead) && lead.low !== 'from'
+    return isParticular(noun, lead) && !isWord(lead, 'from', 'into')
         ? (head.place ?? locationOf(noun))
         : undefined;
 }

@@ -143,7 +143,7 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
         say(label),
         say(
             isUnclear && (sort.tag === 'noun' || isWord(head, 'place', 'spot'))
-                ? label.slice(-1 - sort.nounLength)
+                ? label.slice(-1 - (isCue(sort, 'unit', 'measure') ? 2 : sort.nounLength))
                 : headOf(noun),
         ),
     ];

@@ -85,6 +85,10 @@ function findOwnVerb(words: Phrase, from: number): number {
 export function readClause(phrase: Phrase): Clause | null {
     const words = withoutLeadIn(phrase);
     const opener = first(words);
+    if (opener.low === 'not' && /^(?:all|every)/.test(at(words, 1).low)) {
+        const denied = readClause(words.slice(1));
+        return denied && { ...denied, subject: [opener, ...denied.subject], actor: null };
+    }
     const actor = nounPhraseAt(words);
     const isPronoun =
         canBeSubject(opener) ||

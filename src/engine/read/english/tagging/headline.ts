@@ -56,6 +56,7 @@ function opensWork(tokens: Phrase): boolean {
     const isAbstract = (opener.sense?.kind ?? 'abstract') === 'abstract';
     return (
         opener.meaning === 'fixes' ||
+        (/[%$£]/.test(at(tokens, 1).low) && isAbstract) ||
         (inGroup(opener, 'instructs') &&
             isAbstract &&
             isWord(at(tokens, 1), 'on', 'with', 'without', 'like'))

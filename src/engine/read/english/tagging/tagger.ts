@@ -22,7 +22,7 @@ function tagOfApostropheS({ before, next, token, tokens, index }: Position): Tag
         isTag(at(tokens, index + 2), 'det', 'poss', 'to') &&
         !next.sense?.isListed;
     if (isActing || isTag(next, 'det', 'poss') || isWord(next, 'not', 'been', 'got')) return 'be';
-    return isTag(next, 'noun', 'num', 'price', 'quote') ? 'poss' : 'noun';
+    return isTag(next, 'noun', 'num', 'price', 'quote') || next.low === 'only' ? 'poss' : 'noun';
 }
 
 function tagOfNonVerb({ token, before, next, tokens, index }: Position): Tag {

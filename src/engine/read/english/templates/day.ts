@@ -91,7 +91,9 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
         !(
             OPEN.includes(draft.form) ||
             isOuting ||
-            (draft.traits?.includes('list:types') && !hasCue(idea.main, 'types')) ||
+            (draft.form === 'list' &&
+                hasTag(idea.main, 'conj') &&
+                !hasCue(idea.main, 'types', 'tips', 'picks', 'mistakes', 'reasons')) ||
             (draft.form === 'howto' && isVerb(first(idea.main), 'ing'))
         ) ||
         (!isOuting &&

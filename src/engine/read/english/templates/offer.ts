@@ -1,6 +1,7 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
 import { kindOfFact } from '../facts';
 import type { Draft } from '../forms/draft';
+import { reviewedIn } from '../forms/review';
 import { isOnSale, offerOf } from '../forms/thing';
 import type { Idea, Lex } from '../idea';
 import { isOccupation } from '../slots/role';
@@ -218,12 +219,19 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
     if (verdict) return verdict;
     const isOwn =
         draft.traits?.includes('owner') ||
-        isWord(first(idea.main), 'our') ||
+        (first(idea.main).low === 'our' &&
+            !isWord(at(idea.main, 1), 'town', 'village', 'city', 'local')) ||
         (first(idea.main).low === 'my' &&
             hasCue(idea.main, 'business') &&
             draft.form === 'thing') ||
         idea.fields.facts.some(({ kind }) => kind === 'terms');
-    if (!OPEN.includes(draft.form) || isOwn) return null;
+    if (isOwn) return null;
+    const isTried =
+        draft.form === 'service' &&
+        !hasCue(idea.opening, 'terms') &&
+        !hasWord(idea.opening, 'my', 'we');
+    if (isTried) return { ...draft, form: 'review' };
+    if (!OPEN.includes(draft.form)) return null;
     const isLead = draft.form === 'thing' || idea.clause?.finite.low === 'paid';
     const named = isLead && draft.thing && isOneOf(draft.thing, WARES) ? draft.thing : null;
     if (named && hasCue(idea.opening, 'terms', 'new') && !hasWord(idea.main, 'at', 'from'))
@@ -235,9 +243,11 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
         findOffered(idea, WARES) ??
         (draft.form === 'thing' &&
         draft.thing &&
-        isOneOf(draft.thing, ['unknown', 'skill']) &&
+        isOneOf(draft.thing, ['unknown', 'skill', 'abstract', 'room', 'fixture']) &&
         !isOnSale(idea)
             ? draft.thing
             : null);
-    return thing ? about(idea, draft, { form: 'review', thing, cast: null }) : null;
+    return thing
+        ? about(idea, draft, { form: 'review', thing: reviewedIn(thing), cast: null })
+        : null;
 }

@@ -39,7 +39,7 @@ function verbFor(noun: NounPhrase): string | null {
     if (
         isCue(noun.head, 'look', 'hairdo') ||
         noun.kind === 'skill' ||
-        (noun.kind === 'body' && hasCue(noun.core, 'hairdo')) ||
+        (noun.kind === 'body' && (hasCue(noun.core, 'hairdo') || noun.head.singular === 'bun')) ||
         (noun.kind === 'abstract' && noun.head.verb?.form === 'ing' && !noun.head.sense?.isListed)
     )
         return 'do';
