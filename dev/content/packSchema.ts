@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { STYLES, TEMPLATE_IDS, VIDEO_TYPES } from '@/domain/options';
 import { BRIEF_SLOTS, OBJECT_KINDS } from '@/engine/brief';
+import { IDEA_PARTS } from '@/engine/pack';
 
 const text = z.string().min(1);
 const texts = z.array(text);
@@ -86,7 +87,7 @@ export const nicheSchema = z
     .strictObject({
         id: text,
         when: text,
-        about: z.array(z.enum(BRIEF_SLOTS)).min(1),
+        about: z.union([z.array(z.enum(BRIEF_SLOTS)).min(1), z.enum(IDEA_PARTS)]),
         cover: z.number().max(1).optional(),
         fields: some,
         rows: z.array(z.array(z.string())),

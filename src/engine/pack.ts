@@ -101,15 +101,16 @@ export type NicheRow = [
     ...cells: Wording[],
 ];
 
+/** A table about one of these is matched against its words alone, and adds to the idea's niche. */
+export const IDEA_PARTS = ['twist', 'item'] as const;
+export type IdeaPart = (typeof IDEA_PARTS)[number];
+
 /** What can be filmed for narrow subjects of one sort: a row for each job, say, or each product. */
 export interface NicheTable {
     id: string;
     when: string;
-    /**
-     * The first of these slots that the idea has must hold one of a trigger's words. A table about
-     * the twist adds to whichever other has a row.
-     */
-    about: BriefSlot[];
+    /** The first of these slots that the idea has must hold one of a trigger's words. */
+    about: BriefSlot[] | IdeaPart;
     /** The share of the title's longer words that a row must have. A whole story needs most. */
     cover?: number;
     /** The slots that a row's cells fill. */

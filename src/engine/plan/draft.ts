@@ -19,7 +19,7 @@ import {
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
-import { findNiche, findReveal, type Niche } from './niches';
+import { findNiche, findPart, type Niche } from './niches';
 import { outline, singleStep, type Outline, type Step } from './outline';
 
 /** All that is settled before a word is written. */
@@ -103,7 +103,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     const niche = findNiche(brief, templated, pack);
     const known: PhraseTables = [
         ['', niche?.phrases],
-        ['', findReveal(brief, pack)],
+        ['', findPart('twist', brief.slots.twist, templated, pack)?.phrases],
     ];
     const kit = kitOf(niche?.kit || (brief.kit ?? 'general'), pack);
     const chosen = withPhrases(

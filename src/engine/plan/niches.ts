@@ -1,6 +1,6 @@
 import type { Brief } from '../brief';
 import { headWord, wordsOf } from '../overlap';
-import type { NicheRow, NicheTable, Pack, Phrases } from '../pack';
+import type { IdeaPart, NicheRow, NicheTable, Pack, Phrases } from '../pack';
 import { remembered } from '../remembered';
 import { holds, type Scope } from '../wording/scope';
 
@@ -33,45 +33,41 @@ const triggersByFirstWord = remembered((table: NicheTable): Map<string, Trigger[
 const SHORTEST_TELLING_WORD = 4;
 const rowStems = new WeakMap<NicheRow, Set<string>>();
 
-/** How much of the title a row is about, by the words in all its cells. */
-function coverOf(row: NicheRow, title: string, pack: Pack): number {
-    const known = rowStems.get(row) ?? new Set(pack.stemsOf(row.join(' ')));
-    rowStems.set(row, known);
-    const isKnown = (word: string): boolean => pack.stemsOf(word).some((stem) => known.has(stem));
-    const telling = wordsOf(title).filter(
-        (word) => word.length >= SHORTEST_TELLING_WORD || !/^\w/.test(word),
-    );
-    return telling.length === 0 ? 1 : telling.filter(isKnown).length / telling.length;
+/** An idea's words in the forms that triggers have them. */
+interface Words {
+    /** A trigger's words must all be among these. */
+    anywhere: ReadonlySet<string>;
+    /** What the table is about. One of a trigger's words must be here. */
+    central: ReadonlySet<string>;
+    /** A trigger of one word must be here too: "the week after Easter" is not about Easter. */
+    named: ReadonlySet<string>;
+    heads: ReadonlySet<string>;
+    /** The forms of each of the title's longer words. */
+    telling: string[][];
 }
 
-/** The row with the most words in the idea. One of them must be in what the table is `about`. */
-function bestRow(
-    table: NicheTable,
-    brief: Brief,
-    anywhere: ReadonlySet<string>,
-    pack: Pack,
-): NicheRow | undefined {
-    const about = table.about.map((slot) => brief.slots[slot]).find(Boolean) ?? '';
-    const central = new Set(pack.stemsOf(about));
-    // One word in passing, as in "the week after Easter", is not what an idea is about.
-    const { thing, role, cast, task } = brief.slots;
-    const names = pack.stemsOf([brief.subject, thing, role, cast, task].join(' '));
-    const named = new Set(names.filter((stem) => central.has(stem)));
-    const subject = new Set(
-        [brief.subject, brief.slots.cast ?? brief.slots.thing ?? ''].flatMap((noun) =>
-            pack.stemsOf(headWord(noun)),
-        ),
-    );
+/** How much of the title a row is about, by the words in all its cells. */
+function coverOf(row: NicheRow, { telling }: Words, pack: Pack): number {
+    if (telling.length === 0) return 1;
+    const known = rowStems.get(row) ?? new Set(pack.stemsOf(row.join(' ')));
+    rowStems.set(row, known);
+    return telling.filter((forms) => forms.some((form) => known.has(form))).length / telling.length;
+}
+
+/** The row with the most words in the idea. */
+function bestRow(table: NicheTable, idea: Words, pack: Pack): NicheRow | undefined {
+    const { anywhere, central, named, heads } = idea;
     const weight = (word: string): number =>
-        1 + Number(central.has(word)) / 4 + Number(subject.has(word)) / 4 + word.length / 100;
+        1 + Number(central.has(word)) / 4 + Number(heads.has(word)) / 4 + word.length / 100;
+    const fires = (words: string[]): boolean =>
+        words.every((word) => anywhere.has(word)) &&
+        words.some((word) => central.has(word) && (words.length > 1 || named.has(word)));
 
     let best: { row: NicheRow; score: number } | undefined;
     for (const stem of anywhere) {
         for (const { words, row } of triggersByFirstWord(table).get(stem) ?? []) {
-            const near = words.length > 1 || isAboutTwist(table) ? central : named;
-            if (!words.every((word) => anywhere.has(word)) || !words.some((word) => near.has(word)))
-                continue;
-            const cover = coverOf(row, brief.slots.title, pack);
+            if (!fires(words)) continue;
+            const cover = coverOf(row, idea, pack);
             const score = words.reduce((total, word) => total + weight(word), cover);
             if (cover >= (table.cover ?? 0) && score > (best?.score ?? 0)) best = { row, score };
         }
@@ -79,37 +75,51 @@ function bestRow(
     return best?.row;
 }
 
-function cellsOf(table: NicheTable, row: NicheRow | undefined): Phrases {
-    const cells = row?.slice(4) ?? [];
-    return Object.fromEntries(
-        table.fields.flatMap((field, at) => (cells[at] ? [[field, cells[at]]] : [])),
-    );
-}
-
-function isAboutTwist({ about }: NicheTable): boolean {
-    return about.includes('twist');
+function toNiche({ fields }: NicheTable, [, kit, place, tags, ...cells]: NicheRow): Niche {
+    const filled = fields.flatMap((field, at) => (cells[at] ? [[field, cells[at]] as const] : []));
+    return { kit, place, tags: tags.split(' '), phrases: Object.fromEntries(filled) };
 }
 
 /** From the first table that applies to the idea and has a row for it. The twist is not looked at. */
-export function findNiche(brief: Brief, scope: Scope, pack: Pack): Niche | undefined {
-    const { title, premise, role } = brief.slots;
-    const anywhere = new Set(
-        pack.stemsOf([title, premise, role, ...brief.facts.map(({ text }) => text)].join(' ')),
-    );
+export function findNiche(
+    { slots, subject, facts }: Brief,
+    scope: Scope,
+    pack: Pack,
+): Niche | undefined {
+    const { title, premise, thing, role, cast, task } = slots;
+    const stems = (...texts: (string | undefined)[]): Set<string> =>
+        new Set(pack.stemsOf(texts.join(' ')));
+    const idea = {
+        anywhere: stems(title, premise, role, ...facts.map(({ text }) => text)),
+        named: stems(subject, thing, role, cast, task),
+        heads: stems(headWord(subject), headWord(cast ?? thing ?? '')),
+        telling: wordsOf(title)
+            .filter((word) => word.length >= SHORTEST_TELLING_WORD || !/^\w/.test(word))
+            .map((word) => pack.stemsOf(word)),
+    };
     for (const table of pack.niches) {
-        const applies = !isAboutTwist(table) && holds(table.when, scope);
-        const row = applies ? bestRow(table, brief, anywhere, pack) : undefined;
-        if (!row) continue;
-        const [, kit, place, tags] = row;
-        return { kit, place, tags: tags.split(' '), phrases: cellsOf(table, row) };
+        if (typeof table.about === 'string' || !holds(table.when, scope)) continue;
+        const central = stems(table.about.map((slot) => slots[slot]).find(Boolean));
+        const row = bestRow(table, { ...idea, central }, pack);
+        if (row) return toNiche(table, row);
     }
     return undefined;
 }
 
-/** How to plant and pay off the idea's own kind of twist. */
-export function findReveal(brief: Brief, pack: Pack): Phrases | undefined {
-    const { twist } = brief.slots;
-    const table = pack.niches.find(isAboutTwist);
-    if (!twist || !table) return undefined;
-    return cellsOf(table, bestRow(table, brief, new Set(pack.stemsOf(twist)), pack));
+/** What the pack knows about one part of the idea: its kind of twist, or an item that it lists. */
+export function findPart(
+    part: IdeaPart,
+    text: string | undefined,
+    scope: Scope,
+    pack: Pack,
+): Niche | undefined {
+    const table = pack.niches.find(({ about, when }) => about === part && holds(when, scope));
+    if (!text || !table) return undefined;
+    const all = new Set(pack.stemsOf(text));
+    const row = bestRow(
+        table,
+        { anywhere: all, central: all, named: all, heads: all, telling: [] },
+        pack,
+    );
+    return row && toNiche(table, row);
 }

@@ -1,8 +1,9 @@
 import type { Scene } from '@/domain/script';
 import { toSingleLine } from '@/domain/text';
 
-import { withFlags, withValues, type Scope } from '../wording/scope';
+import { withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 import { generalBeat, type Draft } from './draft';
+import { findPart } from './niches';
 import { singleStep, type Step } from './outline';
 
 /** A step at its place in the script, with the slots and flags that it has there. */
@@ -45,7 +46,15 @@ function settingAt(
                   'item.object': only?.object,
                   'item.you': step.items.map((item) => item.shown).join(joiners.list),
               };
-    return { ...step, scope: withValues(flagged, values) };
+    const scope = withValues(flagged, values);
+    const part = findPart('item', only?.said, scope, draft.pack);
+    if (!part) return { ...step, scope };
+    return {
+        ...step,
+        scope: withValues(withPhrases(scope, [['', part.phrases]]), {
+            'item.location': part.place,
+        }),
+    };
 }
 
 export function settingsOf(steps: readonly Step[], draft: Draft): Setting[] {

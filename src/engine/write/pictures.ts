@@ -70,6 +70,7 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
     const actionPlace = seen.slots.map((slot) => valueOf(`${slot}.place`, scope)).find(Boolean);
     const place =
         actionPlace ??
+        valueOf('item.location', scope) ??
         (isNiches && draft.niche?.place ? valueOf('place1', scope) : undefined) ??
         (order.place && phrase(order.place, scope, pen)) ??
         valueOf('place1', scope);
