@@ -40,6 +40,11 @@ describe.each([
                 'store-review',
                 { form: 'review', kind: 'skill', slots: { 'thing.the': 'llama trekking' } },
             ],
+            [
+                'day in the life of a porter in Leeds',
+                null,
+                { slots: { topic: 'a day as a porter' } },
+            ],
             ['wanderlust', 'talking-head', { slots: { 'thing.the': 'wanderlust' } }],
             ['what zinc really does', 'talking-head', { slots: { topic: 'zinc' } }],
             [
@@ -166,6 +171,20 @@ describe.each([
                 null,
                 { form: 'statement', slots: { topic: 'hiring a van' } },
             ],
+            ['back up your laptop', 'tutorial', { slots: { task: 'back up your laptop' } }],
+            ['hem curtains without pins', null, { form: 'howto' }],
+            [
+                'in praise of tinned peas',
+                null,
+                { form: 'statement', slots: { topic: 'tinned peas' } },
+            ],
+            ['when the train stops and nobody moves', 'comedy', { slots: { location: 'Train' } }],
+            ['our album lands Friday', null, { form: 'thing' }],
+            [
+                'a magic trick to amaze your aunt',
+                'tutorial',
+                { slots: { task: 'do a magic trick' } },
+            ],
             ['the $8 manicure', 'store-review', { form: 'review' }],
             ['two shifts and no lunch', 'day-in-life', { form: 'routine' }],
             ['the 5 hour rule', null, { slots: { 'thing.short': 'the 5 hour rule' } }],
@@ -177,7 +196,7 @@ describe.each([
     });
 });
 
-test.each(['how to fold a paper plane', 'why buses come in threes'])(
+test.each(['how to fold a paper plane', 'why buses come in threes', 'my niece wants a castle'])(
     '"%s" implies no place',
     (idea) => {
         expect(pack.read(idea).slots.location).toBeUndefined();

@@ -142,7 +142,11 @@ function isBackground(head: Token, next: Token, { form, main }: Emphasis): boole
     const kind = head.sense?.kind ?? 'unknown';
     if (head.isName && kind === 'unknown')
         return hasWord(main, 'life', 'left', 'living', 'live', 'moved');
-    if (next.tag === 'noun') return form === 'plot' || (kind === 'person' && form === 'review');
+    if (next.tag === 'noun')
+        return (
+            (form === 'plot' && !SETTINGS.includes(kind)) ||
+            (kind === 'person' && form === 'review')
+        );
     return isIncidental(kind, form) && !isCue(head, 'played');
 }
 
@@ -154,14 +158,19 @@ function isTelling(run: Phrase, next: Token, emphasis: Emphasis): boolean {
     if (cast.includes(head)) return true;
     if (isBackground(head, next, emphasis)) return false;
     if (subject.includes(head)) return true;
-    const isSetting = SETTINGS.includes(kind) || (run.length > 1 && TALK.includes(form));
+    if (isCue(head, 'day')) return false;
+    const isSetting =
+        SETTINGS.includes(kind) ||
+        (TALK.includes(form) && (run.length > 1 || head.place !== undefined));
     const isNamed =
         cast.length > 0 ||
-        (form === 'notice' && EVERYDAY.includes(kind)) ||
+        (form === 'notice' && HANDHELD_KINDS.some((held) => held === kind)) ||
         hasTag(subject, 'noun');
     const isInUse =
         form === 'routine' ||
-        (DOING.includes(form) && kind !== 'person' && !EVERYDAY.includes(kind));
+        (DOING.includes(form) &&
+            kind !== 'person' &&
+            (emphasis.kind === 'unknown' || !EVERYDAY.includes(kind)));
     return main.includes(head) && (isSetting || isInUse || !isNamed);
 }
 

@@ -20,7 +20,12 @@ function isUncounted(noun: NounPhrase, idea: Idea, form: Form): boolean {
     const isTopic =
         isTalk ||
         ((idea.template ?? 'comedy') === 'comedy' && idea.rest.length === 0 && !isOnSale(idea));
-    return isTopic && !head.sense?.isListed && isOneOf(noun, ['abstract', 'unknown']);
+    return (
+        isTopic &&
+        !head.sense?.isListed &&
+        !head.cues.venueHead &&
+        isOneOf(noun, ['abstract', 'unknown'])
+    );
 }
 
 /** The verb and its object, if what follows them can go: "sell the van (for a tent)". */
@@ -35,15 +40,25 @@ function coreOf(task: Phrase): Phrase {
     return isWhole ? task.slice(0, object.end) : [];
 }
 
+/** "A day in the life of a porter in Leeds" is "a day as a porter". */
+function shortDay(day: string): string {
+    if (day.length <= LONGEST_TOPIC) return day;
+    return day
+        .replace(/ in (?:my|the) life (?:as|of)(?= an? )/, ' as')
+        .replace(/( as an? .+?) (?:in|on|at|with|during) .*/, '$1');
+}
+
 /** A clause or a long activity gives way to a few words that name the same subject. */
 function shortTopic({ topic, task = [], thing, slots, form }: Draft): string | undefined {
+    const day = form === 'routine' ? (slots?.topic ?? say(topic ?? [])) : '';
+    if (day) return shortDay(day);
     if (slots?.topic) return slots.topic.startsWith('when ') ? undefined : slots.topic;
     if (topic) return thing && first(topic).tag === 'wh' ? topicOf(thing) : undefined;
     const action = shortAction(task);
     if (say(action).length <= LONGEST_TOPIC) return undefined;
     const core = coreOf(action);
     if (core.length > 0 && say(core).length <= LONGEST_TOPIC) return taskSlots(core)['task.ing'];
-    return thing && (form === 'howto' || form === 'change') ? topicOf(thing) : undefined;
+    return thing && ['howto', 'change', 'situation'].includes(form) ? topicOf(thing) : undefined;
 }
 
 /** Settles how the subject is spoken of, whichever rule found it. */

@@ -69,6 +69,7 @@ function afterMethod({ main, clause }: Idea): Phrase | null {
     const index = main.findIndex(
         (token, place) =>
             (isCue(token, 'howto') || isWord(token, 'way', 'secret')) &&
+            token.nounLength === 1 &&
             isWord(at(main, place + 1), 'to', 'for'),
     );
     return index >= 0 && !clause && at(main, index + 2).tag === 'verb'
@@ -155,7 +156,7 @@ function fromResult(idea: Idea): Phrase | null {
         return null;
     const named = until(
         skip(main, (token) => isWord(token, 'diy', 'recipe', 'for')),
-        (token) => token.cues.howto !== undefined,
+        (token) => token.cues.howto !== undefined && !token.isInCompound,
     );
     const result = nounPhraseAt(named);
     if (result && at(named, result.end).low === "'s")

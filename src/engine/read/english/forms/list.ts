@@ -35,6 +35,7 @@ const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten elev
 );
 const LARGEST_COUNT = 101;
 const LONGEST_LIST = 44;
+const LONGEST_WHOLE_TOPIC = 30;
 
 export function countOf(token: Token): number | undefined {
     const count = /^\d+$/.test(token.low) ? Number(token.low) : NUMBER_WORDS.indexOf(token.low);
@@ -198,7 +199,7 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
         topic: about.task
             ? undefined
             : (about.topic ??
-              (canStandAlone && !(named.length === 1 && asTopic(whole))
+              (canStandAlone && !(named.length === 1 && say(whole).length <= LONGEST_WHOLE_TOPIC)
                   ? skip(named, (token) => isCue(token, 'superlative', 'praise'))
                   : asTopic(whole))),
         listing: 'points',

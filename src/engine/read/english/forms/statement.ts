@@ -100,6 +100,10 @@ function fromClause(idea: Idea): Draft | null {
             (token, index) =>
                 (isWord(token, 'why', 'reason') &&
                     !main.slice(0, index).some((word) => word.tag === 'verb')) ||
+                (index === 1 &&
+                    token.low === 'time' &&
+                    isWord(first(main), 'the', 'that') &&
+                    at(main, 2).isName) ||
                 (index === 0 && token.low === 'how' && isWord(at(main, 1), 'i', 'we')),
         );
     const claim = main.slice(why + (isWord(at(main, why + 1), 'why') ? 2 : 1));
@@ -115,7 +119,11 @@ function fromClause(idea: Idea): Draft | null {
         (idea.rest.some(({ tokens }) => hasCue(tokens, 'terms')) ||
             (first(clause.subject).low === 'we' &&
                 (isOnSale(idea) || ['fixes', 'cleans'].includes(clause.finite.meaning ?? ''))));
-    const traits = traitsThatHold({ why: why >= 0, advice: isAdvice, owner: isTrade });
+    const traits = traitsThatHold({
+        why: why >= 0 && at(main, why).low !== 'time',
+        advice: isAdvice,
+        owner: isTrade,
+    });
     return {
         form: 'statement',
         traits,
@@ -148,6 +156,7 @@ function fromHeading({ main, template }: Idea): Draft | null {
         isWord(first(main), 'being') ||
         (first(main).low === 'the' && at(main, noun?.end ?? -1).low === 'who') ||
         (about === 1 && first(main).low === 'talking') ||
+        (about === 2 && first(main).low === 'in') ||
         isPoint ||
         (about > 0 &&
             noun !== null &&
@@ -170,7 +179,7 @@ function fromHeading({ main, template }: Idea): Draft | null {
 
 /** "Before you hire a van", "before your first shift". */
 function fromWarning({ main }: Idea): Draft | null {
-    if (first(main).low !== 'before') return null;
+    if (first(main).low !== 'before' || hasCue(main, 'change')) return null;
     const words = skip(main.slice(1), (token) => token.low === 'you');
     return {
         form: 'statement',

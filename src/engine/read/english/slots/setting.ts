@@ -12,7 +12,9 @@ import {
     at,
     capitalise,
     first,
+    hasTag,
     hasWord,
+    inGroup,
     isCue,
     isTag,
     isWord,
@@ -38,7 +40,10 @@ function isOnline({ core }: NounPhrase): boolean {
 }
 
 function locationOf(noun: NounPhrase): string {
-    return capitalise(say(skip(labelOf(noun), (token) => token.tag === 'adj' && !token.isName)));
+    const label = labelOf(noun);
+    const name = say(skip(label, (token) => token.tag === 'adj' && !token.isName));
+    if (name === 'room' && hasTag(noun.determiner, 'poss')) return 'Bedroom';
+    return capitalise(name === 'place' || name === 'spot' ? say(label.slice(-2)) : name);
 }
 
 /** "The bus" and "on a bus" are somewhere. Buses in general are not. */
@@ -73,10 +78,26 @@ function impliedLocation(phrase: Phrase): string | undefined {
         .find(Boolean);
 }
 
+/** Nobody is at "art school" in general, or at a castle that they only want. */
+function isSetting(thing: NounPhrase, phrase: Phrase): boolean {
+    const lead = at(phrase, phrase.indexOf(first(thing.tokens)) - 1);
+    const isWished =
+        inGroup(lead, 'wantsTo') &&
+        lead.verb?.base !== 'have' &&
+        inGroup(lead, 'states') &&
+        hasWord(thing.determiner, 'a', 'an');
+    return (
+        isOneOf(thing, VENUE_KINDS, ['room']) &&
+        !thing.head.isPlural &&
+        !thing.isUncounted &&
+        !isWished
+    );
+}
+
 /** Where it happens, where it could be filmed, and the business that it names. */
 export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots {
     const slots: BriefSlots = {};
-    if (thing && isOneOf(thing, VENUE_KINDS, ['room']) && !thing.head.isPlural) {
+    if (thing && isSetting(thing, phrase)) {
         if (!isOnline(thing) && (!isCue(thing.head, 'dwelling') || thing.kind !== 'room'))
             slots.location = locationOf(thing);
         if (thing.kind !== 'room') slots.venue = thingSlots(thing)['thing.the'];

@@ -133,6 +133,8 @@ function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
     )
         return 'toy';
     if (head.isName && served.isName && isWord(head, 'books', 'records', 'flowers')) return 'shop';
+    if (head.isName && !served.isName && served.sense?.cast && !head.sense?.isListed)
+        return served.sense.kind;
     if (head.isName && core.length === 1 && head.sense?.kind === 'person') return 'person';
     if (head.isName && FOOD_KINDS.includes(head.sense?.kind) && owner.low === "'s") return 'eatery';
     if (head.isName)
@@ -219,6 +221,7 @@ export function isOneOf(noun: NounPhrase, ...kinds: (readonly ObjectKind[])[]): 
 export function isSubstantial({ head, core, determiner, kind }: NounPhrase): boolean {
     if (
         isWord(first(determiner), 'no', 'any') ||
+        (first(core).low === 'zero' && kind === 'abstract') ||
         (first(core).low === 'next' && head.low === 'door')
     )
         return false;

@@ -141,7 +141,12 @@ function withHero(tokens: Phrase): Phrase {
 /** Whatever follows "how to" is a verb, listed or not. */
 function withTaughtVerb(tokens: Phrase): Phrase {
     const index = tokens.findIndex(
-        (_, place) => at(tokens, place - 2).low === 'how' && at(tokens, place - 1).tag === 'to',
+        (token, place) =>
+            (at(tokens, place - 2).low === 'how' && at(tokens, place - 1).tag === 'to') ||
+            (place === 0 &&
+                token.low === 'back' &&
+                at(tokens, 1).low === 'up' &&
+                isTag(at(tokens, 2), 'det', 'poss')),
     );
     const word = at(tokens, index);
     if (!isTag(word, 'noun', 'adj') && word.low !== 'back') return tokens;
@@ -206,7 +211,10 @@ export function retagFor(template: TemplateId | null, typed: Phrase): Phrase {
     const tokens = withTaughtVerb(typed);
     if (template === 'tutorial') return withOpeningVerb(withOpeningVerb(tokens, 'ing'), 'base');
     if (template === 'comedy') return withHeadlineVerb(withOpeningVerb(tokens, 'ing'));
-    if (template === null) return withOpeningLabel(withLaunchVerb(tokens), false);
+    if (template === null)
+        return at(tokens, 2).low === 'without'
+            ? withOpeningVerb(tokens, 'base')
+            : withOpeningLabel(withLaunchVerb(tokens), false);
     if (template === 'product-seeding')
         return withOpeningLabel(withProductVerb(withLaunchVerb(withOpeningActivity(tokens))), true);
     return template === 'twist-drama' ? withHeadlineVerb(withoutWho(withHero(tokens))) : tokens;

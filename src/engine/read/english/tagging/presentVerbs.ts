@@ -1,4 +1,4 @@
-import { at, first, inGroup, isCue, isTag, isWord, type Token } from '../words/token';
+import { at, first, inGroup, isCue, isTag, isWord, until, type Token } from '../words/token';
 import {
     canBeSubject,
     followsAdverb,
@@ -138,15 +138,18 @@ function isPresentAfterNoun(position: Position): boolean {
     );
     if (
         needsVerb &&
-        !position.tokens
-            .slice(position.index + 1, position.index + LOOK_AHEAD)
-            .some(
-                (word) =>
-                    isTag(word, 'be', 'modal') ||
-                    (word.verb &&
-                        word.verb.form !== 'ing' &&
-                        (word === next || next.tag === 'adv' || isMostlyVerb(word))),
-            )
+        !until(
+            position.tokens.slice(position.index + 1, position.index + LOOK_AHEAD),
+            (word, index) =>
+                word.tag === 'conj' &&
+                at(position.tokens, position.index + index + 2).tag === 'pron',
+        ).some(
+            (word) =>
+                isTag(word, 'be', 'modal') ||
+                (word.verb &&
+                    word.verb.form !== 'ing' &&
+                    (word === next || next.tag === 'adv' || isMostlyVerb(word))),
+        )
     )
         return true;
     if (

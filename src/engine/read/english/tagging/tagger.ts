@@ -51,7 +51,12 @@ function readsAsVerb(position: Position): boolean {
         position.next.sense?.cast !== undefined &&
         at(position.tokens, 2).low === "'s" &&
         !position.token.sense?.isListed;
-    if (form === 'ing') return actsOnSomeones || isGerund(position);
+    if (form === 'ing')
+        return (
+            actsOnSomeones ||
+            (position.before.low === 'one' && position.before.tag === 'noun') ||
+            isGerund(position)
+        );
     if (form === 'past' || form === 'done') return isPastVerb(position);
     return form !== undefined && isPresentVerb(position);
 }
@@ -60,6 +65,7 @@ function readsAsVerb(position: Position): boolean {
 function isHomeward({ before, clauseVerb }: Position): boolean {
     return (
         isWord(before, 'bus', 'train', 'flight', 'way', 'walk', 'drive', 'ride', 'journey') ||
+        (isCue(before, 'unit') && before.low !== 'second' && before.low !== 'weekend') ||
         ['take', 'bring', 'carry', 'drive', 'walk', 'follow', 'send'].includes(
             clauseVerb?.verb?.base ?? '',
         )

@@ -1,7 +1,7 @@
 import type { TemplateId } from '@/domain/options';
 
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
-import { findPrice } from '../facts';
+import { findPrice, isDated } from '../facts';
 import type { Draft } from '../forms/draft';
 import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
@@ -89,6 +89,15 @@ const isPitch: Sign = ({ main, isAsked, rest }, { form, thing, task = [] }) =>
         thing?.kind === 'software' &&
         hasWord(main, 'that'));
 
+/** "Our album lands Friday". */
+const isLaunch: Sign = ({ main, clause }, { form }) =>
+    form === 'statement' &&
+    clause !== null &&
+    isWord(first(main), 'my', 'our') &&
+    inGroup(clause.finite, 'launches') &&
+    !isWord(clause.finite, 'starts', 'ends', 'begins') &&
+    isDated(main);
+
 const SIGNS: [Sign, TemplateId][] = [
     [hasOutcome, 'before-after'],
     [awaitsChange, 'before-after'],
@@ -97,6 +106,7 @@ const SIGNS: [Sign, TemplateId][] = [
     [isRecipe, 'tutorial'],
     [isMethod, 'tutorial'],
     [isPitch, 'product-seeding'],
+    [isLaunch, 'product-seeding'],
 ];
 
 /** With no template chosen, some shapes still show which one the writer has in mind. */

@@ -70,7 +70,11 @@ function changedIn(phrase: Phrase, { opening, lex }: Idea): NounPhrase | null {
     return (
         nouns.find((noun) => noun.head.sense?.isListed && !isOneOf(noun, ['person'])) ??
         nounPhraseAt(room) ??
-        nouns.find((noun) => !isAnimate(noun) && noun.head.classes.startsWith('n')) ??
+        nouns.find(
+            (noun) =>
+                !isAnimate(noun) &&
+                (noun.head.classes.startsWith('n') || hasWord(noun.determiner, 'my')),
+        ) ??
         nounPhraseAt(lex('my progress'))
     );
 }
