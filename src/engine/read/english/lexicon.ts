@@ -127,6 +127,7 @@ export type Cue =
     | 'shunned'
     | 'charity'
     | 'plea'
+    | 'faulty'
     | 'opinion';
 
 export interface Lexicon {

@@ -61,7 +61,8 @@ function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string
         (isVerb(at(action, 1), 'ing') || at(action, 1).sense?.kind === 'skill');
     const isMishap =
         inGroup(verb, 'states') ||
-        ['fails', 'forgets', 'loses', 'waits', 'avoids'].includes(verb.meaning ?? '') ||
+        ['fails', 'forgets', 'loses', 'waits'].includes(verb.meaning ?? '') ||
+        (verb.meaning === 'avoids' && !hasWord(main, 'every')) ||
         (hasWord(main, 'been') && at(action, 2).sense?.cast !== undefined) ||
         hasWord(main, 'accidentally', 'wrong', 'stuck');
     if (verb.tag !== 'verb' || (!clause && !isVerb(verb, 'ing')) || isMishap) return null;

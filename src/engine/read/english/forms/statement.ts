@@ -37,7 +37,8 @@ import { isOnSale } from './thing';
 
 /** The activity in "stop ironing jeans" or "don't iron jeans", which is talked about, not done. */
 function activityOf(predicate: Phrase): string | undefined {
-    const action = innerAction(fromMainVerb(predicate));
+    const outer = fromMainVerb(predicate);
+    const action = first(outer).verb?.base === 'learn' ? outer : innerAction(outer);
     const inner =
         inGroup(first(action), 'chains') && isVerb(at(action, 1), 'ing') ? action.slice(1) : action;
     const short = shortAction(until(inner, (token) => token.low === 'anymore'));

@@ -19,6 +19,7 @@ import {
     isCue,
     isWord,
     say,
+    skip,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
@@ -54,11 +55,22 @@ export function offerOf(noun: NounPhrase, idea: Idea): Draft {
     };
 }
 
+/** "Selling oak stools", "taking birthday cake orders". */
+function waresIn(words: Phrase): NounPhrase | null {
+    if (first(words).low === 'selling') return nounPhraseAt(words, 1);
+    const orders =
+        first(words).low === 'taking'
+            ? words.findIndex((token) => isWord(token, 'orders', 'preorders', 'pre-orders'))
+            : -1;
+    if (orders < 0) return null;
+    return orders === 1 ? nounPhraseAt(words, 3) : nounPhraseAt(words.slice(1, orders));
+}
+
 /** "Our mug keeps tea hot", "we sell oak shelves": a sentence whose point is the product. */
 export function readPitch(idea: Idea): Draft | null {
     const { clause, main } = idea;
     if (!clause) {
-        const wares = first(main).low === 'selling' ? nounPhraseAt(main, 1) : null;
+        const wares = waresIn(skip(main, (token) => token.low === 'now'));
         return wares && isOneOf(wares, HANDHELD_KINDS)
             ? { ...offerOf(wares, idea), traits: ['owner'] }
             : null;

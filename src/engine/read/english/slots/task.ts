@@ -51,6 +51,7 @@ function endsTask(action: Phrase, index: number): boolean {
         return index > 1;
     if (token.low === 'in' && next.tag === 'num' && last(action).low === 'steps') return true;
     if (token.low === 'for' && isWord(next, 'beginners', 'dummies')) return true;
+    if (token.low === 'made' && isWord(next, 'easy', 'simple')) return true;
     if (isWord(token, 'just', 'only', 'even') && (next.tag === 'sub' || next.low === 'when'))
         return true;
     if (at(action, index + (durationAt(action, index)?.length ?? -index)).low === 'ago')

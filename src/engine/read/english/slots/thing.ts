@@ -30,7 +30,13 @@ const LONGEST_THING = 28;
 /** A short pair of nouns is one name: nobody calls a rice cooker "the cooker". */
 const LONGEST_KEPT_PAIR = 13;
 
-function isMass({ head, determiner, start, kind, isUncounted = false }: NounPhrase): boolean {
+export function isMass({
+    head,
+    determiner,
+    start,
+    kind,
+    isUncounted = false,
+}: NounPhrase): boolean {
     const isActivity =
         /...ing$/.test(head.low) &&
         (!head.sense?.isListed || ['skill', 'service', 'class'].includes(kind));

@@ -52,6 +52,10 @@ function lacksComma(tokens: Phrase, index: number): boolean {
         isWord(before, 'each', 'downtown') ||
         at(tokens, index - 2).cues.routine === 2;
     if (index < 2 || !endsThought) return false;
+    // "Cookie boxes 4 for $10 pickup only".
+    if (token.tag === 'num' && next.low === 'for' && at(tokens, index + 2).tag === 'price')
+        return before.isPlural;
+    if (before.tag === 'price' && next.low === 'only') return true;
     if (token.low === 'available' && isTag(next, 'edge', 'mark')) return false;
     // In ", lifts kinda slow", the lone noun is what is slow.
     if (token.cues.afterthought) return token.tag !== 'adv' || at(tokens, index - 2).tag !== 'mark';

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type Form } from '../../../brief';
+import { FIXED_KINDS, HANDHELD_KINDS, type Form, type ObjectKind } from '../../../brief';
 import { asWork } from '../forms/change';
 import type { Draft } from '../forms/draft';
 import { asAvoidance, readHowTo } from '../forms/howto';
@@ -6,7 +6,7 @@ import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
 import { findTool } from '../slots/setting';
 import { shortAction } from '../slots/task';
-import { articleFor, lacksArticle } from '../slots/thing';
+import { articleFor, isMass, lacksArticle } from '../slots/thing';
 import { isCommand, readClause } from '../syntax/clause';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
@@ -18,9 +18,11 @@ import {
     isCue,
     isNegative,
     isWord,
+    last,
     until,
 } from '../words/token';
 
+const FOODS: ObjectKind[] = ['bread', 'cake', 'dish', 'snack', 'drink'];
 const KEPT: Form[] = ['howto', 'list', 'comparison', 'notice', 'whatif', 'plot', 'situation'];
 
 /** What one is taught to do with a thing. Null when that could be anything. */
@@ -43,8 +45,7 @@ function verbFor(noun: NounPhrase): string | null {
         (noun.kind === 'abstract' && noun.head.verb?.form === 'ing' && !noun.head.sense?.isListed)
     )
         return 'do';
-    if (isOneOf(noun, ['bread', 'cake', 'dish', 'snack', 'drink']) || hasCue(noun.core, 'crafted'))
-        return 'make';
+    if (isOneOf(noun, FOODS) || hasCue(noun.core, 'crafted')) return 'make';
     if (
         noun.kind === 'unknown' &&
         !noun.head.classes &&
@@ -58,42 +59,50 @@ function verbFor(noun: NounPhrase): string | null {
         : null;
 }
 
+/** "Squeaky gate", "my scones are flat". */
+function isFaulty(noun: NounPhrase, { main, opening, clause }: Idea): boolean {
+    if (clause?.actor?.head === noun.head && hasTag(noun.determiner, 'poss')) return true;
+    const isBroken =
+        hasCue(noun.core, 'neglected', 'faulty', 'dirt') &&
+        !isOneOf(noun, FOODS, ['produce']) &&
+        !noun.head.isInCompound;
+    return (
+        isBroken ||
+        hasWord(opening, 'fix') ||
+        hasWord(main, "won't") ||
+        (first(main).low === 'what' && hasWord(main, 'when'))
+    );
+}
+
 /** For a thing that no one verb goes with. */
-function generalVerbFor(noun: NounPhrase, { rest, opening, clause }: Idea): string {
-    if (clause?.actor?.head === noun.head && hasTag(noun.determiner, 'poss')) return 'fix';
-    if (
-        hasCue(opening, 'neglected', 'complaint', 'dirt') ||
-        hasWord(opening, 'fix', 'when', "won't", 'keeps')
-    )
-        return 'fix';
-    const isRecipe =
-        rest.length > 1 &&
-        rest[0]?.opener.low === ':' &&
-        noun.kind === 'unknown' &&
-        !noun.head.classes;
+function generalVerbFor(noun: NounPhrase, { rest, opening }: Idea): string {
+    const isRecipe = rest.length > 1 && rest[0]?.opener.low === ':' && !noun.head.classes;
     if (isRecipe || hasWord(opening, 'recipe', 'ingredients')) return 'make';
     if (isOneOf(noun, ['clothing', 'shoes', 'accessory'])) return 'style';
     if (noun.kind === 'room') return 'set up';
-    if (
-        first(noun.tokens).tag === 'adj' &&
-        !isCue(first(noun.tokens), 'opinion', 'superlative') &&
-        isOneOf(noun, FIXED_KINDS)
-    )
-        return 'get';
-    return isOneOf(noun, FIXED_KINDS, HANDHELD_KINDS)
-        ? 'tackle'
-        : noun.kind === 'pet'
-          ? 'look after'
-          : 'master';
+    if (noun.kind === 'pet') return 'look after';
+    if (!isOneOf(noun, FIXED_KINDS, HANDHELD_KINDS)) return 'master';
+    const isWanted = hasCue(noun.core, 'praise') || first(noun.core).low.endsWith('-free');
+    return isWanted ? 'get' : 'tackle';
 }
 
-function lessonOn(noun: NounPhrase, verb: string, { main, rest, lex }: Idea): Draft {
-    const isCounted =
-        verb === 'master'
-            ? noun.head.sense?.isListed && lacksArticle({ ...noun, kind: 'goods' })
-            : lacksArticle(noun);
-    const article = isCounted ? lex(articleFor(first(noun.tokens).text)) : [];
-    const task = [...lex(`how to ${verb}`).slice(2), ...article, ...noun.tokens];
+function articleOf(noun: NounPhrase, verb: string): string {
+    if (verb !== 'master') return lacksArticle(noun) ? articleFor(first(noun.tokens).text) : '';
+    const isWhole =
+        noun.determiner.length > 0 || noun.head.isPlural || noun.head.isName || isMass(noun);
+    return isWhole ? '' : 'the';
+}
+
+function lessonOn(noun: NounPhrase, idea: Idea): Draft {
+    const { main, rest, lex } = idea;
+    const verb = isFaulty(noun, idea) ? 'fix' : (verbFor(noun) ?? generalVerbFor(noun, idea));
+    const after = main.slice(main.indexOf(noun.head) + 1);
+    const tail = last(noun.tokens) === noun.head && first(after).low === 'of' ? after : [];
+    const task = [
+        ...lex(`how to ${verb} ${articleOf(noun, verb)}`).slice(2),
+        ...noun.tokens,
+        ...tail,
+    ];
     return {
         form: 'howto',
         task,
@@ -106,12 +115,14 @@ function lessonOn(noun: NounPhrase, verb: string, { main, rest, lex }: Idea): Dr
 function fromNoun(idea: Idea, { thing }: Draft): Draft | null {
     const named = until(
         idea.main,
-        (token, index) => index > 0 && !token.isInCompound && isCue(token, 'howto'),
+        (token, index) =>
+            index > 0 &&
+            !token.isInCompound &&
+            isCue(token, 'howto') &&
+            !isWord(token, 'technique', 'method'),
     );
     const noun = nounPhraseAt(named, first(named).low === 'beginner' ? 1 : 0) ?? thing;
-    return noun && noun.kind !== 'person'
-        ? lessonOn(noun, verbFor(noun) ?? generalVerbFor(noun, idea), idea)
-        : null;
+    return noun && noun.kind !== 'person' ? lessonOn(noun, idea) : null;
 }
 
 /** "Gate squeaks? Oil the hinge", "I fold my socks in thirds", "your knife is blunt". */
@@ -140,9 +151,7 @@ function fromSentence(idea: Idea, draft: Draft): Draft | null {
             listing: 'steps',
         };
     const { thing, isAsked } = draft;
-    if (!thing?.head.sense?.isListed) return null;
-    const verb = generalVerbFor(thing, idea);
-    return { ...lessonOn(thing, verb === 'fix' ? verb : (verbFor(thing) ?? verb), idea), isAsked };
+    return thing?.head.sense?.isListed ? { ...lessonOn(thing, idea), isAsked } : null;
 }
 
 /** Whatever has no marked form of its own is something to teach. */
@@ -157,6 +166,11 @@ export function asTutorial(idea: Idea, draft: Draft): Draft | null {
         (isOnSale(idea) && hasCue(opening, 'terms') && hasTag(opening, 'price')) ||
         draft.traits?.includes('owner');
     if (KEPT.includes(draft.form) || isExplained || isSold) return null;
+    if (first(main).tag === 'wh' && at(main, 1).tag === 'to' && !draft.thing)
+        return fromSentence(idea, {
+            ...draft,
+            task: [...idea.lex('how to work out').slice(2), ...main],
+        });
     if (clause || idea.isAsked || isNegative(first(main)) || draft.form === 'question')
         return fromSentence(idea, draft);
     return first(main).tag === 'verb'

@@ -53,8 +53,9 @@ export function markPhrases(tokens: Phrase, dictionary: Dictionary): void {
             const length = end - start;
             markCues(token, cues.get(key), length);
             if (singularKey !== key) markCues(token, cues.get(singularKey), length);
-            if (length >= head.nounLength)
-                head.place ??= places.get(key) ?? places.get(singularKey);
+            if (length >= head.nounLength && !head.closed)
+                head.place ??=
+                    places.get(singularKey) ?? (head.isPlural ? places.get(key) : undefined);
             const name = nameOf(key);
             const isUnit = token.cues.unit && at(tokens, start - 1).tag === 'num';
             if (name && !isUnit) spellAsName(tokens.slice(start, end), name);

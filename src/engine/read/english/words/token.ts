@@ -122,7 +122,8 @@ export function isWord(token: Token, ...words: string[]): boolean {
 
 /** The token alone is in one of the lists. */
 export function isCue(token: Token, ...cues: Cue[]): boolean {
-    return token.isCued && cues.some((cue) => token.cues[cue] === 1);
+    if (token.isCued) for (const cue of cues) if (token.cues[cue] === 1) return true;
+    return false;
 }
 
 export function isVerb(token: Token, ...forms: Verb['form'][]): boolean {
