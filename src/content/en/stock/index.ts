@@ -12,6 +12,7 @@ import sketching from './sketching.json';
 import talking from './talking.json';
 import teaching from './teaching.json';
 import trades from './trades.json';
+import unscripted from './unscripted.json';
 
 export const stocks = {
     announcing,
@@ -28,4 +29,5 @@ export const stocks = {
     talking,
     teaching,
     trades,
+    unscripted,
 };
