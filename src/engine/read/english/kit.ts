@@ -73,6 +73,8 @@ function leadOf({ kind, form, meaning, main }: Emphasis): Lead | undefined {
             (token) =>
                 token.sense?.kind === 'pet' && at(main, main.indexOf(token) + 1).low === "'s",
         );
+    const pupil = does('teach', 'train') && main.find((token) => token.sense?.kind === 'pet');
+    if (pupil) return [pupil.singular, DECISIVE];
     if (animal) return [animal.singular, DECISIVE];
     if (meaning === 'cleans') {
         const groomed = nounPhrasesIn(main).find((noun) =>

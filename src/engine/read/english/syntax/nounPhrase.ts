@@ -34,6 +34,17 @@ function isComplement(phrase: Phrase, index: number, start: number): boolean {
     );
 }
 
+/** "Spray my bike matte black" ends with what the bike becomes. */
+function isRecoloured(phrase: Phrase, index: number, start: number): boolean {
+    return (
+        ['paint', 'repaint', 'dye', 'wrap', 'spray'].includes(
+            at(phrase, start - 1).verb?.base ?? '',
+        ) &&
+        at(phrase, index - 1).sense?.isListed === true &&
+        phrase.slice(index).every((token) => token.classes.includes('a'))
+    );
+}
+
 function continuesPhrase(phrase: Phrase, index: number, start: number): boolean {
     const [before, token, next] = [at(phrase, index - 1), at(phrase, index), at(phrase, index + 1)];
     const followsNoun = index > start && before.tag === 'noun';
@@ -61,6 +72,7 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
                 !before.isName
             );
         case 'adj':
+            if (followsNoun && isRecoloured(phrase, index, start)) return false;
             return !(
                 followsNoun &&
                 (isWord(token, 'last', 'next', 'new', 'available') || next.low === 'thing')

@@ -4,6 +4,7 @@ import { readRoutine } from '../forms/routine';
 import type { Idea } from '../idea';
 import { OFFER_FORMS } from '../leftovers';
 import { isOccupation, roleSlots } from '../slots/role';
+import { topicOf } from '../slots/thing';
 import { isSpeakers } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
@@ -94,7 +95,8 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
             (draft.form === 'list' &&
                 hasTag(idea.main, 'conj') &&
                 !hasCue(idea.main, 'types', 'tips', 'picks', 'mistakes', 'reasons')) ||
-            (draft.form === 'howto' && isVerb(first(idea.main), 'ing'))
+            (draft.form === 'howto' &&
+                (isVerb(first(idea.main), 'ing') || at(idea.main, 1).low === 'i'))
         ) ||
         (!isOuting &&
             nounPhraseAt(idea.main)?.kind !== 'person' &&
@@ -108,7 +110,7 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
     const { main, clause } = idea;
     const day: Draft = {
         form: 'routine',
-        slots: { topic: 'my day' },
+        slots: { topic: draft.thing?.kind === 'skill' ? topicOf(draft.thing) : 'my day' },
         traits: ['me'],
         listing: 'points',
     };

@@ -227,6 +227,7 @@ function mayHaveChanged({ clause, opening }: Idea): boolean {
     if (!clause || hasCue(opening, 'hairdo')) return true;
     const { actor } = clause;
     if (!actor || actor.kind === 'person') return false;
+    if (hasCue(actor.core, 'neglected', 'faulty')) return true;
     return hasWord(actor.determiner, 'my', 'our')
         ? actor.kind !== 'pet' || clause.finite.tag === 'be'
         : isOneOf(actor, FIXED_KINDS, ['plant', 'shoes']) && clause.finite.tag === 'verb';
@@ -241,6 +242,8 @@ function fromAnything(idea: Idea, draft: Draft): Draft | null {
         first(main).tag === 'wh' ||
         hasCue(opening, 'routine');
     if (template !== 'before-after' || draft.form === 'change' || isOtherwise) return null;
+    if (first(shortAction(draft.task ?? [])).meaning === 'learns')
+        return { ...draft, form: 'experiment', listing: undefined };
     const task = shortAction(asWork(draft.task ?? []));
     const thing = changedIn(main, idea);
     if (task.length > 0 && (!isWorkedOn(thing) || hasCue(main, 'habit')))

@@ -158,7 +158,10 @@ export function asProduct(idea: Idea, draft: Draft): Draft | null {
         OPEN.includes(draft.form) && !isSettled
             ? (findOffered(idea, WARES) ?? ownSubject(idea))
             : undefined;
-    const isInPassing = product?.determiner.length === 0 && product.head !== draft.thing?.head;
+    const isInPassing =
+        product?.determiner.length === 0 &&
+        product.head !== draft.thing?.head &&
+        !hasWord(idea.main, 'sell', 'selling');
     if (!product || isInPassing || draft.traits?.includes('owner')) return null;
     return about(idea, draft, offerOf(product, idea));
 }
