@@ -210,6 +210,26 @@ describe.each([
             ['the 5 hour rule', null, { slots: { 'thing.short': 'the 5 hour rule' } }],
         ],
     ],
+    [
+        'a reason or a discovery is the twist',
+        [
+            [
+                'a porter stays late because his wife cleans the lobby',
+                'twist-drama',
+                { slots: { twist: 'his wife cleans the lobby' } },
+            ],
+            [
+                'a chef opens a letter and realises she wrote it',
+                'twist-drama',
+                { slots: { twist: 'she wrote it' } },
+            ],
+            [
+                'the coach is the one mending our kit',
+                'twist-drama',
+                { slots: { twist: 'the coach is the one mending our kit' } },
+            ],
+        ],
+    ],
 ])('%s', (_, cases) => {
     test.each(cases)('%s', (idea, template, brief) => {
         expect(pack.read(idea, template)).toMatchObject(brief);

@@ -167,7 +167,7 @@ function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
         words.findLastIndex((token) => isWord(token, '.', '…', '!', '?', ';', '—', '–', '-')),
         words.findLastIndex((token) => token.low === 'but'),
         words.findLastIndex((token) => token.low === ','),
-        words.findLastIndex((token) => token.low === 'until'),
+        words.findLastIndex((token) => isWord(token, 'until', 'because')),
         words.findLastIndex((token) => token.low === 'and'),
     ];
     for (const index of joints.filter((joint) => joint > 2)) {
@@ -203,7 +203,8 @@ function splitRelation(tokens: Phrase, lex: Lex): Told | null {
     if (clause?.actor?.kind !== 'person' || clause.finite.tag !== 'be') return null;
     const { actor, subject, predicate } = clause;
     const isSomeone =
-        nounPhraseAt(predicate, 1)?.kind === 'person' &&
+        (nounPhraseAt(predicate, 1)?.kind === 'person' ||
+            (at(predicate, 2).low === 'one' && predicate.length > 3)) &&
         isWord(at(predicate, 1), 'the', 'his', 'her', 'my', 'their') &&
         !hasCue(predicate, 'superlative');
     return isSomeone

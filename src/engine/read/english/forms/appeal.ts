@@ -49,7 +49,7 @@ export function readThanks({ main, opening, clause, lex }: Idea): Draft | null {
         clause !== null &&
         isSpeakers(clause) &&
         hasWord(main, 'hit', 'reached') &&
-        hasWord(main, 'followers', 'subscribers', 'subs');
+        (hasWord(main, 'followers', 'subscribers', 'subs') || hasWord(opening, 'thanks', 'thank'));
     const isSaid =
         thanks !== null &&
         (thanks.start === 0 || (thanks.start < 3 && !clause && first(main).tag !== 'wh')) &&
