@@ -1,12 +1,20 @@
 import type { Language } from '@/domain/languages';
 import type { Pack } from '@/engine/pack';
 
+import type { ChineseFiles } from './toChinesePack';
+
 type Loader = () => Promise<{ pack: Pack }>;
+
+/** If both Chinese packs imported their lexicon, Metro would have a browser fetch it at launch. */
+async function withLexicon(loading: Promise<{ files: ChineseFiles }>): ReturnType<Loader> {
+    const [{ files }, { toChinesePack }] = await Promise.all([loading, import('./toChinesePack')]);
+    return { pack: toChinesePack(files) };
+}
 
 const LOADERS: Record<Language, Loader> = {
     en: () => import('./en'),
-    'zh-Hans': () => import('./zh-Hans'),
-    'zh-Hant': () => import('./zh-Hant'),
+    'zh-Hans': () => withLexicon(import('./zh-Hans')),
+    'zh-Hant': () => withLexicon(import('./zh-Hant')),
     ja: () => import('./ja'),
     ko: () => import('./ko'),
     es: () => import('./es'),
