@@ -88,6 +88,7 @@ function isProp(noun: NounPhrase, phrase: Phrase): boolean {
         (!isTag(lead, 'prep', 'to', 'be') || lead.low === 'with') &&
         determiner.length > 0 &&
         !head.isGlued &&
+        !/\d|ing$/.test(head.low) &&
         !head.isName &&
         !head.verb &&
         !head.isCued &&
