@@ -1,6 +1,10 @@
 import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import parts from './parts.json';
+import notes from './notes.json';
+import perks from './perks.json';
+import motifs from './motifs.json';
 import plots from './plots.json';
 import reveals from './reveals.json';
 import tasks from './tasks.json';
@@ -9,4 +13,18 @@ import venues from './venues.json';
 import voices from './voices.json';
 
 /** In the order in which they are tried. */
-export const niches = [voices, gags, plots, reveals, venues, goods, days, tasks, topics];
+export const niches = [
+    voices,
+    gags,
+    plots,
+    motifs,
+    reveals,
+    venues,
+    goods,
+    perks,
+    notes,
+    days,
+    parts,
+    tasks,
+    topics,
+];

@@ -1,7 +1,8 @@
 import bestAndWorst from './best-and-worst.json';
+import oneBigJob from './one-big-job.json';
 import realDay from './real-day.json';
 import startToFinish from './start-to-finish.json';
 import thePlan from './the-plan.json';
 import whatIEat from './what-i-eat.json';
 
-export default [bestAndWorst, realDay, startToFinish, thePlan, whatIEat];
+export default [bestAndWorst, oneBigJob, realDay, startToFinish, thePlan, whatIEat];

@@ -5,6 +5,7 @@ import hotTake from './hot-take.json';
 import myReason from './my-reason.json';
 import straightAnswer from './straight-answer.json';
 import theList from './the-list.json';
+import theSubject from './the-subject.json';
 import theTip from './the-tip.json';
 import thisOrThat from './this-or-that.json';
 
@@ -16,6 +17,7 @@ export default [
     myReason,
     straightAnswer,
     theList,
+    theSubject,
     theTip,
     thisOrThat,
 ];
