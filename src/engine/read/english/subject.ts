@@ -54,6 +54,7 @@ function shortTopic({ topic, task = [], thing, slots, form }: Draft): string | u
     if (day) return shortDay(day);
     if (slots?.topic) return slots.topic.startsWith('when ') ? undefined : slots.topic;
     if (topic) return thing && first(topic).tag === 'wh' ? topicOf(thing) : undefined;
+    if (say(task).length <= LONGEST_TOPIC) return undefined;
     const action = shortAction(task);
     if (say(action).length <= LONGEST_TOPIC) return undefined;
     const core = coreOf(action);

@@ -40,6 +40,7 @@ export function withoutLeadIn(phrase: Phrase): Phrase {
         at(words, 4).isFinite
     )
         return words.slice(3);
+    if (isTag(opener, 'pron', 'poss', 'verb', 'wh')) return words;
     const start = opener.tag === 'prep' ? 1 : 0;
     const noun = nounPhraseAt(words, start);
     const isAdverbial =

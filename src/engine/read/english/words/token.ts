@@ -143,7 +143,8 @@ export function hasCue(phrase: Phrase, ...cues: Cue[]): boolean {
 }
 
 export function hasWord(phrase: Phrase, ...words: string[]): boolean {
-    return phrase.some((token) => words.includes(token.low));
+    for (const token of phrase) if (words.includes(token.low)) return true;
+    return false;
 }
 
 export function hasTag(phrase: Phrase, ...tags: Tag[]): boolean {

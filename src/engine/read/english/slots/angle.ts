@@ -1,0 +1,114 @@
+import type { BriefSlots } from '../../../brief';
+import type { Draft } from '../forms/draft';
+import { nounPhraseAt } from '../syntax/nounPhrase';
+import { sayToCreator } from '../syntax/secondPerson';
+import {
+    at,
+    first,
+    hasTag,
+    hasWord,
+    isCue,
+    isNegative,
+    isTag,
+    isWord,
+    last,
+    say,
+    trim,
+    until,
+    type Phrase,
+} from '../words/token';
+import { durationAt, findSpan } from './span';
+import { inflect } from './task';
+
+const LONGEST_AIM = 60;
+
+/** The task with all that follows it in the same thought. */
+function wholeTask(main: Phrase, task: Phrase): Phrase {
+    const end = main.indexOf(last(task)) + 1;
+    const rest = end > 0 ? trim(until(main.slice(end), (token) => token.tag === 'mark')) : [];
+    const continues =
+        isTag(first(rest), 'prep', 'sub', 'wh', 'conj', 'to') ||
+        isWord(first(rest), 'using', 'that');
+    const whole = continues ? [...task, ...rest] : task;
+    return inflect(say(whole).length <= LONGEST_AIM ? whole : task, 'base');
+}
+
+/** "In ten minutes", "in one evening". */
+function findLimit(main: Phrase): string | undefined {
+    const start = main.findIndex(
+        (token, index) =>
+            at(main, index - 1).low === 'in' &&
+            isWord(token, 'one', 'a', 'an') &&
+            isCue(at(main, index + 1), 'time'),
+    );
+    return findSpan(main, 'in') ?? (start < 0 ? undefined : say(main.slice(start, start + 2)));
+}
+
+/** What a job is done with. A dish "with" something only contains it. */
+function findAid(aim: Phrase): string | undefined {
+    const leads = first(aim).meaning === 'makes' ? ['using'] : ['using', 'with'];
+    const lead = aim.findLastIndex((token, index) => index > 1 && isWord(token, ...leads));
+    const start = lead + (isWord(at(aim, lead + 1), 'just', 'only') ? 2 : 1);
+    const noun = lead < 0 ? null : nounPhraseAt(aim, start);
+    if (!noun || noun.tokens.some(isNegative)) return undefined;
+    return ['person', 'pet', 'body', 'abstract'].includes(noun.kind) ? undefined : say(noun.tokens);
+}
+
+/** What makes it harder than usual: "without a drill", "when the lid is stuck". */
+function findProviso(aim: Phrase): string | undefined {
+    const start = aim.findIndex(
+        (token, index) =>
+            isWord(token, 'without', 'when', 'if') ||
+            (token.low === 'with' && at(aim, index + 1).low === 'no'),
+    );
+    return start > 1 ? say(aim.slice(start)) : undefined;
+}
+
+/** "On day 1", "in week 6", "at 3 months", in the order typed. */
+function milestonesIn(words: Phrase): string[] {
+    return words.flatMap((token, index) => {
+        const age = token.low === 'at' ? durationAt(words, index + 1) : null;
+        if (age) return `at ${say(age)}`;
+        const next = at(words, index + 1);
+        const isNumbered =
+            isWord(token, 'day', 'week', 'month', 'year') &&
+            next.tag === 'num' &&
+            !durationAt(words, index + 1);
+        return isNumbered ? `${token.low === 'day' ? 'on' : 'in'} ${token.low} ${next.text}` : [];
+    });
+}
+
+/** Two moments are compared, so the first exists only as an old picture. */
+export function comparesTimes(words: Phrase, { form }: Draft): boolean {
+    const isPaired = hasWord(words, 'vs', 'versus', 'and', 'to');
+    return (
+        (form === 'change' || form === 'comparison') &&
+        (milestonesIn(words).length > 0 ||
+            hasWord(words, 'later', 'ago', 'progress', 'journey', 'growth', 'evolution') ||
+            (isPaired && hasWord(words, 'now', 'today', 'latest')) ||
+            words.some((token, index) => {
+                const span = token.low === 'after' ? durationAt(words, index + 1) : null;
+                return span && isWord(at(words, index + span.length + 1), 'of', 'on', 'with', '');
+            }))
+    );
+}
+
+/** What sets one how-to or makeover apart from others about the same thing. */
+export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Phrase): BriefSlots {
+    const aim = task.length > 0 ? wholeTask(main, task) : [];
+    const [outset, milestone] = comparesTimes(opening, draft) ? milestonesIn(opening) : [];
+    const isTaught = draft.form === 'howto';
+    // The reader supplies a verb for a bare subject, which a hook does better without.
+    const typed = main.includes(first(task)) ? aim : aim.filter((token) => main.includes(token));
+    return {
+        aim: say(aim),
+        'aim.you': sayToCreator(aim),
+        lure: isTaught && hasTag(typed, 'noun', 'verb') ? sayToCreator(typed) : undefined,
+        aid: isTaught ? findAid(aim) : undefined,
+        proviso: isTaught ? findProviso(aim) : undefined,
+        limit: findLimit(until(main, (token) => token.low.endsWith("n't"))),
+        state: main.find((token) => isCue(token, 'neglected', 'faulty'))?.low,
+        outset,
+        milestone,
+    };
+}
