@@ -102,7 +102,7 @@ export type NicheRow = [
 ];
 
 /** A table about one of these is matched against its words alone, and adds to the idea's niche. */
-export const IDEA_PARTS = ['twist', 'item'] as const;
+export const IDEA_PARTS = ['premise', 'twist', 'item'] as const;
 export type IdeaPart = (typeof IDEA_PARTS)[number];
 
 /** What can be filmed for narrow subjects of one sort: a row for each job, say, or each product. */

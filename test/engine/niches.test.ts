@@ -19,6 +19,21 @@ const pack = {
                 row('bee', 'Hive'),
             ],
         },
+        {
+            id: 'sketches',
+            when: 'template:comedy',
+            about: ['title'],
+            cover: 1,
+            fields: ['own.before'],
+            rows: [row('grandma find sock', 'Laundry')],
+        },
+        {
+            id: 'deeds',
+            when: 'template:comedy',
+            about: 'premise',
+            fields: ['own.before'],
+            rows: [row('find', 'Attic')],
+        },
     ],
 };
 const draftFor = (idea, templateId = 'tutorial') =>
@@ -45,4 +60,12 @@ test('the twist leads to no niche, which would give it away', () => {
     expect(
         draftFor('my sister sneaks out, turns out she keeps bees', 'twist-drama').niche,
     ).toBeUndefined();
+});
+
+test('filler words and variants do not keep a row from covering the idea', () => {
+    expect(draftFor('when your granny found that sock', 'comedy').niche?.place).toBe('Laundry');
+});
+
+test('an idea with no row of its own is known by what happens in it', () => {
+    expect(draftFor('my uncle finds a trombone', 'comedy').niche?.place).toBe('Attic');
 });

@@ -95,7 +95,8 @@ export function findNiche(
         heads: stems(headWord(subject), headWord(cast ?? thing ?? '')),
         telling: wordsOf(title)
             .filter((word) => word.length >= SHORTEST_TELLING_WORD || !/^\w/.test(word))
-            .map((word) => pack.stemsOf(word)),
+            .map((word) => pack.stemsOf(word))
+            .filter((forms) => forms.length > 0),
     };
     for (const table of pack.niches) {
         if (typeof table.about === 'string' || !holds(table.when, scope)) continue;
@@ -106,7 +107,7 @@ export function findNiche(
     return undefined;
 }
 
-/** What the pack knows about one part of the idea: its kind of twist, or an item that it lists. */
+/** What the pack knows about one part of the idea: its kind of premise or twist, or an item that it lists. */
 export function findPart(
     part: IdeaPart,
     text: string | undefined,

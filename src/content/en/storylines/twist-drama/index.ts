@@ -1,8 +1,7 @@
-import allStaged from './all-staged.json';
+import lastWords from './last-words.json';
+import noAccident from './no-accident.json';
 import ownTwist from './own-twist.json';
 import plainSight from './plain-sight.json';
-import stakeout from './stakeout.json';
-import theWarning from './the-warning.json';
-import wrongAboutYou from './wrong-about-you.json';
+import thePromise from './the-promise.json';
 
-export default [allStaged, ownTwist, plainSight, stakeout, theWarning, wrongAboutYou];
+export default [lastWords, noAccident, ownTwist, plainSight, thePromise];
