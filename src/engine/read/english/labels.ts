@@ -35,7 +35,7 @@ const EXPANSIONS: [RegExp, string][] = [
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [/(?<=\b(?:my|our|your) go) (?=to \w)/gi, '-'],
     [
-        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|mother|father|wife|husband|boyfriend|girlfriend|partner|landlord|grandma|grandpa|grandad|gran|nan|nana))s(?= [a-z\d])(?!\w*ing\b)|(?<=\bmy (?:elderly |little |old |best )?(?:son|daughter|sister|brother|toddler|teenager|baby|dog|cat|neighbou?r|roommate|friend))s(?= (?:room|bedroom|first|last|birthday|wedding|hair|old|new|bedtime|morning|daily|favou?rite|lunchbox|reaction|car|garden|house|bed)\b)/g,
+        /(?<=\bmy (?:late |dead )?(?:mom|mum|dad|mother|father|wife|husband|boyfriend|girlfriend|partner|landlord|grandma|grandpa|grandad|gran|nan|nana))s(?= [a-z\d])(?!\w*ing\b)|(?<=\bmy (?:elderly |little |old |best )?(?:son|daughter|sister|brother|toddler|teenager|baby|dog|cat|neighbou?r|roommate|friend))s(?= (?:room|bedroom|first|last|birthday|wedding|hair|old|new|bedtime|morning|daily|favou?rite|lunchbox|reaction|car|garden|house|bed|overgrown|messy|lawn|yard|kitchen|garage|closet|wardrobe)\b)/g,
         "'s",
     ],
     [/\bill(?= (?:get|be|do|have|go|never|just|start|take|make)\b)/g, "I'll"],

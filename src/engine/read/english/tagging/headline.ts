@@ -138,11 +138,14 @@ function withHero(tokens: Phrase): Phrase {
     );
 }
 
-/** Whatever follows "how to" is a verb, listed or not. */
+/** Whatever follows "how to" or "how do I" is a verb, listed or not. */
 function withTaughtVerb(tokens: Phrase): Phrase {
     const index = tokens.findIndex(
         (token, place) =>
             (at(tokens, place - 2).low === 'how' && at(tokens, place - 1).tag === 'to') ||
+            (at(tokens, place - 3).low === 'how' &&
+                isWord(at(tokens, place - 2), 'do', 'can') &&
+                isWord(at(tokens, place - 1), 'i', 'you')) ||
             (place === 0 &&
                 token.low === 'back' &&
                 at(tokens, 1).low === 'up' &&
