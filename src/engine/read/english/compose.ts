@@ -1,4 +1,5 @@
 import type { Brief, BriefSlot, BriefSlots, Fact, Form } from '../../brief';
+import { asInstructions } from './build';
 import { findPrice } from './facts';
 import type { Draft } from './forms/draft';
 import type { Idea } from './idea';
@@ -7,10 +8,12 @@ import type { Emphasis } from './kit';
 import { OFFER_FORMS, sortLeftovers } from './leftovers';
 import { findProps, objectSlots } from './props';
 import { priceFact } from './sentences';
+import { angleSlots, comparesTimes } from './slots/angle';
 import { castAs, findCast, type Casting } from './slots/cast';
 import { clauseSlots } from './slots/clauses';
 import { findGist } from './slots/gist';
 import { highlightSlots } from './slots/highlights';
+import { readOffer } from './slots/offer';
 import { findRole, roleSlots } from './slots/role';
 import { openingSentence } from './slots/sentence';
 import { findAudience, findCondition, placeSlots } from './slots/setting';
@@ -151,6 +154,7 @@ export function composeBrief(
     const role = draft.form === 'routine' ? findRole(opening, true) : findRole(main, false);
     const spoken = priced && !mark ? priced.others : premise;
     const doing = taskSlots(task);
+    const offer = readOffer(idea, draft, facts);
     const slots = mergeSlots(
         clauseSlots('premise', spoken, mark),
         objectSlots(
@@ -162,12 +166,14 @@ export function composeBrief(
             thing,
         ),
         sparkSlots(draft.headline ?? premise),
+        angleSlots(main, opening, draft, task),
         clauseSlots('twist', idea.twist),
         thing
             ? { ...thingSlots(thing), topic: topicOfThing(thing, draft) }
             : { topic: fallbackTopic(idea, draft, casting) },
         { ...doing, topic: draft.topic ? say(draft.topic) : doing['task.ing'] },
         casting.slots,
+        offer.slots,
         roleSlots(role),
         placeSlots(opening, thing),
         {
@@ -178,6 +184,7 @@ export function composeBrief(
                     : undefined,
             audience: idea.fields.audience ?? findAudience(opening),
             question: leftovers.question,
+            finale: leftovers.items.at(-1)?.said,
             sentence: openingSentence(spoken, mark, draft, facts),
             gist: findGist(idea, draft, spoken, mark),
             stat: findStat([
@@ -203,6 +210,8 @@ export function composeBrief(
                 ...(draft.traits ?? []),
                 ...findTraits(idea, draft, facts),
                 ...(premise.some(isNegative) ? (['denies'] as const) : []),
+                ...(comparesTimes(opening, draft) ? (['elapsed'] as const) : []),
+                ...offer.traits,
                 ...casting.traits,
                 ...leftovers.traits,
             ]),
@@ -224,7 +233,10 @@ export function composeBrief(
             main,
         }),
         facts,
-        items: leftovers.items,
+        items:
+            draft.form === 'howto'
+                ? asInstructions(leftovers.items, thing?.kind ?? 'unknown', idea.lex)
+                : leftovers.items,
         count:
             draft.count ??
             (draft.form === 'list' && leftovers.items.length > 0 ? leftovers.items.length : null),

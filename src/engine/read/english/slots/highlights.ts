@@ -37,6 +37,7 @@ export function highlightSlots(
         sum: PLAIN_SUM.exec(firstOf('price')?.text ?? '')?.[0],
         objects: listed(props.slice(0, MOST_OBJECTS).map(({ word }) => `the ${word}`)),
         'thing.noun': slots['thing.short']?.replace(/^(?:the|my|our|your) /, ''),
+        'topic.you': slots.topic && sayToCreator(lex(slots.topic)),
         'deed.you': deed && sayToCreator(lex(deed)),
     };
 }
