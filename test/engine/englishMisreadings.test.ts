@@ -130,3 +130,10 @@ test.each([
     };
     expect(makeDraft(request, pack, null).template.id).toBe(template);
 });
+
+test('an unlisted "-ing" word before its object is a verb', () => {
+    expect(pack.read('microcementing our hallway', 'before-after').slots).toMatchObject({
+        thing: 'hallway',
+        task: 'microcement our hallway',
+    });
+});

@@ -9,6 +9,7 @@ import {
     type Tag,
     type Token,
 } from '../words/token';
+import { assumedGerund } from '../words/verbForms';
 import { isGerund, isPastVerb } from './participles';
 import { canBeSubject, looksNominal, openerBefore, startBefore, type Position } from './position';
 import { isPresentVerb } from './presentVerbs';
@@ -188,6 +189,14 @@ function startsClause(token: Token, next: Token): boolean {
 
 /** Settles each word's class from left to right. */
 export function tagTokens(tokens: Phrase): void {
+    const opener = at(tokens, 0);
+    if (
+        isWord(at(tokens, 1), 'my', 'our', 'a', 'an') &&
+        !opener.closed &&
+        !isCue(opener, 'time', 'vague')
+    )
+        opener.verb ??= assumedGerund(opener.low);
+
     let before = at(tokens, -1);
     let clauseVerb: Token | null = null;
     let lastVerb: Token | null = null;

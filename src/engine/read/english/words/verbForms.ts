@@ -19,6 +19,14 @@ function guessesFor(word: string): [bases: string[], form: Verb['form']] {
     return [/[^s]s$/.test(word) ? [word.slice(0, -1), word.replace(/es$/, '')] : [], 's'];
 }
 
+/** For an unlisted "-ing" word that its place shows to be a verb. */
+export function assumedGerund(word: string): Verb | undefined {
+    const [[base], form] = guessesFor(word);
+    return base && form === 'ing'
+        ? { base, form, ing: word, mayBePast: false, groups: [] }
+        : undefined;
+}
+
 /** Gives the verb that a word is a form of, if any. */
 export function createVerbReader(
     verbs: Lexicon['verbs'],
