@@ -178,6 +178,7 @@ export const BRIEF_SLOTS = [
     'proviso',
     'limit',
     'state',
+    'find',
     'outset',
     'milestone',
     'spark',

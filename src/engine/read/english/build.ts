@@ -1,8 +1,18 @@
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, type Build } from '../../brief';
-import { thingSlots } from './slots/thing';
+import {
+    FIXED_KINDS,
+    HANDHELD_KINDS,
+    VENUE_KINDS,
+    type Build,
+    type Item,
+    type ObjectKind,
+} from '../../brief';
+import type { Lex } from './idea';
+import { lacksArticle, thingSlots, withArticle } from './slots/thing';
 import { isCommand, readClause } from './syntax/clause';
-import { isOneOf, isSubstantial, nounPhrasesIn } from './syntax/nounPhrase';
-import { at, first, isCue, isNegative, isVerb, isWord, type Phrase } from './words/token';
+import { isOneOf, isSubstantial, nounPhraseAt, nounPhrasesIn } from './syntax/nounPhrase';
+import { at, first, isCue, isNegative, isTag, isVerb, isWord, type Phrase } from './words/token';
+
+const EDIBLE_KINDS: ObjectKind[] = ['dish', 'produce', 'snack', 'drink', 'bread', 'cake'];
 
 function shapeOf(words: Phrase): Build['shape'] {
     if (readClause(words)) return 'sentence';
@@ -29,4 +39,51 @@ function objectIn(words: Phrase): string | undefined {
 export function buildOf(words: Phrase): Build {
     const [shape, object] = [shapeOf(words), objectIn(words)];
     return { ...(shape && { shape }), ...(object && { object }) };
+}
+
+/** Where a step stands in its how-to. */
+interface StepPlace {
+    isFirst: boolean;
+    inRecipe: boolean;
+}
+
+/** The command that a step typed as a bare noun stands for: "honey", "sharp knife", "freezer". */
+function commandFor(
+    text: string,
+    words: Phrase,
+    { isFirst, inRecipe }: StepPlace,
+): string | undefined {
+    if (inRecipe && isWord(first(words), 'fridge', 'freezer', 'oven') && !isFirst)
+        return `put it in the ${text}`;
+    const noun = nounPhraseAt(words);
+    if (noun?.end !== words.length || words.some(isNegative)) return undefined;
+    if (noun.head.low === 'heat') return `use ${text}`;
+    if (noun.head.sense?.isListed && isOneOf(noun, ['tool', 'kitchenware']))
+        return `use ${lacksArticle(noun) ? withArticle(text) : text}`;
+    const isIngredient = isOneOf(noun, EDIBLE_KINDS, ['cosmetic'])
+        ? inRecipe || noun.head.sense?.isListed
+        : inRecipe && words.length === 1 && !noun.head.verb;
+    if (!isIngredient) return undefined;
+    return `${isFirst ? 'start with' : 'add'} ${words.length === 1 ? 'the ' : ''}${text}`;
+}
+
+function asInstruction(item: Item, place: StepPlace, lex: Lex): Item {
+    if (item.shape) return item;
+    const words = lex(item.said);
+    const opener = first(words);
+    const isAction =
+        opener.verb?.form === 'base' &&
+        (opener.classes.startsWith('v') ||
+            (!opener.sense?.isListed && isTag(at(words, 1), 'adv', 'adj', 'det')));
+    if (isAction) return { ...item, shape: 'command' };
+    const said = commandFor(item.said, words, place);
+    return said
+        ? { ...item, said, shown: said.replace(item.said, item.shown), shape: 'command' }
+        : item;
+}
+
+/** The steps of a how-to about a `kind` of thing, as said to someone who is following along. */
+export function asInstructions(items: Item[], kind: ObjectKind, lex: Lex): Item[] {
+    const inRecipe = EDIBLE_KINDS.includes(kind);
+    return items.map((item, index) => asInstruction(item, { isFirst: index === 0, inRecipe }, lex));
 }

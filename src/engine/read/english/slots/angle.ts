@@ -19,6 +19,7 @@ import {
 } from '../words/token';
 import { durationAt, findSpan } from './span';
 import { inflect } from './task';
+import { thingSlots } from './thing';
 
 const LONGEST_AIM = 60;
 
@@ -93,13 +94,26 @@ export function comparesTimes(words: Phrase, { form }: Draft): boolean {
     );
 }
 
+/** A makeover's subject with where it came from: "the lamp from the flea market". */
+function withOrigin(main: Phrase, { form, thing }: Draft): string | undefined {
+    if (form !== 'change' || !thing || !main.includes(thing.head)) return undefined;
+    const origin = until(main.slice(main.indexOf(thing.head) + 1), (token) => token.tag === 'mark');
+    const isOrigin =
+        isWord(first(origin), 'from', 'off', 'i', 'we') &&
+        origin.length > 1 &&
+        !hasWord(origin, 'to', 'into', 'vs', 'and');
+    return isOrigin ? `${thingSlots(thing)['thing.the']} ${say(origin)}` : undefined;
+}
+
 /** What sets one how-to or makeover apart from others about the same thing. */
 export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Phrase): BriefSlots {
     const aim = task.length > 0 ? wholeTask(main, task) : [];
     const [outset, milestone] = comparesTimes(opening, draft) ? milestonesIn(opening) : [];
     const isTaught = draft.form === 'howto';
     // The reader supplies a verb for a bare subject, which a hook does better without.
-    const typed = main.includes(first(task)) ? aim : aim.filter((token) => main.includes(token));
+    const typed = hasWord(main, first(task).low)
+        ? aim
+        : aim.filter((token) => main.includes(token));
     return {
         aim: say(aim),
         'aim.you': sayToCreator(aim),
@@ -108,6 +122,7 @@ export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Ph
         proviso: isTaught ? findProviso(aim) : undefined,
         limit: findLimit(until(main, (token) => token.low.endsWith("n't"))),
         state: main.find((token) => isCue(token, 'neglected', 'faulty'))?.low,
+        find: withOrigin(main, draft),
         outset,
         milestone,
     };

@@ -1,0 +1,43 @@
+import { pack } from '@/content/en';
+
+test.each([
+    ['shine a kettle with half a lemon in 2 minutes', { limit: '2 minutes' }],
+    ['lift a carpet dent using an ice cube', { aid: 'an ice cube' }],
+    [
+        'open a jar when the lid is stuck',
+        { aim: 'open a jar when the lid is stuck', proviso: 'when the lid is stuck' },
+    ],
+    ['How do I waterproof my boots?', { lure: 'waterproof your boots' }],
+    ['lentil soup in 20 minutes', { lure: 'lentil soup in 20 minutes' }],
+])('the how-to "%s" keeps its angle', (idea, slots) => {
+    expect(pack.read(idea, 'tutorial').slots).toMatchObject(slots);
+});
+
+test('what a dish contains is not what it is made with', () => {
+    expect(pack.read('make porridge with raisins', 'tutorial').slots.aid).toBeUndefined();
+});
+
+test('two moments in time are told from a job with a deadline', () => {
+    const progress = pack.read('banjo day 1 vs day 90', 'before-after');
+    expect(progress.traits).toContain('elapsed');
+    expect(progress.slots).toMatchObject({ outset: 'on day 1', milestone: 'on day 90' });
+
+    const job = pack.read('rusty wheelbarrow makeover in one evening', 'before-after');
+    expect(job.traits).not.toContain('elapsed');
+    expect(job.slots).toMatchObject({ limit: 'one evening', state: 'rusty' });
+});
+
+test('steps typed as bare nouns become instructions', () => {
+    const { items } = pack.read('Iced tea: steep the leaves, honey, fridge', 'tutorial');
+    expect(items.map(({ said }) => said)).toEqual([
+        'steep the leaves',
+        'add the honey',
+        'put it in the fridge',
+    ]);
+});
+
+test('a makeover keeps where its subject was found', () => {
+    expect(pack.read('lamp from the flea market', 'before-after').slots.find).toBe(
+        'the lamp from the flea market',
+    );
+});
