@@ -17,12 +17,13 @@ import { writeShots } from './write/shots';
 export function generate(request: ScriptRequest, pack: Pack): Script {
     const draft = makeDraft(request, pack, null);
     const hook = writeHook(draft, FIRST_VERSION, []);
-    const scenes = writeScenes(
+    const staged = writeScenes(
         { request, hook, scenes: [], shots: [], blanks: [] },
         draft,
         FIRST_VERSION,
     );
-    const { shots, blanks } = writeShots({ hook, scenes, blanks: [] }, draft, FIRST_VERSION);
+    const scenes = staged.map(({ scene }) => scene);
+    const { shots, blanks } = writeShots(staged, { hook, blanks: [] }, draft, FIRST_VERSION);
 
     const hashtags = deriveHashtags(null, draft, FIRST_VERSION);
     const posted = deriveCaption(hashtags, draft, FIRST_VERSION);

@@ -9,6 +9,7 @@ import { deriveProps } from './derive/props';
 import { shareChanged } from './overlap';
 import type { Pack } from './pack';
 import { makeDraft, type Draft, type Version } from './plan/draft';
+import { settingsOfScenes } from './plan/settings';
 import { bestFirst } from './random';
 import { writeHook } from './write/hook';
 import { writeScenes } from './write/scenes';
@@ -43,11 +44,12 @@ function rewrite(kind: SectionKind, script: Script, draft: Draft, version: Versi
             return replaceSection(
                 { ...script, plan: draft.plan },
                 kind,
-                writeScenes(script, draft, version),
+                writeScenes(script, draft, version).map(({ scene }) => scene),
                 [],
             );
         case 'shots': {
-            const { shots, blanks } = writeShots(script, draft, version);
+            const settings = settingsOfScenes(script.scenes, draft);
+            const { shots, blanks } = writeShots(settings, script, draft, version);
             return replaceSection(script, kind, shots, blanks);
         }
         case 'props':

@@ -59,7 +59,8 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
         const before = into.text;
         if (part.type === 'text') {
             // The user's words may bring their own question mark or full stop.
-            const doubled = before !== '' && LEADING_STOP.test(part.text) && END_MARK.test(before);
+            const doubled =
+                before !== '' && LEADING_STOP.test(part.text) && END_MARK.test(before.slice(-1));
             into.text += doubled ? part.text.slice(1) : part.text;
         } else if (part.type === 'choice') {
             addParts(

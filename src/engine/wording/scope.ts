@@ -11,6 +11,18 @@ export interface Scope {
     phrases: ReadonlyMap<string, (Wording | Wording[])[]>;
     /** Plain text, such as the user's words, which is never parsed. The nearest comes first. */
     values: readonly ReadonlyMap<string, string>[];
+    /** What each name has turned out to be here. Null is unfilled. */
+    found: Map<string, Filling | null>;
+}
+
+/** A slot's text, or the wordings that can fill it. */
+type Filling = string | ParsedWording[];
+
+function changed(
+    scope: Scope,
+    { flags = scope.flags, phrases = scope.phrases, values = scope.values }: Partial<Scope>,
+): Scope {
+    return { inStyle: scope.inStyle, flags, phrases, values, found: new Map() };
 }
 
 export function scopeOf(style: Style, flags: readonly string[]): Scope {
@@ -19,6 +31,7 @@ export function scopeOf(style: Style, flags: readonly string[]): Scope {
         flags: new Set([style, ...flags]),
         phrases: new Map(),
         values: [],
+        found: new Map(),
     };
 }
 
@@ -27,20 +40,14 @@ export function withFlags(scope: Scope, states: Record<string, boolean | undefin
     if (added.length === 0) return scope;
     const flags = new Set(scope.flags);
     for (const flag of added) flags.add(flag);
-    return { inStyle: scope.inStyle, flags, phrases: scope.phrases, values: scope.values };
+    return changed(scope, { flags });
 }
 
 /** An empty value leaves its slot unfilled. */
 export function withValues(scope: Scope, texts: Record<string, string | undefined>): Scope {
     const added = new Map<string, string>();
     for (const name in texts) if (texts[name]) added.set(name, texts[name]);
-    if (added.size === 0) return scope;
-    return {
-        inStyle: scope.inStyle,
-        flags: scope.flags,
-        phrases: scope.phrases,
-        values: [added, ...scope.values],
-    };
+    return added.size === 0 ? scope : changed(scope, { values: [added, ...scope.values] });
 }
 
 export type PhraseTables = [prefix: string, table: Phrases | undefined][];
@@ -54,7 +61,7 @@ export function withPhrases(scope: Scope, tables: PhraseTables): Scope {
             phrases.set(name, [wordings, ...(phrases.get(name) ?? [])]);
         }
     }
-    return { inStyle: scope.inStyle, flags: scope.flags, phrases, values: scope.values };
+    return changed(scope, { phrases });
 }
 
 export function valueOf(name: string, scope: Scope): string | undefined {
@@ -66,12 +73,21 @@ export function valueOf(name: string, scope: Scope): string | undefined {
     return undefined;
 }
 
-/** A slot's text, or the wordings that can fill it here. */
-export function lookUp(name: string, scope: Scope): string | ParsedWording[] | undefined {
-    const value = valueOf(name, scope);
-    if (value !== undefined) return value;
-    const wordings = scope.phrases.get(name)?.find((phrase) => anyUsable(phrase, scope));
-    return wordings === undefined ? undefined : usable(wordings, scope);
+function wordingsFor(name: string, scope: Scope): ParsedWording[] | null {
+    for (const phrase of scope.phrases.get(name) ?? []) {
+        const wordings = usable(phrase, scope);
+        if (wordings.length > 0) return wordings;
+    }
+    return null;
+}
+
+export function lookUp(name: string, scope: Scope): Filling | undefined {
+    let filling = scope.found.get(name);
+    if (filling === undefined) {
+        filling = valueOf(name, scope) ?? wordingsFor(name, scope);
+        scope.found.set(name, filling);
+    }
+    return filling ?? undefined;
 }
 
 /** The nearest wordings of a phrase that are not among `used`. */
@@ -87,8 +103,7 @@ export function unusedWordings(
 }
 
 function isFilled(name: string, scope: Scope): boolean {
-    if (valueOf(name, scope) !== undefined) return true;
-    return scope.phrases.get(name)?.some((phrase) => anyUsable(phrase, scope)) ?? false;
+    return lookUp(name, scope) !== undefined;
 }
 
 function anySet({ names, onlyFlags }: Condition, scope: Scope): boolean {
@@ -126,10 +141,6 @@ function meetsDemands({ demands, slots }: ParsedWording, scope: Scope): boolean 
         (demands.length === 0 || allHold(demands, scope)) &&
         (slots.length === 0 || hasSlots(slots, scope))
     );
-}
-
-function anyUsable(wordings: Wording | readonly Wording[], scope: Scope): boolean {
-    return scope.inStyle(wordings).some((wording) => meetsDemands(wording, scope));
 }
 
 export function usable(wordings: Wording | readonly Wording[], scope: Scope): ParsedWording[] {

@@ -11,7 +11,7 @@ const STEP_SECONDS = 0.5;
 
 /** The time that lines leave to their blanks. */
 export function secondsOpen(lines: readonly Line[]): number {
-    return sum(lines.flatMap(({ blanks }) => blanks.map(({ seconds }) => seconds)));
+    return sum(lines.map(({ blanks }) => sum(blanks.map(({ seconds }) => seconds))));
 }
 
 /**
@@ -26,7 +26,7 @@ export function withTimeToAnswer(
     const canGrow = (blank: Blank): boolean =>
         blank.seconds >= OPEN_ANSWER_SECONDS && !asked.some(({ token }) => token === blank.token);
     const growing = (lines: readonly Line[]): number =>
-        lines.flatMap(({ blanks }) => blanks.filter(canGrow)).length;
+        sum(lines.map(({ blanks }) => blanks.filter(canGrow).length));
     const all = scenes.flat();
     const fairShare = (secondsOf(all) - 2 * secondsOpen(all)) / growing(all);
 

@@ -1,5 +1,4 @@
 import { MAX_SHOTS_PER_SCENE } from '@/domain/script';
-import { speechSeconds } from '@/domain/speech';
 
 import type { Moment } from '../pack';
 import { generalBeat, type Draft } from '../plan/draft';
@@ -7,7 +6,7 @@ import type { Setting } from '../plan/settings';
 import { bestFirst } from '../random';
 import type { Pen } from '../wording/pen';
 import { keep } from '../wording/render';
-import { holds, withFlags, withValues, type Scope } from '../wording/scope';
+import { holds, type Scope } from '../wording/scope';
 import { secondsOpen } from './answers';
 import {
     asSaid,
@@ -19,10 +18,8 @@ import {
     type Line,
 } from './candidates';
 import { mostSpeech } from './manner';
+import { withNextFacts } from './nextFacts';
 
-const SELLING_FACTS = ['detail', 'price', 'terms'] as const;
-const LONGEST_SCRAP_SECONDS = 2;
-const MOST_SCRAPS = 2;
 const MAX_BLANKS_PER_SCENE = 2;
 /** An optional line may not leave more of a scene's speech than this to blanks. */
 const MAX_BLANK_SHARE = 0.6;
@@ -40,6 +37,8 @@ type WayToSayMore = (typeof WAYS_TO_SAY_MORE)[number];
 /** Fills one scene's seconds with speech: what must be said first, then what there is time for. */
 export class SceneLines {
     private lines: Line[] = [];
+    /** By the facts that are still unsaid. */
+    private readonly scopes = new Map<string, Scope>();
     private saidElsewhere: string;
 
     constructor(
@@ -59,6 +58,11 @@ export class SceneLines {
         if (roomForMore) this.addOptional(3, this.setting.scope.flags.has('ends') ? most : 0);
         this.addTails(most);
         return this.inOrder();
+    }
+
+    adopt(lines: Line[]): Line[] {
+        this.settle(lines);
+        return lines;
     }
 
     /** Says more, in one of the ways that a quiet script tries in turn. */
@@ -86,26 +90,10 @@ export class SceneLines {
     private scope(): Scope {
         const { facts } = this.draft.brief;
         const unsaid = facts.filter(({ text }) => !this.voice.said.includes(text.toLowerCase()));
-        if (unsaid.length === 0) return this.setting.scope;
-        const [detail, price, terms] = SELLING_FACTS.map((kind) => {
-            const own = unsaid.filter((fact) => fact.kind === kind);
-            // Scraps such as "cleaned" and "resoled" sound right only as the run that was typed.
-            const run = own.findIndex(
-                ({ shape, said, text }) =>
-                    (said ?? shape) !== undefined ||
-                    speechSeconds(text, this.voice.language) > LONGEST_SCRAP_SECONDS,
-            );
-            const scraps = own
-                .slice(0, run < 0 ? MOST_SCRAPS : Math.min(run, MOST_SCRAPS))
-                .map(({ text }) => text);
-            return (
-                scraps.join(this.draft.pack.common.joiners.list) || (own[0]?.said ?? own[0]?.text)
-            );
-        });
-        const shape = unsaid.find(({ kind }) => kind === 'detail')?.shape;
-        const whole = shape === 'sentence' || shape === 'command';
-        const scope = withFlags(this.setting.scope, { whole });
-        return withValues(scope, { detail, fact: detail ?? price ?? terms });
+        const key = unsaid.map(({ text }) => text).join();
+        const scope = this.scopes.get(key) ?? withNextFacts(this.setting.scope, unsaid, this.draft);
+        this.scopes.set(key, scope);
+        return scope;
     }
 
     private momentsOfRank(rank: number): Moment[] {

@@ -3,9 +3,9 @@ import type { Scene, Script } from '@/domain/script';
 
 import { generalBeat, type Draft, type Version } from '../plan/draft';
 import { singleStep, type Step } from '../plan/outline';
-import { settingsOf, stepOf } from '../plan/settings';
+import { settingsOf, stepOf, type Setting } from '../plan/settings';
 import { writeSceneTexts } from './sceneTexts';
-import { voiceFor } from './speech';
+import { voiceFor, type StagedScene } from './speech';
 import { timeScenes } from './timing';
 
 /** A scene keeps its beat, so its shots still belong to it. One without takes a beat that is free. */
@@ -24,15 +24,19 @@ export function writeScenes(
     script: Pick<Script, 'request' | 'hook' | 'scenes' | 'shots' | 'blanks'>,
     draft: Draft,
     version: Version,
-): Scene[] {
+): StagedScene[] {
     const settings = settingsOf(stepsFor(script.scenes, draft), draft);
-    const seconds = timeScenes(settings, draft, voiceFor(draft, version, script));
+    const rehearsals = timeScenes(settings, draft, voiceFor(draft, version, script));
     const scenes = writeSceneTexts(settings, script.hook, draft, version).map(
         (text, at): Scene => ({
             id: script.scenes[at]?.id ?? `scene-${at + 1}`,
             ...text,
-            seconds: seconds[at] ?? 1,
+            seconds: rehearsals[at]?.seconds ?? 1,
         }),
     );
-    return fitToLength(scenes, script);
+    return fitToLength(scenes, script).map((scene, at) => ({
+        ...(settings[at] as Setting),
+        scene,
+        rehearsed: rehearsals[at]?.lines,
+    }));
 }

@@ -1,23 +1,22 @@
 import type { Blank, Script, Shot } from '@/domain/script';
 
 import { penFor, type Draft, type Version } from '../plan/draft';
-import { settingsOfScenes } from '../plan/settings';
 import { usable } from '../wording/scope';
 import { addOnScreenText } from './onScreen';
 import { writePicture } from './pictures';
-import { speakScenes, voiceFor } from './speech';
+import { speakScenes, voiceFor, type StagedScene } from './speech';
 
 /** The hook says how the type is filmed. A reminder every few scenes keeps the actions readable. */
 const STAGED_EVERY = 3;
 
 /** Shots for the scenes as they stand, and the blanks that their lines ask for. */
 export function writeShots(
-    script: Pick<Script, 'hook' | 'scenes' | 'blanks'>,
+    settings: readonly StagedScene[],
+    script: Pick<Script, 'hook' | 'blanks'>,
     draft: Draft,
     version: Version,
 ): { shots: Shot[]; blanks: Blank[] } {
     const pen = penFor(draft, 'pictures', version);
-    const settings = settingsOfScenes(script.scenes, draft);
     const spoken = speakScenes(settings, draft, voiceFor(draft, version, script));
     const shots: Shot[] = [];
     const blanks: Blank[] = [];

@@ -8,8 +8,14 @@ import { bestFirst } from '../random';
 import type { Pen } from '../wording/pen';
 import { secondsOpen, withTimeToAnswer } from './answers';
 import { asSaid, candidates, firstWhere, secondsOf, type Line } from './candidates';
-import { requiredSpeech } from './manner';
+import { mostSpeech, requiredSpeech } from './manner';
 import { SceneLines, WAYS_TO_SAY_MORE } from './sceneLines';
+
+export interface StagedScene extends Setting {
+    scene: Scene;
+    /** The lines that it was timed by, if it has only just been written. */
+    rehearsed?: Line[];
+}
 
 /** Any hook may be regenerated into one of only this many seconds. */
 const SHORTEST_HOOK = 1;
@@ -42,17 +48,18 @@ function briefLine(setting: Setting, seconds: number, draft: Draft, voice: Pen):
 }
 
 /** Each scene's lines. A script that is too quiet, or mostly blanks, says more, quietest scene first. */
-export function speakScenes(
-    settings: readonly (Setting & { scene: Scene })[],
-    draft: Draft,
-    voice: Pen,
-): Line[][] {
+export function speakScenes(settings: readonly StagedScene[], draft: Draft, voice: Pen): Line[][] {
     const opening = voice.said;
+    let isAsRehearsed = true;
     const scenes = settings.map((setting) => {
         const { seconds } = setting.scene;
+        const { rehearsed } = setting;
+        // What one scene has no time for may fall to a later one.
+        isAsRehearsed &&=
+            rehearsed !== undefined && secondsOf(rehearsed) <= seconds * mostSpeech(draft.request);
         const { said } = voice;
         const writer = new SceneLines(setting, seconds, draft, voice);
-        const lines = writer.write();
+        const lines = rehearsed && isAsRehearsed ? writer.adopt(rehearsed) : writer.write();
         const fits = lines.length > 0 && secondsOf(lines) <= seconds;
         const brief = fits ? undefined : briefLine(setting, seconds, draft, { ...voice, said });
         if (!brief) return { seconds, lines, writer };
@@ -67,14 +74,14 @@ export function speakScenes(
             scenes.map(({ seconds }) => seconds),
             voice.asked,
         );
-    const isEnough = (): boolean => {
-        const lines = timed().flat();
+    const isEnough = (lines: Line[]): boolean => {
         const spoken = secondsOf(lines) + SHORTEST_HOOK;
         return spoken >= required && secondsOpen(lines) <= spoken / 2;
     };
     for (const way of WAYS_TO_SAY_MORE) {
         for (const scene of bestFirst(scenes, ({ seconds, lines }) => seconds - secondsOf(lines))) {
-            if (isEnough()) return timed();
+            const lines = timed();
+            if (isEnough(lines.flat())) return lines;
             const elsewhere = scenes.flatMap((other) => (other === scene ? [] : other.lines));
             scene.lines = scene.writer?.sayMore(way, opening + asSaid(elsewhere)) ?? scene.lines;
         }

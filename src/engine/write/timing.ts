@@ -11,6 +11,7 @@ import { SceneLines } from './sceneLines';
 
 /** A scene's speech in seconds, from all that it could say down to the least that it must. */
 interface Appetite {
+    lines: Line[];
     full: number;
     essential: number;
     /** With the user's words, put as briefly as they can be. */
@@ -31,6 +32,7 @@ function appetiteOf(setting: Setting, draft: Draft, voice: Pen): Appetite {
             }),
         );
     return {
+        lines,
         // An answer may be given twice its least time.
         full: secondsOf(lines) + secondsOpen(lines),
         essential: secondsOf(lines.filter((line) => line.moment.rank === 1 || line.carries)),
@@ -60,13 +62,17 @@ function needsWithin(total: number, appetites: readonly Appetite[]): Need[] {
     return cut;
 }
 
+/** A scene's share of the time, and what it would say if it had all that it wanted. */
+interface Rehearsal {
+    seconds: number;
+    lines: Line[];
+}
+
 /** Rehearses the script with no clock, then shares out the length by what each scene has to say. */
-export function timeScenes(settings: readonly Setting[], draft: Draft, voice: Pen): number[] {
+export function timeScenes(settings: readonly Setting[], draft: Draft, voice: Pen): Rehearsal[] {
     const total = draft.request.lengthSec - HOOK_SECONDS;
-    const appetites = needsWithin(
-        total,
-        settings.map((setting) => appetiteOf(setting, draft, voice)),
-    );
+    const wanted = settings.map((setting) => appetiteOf(setting, draft, voice));
+    const appetites = needsWithin(total, wanted);
     const essential = sum(appetites.map((appetite) => appetite.essential));
     const optional = sum(appetites.map((appetite) => appetite.full)) - essential;
     const afforded = Math.max(0, Math.min(1, (total - essential) / Math.max(1, optional)));
@@ -75,5 +81,8 @@ export function timeScenes(settings: readonly Setting[], draft: Draft, voice: Pe
         const rhythm = rhythmAt(position, settings.length, draft.request.style);
         return { weight: (speech + 1) * rhythm, needs: appetite.needs };
     });
-    return splitSeconds(total, claims);
+    return splitSeconds(total, claims).map((seconds, at) => ({
+        seconds,
+        lines: wanted[at]?.lines ?? [],
+    }));
 }
