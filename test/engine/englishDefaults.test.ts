@@ -153,7 +153,7 @@ describe.each([
             [
                 'harbour hotel, $6 waffles',
                 'store-review',
-                { facts: [{ said: 'there are the $6 waffles' }] },
+                { facts: [{ said: 'they do $6 waffles' }] },
             ],
             [
                 'our mop really gets into tight corners',

@@ -17,6 +17,7 @@ import {
 
 const CLOCK_TIME = /\d(?:[ap]m|:\d\d)/;
 const HOURS = /\b\d\d?(?:-| to | till | until )\d\d?\b/;
+const GRIPE = /\b(?:grim|dingy|(?:big|huge) bill|tiny (?:portion|plate)|watch out|beware)/;
 const LOW_SCORE = /^(?:[0-5]\/10|[0-2]\/5)$/;
 
 function isSum(phrase: Phrase, index: number): boolean {
@@ -60,6 +61,7 @@ function isTerms(phrase: Phrase): boolean {
         !hasWord(phrase, 'wifi', 'parking', 'range', 'from', 'of');
     return (
         isLimited ||
+        first(phrase).low === 'wishlist' ||
         isFree ||
         (isDated(phrase) && first(phrase).low !== 'with') ||
         phrase.some(
@@ -74,7 +76,8 @@ function isTerms(phrase: Phrase): boolean {
 
 function isDrawback(phrase: Phrase): boolean {
     const isBadFood = isWord(first(phrase), 'dry', 'tough') && at(phrase, 1).sense?.kind === 'dish';
-    if (isBadFood || phrase.some((token) => LOW_SCORE.test(token.low))) return true;
+    if (isBadFood || GRIPE.test(say(phrase)) || phrase.some((token) => LOW_SCORE.test(token.low)))
+        return true;
     const index = phrase.findIndex(
         (token) =>
             (token.cues.drawback || token.cues.mishap) &&

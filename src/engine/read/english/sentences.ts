@@ -1,6 +1,7 @@
 import { VENUE_KINDS, type Fact } from '../../brief';
 import type { Draft } from './forms/draft';
 import { OFFER_FORMS } from './leftovers';
+import { noteLead, priceSentence } from './shorthand';
 import { durationAt } from './slots/span';
 import { articleFor } from './slots/thing';
 import { isCommand, readClause } from './syntax/clause';
@@ -123,7 +124,9 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
             ? 'it took'
             : form === 'howto'
               ? 'it takes'
-              : null;
+              : (form === 'service' || form === 'review') && words.length === 2
+                ? 'you get'
+                : null;
     if (form === 'howto' || form === 'change') {
         if (opener.low === 'for') return 'this is';
         if (isWord(opener, 'with', 'without')) return 'you can do it';
@@ -139,7 +142,8 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
             !opener.sense?.isListed &&
             isWord(at(words, 1), 'flat', 'fast', 'easily', 'quickly', 'small', 'like', 'well')) ||
         isWord(opener, "doesn't", "hasn't", "isn't", 'is', 'was');
-    if (isPredicate) return isPlural ? null : 'it';
+    if (isPredicate && !isPlural) return 'it';
+    if (isPredicate) return at(words, 1).tag === 'num' ? 'each one' : null;
     if (opener.low === 'bit' && words.length === 2) return isPlural ? "they're a" : "it's a";
     if (
         isWord(opener, "won't", 'tasted', 'looked', 'felt', 'smelled', 'arrived', 'lasted') ||
@@ -176,7 +180,7 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
     if (isCue(opener, 'variant') && opener.isPlural && at(words, 1).tag === 'num')
         return isPlural ? 'they come in' : 'it comes in';
     if (opener.low === 'with') return isPlural ? 'they come' : 'it comes';
-    return featureLead(words, thing, isPlural);
+    return featureLead(words, thing, isPlural) ?? noteLead(words, thing, form === 'review');
 }
 
 /** A fragment as a sentence that contains it word for word, when only one reading is natural. */
@@ -193,26 +197,7 @@ export function asSentence(fragment: Phrase, draft: Draft): string | undefined {
     return lead ? `${lead} ${say(fragment)}` : undefined;
 }
 
-/** "$6 waffles" is something on the menu, and not what the place costs. */
-function menuLead(item: NounPhrase): string | null {
-    if (!isOneOf(item, ['dish', 'bread', 'cake', 'snack', 'drink'])) return null;
-    return item.head.isPlural ? 'there are the' : "there's the";
-}
-
-function priceLead(words: Phrase, { form, thing }: Draft): string | null {
-    const opener = first(words);
-    if (words.some((token) => token.isFinite)) return null;
-    if (opener.low === 'from') return OFFER_FORMS.includes(form) ? 'prices start' : null;
-    if (!isTag(opener, 'price', 'num') && !isWord(opener, 'under', 'only', 'just', 'about'))
-        return null;
-    if (form === 'change' || form === 'experiment') return 'it cost';
-    const item = nounPhraseAt(words);
-    if (item && isSubstantial(item) && item.head.sense?.isListed)
-        return form === 'review' ? menuLead(item) : null;
-    return thing?.head.isPlural && form !== 'notice' ? "they're" : "it's";
-}
-
 export function priceFact(words: Phrase, draft: Draft): Fact {
-    const [text, lead] = [say(words), priceLead(words, draft)];
-    return { kind: 'price', text, ...(lead && { said: `${lead} ${text}` }) };
+    const said = priceSentence(words, draft);
+    return { kind: 'price', text: say(words), ...(said && { said }) };
 }

@@ -1,9 +1,16 @@
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
 import { kindOfFact } from '../facts';
 import type { Idea } from '../idea';
+import { isCompany } from '../slots/qualifier';
 import { findSpan } from '../slots/span';
 import { actionOf, isSpeakers } from '../syntax/clause';
-import { isOneOf, isSubstantial, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
+import {
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
 import {
     at,
     findCue,
@@ -23,6 +30,8 @@ import {
 import type { Draft } from './draft';
 import { isQuestion } from './question';
 import { isAgenda } from './routine';
+
+const VISIT_WORDS = ['tour', 'visit', 'trip', 'experience', 'strategy', 'guide', 'run'];
 
 /** The noun phrase that a word such as "review" or "makeover" is about, on either side of it. */
 export function besideLabel(
@@ -140,7 +149,8 @@ function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhr
 
 /** A ticket stands for the place that it opens, and a tradesperson for their trade. */
 export function reviewedIn(noun: NounPhrase): NounPhrase {
-    const place = isCue(noun.head, 'admission') ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
+    const isOfPlace = isCue(noun.head, 'admission') || isWord(noun.head, ...VISIT_WORDS);
+    const place = isOfPlace ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
     if (noun.head.nounLength === 1 && ['studio', 'pool'].includes(noun.head.singular))
         return { ...noun, kind: 'outing' };
@@ -149,6 +159,17 @@ export function reviewedIn(noun: NounPhrase): NounPhrase {
         ...noun,
         kind: /barber|hairdresser|stylist/.test(noun.head.low) ? 'salon' : 'service',
     };
+}
+
+/** "With my sister": whoever the reviewer brought along. */
+export function companyIn({ main }: Idea): NounPhrase | null {
+    const found = nounPhrasesIn(main).find(
+        (noun) =>
+            isCompany(noun) &&
+            hasWord(noun.determiner, 'my', 'our') &&
+            isWord(at(main, noun.start - 1), 'with', 'took', 'taking', 'brought'),
+    );
+    return found ?? null;
 }
 
 /** "Taste test" names the kind of video, and is no fact about the thing. */
@@ -164,7 +185,7 @@ export function readReview(idea: Idea): Draft | null {
     return {
         form: 'review',
         thing: reviewedIn(found),
-        cast: null,
+        cast: companyIn(idea),
         rest: idea.rest.filter(({ tokens }) => !isLabel(tokens)),
         clause: idea.clause,
         isAsked: asked !== null,

@@ -47,7 +47,8 @@ export function offerOf(noun: NounPhrase, idea: Idea): Draft {
         isOneOf(thing, ['service', 'class']) ||
         (isOnSale(idea) &&
             (thing.kind === 'skill' ||
-                (thing.kind === 'abstract' && thing.head.verb?.form === 'ing')));
+                (thing.kind === 'abstract' &&
+                    (thing.head.verb?.form === 'ing' || idea.template === 'product-seeding'))));
     return {
         form: isService ? 'service' : 'thing',
         thing,

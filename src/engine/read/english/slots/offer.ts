@@ -1,16 +1,17 @@
 import type { BriefSlots, Fact, Trait } from '../../../brief';
-import { buildOf } from '../build';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { OFFER_FORMS } from '../leftovers';
-import { isOneOf, nounPhrasesIn } from '../syntax/nounPhrase';
+import { isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import { traitsThatHold } from '../traits';
 import {
     at,
     first,
     hasCue,
+    hasTag,
     hasWord,
+    isNegative,
     isTag,
     isVerb,
     isWord,
@@ -20,10 +21,12 @@ import {
     trim,
     type Phrase,
 } from '../words/token';
-import { thingSlots } from './thing';
 
 const SAYS_HOW_TO_ORDER =
-    /\b(?:dm|link|code|pick[ -]?up|call|text|message|online|whatsapp|email|in store|walk-ins?|etsy)\b/i;
+    /\b(?:dm|link|code|pick[ -]?up|call|text|message|online|whatsapp|email|in store|walk-ins?|etsy|wishlist)\b/i;
+const SETTING_WORDS = ['with', 'behind', 'in', 'inside', 'on', 'under', 'from'];
+/** Parts of a meal, which nobody orders by that name. */
+const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce chutney'.split(' ');
 
 /** The first thought after the thing's own name. */
 function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
@@ -41,7 +44,31 @@ function featIn(after: Phrase): Phrase {
 /** What follows the name and sets it apart: "in a lighthouse", "I keep in the car". */
 function angleIn(after: Phrase): Phrase {
     const opens = isTag(first(after), 'prep', 'wh', 'num', 'pron') || isWord(first(after), 'that');
-    return opens && after.length > 1 && !hasCue(after, 'review', 'verdict') ? after : [];
+    const isPrice = after.length === 2 && hasTag(after, 'price');
+    return opens && after.length > 1 && !isPrice && !hasCue(after, 'review', 'verdict')
+        ? after
+        : [];
+}
+
+/** What there is to film of an angle: "in a lighthouse" gives "the lighthouse". */
+function sightIn(angle: Phrase, { form }: Draft): string | undefined {
+    const noun = isWord(first(angle), ...SETTING_WORDS) ? nounPhraseAt(angle, 1) : null;
+    if (!noun || noun.head.isName || noun.tokens.some(isNegative) || hasCue(noun.core, 'time'))
+        return undefined;
+    if (noun.determiner.length === 0 && first(angle).low !== 'with') return undefined;
+    if (noun.determiner.every((token) => token.tag === 'det')) return `the ${say(noun.core)}`;
+    // What a reviewer owns is no part of the place.
+    return form === 'review' && hasWord(noun.determiner, 'my', 'our')
+        ? undefined
+        : sayToCreator(noun.tokens);
+}
+
+/** What a question asks of its thing, past any words that only place it: "to the coast any good". */
+function askedOf(after: Phrase): Phrase {
+    const isPlaced = isTag(first(after), 'prep', 'to', 'wh', 'noun') && !first(after).cues.verdict;
+    return isPlaced
+        ? skip(after, (token) => !token.cues.verdict && !isWord(token, 'really', 'actually'))
+        : after;
 }
 
 /** The dish or drink that a review names, beside the place that serves it. */
@@ -49,10 +76,17 @@ function orderIn({ opening }: Idea, { thing }: Draft): string | undefined {
     const dish = nounPhrasesIn(opening).find(
         (noun) =>
             noun.head !== thing?.head &&
-            !isWord(noun.head, 'food', 'meal', 'lunch', 'dinner') &&
+            !NOT_ORDERS.includes(noun.head.singular) &&
+            !noun.tokens.some(isNegative) &&
             isOneOf(noun, ['dish', 'bread', 'cake', 'snack', 'drink']),
     );
-    return dish && thingSlots({ ...dish, determiner: [] })['thing.the'];
+    if (!dish || !thing || !isOneOf(thing, ['eatery', 'cafe'])) return undefined;
+    const name = skip(
+        dish.core,
+        (token) =>
+            isTag(token, 'price', 'num') || hasCue([token], 'praise', 'drawback', 'superlative'),
+    );
+    return name.length > 0 ? `the ${say(name)}` : undefined;
 }
 
 /** What a pitch or a review says about its thing. */
@@ -65,8 +99,12 @@ export function readOffer(
     const after = afterThing(idea, draft);
     const isQuestion = draft.slots?.question !== undefined;
     const isYesNo = isQuestion && first(main).tag !== 'wh' && !hasWord(main, 'or');
+    const asked = askedOf(after);
     const isAboutIt =
-        isYesNo && at(main, 1) === first(draft.thing?.tokens ?? []) && after.length > 0;
+        isQuestion &&
+        first(main).tag !== 'wh' &&
+        at(main, 1) === first(draft.thing?.tokens ?? []) &&
+        asked.length > 0;
     const [feat, angle] = isQuestion ? [[], []] : [featIn(after), angleIn(after)];
     const pronoun = isWord(first(main), 'are', 'do', 'were') ? 'they' : 'it';
     return {
@@ -74,14 +112,15 @@ export function readOffer(
             feat: say(feat),
             angle: say(angle),
             'angle.you': sayToCreator(angle),
-            'angle.object': buildOf(feat.length > 0 ? feat : angle).object,
+            'angle.object': sightIn(angle, draft),
             order: draft.form === 'review' ? orderIn(idea, draft) : undefined,
-            'question.short': isAboutIt ? `${first(main).low} ${pronoun} ${say(after)}` : undefined,
+            'question.short': isAboutIt ? `${first(main).low} ${pronoun} ${say(asked)}` : undefined,
         },
         traits: traitsThatHold({
             yesno: isYesNo,
             personal:
-                hasWord(after, 'i', 'me', 'my') ||
+                /^i(?:'|$)/.test(first(after).low) ||
+                hasWord(feat, 'i', 'me', 'my') ||
                 feat.some((word) => word.isFinite && isVerb(word, 'past')),
             reach: facts.some(({ kind, text }) => kind === 'terms' && SAYS_HOW_TO_ORDER.test(text)),
         }),

@@ -2,7 +2,7 @@ import type { Form } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { readClause } from '../syntax/clause';
-import { nounPhraseAt } from '../syntax/nounPhrase';
+import { nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -20,6 +20,11 @@ import {
 import { durationAt } from './span';
 
 const QUALIFIED: Form[] = ['thing', 'service', 'review', 'howto', 'change'];
+
+/** Someone who comes along, rather than someone who works there. */
+export function isCompany(noun: NounPhrase | null): boolean {
+    return noun?.kind === 'person' && noun.head.sense?.cast !== 'stranger';
+}
 
 /** What sets the subject apart, when neither `thing` nor `task` says it: "for curly hair". */
 export function findQualifier(
@@ -61,9 +66,9 @@ export function findQualifier(
     if (opener.low === 'with' && next.low === 'no') return task.length > 0 ? words : words.slice(1);
     const isFeature =
         opener.low === 'with' &&
-        form === 'review' &&
+        (form === 'review' || form === 'thing') &&
         !slots?.claim &&
-        !hasTag(words, 'poss', 'pron') &&
-        nounPhraseAt(words, 1)?.kind !== 'person';
+        !hasWord(words, 'my', 'our', 'me', 'us', 'his', 'her', 'their', 'you', 'your', 'it') &&
+        !isCompany(nounPhraseAt(words, 1));
     return isFeature || isDescribed || opener.low === 'without' ? words : null;
 }

@@ -1,7 +1,7 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
 import { kindOfFact } from '../facts';
 import type { Draft } from '../forms/draft';
-import { reviewedIn } from '../forms/review';
+import { companyIn, reviewedIn } from '../forms/review';
 import { isOnSale, offerOf } from '../forms/thing';
 import type { Idea, Lex } from '../idea';
 import { isOccupation } from '../slots/role';
@@ -203,7 +203,8 @@ function asVerdict({ main, rest }: Idea, draft: Draft): Draft | null {
         isWord(last(main), 'holiday', 'stay', 'visit');
     const isJudged = rest.some(
         ({ tokens }) =>
-            kindOfFact(tokens, true) === 'drawback' || (isTrip && hasCue(tokens, 'praise')),
+            kindOfFact(tokens, true) === 'drawback' ||
+            (isTrip && (hasCue(tokens, 'praise') || kindOfFact(tokens, true) === 'price')),
     );
     if (!lead || !isJudged || !['routine', 'service', 'notice', 'thing'].includes(draft.form))
         return null;
@@ -251,6 +252,6 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
             ? draft.thing
             : null);
     return thing
-        ? about(idea, draft, { form: 'review', thing: reviewedIn(thing), cast: null })
+        ? about(idea, draft, { form: 'review', thing: reviewedIn(thing), cast: companyIn(idea) })
         : null;
 }
