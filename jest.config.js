@@ -1,7 +1,7 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const inNode = {
     testEnvironment: 'node',
-    transformIgnorePatterns: ['/node_modules/(?!(n2words|expo)/)'],
+    transformIgnorePatterns: ['/node_modules/(?!(n2words|opencc-js/dist/esm-lib|expo)/)'],
 };
 
 const onPhone = (platform) => ({
@@ -16,7 +16,7 @@ const onPhone = (platform) => ({
         ...moduleNameMapper,
     },
     transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@?expo|@gorhom|@shopify|n2words|standard-navigation))',
+        '/node_modules/(?!(@?react-native|@?expo|@gorhom|@shopify|n2words|opencc-js|standard-navigation))',
         '/node_modules/@react-native/babel-preset/',
         '/node_modules/react-native-(reanimated|worklets)/plugin/',
     ],

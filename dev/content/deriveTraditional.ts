@@ -1,6 +1,6 @@
-/** Derives the Traditional Chinese pack from the Simplified one: `npm run content:traditional`. */
+/** Derives the table that makes the Simplified pack Traditional: `npm run content:traditional`. */
 import { writeFileSync } from 'node:fs';
 
-import { traditionalContent } from './traditional';
+import { traditionalWords } from './traditional';
 
-writeFileSync('src/content/zh-Hant/content.json', traditionalContent());
+writeFileSync('src/content/zh-Hant/words.json', `${JSON.stringify(traditionalWords(), null, 2)}\n`);

@@ -1,12 +1,6 @@
-import { Converter } from 'opencc-js';
+import { Converter, CustomConverter, Locale, Trie } from 'opencc-js';
 
-import kinds from '@/content/zh-Hans/kinds.json';
-import { kits } from '@/content/zh-Hans/kits';
-import added from '@/content/zh-Hans/lexicon/added.json';
-import { niches } from '@/content/zh-Hans/niches';
-import { common } from '@/content/zh-Hans/phrases';
-import { storylines } from '@/content/zh-Hans/storylines';
-import type { NicheTable } from '@/engine/pack';
+import { files } from '@/content/zh-Hans';
 
 import taiwanWords from './taiwanWords.json';
 
@@ -17,28 +11,34 @@ const OWN_WORD = new RegExp(
 const openCC = Converter({ from: 'cn', to: 'twp' });
 
 /** Our own words are cut out first, so that OpenCC never sees them. */
-export function toTraditional(text: string): string {
+function toTraditional(text: string): string {
     return text
         .split(OWN_WORD)
         .map((piece) => OWN_WORDS.get(piece) ?? openCC(piece))
         .join('');
 }
 
-/** Keys are converted too, since a blank's name is a key. */
-function converted<Content>(content: Content): Content {
-    return JSON.parse(toTraditional(JSON.stringify(content))) as Content;
+/** The Simplified pack's words, in runs between punctuation. */
+function runsInPack(): string[] {
+    return [...new Set(JSON.stringify(files).match(/\p{Script=Han}+|[“”‘’]/gu))];
 }
 
-/** The text of the Traditional pack's content file. */
-export function traditionalContent(): string {
-    const content = {
-        ...converted({ added, common, kinds, storylines }),
-        // The reader folds an idea to Simplified before it looks for a kit's or a niche's words.
-        kits: kits.map((kit) => ({ ...converted(kit), words: kit.words })),
-        niches: (niches as NicheTable[]).map((table) => ({
-            ...table,
-            rows: table.rows.map(([triggers, ...cells]) => [triggers, ...converted(cells)]),
-        })),
-    };
-    return `${JSON.stringify(content, null, 1)}\n`;
+/** The runs that a converter gives otherwise than OpenCC does with all its tables. */
+export function misconverted(convert: (text: string) => string): string[] {
+    return runsInPack().filter((run) => convert(run) !== toTraditional(run));
+}
+
+/** The few thousand of OpenCC's entries that the Simplified pack needs. */
+export function traditionalWords(): Record<string, string> {
+    const known = new Trie();
+    Locale.from.cn?.forEach((group) => known.loadDictGroup(group));
+    const pieces = new Set([
+        ...OWN_WORDS.keys(),
+        ...runsInPack().flatMap((run) => known.segment(run)),
+    ]);
+    const pairs = (words: string[]): [string, string][] =>
+        words.map((word) => [word, toTraditional(word)]);
+    const changing = pairs([...pieces]).filter(([word, traditional]) => word !== traditional);
+    const exceptions = pairs(misconverted(CustomConverter(changing)));
+    return Object.fromEntries([...changing, ...exceptions].sort());
 }

@@ -1,20 +1,26 @@
 import type { Language } from '@/domain/languages';
 import type { Pack } from '@/engine/pack';
 
-import type { ChineseFiles } from './toChinesePack';
-
 type Loader = () => Promise<{ pack: Pack }>;
 
-/** If both Chinese packs imported their lexicon, Metro would have a browser fetch it at launch. */
-async function withLexicon(loading: Promise<{ files: ChineseFiles }>): ReturnType<Loader> {
-    const [{ files }, { toChinesePack }] = await Promise.all([loading, import('./toChinesePack')]);
-    return { pack: toChinesePack(files) };
+async function loadSimplified(): ReturnType<Loader> {
+    const { files, packOf } = await import('./zh-Hans');
+    return { pack: packOf(files) };
+}
+
+/** If it imported the Simplified files itself, Metro would have a browser fetch them at launch. */
+async function loadTraditional(): ReturnType<Loader> {
+    const [{ files, packOf }, { inTraditional }] = await Promise.all([
+        import('./zh-Hans'),
+        import('./zh-Hant'),
+    ]);
+    return { pack: packOf(inTraditional(files)) };
 }
 
 const LOADERS: Record<Language, Loader> = {
     en: () => import('./en'),
-    'zh-Hans': () => withLexicon(import('./zh-Hans')),
-    'zh-Hant': () => withLexicon(import('./zh-Hant')),
+    'zh-Hans': loadSimplified,
+    'zh-Hant': loadTraditional,
     ja: () => import('./ja'),
     ko: () => import('./ko'),
     es: () => import('./es'),
@@ -31,7 +37,11 @@ const LOADERS: Record<Language, Loader> = {
     tr: () => import('./tr'),
 };
 
+const loaded = new Map<Language, Pack>();
+
 /** A pack is parsed only when its language is first asked for. */
 export async function loadPack(language: Language): Promise<Pack> {
-    return (await LOADERS[language]()).pack;
+    const pack = loaded.get(language) ?? (await LOADERS[language]()).pack;
+    loaded.set(language, pack);
+    return pack;
 }

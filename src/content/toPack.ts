@@ -4,7 +4,7 @@ import type { Pack, PackContent } from '@/engine/pack';
 
 import { TEMPLATES } from './templates';
 
-export type Files = Record<Exclude<keyof PackContent, 'niches'>, unknown> & { niches?: unknown };
+type Files = Record<Exclude<keyof PackContent, 'niches'>, unknown> & { niches?: unknown };
 
 /** The tests check bundled content against its schema, so the app spends no time doing it again. */
 export function toPack(files: Files, read: Reader, stemsOf: Pack['stemsOf'] = wordsOf): Pack {

@@ -1,19 +1,14 @@
-import { readFileSync } from 'node:fs';
-
 import { loadPack } from '@/content/packs';
+import { toTraditional } from '@/content/zh-Hant';
+import { TEMPLATE_IDS } from '@/domain/options';
 import { generate } from '@/engine';
 
-import { toTraditional, traditionalContent } from '../../dev/content/traditional';
+import { misconverted } from '../../dev/content/traditional';
 import { mixedRequest } from '../../dev/evaluation/mixedOptions';
 import { readingCopy } from '../../dev/evaluation/readingCopy';
 
-test('the Traditional pack is up to date', () => {
-    // Comparing the texts themselves would print a diff of the whole pack.
-    const isCurrent =
-        readFileSync('src/content/zh-Hant/content.json', 'utf8') === traditionalContent();
-    expect(isCurrent ? 'up to date' : 'stale: run `npm run content:traditional`').toBe(
-        'up to date',
-    );
+test('the table converts the whole pack as OpenCC does: `npm run content:traditional`', () => {
+    expect(misconverted(toTraditional).slice(0, 5)).toEqual([]);
 });
 
 test.each([
@@ -47,3 +42,16 @@ test.each([
     expect(text).toContain(typed);
     expect(text).not.toContain(converted);
 });
+
+test.each(TEMPLATE_IDS)(
+    'a Traditional %s script keeps none of the commonest Simplified characters',
+    async (template) => {
+        const copyIn = async (language) =>
+            readingCopy(
+                generate(mixedRequest('蛋糕', template, language, 2), await loadPack(language)),
+            );
+        const [simplified, traditional] = [await copyIn('zh-Hans'), await copyIn('zh-Hant')];
+        expect(simplified).toMatch(/[这个说镜]/);
+        expect(traditional).not.toMatch(/[这个说镜]/);
+    },
+);
