@@ -3,11 +3,11 @@ import { createChineseReader } from '@/engine/read/chinese';
 import { chineseStems } from '@/engine/read/chinese/stems';
 
 import { toPack } from '../toPack';
+import common from './common.json';
 import kinds from './kinds.json';
 import { kits } from './kits';
 import { lexicon } from './lexicon';
 import { niches } from './niches';
-import { common } from './phrases';
 import { storylines } from './storylines';
 
 export const files = { common, kinds, kits, niches, storylines, added: lexicon.added };

@@ -1,3 +1,5 @@
+import { withStocks } from '../../stock';
+import { stocks } from '../stock';
 import beforeAfter from './before-after';
 import comedy from './comedy';
 import dayInLife from './day-in-life';
@@ -7,7 +9,7 @@ import talkingHead from './talking-head';
 import tutorial from './tutorial';
 import twistDrama from './twist-drama';
 
-export const storylines: unknown[] = [
+const files = [
     twistDrama,
     productSeeding,
     storeReview,
@@ -17,3 +19,5 @@ export const storylines: unknown[] = [
     dayInLife,
     beforeAfter,
 ].flat();
+
+export const storylines = withStocks(files, stocks);

@@ -4,7 +4,6 @@ import inTheWild from './in-the-wild.json';
 import storytime from './storytime.json';
 import theMatch from './the-match.json';
 import theStages from './the-stages.json';
-import threeLevels from './three-levels.json';
 import underControl from './under-control.json';
 import whatIf from './what-if.json';
 
@@ -15,7 +14,6 @@ export default [
     storytime,
     theMatch,
     theStages,
-    threeLevels,
     underControl,
     whatIf,
 ];

@@ -1,5 +1,6 @@
 import appeal from './appeal.json';
 import firstLook from './first-look.json';
+import fromTheMaker from './from-the-maker.json';
 import howItWorks from './how-it-works.json';
 import noticeboard from './noticeboard.json';
 import quickFire from './quick-fire.json';
@@ -10,6 +11,7 @@ import thinkTwice from './think-twice.json';
 export default [
     appeal,
     firstLook,
+    fromTheMaker,
     howItWorks,
     noticeboard,
     quickFire,

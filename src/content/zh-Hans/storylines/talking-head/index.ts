@@ -3,7 +3,6 @@ import gently from './gently.json';
 import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
 import myReason from './my-reason.json';
-import noteToSelf from './note-to-self.json';
 import straightAnswer from './straight-answer.json';
 import theList from './the-list.json';
 import thisOrThat from './this-or-that.json';
@@ -14,7 +13,6 @@ export default [
     honestAnswers,
     hotTake,
     myReason,
-    noteToSelf,
     straightAnswer,
     theList,
     thisOrThat,

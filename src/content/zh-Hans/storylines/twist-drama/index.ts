@@ -1,19 +1,8 @@
 import allStaged from './all-staged.json';
-import halfThePicture from './half-the-picture.json';
 import ownTwist from './own-twist.json';
 import plainSight from './plain-sight.json';
-import solveIt from './solve-it.json';
 import stakeout from './stakeout.json';
 import theWarning from './the-warning.json';
 import wrongAboutYou from './wrong-about-you.json';
 
-export default [
-    allStaged,
-    halfThePicture,
-    ownTwist,
-    plainSight,
-    solveIt,
-    stakeout,
-    theWarning,
-    wrongAboutYou,
-];
+export default [allStaged, ownTwist, plainSight, stakeout, theWarning, wrongAboutYou];
