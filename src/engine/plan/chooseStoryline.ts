@@ -19,20 +19,20 @@ const TEMPLATE_RULES: [when: string, template: TemplateId][] = [
     ['form:plot/event funny', 'comedy'],
     ['form:plot', 'twist-drama'],
     ['form:thing/service visitable', 'store-review'],
-    ['form:thing/service owner/facts !kind:person', 'product-seeding'],
+    ['form:thing/service owner/facts/new !kind:person', 'product-seeding'],
     ['form:statement owner price/terms !cast:family', 'product-seeding'],
     ['advice/why/against/form:list/question/comparison/event', 'talking-head'],
     ['cast deed suspense/emotional/cast:unseen', 'twist-drama'],
     ['cast deed', 'comedy'],
     ['form:statement claim me/you !cast !secret', 'talking-head'],
     ['type:story funny cast/claim/kind:person/pet', 'comedy'],
-    ['type:story cast/secret/handheld', 'twist-drama'],
+    ['type:story cast/secret', 'twist-drama'],
     ['form:statement !praise !owner', 'talking-head'],
     ['type:showcase physical', 'product-seeding'],
     ['type:review physical/kind:service/class/software', 'store-review'],
     ['type:tutorial task', 'tutorial'],
     ['type:vlog role/task', 'day-in-life'],
-    ['form:thing handheld', 'product-seeding'],
+    ['form:thing handheld !type:story/talking-head', 'product-seeding'],
 ];
 
 export function chooseTemplate(scope: Scope): TemplateId {

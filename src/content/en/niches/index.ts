@@ -1,3 +1,4 @@
+import bits from './bits.json';
 import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
@@ -16,6 +17,7 @@ import voices from './voices.json';
 export const niches = [
     voices,
     gags,
+    bits,
     plots,
     motifs,
     reveals,

@@ -2,6 +2,7 @@ import announcing from './announcing.json';
 import changing from './changing.json';
 import grammar from './grammar.json';
 import handling from './handling.json';
+import listing from './listing.json';
 import living from './living.json';
 import plotting from './plotting.json';
 import progressing from './progressing.json';
@@ -19,6 +20,7 @@ export const stocks = {
     changing,
     grammar,
     handling,
+    listing,
     living,
     plotting,
     progressing,

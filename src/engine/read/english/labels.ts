@@ -53,7 +53,7 @@ const EXPANSIONS: [RegExp, string][] = [
         '',
     ],
     [
-        /^(?:i )?(?:want to|wanna) (?:do one (?:where|about)|(?:talk|rant|vent|chat|moan) about) /i,
+        /^(?:(?:i )?(?:want to|wanna)|i'?d (?:like|love) to) (?:(?:do|make) one (?:where|about|on)|(?:talk|rant|vent|chat|moan) about) /i,
         '',
     ],
     [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i, '.'],
@@ -86,6 +86,7 @@ const EXPANSIONS: [RegExp, string][] = [
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],
     [/\bvs\./gi, 'vs'],
+    [/(?<!\bsays?|\bsaying),? please[.!]*$/i, ''],
     [
         /^(?:new(?: in| product| arrival| drop| launch| (?:menu )?item)?|just in)(?:[:!]+| -) /i,
         'new ',

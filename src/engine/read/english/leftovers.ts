@@ -1,5 +1,6 @@
 import type { Fact, FactKind, Form, Item, Trait } from '../../brief';
 import { buildOf } from './build';
+import { asPartOfDay } from './dayParts';
 import { isDated, kindOfFact, standingAlone } from './facts';
 import type { Draft } from './forms/draft';
 import { isQuestion } from './forms/question';
@@ -231,6 +232,13 @@ function pickItems(entries: Phrase[], parts: Part[], idea: Idea, draft: Draft): 
     return isPlainList && isListed ? candidates : [];
 }
 
+function toItem(words: Phrase, { form }: Draft): Item {
+    const item = { said: say(words), shown: sayToCreator(words), ...buildOf(words) };
+    const said = form === 'routine' ? asPartOfDay(words) : item.said;
+    // With an article, "swim" is no longer a command.
+    return said === item.said ? item : { said, shown: item.shown, object: item.object };
+}
+
 export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const later = draft.rest ?? idea.rest;
     if (draft.traits?.includes('list:phrases') && later.length > 1)
@@ -277,9 +285,7 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
             ),
             ...idea.fields.facts,
         ],
-        items: told
-            .map(standingAlone)
-            .map((item) => ({ said: say(item), shown: sayToCreator(item), ...buildOf(item) })),
+        items: told.map((item) => toItem(standingAlone(item), draft)),
         traits:
             items.length > 0 && draft.listing && draft.listing !== 'points' ? [draft.listing] : [],
     };

@@ -77,7 +77,10 @@ function tellsOfDeath(phrase: Phrase): boolean {
             );
         return (
             token.verb?.base === 'lose' &&
-            ['family', 'partner'].includes(at(phrase, index + 2).sense?.cast ?? '') &&
+            (['family', 'partner'].includes(at(phrase, index + 2).sense?.cast ?? '') ||
+                (token.low === 'losing' &&
+                    ['pet', 'child'].includes(at(phrase, index + 2).sense?.cast ?? '') &&
+                    at(phrase, index + 1).low === 'a')) &&
             at(phrase, index + 3).low !== "'s"
         );
     });

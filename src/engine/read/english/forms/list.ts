@@ -1,4 +1,3 @@
-import type { Trait } from '../../../brief';
 import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
 import { isCommand, withoutLeadIn } from '../syntax/clause';
@@ -29,10 +28,13 @@ import {
     type Token,
 } from '../words/token';
 import type { Draft } from './draft';
+import { finerKinds, kindByPurpose, listKind } from './listKinds';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
     ' ',
 );
+/** Before a plural, these promise a round-up. */
+const ROUND_UPS = 'underrated overrated cheap free hidden weird easy useful useless'.split(' ');
 const LARGEST_COUNT = 101;
 const LONGEST_LIST = 44;
 const LONGEST_WHOLE_TOPIC = 30;
@@ -40,33 +42,6 @@ const LONGEST_WHOLE_TOPIC = 30;
 export function countOf(token: Token): number | undefined {
     const count = /^\d+$/.test(token.low) ? Number(token.low) : NUMBER_WORDS.indexOf(token.low);
     return count >= 2 && count <= LARGEST_COUNT ? count : undefined;
-}
-
-function listKind(unit: Phrase): Trait | null {
-    if (isCue(first(unit), 'wording')) return 'list:phrases';
-    const kinds = ['mistakes', 'tips', 'reasons', 'types', 'picks'] as const;
-    const kind = kinds.find((cue) => first(unit).cues[cue] === unit.length);
-    return kind ? `list:${kind}` : null;
-}
-
-/** What is to be done with the items outweighs their name: "habits to quit" are mistakes. */
-function kindByPurpose(head: Token, after: Phrase): Trait | null {
-    const does = (...verbs: string[]): boolean =>
-        after.some((token) => verbs.includes(token.verb?.base ?? ''));
-    const isThings = head.singular === 'thing';
-    if (isThings && does('say')) return 'list:phrases';
-    const isMeans =
-        isCue(head, 'reasons', 'types', 'wording') ||
-        (isCue(head, 'tips') && head.singular !== 'habit');
-    if (
-        !isMeans &&
-        hasCue(
-            until(after, (token) => isWord(token, 'who', 'if', 'when', 'before', 'after')),
-            'shunned',
-        )
-    )
-        return 'list:mistakes';
-    return isThings && does('know', 'learn', 'tell', 'check') ? 'list:tips' : null;
 }
 
 /** What the items are about: the activity after "for" or "before", or the words before the unit. */
@@ -109,7 +84,7 @@ function unitIndexOf({ core }: NounPhrase): number {
 }
 
 /** "4 interview mistakes", "signs you need a break", "my top five snacks". */
-function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
+function fromHeading({ main, clause, rest, opening, template }: Idea): Draft | null {
     const announced = main.findIndex(
         (token, index) => token.tag === 'be' && isWord(at(main, index - 1), 'here', 'these'),
     );
@@ -139,7 +114,12 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
         !(count && hasCue(after, 'review')) &&
         (first(skip(after, (token) => token.tag === 'adv')).isFinite ||
             (!kind && (isAnimate(noun) || !count)));
+    const isRoundUp =
+        (template === null || template === 'talking-head') &&
+        rest.length === 0 &&
+        (isWord(first(main), ...ROUND_UPS) || (main[0] === head && first(after).low === 'that'));
     const isRanked =
+        isRoundUp ||
         isWord(first(phrase), 'best', 'worst', 'favorite', 'favourite') ||
         isWord(first(main), 'top') ||
         (main[0] === head &&
@@ -194,6 +174,7 @@ function fromHeading({ main, clause, rest, opening }: Idea): Draft | null {
             kindByPurpose(head, after) ??
                 kind ??
                 (noun.kind === 'person' ? 'list:types' : 'list:picks'),
+            ...finerKinds(head, noun, after),
         ],
         task: about.task,
         topic: about.task
@@ -217,7 +198,19 @@ function afterSubject(idea: Idea): Draft | null {
     if (!list || list.traits?.includes('list:picks') || hasWord(heading.tokens, 'steps'))
         return null;
     const premise = [...main, heading.opener, ...heading.tokens];
-    return { ...list, premise, topic: first(main).isFinite ? list.topic : asTopic(main), rest };
+    // "Lessons" alone would not say what they are about.
+    const isBare = heading.tokens.length === 2 && !first(main).isFinite;
+    const link = first(main).tag === 'num' ? 'from' : 'about';
+    const slots = isBare
+        ? { ...list.slots, list: `${list.slots?.list} ${link} ${say(main)}` }
+        : list.slots;
+    return {
+        ...list,
+        slots,
+        premise,
+        topic: first(main).isFinite ? list.topic : asTopic(main),
+        rest,
+    };
 }
 
 /** "Avoid these 4 plants", "try these 3 stretches". */
@@ -232,6 +225,25 @@ function afterCommand(idea: Idea): Draft | null {
         : list;
 }
 
+/** In "3 saving rules my aunt taught me" or "cheap picnic spots", the unit looks like a verb. */
+function fromHiddenUnit({ main }: Idea): Draft | null {
+    const count = countOf(first(main));
+    const unit = main.slice(1, 4).find((token) => listKind([token]) && token.low.endsWith('s'));
+    const kind = unit && listKind([unit]);
+    const isList = count
+        ? hasWord(main, 'taught', 'learned', 'learnt')
+        : isWord(first(main), ...ROUND_UPS) && unit?.tag === 'verb';
+    if (!unit || !kind || !isList) return null;
+    return {
+        form: 'list',
+        slots: { list: say(main.slice(count ? 1 : 0)), unit: unit.singular, units: unit.low },
+        traits: unit.singular === 'spot' ? [kind, 'list:places'] : [kind],
+        cast: null,
+        listing: 'points',
+        count,
+    };
+}
+
 export function readList(idea: Idea): Draft | null {
-    return fromHeading(idea) ?? afterSubject(idea) ?? afterCommand(idea);
+    return fromHeading(idea) ?? afterSubject(idea) ?? afterCommand(idea) ?? fromHiddenUnit(idea);
 }

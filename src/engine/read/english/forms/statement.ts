@@ -215,6 +215,14 @@ function fromActivity({ main, lex }: Idea): Draft | null {
     };
 }
 
+/** "Less is more": a saying, whose subject need not be a noun. */
+function fromSaying({ main }: Idea): Draft | null {
+    const isSaying = main.length > 2 && isWord(at(main, 1), 'is', "isn't", 'beats');
+    return isSaying
+        ? { form: 'statement', slots: { claim: say(main), sentence: say(main) }, listing: 'points' }
+        : null;
+}
+
 export function readStatement(idea: Idea): Draft | null {
     return (
         fromCommand(idea) ??
@@ -222,6 +230,7 @@ export function readStatement(idea: Idea): Draft | null {
         fromHeading(idea) ??
         fromWarning(idea) ??
         fromLabel(idea) ??
-        fromActivity(idea)
+        fromActivity(idea) ??
+        fromSaying(idea)
     );
 }

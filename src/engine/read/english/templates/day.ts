@@ -3,6 +3,7 @@ import type { Draft } from '../forms/draft';
 import { readRoutine } from '../forms/routine';
 import type { Idea } from '../idea';
 import { OFFER_FORMS } from '../leftovers';
+import { occasionSlots } from '../slots/occasion';
 import { isOccupation, roleSlots } from '../slots/role';
 import { topicOf } from '../slots/thing';
 import { isSpeakers } from '../syntax/clause';
@@ -78,7 +79,7 @@ function fromJob({ main, clause, lex }: Idea, isAskedAbout = false): Draft | nul
     };
 }
 
-export function asDay(idea: Idea, draft: Draft): Draft | null {
+function rereadAsDay(idea: Idea, draft: Draft): Draft | null {
     const asked = jobAskedAbout(idea.main);
     const answer = asked && fromJob({ ...idea, main: asked, clause: null }, true);
     if (answer)
@@ -87,7 +88,13 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
             isAsked: false,
             slots: { ...answer.slots, question: draft.slots?.question },
         };
-    const isOuting = draft.traits?.includes('notice:event') && !draft.traits.includes('owner');
+    // With no date or price, "sales" are somebody's work.
+    const isSalesWork =
+        draft.traits?.includes('notice:sale') &&
+        hasWord(idea.main, 'sales') &&
+        !hasTag(idea.opening, 'price');
+    const isOuting =
+        isSalesWork || (draft.traits?.includes('notice:event') && !draft.traits.includes('owner'));
     if (
         !(
             OPEN.includes(draft.form) ||
@@ -105,7 +112,7 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
             OFFER_FORMS.includes(draft.form))
     )
         return null;
-    const job = fromJob(idea);
+    const job = last(idea.main).low === 'me' ? null : fromJob(idea);
     if (job || draft.form === 'routine') return job;
     const { main, clause } = idea;
     const day: Draft = {
@@ -143,4 +150,11 @@ export function asDay(idea: Idea, draft: Draft): Draft | null {
         (first(main).low === 'what' && last(main).low === 'like')
         ? day
         : null;
+}
+
+export function asDay(idea: Idea, draft: Draft): Draft | null {
+    const day = rereadAsDay(idea, draft) ?? draft;
+    if (day.form !== 'routine') return null;
+    const { occasion, ...job } = occasionSlots(idea.main);
+    return { ...day, slots: { ...day.slots, ...(day.slots?.role ? {} : job), occasion } };
 }

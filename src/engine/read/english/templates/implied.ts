@@ -93,10 +93,12 @@ const isPitch: Sign = ({ main, isAsked, rest }, { form, thing, task = [] }) =>
 const isLaunch: Sign = ({ main, clause }, { form }) =>
     form === 'statement' &&
     clause !== null &&
-    isWord(first(main), 'my', 'our') &&
-    inGroup(clause.finite, 'launches') &&
-    !isWord(clause.finite, 'starts', 'ends', 'begins') &&
-    isDated(main);
+    isDated(main) &&
+    (hasWord(clause.subject, 'new')
+        ? clause.actor?.kind !== 'person' && !hasWord(clause.subject, 'job')
+        : isWord(first(main), 'my', 'our') &&
+          inGroup(clause.finite, 'launches') &&
+          !isWord(clause.finite, 'starts', 'ends', 'begins'));
 
 const SIGNS: [Sign, TemplateId][] = [
     [hasOutcome, 'before-after'],

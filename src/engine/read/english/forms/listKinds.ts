@@ -1,0 +1,45 @@
+import { VENUE_KINDS, type Trait } from '../../../brief';
+import { isOneOf, type NounPhrase } from '../syntax/nounPhrase';
+import { traitsThatHold } from '../traits';
+import { first, hasCue, isCue, isWord, say, until, type Phrase, type Token } from '../words/token';
+
+export function listKind(unit: Phrase): Trait | null {
+    if (isCue(first(unit), 'wording')) return 'list:phrases';
+    const kinds = ['mistakes', 'tips', 'reasons', 'types', 'picks'] as const;
+    const kind = kinds.find((cue) => first(unit).cues[cue] === unit.length);
+    return kind ? `list:${kind}` : null;
+}
+
+/** What is to be done with the items outweighs their name: "habits to quit" are mistakes. */
+export function kindByPurpose(head: Token, after: Phrase): Trait | null {
+    const does = (...verbs: string[]): boolean =>
+        after.some((token) => verbs.includes(token.verb?.base ?? ''));
+    const isThings = head.singular === 'thing';
+    if (isThings && does('say')) return 'list:phrases';
+    const isMeans =
+        isCue(head, 'reasons', 'types', 'wording') ||
+        (isCue(head, 'tips') && head.singular !== 'habit');
+    if (
+        !isMeans &&
+        hasCue(
+            until(after, (token) => isWord(token, 'who', 'if', 'when', 'before', 'after')),
+            'shunned',
+        )
+    )
+        return 'list:mistakes';
+    return isThings && does('know', 'learn', 'tell', 'check') ? 'list:tips' : null;
+}
+
+/** Finer kinds, which decide what is said of each item: a myth is corrected, and a scam is spotted. */
+export function finerKinds(head: Token, noun: NounPhrase, after: Phrase): Trait[] {
+    const isAmong = (...units: string[]): boolean => units.includes(head.singular);
+    return traitsThatHold({
+        'list:myths': isAmong('myth', 'lie', 'misconception'),
+        'list:warnings': isAmong('flag', 'scam', 'trap', 'sign', 'symptom'),
+        'list:facts': isAmong('fact', 'truth'),
+        'list:places':
+            isAmong('place', 'spot', 'city', 'town', 'country', 'island', 'hike', 'trip') ||
+            isOneOf(noun, VENUE_KINDS) ||
+            /^to (?:do|see) (?:in|near|around) [A-Z]/.test(say(after)),
+    });
+}
