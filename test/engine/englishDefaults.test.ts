@@ -157,14 +157,10 @@ describe.each([
             ],
             [
                 'our mop really gets into tight corners',
-                'product-seeding',
+                null,
                 { facts: [{ said: 'it really gets into tight corners' }] },
             ],
-            [
-                'a steel pan that beats the expensive ones',
-                'product-seeding',
-                { facts: [{ kind: 'detail' }] },
-            ],
+            ['a steel pan that beats the expensive ones', null, { facts: [{ kind: 'detail' }] }],
             [
                 "repainting my parents' old van",
                 'before-after',

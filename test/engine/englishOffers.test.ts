@@ -4,7 +4,7 @@ const spoken = (idea, template) =>
     pack.read(idea, template).facts.map(({ text, said = text }) => said);
 
 test.each([
-    ['ice rink review: dingy lobby', 'you get a dingy lobby'],
+    ['ice rink review: dingy lobby', 'the lobby is dingy'],
     ['noodle bar, 8 dumplings for $7', "it's $7 for 8 dumplings"],
     ['harbour cafe, crab sandwich $11', 'the crab sandwich is $11'],
     ['harbour cafe, $6 waffles', 'they do $6 waffles'],
@@ -16,13 +16,16 @@ test.each([
 test.each([
     ['wool vests, XS to 3XL, $60', 'sizes run from XS to 3XL'],
     ['oak racks, holds 9 bottles, $45', 'each one holds 9 bottles'],
-    ['my bike repair service, punctures from $12', 'punctures are from $12'],
+    ['my bike repair service, tune-ups from $12', 'tune-ups are from $12'],
 ])('the pitch "%s" says "%s"', (idea, said) => {
     expect(spoken(idea, 'product-seeding')).toContain(said);
 });
 
 test.each([
-    ['tea room inside a windmill', { 'angle.object': 'the windmill' }],
+    [
+        'tea room inside a windmill',
+        { 'angle.object': 'the windmill', topic: 'a tea room inside a windmill' },
+    ],
     ['is the ferry to the island worth it?', { 'question.short': 'is it worth it' }],
     [
         'is the museum exciting or just tiring?',

@@ -190,7 +190,7 @@ describe('facts and items', () => {
 
     test('a drawback stays a drawback', () => {
         expect(read('rooftop cafe, great view but no shade').facts).toMatchObject([
-            { kind: 'detail', text: 'great view', said: 'it has a great view' },
+            { kind: 'detail', text: 'great view', said: 'the view is great' },
             { kind: 'drawback', text: 'no shade', said: "there's no shade" },
         ]);
     });

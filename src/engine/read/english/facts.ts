@@ -17,7 +17,8 @@ import {
 
 const CLOCK_TIME = /\d(?:[ap]m|:\d\d)/;
 const HOURS = /\b\d\d?(?:-| to | till | until )\d\d?\b/;
-const GRIPE = /\b(?:grim|dingy|(?:big|huge) bill|tiny (?:portion|plate)|watch out|beware)/;
+const GRIPE =
+    /\b(?:grim|dingy|(?:big|huge) bill|tiny (?:portion|plate)|watch out|beware|destroyed|ruined|damp)/;
 const LOW_SCORE = /^(?:[0-5]\/10|[0-2]\/5)$/;
 
 function isSum(phrase: Phrase, index: number): boolean {

@@ -1,7 +1,7 @@
 import { VENUE_KINDS, type Fact } from '../../brief';
 import type { Draft } from './forms/draft';
 import { OFFER_FORMS } from './leftovers';
-import { noteLead, priceSentence } from './shorthand';
+import { asJudgement, noteLead, priceSentence } from './shorthand';
 import { durationAt } from './slots/span';
 import { articleFor } from './slots/thing';
 import { isCommand, readClause } from './syntax/clause';
@@ -185,6 +185,8 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
 
 /** A fragment as a sentence that contains it word for word, when only one reading is natural. */
 export function asSentence(fragment: Phrase, draft: Draft): string | undefined {
+    const judged = draft.form === 'review' ? asJudgement(fragment) : undefined;
+    if (judged) return judged;
     const clause = readClause(fragment);
     // A reviewer's notes leave out the article: "soup was cold".
     const isNote =

@@ -2,8 +2,22 @@ import type { Draft } from './forms/draft';
 import { OFFER_FORMS } from './leftovers';
 import { articleFor, lacksArticle } from './slots/thing';
 import { isOneOf, isSubstantial, nounPhraseAt, type NounPhrase } from './syntax/nounPhrase';
-import { at, first, hasCue, hasTag, isTag, isWord, last, say, type Phrase } from './words/token';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    say,
+    type Phrase,
+} from './words/token';
 
+/** Adjectives that only say which or how much. */
+const NO_JUDGEMENT =
+    'no zero extra double full open live outdoor indoor own only same real late'.split(' ');
 const SIZE_RANGE = /^(?:\d+|x*s|newborn) to \w+(?: months| years)?$/i;
 
 /** The words that a seller's or a reviewer's note leaves out: "you get" before "a warm welcome". */
@@ -29,7 +43,6 @@ export function noteLead(words: Phrase, thing: NounPhrase, isReview: boolean): s
     if (opener.low === 'max') return "it's";
     if (opener.low === 'the' && isWord(at(words, 1), 'only', 'best')) return its;
     if (opener.low === 'best') return isReview ? 'it has the' : `${its} the`;
-    if (last(words).low === 'included') return 'you get';
     if (isWord(last(words), 'beginners', 'adults', 'seniors') && !hasTag(words, 'prep', 'det'))
         return `${its} for`;
     const noun = nounPhraseAt(words);
@@ -41,6 +54,26 @@ export function noteLead(words: Phrase, thing: NounPhrase, isReview: boolean): s
         !hasCue(words, 'superlative');
     if (!noun || !isDescribed || !(isReview || isOneOf(thing, ['service', 'class']))) return null;
     return lacksArticle(noun) ? `you get ${articleFor(say(words))}` : 'you get';
+}
+
+/** A reviewer's "soggy chips" is said as "the chips are soggy". */
+export function asJudgement(words: Phrase): string | undefined {
+    const from = first(words).tag === 'adv' ? 2 : 1;
+    const [quality, name] = [at(words, from - 1), words.slice(from)];
+    const isQuality =
+        (quality.tag === 'adj' || quality.classes.startsWith('a') || isCue(quality, 'praise')) &&
+        !isTag(quality, 'det', 'num') &&
+        (quality.tag !== 'verb' || last(words).low === 'everything') &&
+        !quality.isName &&
+        !quality.isInCompound &&
+        !isCue(quality, 'superlative') &&
+        !isWord(quality, ...NO_JUDGEMENT);
+    if (!isQuality || name.length === 0 || name.length > 2) return undefined;
+    const said = say(words.slice(0, from));
+    if (say(name) === 'everything') return `everything is ${said}`;
+    if (last(name).tag !== 'noun' || hasTag(name, 'prep', 'num', 'det', 'conj', 'adj'))
+        return undefined;
+    return `the ${say(name)} ${last(name).isPlural || last(name).low === 'staff' ? 'are' : 'is'} ${said}`;
 }
 
 /** "Waffles $6" and "two tyres for $90" name what the price buys. */

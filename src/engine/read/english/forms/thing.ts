@@ -1,6 +1,7 @@
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
 import { isDated, kindOfFact } from '../facts';
 import type { Idea } from '../idea';
+import { keepsAngle } from '../slots/qualifier';
 import { actionOf, isPast, isSpeakers } from '../syntax/clause';
 import {
     isAnimate,
@@ -172,7 +173,10 @@ export function readThing(idea: Idea): Draft | null {
             ? nounPhraseAt(idea.rest[0]?.tokens ?? [])
             : null;
     const kind = apposition?.determiner.length ? apposition.kind : noun.kind;
-    const detail = noun.core.length > 1 ? detailOf(idea.main.slice(noun.end), noun, idea) : null;
+    const detail =
+        noun.core.length > 1 && !keepsAngle(idea)
+            ? detailOf(idea.main.slice(noun.end), noun, idea)
+            : null;
     return {
         ...offerOf({ ...noun, kind }, idea),
         ...(detail && { premise: noun.tokens, headline: idea.main, details: [detail] }),

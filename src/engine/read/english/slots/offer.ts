@@ -1,10 +1,11 @@
 import type { BriefSlots, Fact, Trait } from '../../../brief';
+import { findPrice } from '../facts';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { OFFER_FORMS } from '../leftovers';
 import { isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
-import { traitsThatHold } from '../traits';
+import { findTraits, traitsThatHold } from '../traits';
 import {
     at,
     first,
@@ -21,6 +22,8 @@ import {
     trim,
     type Phrase,
 } from '../words/token';
+import { keepsAngle } from './qualifier';
+import { thingSlots, withArticle } from './thing';
 
 const SAYS_HOW_TO_ORDER =
     /\b(?:dm|link|code|pick[ -]?up|call|text|message|online|whatsapp|email|in store|walk-ins?|etsy|wishlist)\b/i;
@@ -36,14 +39,16 @@ function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
 
 /** What the thing does, as it follows "it" or "that": "stays cold all night". */
 function featIn(after: Phrase): Phrase {
-    const words = skip(after, (token) => isWord(token, 'that', 'which'));
+    const words = skip(after, (token) => isWord(token, 'that', 'which', 'who'));
     const verb = first(skip(words, (token) => token.tag === 'adv'));
     return verb.isFinite && !verb.isGlued ? words : [];
 }
 
 /** What follows the name and sets it apart: "in a lighthouse", "I keep in the car". */
 function angleIn(after: Phrase): Phrase {
-    const opens = isTag(first(after), 'prep', 'wh', 'num', 'pron') || isWord(first(after), 'that');
+    const opens =
+        isTag(first(after), 'prep', 'wh', 'num', 'pron', 'poss', 'sub') ||
+        isWord(first(after), 'that');
     const isPrice = after.length === 2 && hasTag(after, 'price');
     return opens && after.length > 1 && !isPrice && !hasCue(after, 'review', 'verdict')
         ? after
@@ -52,6 +57,7 @@ function angleIn(after: Phrase): Phrase {
 
 /** What there is to film of an angle: "in a lighthouse" gives "the lighthouse". */
 function sightIn(angle: Phrase, { form }: Draft): string | undefined {
+    if (first(angle).low === 'where') return `the part ${say(angle)}`;
     const noun = isWord(first(angle), ...SETTING_WORDS) ? nounPhraseAt(angle, 1) : null;
     if (!noun || noun.head.isName || noun.tokens.some(isNegative) || hasCue(noun.core, 'time'))
         return undefined;
@@ -89,6 +95,28 @@ function orderIn({ opening }: Idea, { thing }: Draft): string | undefined {
     return name.length > 0 ? `the ${say(name)}` : undefined;
 }
 
+/** The whole first thought in a noun's place: "a tea room inside a windmill", "our oak stools". */
+function fullName(idea: Idea, draft: Draft, after: Phrase, facts: Fact[]): string | undefined {
+    const { thing, form } = draft;
+    if (!thing || !keepsAngle(idea) || !OFFER_FORMS.includes(form)) return undefined;
+    const tail =
+        idea.clause || draft.slots?.question || hasCue(after, 'review', 'verdict')
+            ? []
+            : (findPrice([thing.head, ...after])?.others.slice(1) ?? after);
+    const isLinked = !isTag(first(tail), 'noun', 'conj', 'mark');
+    const words = say([...thing.tokens, ...(isLinked ? tail : [])]);
+    if (thing.determiner.length > 0) return words;
+    if (hasWord(tail, 'i', 'my', 'our') && !thing.head.isName && first(tail).low !== 'for')
+        return `the ${words}`;
+    if (findTraits(idea, draft, facts).includes('owner') && !thing.head.isName)
+        return `our ${words}`;
+    const forms = thingSlots(thing);
+    if (!forms['thing.the']?.startsWith('the ')) return words;
+    if (hasCue(thing.core, 'superlative')) return `the ${words}`;
+    if (tail.length === 0 || !isLinked) return `${thing.head.isPlural ? 'these' : 'this'} ${words}`;
+    return /^an? /.test(forms['thing.a'] ?? '') ? withArticle(words) : words;
+}
+
 /** What a pitch or a review says about its thing. */
 export function readOffer(
     idea: Idea,
@@ -109,6 +137,7 @@ export function readOffer(
     const pronoun = isWord(first(main), 'are', 'do', 'were') ? 'they' : 'it';
     return {
         slots: {
+            topic: fullName(idea, draft, after, facts),
             feat: say(feat),
             angle: say(angle),
             'angle.you': sayToCreator(angle),
@@ -119,7 +148,7 @@ export function readOffer(
         traits: traitsThatHold({
             yesno: isYesNo,
             personal:
-                /^i(?:'|$)/.test(first(after).low) ||
+                /^(?:i|i'\w+|my)$/.test(first(after).low) ||
                 hasWord(feat, 'i', 'me', 'my') ||
                 feat.some((word) => word.isFinite && isVerb(word, 'past')),
             reach: facts.some(({ kind, text }) => kind === 'terms' && SAYS_HOW_TO_ORDER.test(text)),

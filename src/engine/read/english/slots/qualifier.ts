@@ -19,7 +19,13 @@ import {
 } from '../words/token';
 import { durationAt } from './span';
 
-const QUALIFIED: Form[] = ['thing', 'service', 'review', 'howto', 'change'];
+const OFFERS: Form[] = ['thing', 'service', 'review'];
+const QUALIFIED: Form[] = [...OFFERS, 'howto', 'change'];
+
+/** A pitch or a review says its first thought whole, so no part of that is a separate fact. */
+export function keepsAngle({ template }: Idea): boolean {
+    return template === 'product-seeding' || template === 'store-review';
+}
 
 /** Someone who comes along, rather than someone who works there. */
 export function isCompany(noun: NounPhrase | null): boolean {
@@ -28,10 +34,12 @@ export function isCompany(noun: NounPhrase | null): boolean {
 
 /** What sets the subject apart, when neither `thing` nor `task` says it: "for curly hair". */
 export function findQualifier(
-    { main, clause, isAsked }: Idea,
+    idea: Idea,
     { form, thing, slots }: Draft,
     task: Phrase,
 ): Phrase | null {
+    const { main, clause, isAsked } = idea;
+    if (keepsAngle(idea) && OFFERS.includes(form)) return null;
     const end = Math.max(main.indexOf(last(thing?.tokens ?? [])), main.indexOf(last(task))) + 1;
     if (!QUALIFIED.includes(form) || end === 0 || isAsked || slots?.question) return null;
     // What a pitch says of its product is the selling point.

@@ -142,6 +142,8 @@ function ownSubject(idea: Idea): NounPhrase | undefined {
 function fromOccasion(idea: Idea, { form, thing }: Draft): Draft | null {
     const lead = idea.clause ? null : nounPhraseAt(idea.main);
     if (!lead) return null;
+    if (form === 'review' && thing && isOnSale(idea) && isOneOf(thing, VENUE_KINDS))
+        return { ...offerOf(thing, idea), traits: ['owner'] };
     if (form === 'routine' && isOnSale(idea) && !hasCue(idea.main, 'routine'))
         return offerOf({ ...lead, kind: 'class' }, idea);
     return form === 'review' && thing?.end === idea.opening.length ? offerOf(thing, idea) : null;
