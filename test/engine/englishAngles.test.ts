@@ -41,3 +41,13 @@ test('a makeover keeps where its subject was found', () => {
         'the lamp from the flea market',
     );
 });
+
+test.each([
+    ['torn tent repair', 'before-after', { thing: 'torn tent' }],
+    ['bench from an old bed', 'before-after', { a: 'an old bed', goal: 'a bench' }],
+    ['grimy tiles back to white', 'before-after', { a: 'grimy tiles' }],
+    ['old jeans into a bag', 'tutorial', { task: 'turn old jeans into a bag' }],
+    ['what to do when your sauce splits', 'tutorial', { aim: 'respond when your sauce splits' }],
+])('"%s" is read for what gets worked on', (idea, template, slots) => {
+    expect(pack.read(idea, template as 'tutorial').slots).toMatchObject(slots);
+});

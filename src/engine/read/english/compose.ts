@@ -30,6 +30,7 @@ import {
     type NounPhrase,
 } from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
+import { withWorkpiece } from './templates/workpiece';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
 import {
@@ -134,10 +135,11 @@ function mergeSlots(...sources: BriefSlots[]): BriefSlots {
 /** Completes what a form's rule found with all that any form may have. */
 export function composeBrief(
     idea: Idea,
-    draft: Draft,
+    found: Draft,
     findKit: (phrase: Phrase, emphasis: Emphasis) => string | null,
 ): Brief {
     const { main, opening } = idea;
+    const draft = withWorkpiece(idea, found);
     const thing = draft.thing ?? null;
     const task = shortAction(draft.task ?? []);
     const casting = castingOf(idea, draft);

@@ -29,7 +29,7 @@ function wholeTask(main: Phrase, task: Phrase): Phrase {
     const rest = end > 0 ? trim(until(main.slice(end), (token) => token.tag === 'mark')) : [];
     const continues =
         isTag(first(rest), 'prep', 'sub', 'wh', 'conj', 'to') ||
-        isWord(first(rest), 'using', 'that');
+        isWord(first(rest), 'using', 'that', 'so', 'the');
     const whole = continues ? [...task, ...rest] : task;
     return inflect(say(whole).length <= LONGEST_AIM ? whole : task, 'base');
 }
@@ -87,6 +87,8 @@ export function comparesTimes(words: Phrase, { form }: Draft): boolean {
         (milestonesIn(words).length > 0 ||
             hasWord(words, 'later', 'ago', 'progress', 'journey', 'growth', 'evolution') ||
             (isPaired && hasWord(words, 'now', 'today', 'latest')) ||
+            (form === 'comparison' &&
+                (hasWord(words, 'first', 'old', 'day') || hasTag(words, 'num'))) ||
             words.some((token, index) => {
                 const span = token.low === 'after' ? durationAt(words, index + 1) : null;
                 return span && isWord(at(words, index + span.length + 1), 'of', 'on', 'with', '');
@@ -107,7 +109,8 @@ function withOrigin(main: Phrase, { form, thing }: Draft): string | undefined {
 
 /** What sets one how-to or makeover apart from others about the same thing. */
 export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Phrase): BriefSlots {
-    const aim = task.length > 0 ? wholeTask(main, task) : [];
+    const source = main.includes(last(task)) ? main : (draft.task ?? []);
+    const aim = task.length > 0 ? wholeTask(source, task) : [];
     const [outset, milestone] = comparesTimes(opening, draft) ? milestonesIn(opening) : [];
     const isTaught = draft.form === 'howto';
     // The reader supplies a verb for a bare subject, which a hook does better without.

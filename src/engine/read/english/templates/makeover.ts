@@ -83,7 +83,10 @@ function changedIn(phrase: Phrase, { opening, lex }: Idea): NounPhrase | null {
 function sideOf(words: Phrase, { lex }: Idea): Phrase {
     const noun = nounPhraseAt(words);
     const isCountable =
-        noun?.end === words.length && noun.head.sense?.isListed && lacksArticle(noun);
+        noun?.end === words.length &&
+        noun.head.sense?.isListed &&
+        lacksArticle(noun) &&
+        first(words).low !== 'one';
     return isCountable ? [...lex(articleFor(first(words).text)), ...words] : words;
 }
 
@@ -99,7 +102,7 @@ function fromPair(idea: Idea, words: Phrase): Draft | null {
     if (joint < 0) return null;
     const before = words.slice(
         from + 1,
-        isWord(at(words, joint - 1), 'down', 'up') ? joint - 1 : joint,
+        isWord(at(words, joint - 1), 'down', 'up', 'back') ? joint - 1 : joint,
     );
     const after = until(
         skip(words.slice(joint + 1), (token) => token.low === 'into'),

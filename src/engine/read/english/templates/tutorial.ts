@@ -83,7 +83,8 @@ function generalVerbFor(noun: NounPhrase, { rest, opening }: Idea): string {
     if (noun.kind === 'pet') return 'look after';
     if (!isOneOf(noun, FIXED_KINDS, HANDHELD_KINDS)) return 'master';
     const isWanted = hasCue(noun.core, 'praise') || first(noun.core).low.endsWith('-free');
-    return isWanted ? 'get' : 'tackle';
+    if (isWanted) return 'get';
+    return isOneOf(noun, ['paper', 'decor', 'toy', 'furniture', 'bag']) ? 'make' : 'do';
 }
 
 function articleOf(noun: NounPhrase, verb: string): string {
@@ -108,6 +109,18 @@ function lessonOn(noun: NounPhrase, idea: Idea): Draft {
         task,
         thing: noun,
         slots: { tool: findTool([...task, ...main.slice(noun.end)], rest) },
+        listing: 'steps',
+    };
+}
+
+/** "Old jeans into a bag". */
+function fromConversion({ main, lex }: Idea): Draft | null {
+    const thing = nounPhraseAt(main);
+    if (!thing || at(main, thing.end).low !== 'into') return null;
+    return {
+        form: 'howto',
+        task: [...lex('how to turn').slice(2), ...main],
+        thing,
         listing: 'steps',
     };
 }
@@ -166,6 +179,11 @@ export function asTutorial(idea: Idea, draft: Draft): Draft | null {
         (isOnSale(idea) && hasCue(opening, 'terms') && hasTag(opening, 'price')) ||
         draft.traits?.includes('owner');
     if (KEPT.includes(draft.form) || isExplained || isSold) return null;
+    if (first(main).low === 'what' && at(main, 2).low === 'do' && isWord(at(main, 3), 'when', 'if'))
+        return fromSentence(idea, {
+            ...draft,
+            task: [...idea.lex('how to respond').slice(2), ...main.slice(3)],
+        });
     if (first(main).tag === 'wh' && at(main, 1).tag === 'to' && !draft.thing)
         return fromSentence(idea, {
             ...draft,
@@ -175,5 +193,5 @@ export function asTutorial(idea: Idea, draft: Draft): Draft | null {
         return fromSentence(idea, draft);
     return first(main).tag === 'verb'
         ? (readHowTo({ ...idea, hint: 'howto' }) ?? fromSentence(idea, draft))
-        : (fromNoun(idea, draft) ?? fromSentence(idea, draft));
+        : (fromConversion(idea) ?? fromNoun(idea, draft) ?? fromSentence(idea, draft));
 }
