@@ -21,7 +21,7 @@ const pack = {
         },
         {
             id: 'sketches',
-            when: 'template:comedy',
+            when: 'template:comedy/twist-drama',
             about: ['title'],
             cover: 1,
             fields: ['own.before'],
@@ -68,4 +68,11 @@ test('filler words and variants do not keep a row from covering the idea', () =>
 
 test('an idea with no row of its own is known by what happens in it', () => {
     expect(draftFor('my uncle finds a trombone', 'comedy').niche?.place).toBe('Attic');
+});
+
+test('a row that tells a whole story must also have the twist', () => {
+    const placeFor = (twist) =>
+        draftFor(`my grandma finds a sock, turns out ${twist}`, 'twist-drama').niche?.place;
+    expect(placeFor('it was in the laundry')).toBe('Laundry');
+    expect(placeFor('it was a puppet')).toBeUndefined();
 });

@@ -100,9 +100,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     const asRead = briefScope(brief, request, pack);
     const template = pack.templates[templateId ?? chooseTemplate(asRead)];
     const templated = withFlags(asRead, { [`template:${template.id}`]: true });
-    const niche =
-        findNiche(brief, templated, pack) ??
-        findPart('premise', brief.slots.premise, templated, pack);
+    const niche = findNiche(brief, templated, pack);
     const known: PhraseTables = [
         ['', niche?.phrases],
         ['', findPart('twist', brief.slots.twist, templated, pack)?.phrases],

@@ -42,16 +42,24 @@ interface Words {
     /** A trigger of one word must be here too: "the week after Easter" is not about Easter. */
     named: ReadonlySet<string>;
     heads: ReadonlySet<string>;
-    /** The forms of each of the title's longer words. */
-    telling: string[][];
+    /** For the title and for the twist, the forms of each of its longer words. */
+    telling: string[][][];
 }
 
-/** How much of the title a row is about, by the words in all its cells. */
+/** How much of the title a row is about, by the words in all its cells, or of the twist if less. */
 function coverOf(row: NicheRow, { telling }: Words, pack: Pack): number {
     if (telling.length === 0) return 1;
     const known = rowStems.get(row) ?? new Set(pack.stemsOf(row.join(' ')));
     rowStems.set(row, known);
-    return telling.filter((forms) => forms.some((form) => known.has(form))).length / telling.length;
+    const isKnown = (forms: string[]): boolean => forms.some((form) => known.has(form));
+    return Math.min(...telling.map((words) => words.filter(isKnown).length / words.length));
+}
+
+function tellingWords(text: string, pack: Pack): string[][] {
+    return wordsOf(text)
+        .filter((word) => word.length >= SHORTEST_TELLING_WORD || !/^\w/.test(word))
+        .map((word) => pack.stemsOf(word))
+        .filter((forms) => forms.length > 0);
 }
 
 /** The row with the most words in the idea. */
@@ -80,25 +88,26 @@ function toNiche({ fields }: NicheTable, [, kit, place, tags, ...cells]: NicheRo
     return { kit, place, tags: tags.split(' '), phrases: Object.fromEntries(filled) };
 }
 
-/** From the first table that applies to the idea and has a row for it. The twist is not looked at. */
+/** From the first table that applies to the idea and has a row for it. A twist can only rule a row out. */
 export function findNiche(
     { slots, subject, facts }: Brief,
     scope: Scope,
     pack: Pack,
 ): Niche | undefined {
-    const { title, premise, thing, role, cast, task } = slots;
+    const { title, premise, thing, role, cast, task, twist } = slots;
     const stems = (...texts: (string | undefined)[]): Set<string> =>
         new Set(pack.stemsOf(texts.join(' ')));
     const idea = {
         anywhere: stems(title, premise, role, ...facts.map(({ text }) => text)),
         named: stems(subject, thing, role, cast, task),
         heads: stems(headWord(subject), headWord(cast ?? thing ?? '')),
-        telling: wordsOf(title)
-            .filter((word) => word.length >= SHORTEST_TELLING_WORD || !/^\w/.test(word))
-            .map((word) => pack.stemsOf(word))
-            .filter((forms) => forms.length > 0),
+        telling: [title, twist ?? '']
+            .map((text) => tellingWords(text, pack))
+            .filter((words) => words.length > 0),
     };
     for (const table of pack.niches) {
+        const motif = table.about === 'premise' && findPart('premise', premise, scope, pack);
+        if (motif) return motif;
         if (typeof table.about === 'string' || !holds(table.when, scope)) continue;
         const central = stems(table.about.map((slot) => slots[slot]).find(Boolean));
         const row = bestRow(table, { ...idea, central }, pack);

@@ -1,5 +1,5 @@
-import breakingNews from './breaking-news.json';
 import caseAgainst from './case-against.json';
+import emergencyCall from './emergency-call.json';
 import inTheWild from './in-the-wild.json';
 import storytime from './storytime.json';
 import theMatch from './the-match.json';
@@ -8,8 +8,8 @@ import underControl from './under-control.json';
 import whatIf from './what-if.json';
 
 export default [
-    breakingNews,
     caseAgainst,
+    emergencyCall,
     inTheWild,
     storytime,
     theMatch,

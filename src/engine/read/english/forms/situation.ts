@@ -159,6 +159,15 @@ export function readQuotation({ main, rest, lex }: Idea): Draft | null {
     };
 }
 
+/** "My dog when I get home" presents somebody, so it cannot follow "you know when". */
+function impressionOf({ main, lex }: Idea, setup: Phrase): string | undefined {
+    if (say(setup).startsWith('this is ')) return say(setup);
+    const reactor = nounPhraseAt(main);
+    return reactor && isAnimate(reactor) && isWord(at(main, reactor.end), 'when', 'whenever')
+        ? say([...lex('this is'), ...main])
+        : undefined;
+}
+
 export function readSituation(idea: Idea): Draft | null {
     const scene = sceneOf(idea);
     const whole = scene && readClause(scene);
@@ -187,6 +196,7 @@ export function readSituation(idea: Idea): Draft | null {
         form: 'situation',
         slots: {
             topic: moment ? say(moment) : undefined,
+            claim: impressionOf(idea, setup),
             ...clauseSlots('setup', setup),
             ...clauseSlots('turn', takesSequel ? sequel : ownTurn),
         },

@@ -78,6 +78,7 @@ export function readPlot({ main, clause, hint, twist, lex }: Idea): Draft | null
     return {
         form: 'plot',
         premise: told,
+        traits: hasWord(main, 'i', 'my', 'me', 'we', 'our', 'us') ? ['personal'] : [],
         slots: { claim: say(told), ...clauseSlots('setup', told) },
         clause,
         cast:

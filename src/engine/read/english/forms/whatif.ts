@@ -58,7 +58,7 @@ export function readWhatIf(idea: Idea): Draft | null {
         slots: { claim: say(supposed) },
         clause,
         thing: findThing(supposed),
-        topic: clause.actor?.head.isPlural ? clause.actor.tokens : undefined,
+        topic: clause.actor?.tokens,
         isAsked: opener.low === 'what',
     };
 }
