@@ -67,9 +67,9 @@ describe('clauses', () => {
         );
         expect(read(idea).facts).toEqual([
             { kind: 'price', text: '16元起' },
-            { kind: 'detail', text: '豆子是自己烘的' },
+            { kind: 'detail', text: '豆子是自己烘的', shape: 'sentence' },
             { kind: 'terms', text: '第二杯半价' },
-            { kind: 'drawback', text: '就是有点甜' },
+            { kind: 'drawback', text: '有点甜' },
         ]);
     });
 
@@ -209,7 +209,7 @@ test('the lexicon names only kinds, meanings and traits that exist', () => {
     );
 });
 
-const ENGLISH_ONLY = ['thing.noun', 'deed.you'];
+const NOT_ALWAYS = ['spark.object', 'question.short'];
 const REQUIRED = {
     thing: ['thing', 'topic'],
     service: ['thing', 'topic'],
@@ -239,7 +239,7 @@ test('any idea gets the slots of its form, and loses no number or name', () => {
             fc.pre(text !== '');
             const { form, slots, facts, items, subject } = read(text, template);
             const dotted = BRIEF_SLOTS.filter(
-                (slot) => slots[slot.split('.')[0]] && !ENGLISH_ONLY.includes(slot),
+                (slot) => slots[slot.split('.')[0]] && !NOT_ALWAYS.includes(slot),
             );
             const needed = [
                 form === 'unknown' ? 'title' : 'premise',

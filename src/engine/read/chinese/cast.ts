@@ -15,7 +15,7 @@ const DEED_LENGTH = 14;
 const WHEN_OR_HOW_OFTEN =
     /^(?:又|再|总是?|老是?|一直|经常|天天|每个?[天晚周月年次回]|都|也|还|就|却|才|竟然?|居然|突然|终于|已经|正在|第.次|最近|今天|昨天|昨晚|永远|其实|真的|刚刚?|连续.+[天年月周])$/;
 
-function deedSlots(after: Phrase): BriefSlots {
+function deedSlots(after: Phrase, added: AddedWords): BriefSlots {
     const end = after.words.findIndex(
         ({ tag, key }, index) => tag === '.' || (index > 0 && (tag === 'c' || key === '却')),
     );
@@ -26,7 +26,12 @@ function deedSlots(after: Phrase): BriefSlots {
         !/[io]|^[^vw]*[vw]+l?u|u$/.test(base.tags) &&
         !/(?:现场|对比|日常|瞬间|合集|方式|方法|[^小]时|[前后])$/.test(base.key);
     if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
-    return { deed: deed.text, 'deed.base': base.text, 'deed.ing': base.text };
+    return {
+        deed: deed.text,
+        'deed.base': base.text,
+        'deed.ing': base.text,
+        'deed.you': toYou(base, added),
+    };
 }
 
 /** In 猫粮 or 宝宝辅食, nobody is there. */
@@ -69,7 +74,7 @@ export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
             'cast.you': toYou(cast, added),
             'cast.him': added[isMany ? 'they' : entry.pronoun],
             'cast.his': added[isMany ? 'they' : entry.pronoun] + added.of,
-            ...(isSubject ? deedSlots(slice(phrase, end)) : {}),
+            ...(isSubject ? deedSlots(slice(phrase, end), added) : {}),
         },
     };
 }

@@ -1,11 +1,28 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots, type ObjectKind } from '../../brief';
+import {
+    FIXED_KINDS,
+    HANDHELD_KINDS,
+    type BriefSlots,
+    type ObjectKind,
+    type OwnProp,
+} from '../../brief';
+import { shortForms } from '../shortForms';
+import { isPresent, objectIn } from './build';
 import { splitClauses } from './clauses';
+import { sumOf } from './facts';
+import type { Dictionary } from './lexicon';
 import { spokenLength, thingsIn } from './nounPhrase';
+import { openingSentence } from './opening';
 import type { Outline } from './outline';
 import { afterTags, phraseOf, type Phrase } from './phrase';
+import { FOR_SALE } from './roles';
+import { modifierOf, sparkOf } from './spark';
 
 const HOOK_LENGTH = 9;
 const SHORTEST_GIST = 4;
+const LONGEST_QUESTION = 12;
+const SHORTEST_FEATURE = 3;
+/** About the speaker, the viewer or the video, and not about the thing. */
+const NO_FEATURE = /[我你:]|推荐|分享|探店|看过来|好物|必[看备]|[用买]了|真的|^就|^因为|[^不只]要/;
 const FILMABLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS].filter(
     (kind) => kind !== 'room' && kind !== 'body',
 );
@@ -24,7 +41,8 @@ function fits(phrase: Phrase): boolean {
 /** Only stress and a named thing's whereabouts are cut, since any other cut may lose the point. */
 function gistOf({ lead, reading }: Outline): Phrase | undefined {
     const { premise = lead, form, question } = reading;
-    if (question || form === 'unknown' || premise.tags.includes('i')) return undefined;
+    if (question) return spokenLength(question) <= LONGEST_QUESTION ? question : undefined;
+    if (form === 'unknown' || premise.tags.includes('i')) return undefined;
     const plain = phraseOf(
         premise.words.filter(
             ({ key }, at) =>
@@ -56,25 +74,49 @@ function statOf({ told, facts, items, reading }: Outline): Phrase | undefined {
     );
 }
 
-/** The idea's most striking words, number and object, for hooks and pictures. */
-export function highlightsOf(outline: Outline): BriefSlots {
-    const { told, reading } = outline;
-    const isPresent = ({ words: [first] }: Phrase): boolean =>
-        !/b[vpo]?$/.test(
-            told.tags.slice(
-                0,
-                told.words.findIndex((word) => word === first),
-            ),
-        );
+/** A selling point may be part of the name: 不掉毛的浴巾. */
+function featureInName({ reading: { thing } }: Outline): string | undefined {
+    const modifier = thing && modifierOf(thing.whole);
+    return modifier && /[不能会可免只]/.test(modifier.key) && !modifier.tags.includes('r')
+        ? modifier.text
+        : undefined;
+}
+
+function objectOf({ told, reading }: Outline): string | undefined {
     const listed = thingsIn(told).filter(({ name }) => name.words.at(-1)?.thing);
-    const object = [...(reading.thing ? [reading.thing] : []), ...listed].find(
-        ({ kind, name }) => FILMABLE.includes(kind) && isPresent(name),
+    return [...(reading.thing ? [reading.thing] : []), ...listed].find(
+        (thing) => FILMABLE.includes(thing.kind) && isPresent(thing, told),
     )?.name.text;
-    const gist = gistOf(outline)?.text;
-    const stat = reading.count ? undefined : statOf(outline)?.text;
-    return {
-        ...(gist && { gist }),
-        ...(stat && { stat }),
-        ...(object && { object, 'object.you': object }),
+}
+
+/** The idea's most striking words, number and object, for hooks and pictures. */
+export function highlightsOf(
+    outline: Outline,
+    props: OwnProp[],
+    { added, fold }: Dictionary,
+): BriefSlots {
+    const short = shortForms(outline.facts, props, {
+        isFeature: ({ text }) =>
+            text.length >= SHORTEST_FEATURE &&
+            text.length <= HOOK_LENGTH &&
+            !NO_FEATURE.test(fold(text)),
+        sumOf: (price) => sumOf(price, fold),
+        named: (word) => word,
+        comma: '、',
+        and: '和',
+    });
+    const [object, spark] = [objectOf(outline), sparkOf(outline)];
+    const isOffered = FOR_SALE.includes(outline.reading.form) && outline.reading.form !== 'notice';
+    const found: BriefSlots = {
+        ...short,
+        feature: isOffered ? (featureInName(outline) ?? short.feature) : undefined,
+        gist: gistOf(outline)?.text,
+        stat: outline.reading.count ? undefined : statOf(outline)?.text,
+        sentence: openingSentence(outline, added),
+        spark: spark?.text,
+        'spark.object': spark && objectIn(spark),
+        object,
+        'object.you': object,
     };
+    return Object.fromEntries(Object.entries(found).filter(([, value]) => value));
 }

@@ -46,8 +46,6 @@ export function createChineseReader(lexicon: ChineseLexicon, kits: Kit[]): Reade
         make: segment(lexicon.added.make, dictionary),
         must: segment(lexicon.added.must, dictionary),
         of: segment(lexicon.added.of, dictionary),
-        // Written alike in both scripts.
-        master: segment('搞定', dictionary),
     };
     return (text, template) => {
         const whole = segment(text, dictionary);

@@ -4,6 +4,7 @@ import { dropStart, phraseOf, type Phrase, type Word } from './phrase';
 
 const ORDINAL = /^(?:\d\.|\d、|[①-⑩]|第[一二三四五六七八九\d][步招点个条]?是?)$/;
 const SEQUENCE = /^(?:首先|先|再|然后|接着|其次|最后)$/;
+const TAKINGS = /^(?:今天|一共|总共)?(?:收入|营业额|流水|净赚|[赚挣卖]了)\d/;
 const DIGITS = '零一二三四五六七八九';
 
 /** A count below 100, in digits or Chinese numerals. */
@@ -28,6 +29,15 @@ function splitEnumeration(clause: Phrase): Phrase[] {
     return parts.map(phraseOf);
 }
 
+/** 不掉色、能机洗 is two points, but 有红色、蓝色 is one. */
+export function sellingPoints(clause: Phrase): Phrase[] {
+    const parts = splitEnumeration(clause).filter(({ key }) => key);
+    const isOne =
+        /^(?:[有送含配分]|适合|可以?选)/.test(clause.key) ||
+        !parts.slice(1).some(({ tags }) => /[bvog]/.test(tags));
+    return isOne ? [clause] : parts;
+}
+
 export interface Listed {
     items: Phrase[];
     /** The clauses that are not items. */
@@ -43,7 +53,8 @@ export function takeItems(lead: Clause, after: Clause[], count: number | null): 
     const isAnnounced = colon >= 0 || lead.mark.includes(':');
     const open = after
         .slice(colon + 1)
-        .filter((clause) => isAnnounced || factKind(clause, false) === 'detail');
+        .filter((clause) => isAnnounced || factKind(clause, false) === 'detail')
+        .filter(({ key }) => !TAKINGS.test(key));
     const enumerated = open.filter(({ key }) => key.includes('、'));
     const isSequence = open.filter(isStep).length > 1;
     const isMarked = isSequence || open.filter(isNumbered).length > 1;

@@ -1,5 +1,5 @@
 import type { BriefSlots, ObjectKind } from '../../brief';
-import { MONEY } from './facts';
+import { MONEY } from './amounts';
 import { PERSON, type Dictionary, type ThingEntry } from './lexicon';
 import { toYou } from './person';
 import { afterTags, concat, dropEnd, dropStart, slice, type Phrase } from './phrase';
@@ -153,7 +153,7 @@ export function thingsIn(phrase: Phrase): Thing[] {
             (word.key.length > 1 ? /[nx]/ : /[nxw]/).test(before.tag);
         const isDescribed = isWord || /^[旧新白黑]$/.test(before?.key ?? '');
         const name = slice(phrase, isDescribed ? index - 1 : index, index + 1);
-        if (name.key.length < 2 && !word.thing) return [];
+        if (!word.thing && (name.key.length < 2 || /^[条家个间]/.test(name.key))) return [];
         return [{ whole: name, name, head: headOf(name), ...entry }];
     });
 }
@@ -175,6 +175,7 @@ export function thingSlots(thing: Thing, { added, fold }: Dictionary): BriefSlot
         'thing.the': owned.text,
         'thing.this': isCountable ? pointer + name.text : name.text,
         'thing.short': head.text,
+        'thing.noun': head.text,
         'thing.you': toYou(owned, added),
     };
 }

@@ -1,9 +1,11 @@
 import type { TemplateId } from '@/domain/options';
 
 import type { Fact } from '../../brief';
-import { joinClauses, setLabelsAside, splitClauses, type Clause } from './clauses';
+import { joinClauses, splitClauses, type Clause } from './clauses';
 import { factKind, priceInside, toFact } from './facts';
 import { readResolve } from './forms/sentence';
+import { sellingPoints } from './items';
+import { setLabelsAside } from './labels';
 import { joinDependent, readMainClause } from './mainClause';
 import { takeEnding, takeTwist } from './payoff';
 import { dropStart, type Phrase } from './phrase';
@@ -90,7 +92,10 @@ export function outlineOf(
         FOR_SALE.includes(reading.form) ||
         (isVenue(reading.thing) && !isStory) ||
         clauses.some((clause) => clause !== main.lead && factKind(clause) === 'price');
-    const facts = [...before, ...others].map((clause) =>
+    const points = [...before, ...others].flatMap((clause) =>
+        isForSale ? sellingPoints(clause) : [clause],
+    );
+    const facts = points.map((clause) =>
         toFact(
             clause,
             isForSale || (reading.form === 'routine' && factKind(clause) === 'drawback'),

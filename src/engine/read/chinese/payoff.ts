@@ -1,5 +1,5 @@
 import { joinClauses, type Clause } from './clauses';
-import { cut, dropStart, phraseOf, type Phrase } from './phrase';
+import { cut, dropEnd, dropStart, phraseOf, type Phrase } from './phrase';
 
 const ENDING_FIRST =
     /^((?:结尾|片尾|最后一个镜头|最后一幕|最后镜头)(?:是|要|用)?|最后(?=拍|定格|特写))(.*)()$/;
@@ -20,7 +20,7 @@ const REVEAL =
     /^(?:(?:但是?|可是?|却|结果|最后|后来|结尾|直到)?(?:万万没想到|没想到|谁知道?|哪知道?|殊不知|原来|其实|实际上|我?才(?:发现|知道|明白))|(?:却|结果|最后|后来|结尾|打开|回头|..后才?)我?(?:发现|一看)|(?:最后|结尾|结局)?反转是?|真相是|真相|结局是)$/;
 const SURPRISE = /^(?:竟然?|居然|其实|原来)$/;
 const IDENTITY = /(?:竟然?|居然|其实|原来).|才发现|才知道/;
-const OUTCOME = /^(?:结果|最后|发现|但是?|可是?)$/;
+const OUTCOME = /^(?:结果|最后|直到|发现|但是?|可是?)$/;
 
 function opensWith(clause: Phrase, pattern: RegExp): boolean {
     return dropStart(clause, pattern) !== clause;
@@ -44,7 +44,11 @@ function closingReveal(clauses: Clause[]): number {
         .map(({ mark }) => /[。.…]/.test(mark))
         .lastIndexOf(true);
     if (sentence >= 0) return sentence + 1;
-    const isOwnClause = last > 0 && /[vw]/.test(clauses[0]?.tags ?? '');
+    const knew = clauses.findIndex(({ key }) => /早就|明知/.test(key));
+    if (knew > 0) return knew;
+    const isOwnClause =
+        last > 0 &&
+        (/[vw]/.test(clauses[0]?.tags ?? '') || /.的是./.test(clauses[last]?.key ?? ''));
     return isOwnClause && REVEALS.test(clauses[last]?.key ?? '') ? last : -1;
 }
 
@@ -59,12 +63,15 @@ export function takeTwist(
     const at = marked < 0 && isDrama ? closingReveal(clauses) : marked;
     if (at < 0) return { clauses };
     const whole = joinClauses(clauses.slice(at));
-    const [learning, learnt = whole] = cut(whole, /^([^,]{0,8}才(?:发现|知道))(.+)$/) ?? [];
-    // The words before 才发现 stay if they hold a number or a name.
-    const said = dropStart(
-        dropStart(/[mx]/.test(learning?.tags ?? '') ? whole : learnt, REVEAL),
-        OUTCOME,
-    );
+    const [learning, , learnt = whole] =
+        cut(whole, /^([^,]{0,14})(才(?:发现|知道|明白))(.+)$/) ?? [];
+    // What leads to the discovery is the last thing to happen before it.
+    const step = learning && dropEnd(dropStart(learning, OUTCOME), /^(?:之?后|的?时候?|[我他她])$/);
+    const steps = step && /[vwmx]/.test(step.tags) ? [{ ...step, mark: ',' }] : [];
+    const said = dropStart(dropStart(learnt, REVEAL), OUTCOME);
     const twist = phraseOf(said.words.filter((word) => !SURPRISE.test(word.key)));
-    return { clauses: clauses.slice(0, at), twist: twist.key.length > 1 ? twist : undefined };
+    return {
+        clauses: [...clauses.slice(0, at), ...steps],
+        twist: twist.key.length > 1 ? twist : undefined,
+    };
 }

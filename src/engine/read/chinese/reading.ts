@@ -6,7 +6,6 @@ import type { Phrase } from './phrase';
 export const PLAIN_SLOTS = [
     'claim',
     'question',
-    'topic',
     'goal',
     'span',
     'role',
@@ -14,10 +13,20 @@ export const PLAIN_SLOTS = [
     'condition',
     'list',
     'unit',
+    'units',
 ] as const;
 
 /** These have a `.you` form. */
-export const ADDRESSED_SLOTS = ['premise', 'task', 'setup', 'turn', 'twist', 'a', 'b'] as const;
+export const ADDRESSED_SLOTS = [
+    'premise',
+    'topic',
+    'task',
+    'setup',
+    'turn',
+    'twist',
+    'a',
+    'b',
+] as const;
 
 type PhraseSlot = (typeof PLAIN_SLOTS)[number] | (typeof ADDRESSED_SLOTS)[number];
 
@@ -33,7 +42,7 @@ export interface Context {
     /** The idea's labels, folded, such as 探店. */
     labels: string;
     /** Words that a slot may need although the idea lacks them. */
-    added: Record<'make' | 'master' | 'must' | 'of', Phrase>;
+    added: Record<'make' | 'must' | 'of', Phrase>;
 }
 
 export type FormReader = (clause: Clause, context: Context) => Reading | undefined;

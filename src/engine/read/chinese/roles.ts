@@ -1,6 +1,7 @@
 import type { Form, ObjectKind, Trait } from '../../brief';
+import { DURATION } from './amounts';
 import { joinClauses, type Clause } from './clauses';
-import { DURATION, factKind } from './facts';
+import { factKind } from './facts';
 import { takeItems, toCount } from './items';
 import type { MainClause } from './mainClause';
 import { concat, cut, dropStart, type Phrase } from './phrase';
@@ -101,7 +102,7 @@ export function assignRoles(main: MainClause, after: Clause[], make: Phrase): Ro
         listed.items.filter((item) => /[vw]/.test(item.tags)).length * 2 > listed.items.length;
     const isDish =
         COOKED.includes(reading.thing?.kind ?? 'unknown') &&
-        after.every((clause) => factKind(clause) === 'detail' && !/[bg]/.test(clause.tags));
+        after.every((clause) => factKind(clause) === 'detail' && !/[bg]|u$/.test(clause.tags));
     const isRecipe =
         listed.isSequence ||
         ((lead.mark === ':' || isDish) && areActions && reading.form === 'thing');

@@ -80,6 +80,7 @@ function tagInContext(word: Word, index: number, words: Word[]): string {
     if (before && 'mk'.includes(before.tag) && ALSO_MEASURES.test(word.key)) return 'q';
     if (before?.key === '个' && /^(?:月|小时|星期)$/.test(word.key)) return 'q';
     if (after && 'lpmi'.includes(after.tag) && ALSO_VERBS.test(word.key)) return 'v';
+    if (after?.thing && /[di]/.test(before?.tag ?? '') && /^[套包锁]$/.test(word.key)) return 'v';
     if (after?.thing && before?.tag === '.' && /^[包钉漆]$/.test(word.key)) return 'v';
     const endsPhrase = !after || 'u._f'.includes(after.tag);
     if (
@@ -142,7 +143,7 @@ export function segment(text: string, dictionary: Dictionary): Phrase {
     found.forEach((word, index) => (word.tag = tagInContext(word, index, found)));
     const words = joinStrays(found);
     for (const word of words) {
-        if (word.tag === 'n' && /.[师员匠]$/.test(word.key)) word.tag = 'h';
+        if (word.tag === 'n' && /.(?:[师员匠]|干部)$/.test(word.key)) word.tag = 'h';
         word.likeThing = 'nx'.includes(word.tag)
             ? dictionary.suffixes.get(word.key.slice(-1))
             : undefined;

@@ -1,5 +1,6 @@
 import type { Brief, BriefSlot, BriefSlots, Form } from '../../brief';
 import type { KitIndex } from '../chooseKit';
+import { toItem } from './build';
 import { findCast, type Cast } from './cast';
 import { toTitle } from './clauses';
 import { highlightsOf } from './highlights';
@@ -8,9 +9,10 @@ import type { Dictionary } from './lexicon';
 import { thingSlots } from './nounPhrase';
 import type { Outline } from './outline';
 import { toYou } from './person';
-import type { Phrase } from './phrase';
+import { slice, type Phrase } from './phrase';
 import { ADDRESSED_SLOTS, PLAIN_SLOTS, type Reading } from './reading';
 import { audienceOf, placeSlots, propsIn } from './setting';
+import { coreOf } from './subject';
 import { traitsOf } from './traits';
 import { meaningOf } from './verbPhrase';
 
@@ -31,6 +33,10 @@ function castOf(
     premise: Phrase,
     { added }: Dictionary,
 ): Cast | undefined {
+    // Whoever is made over is there to be filmed, but does nothing.
+    const madeOver =
+        form === 'change' && /^我?[给带帮替]/.test(premise.key) && /^.*h/.exec(premise.tags);
+    if (madeOver) return findCast(slice(premise, 0, madeOver[0].length), added);
     if (!WITH_CAST.includes(form)) return undefined;
     const cast = (setup && findCast(setup, added)) ?? findCast(premise, added);
     // Advice about 同事 in general has nobody to film.
@@ -56,7 +62,7 @@ function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionar
     }
     put('task.ing', slots.task);
     put('role.a', slots.role);
-    put('units', slots.unit);
+    if (slots.unit) slots.units ??= added.these[0]?.slice(1);
     put('audience', audienceOf(told));
     put('ending', ending && toYou(ending, added));
     if (
@@ -74,19 +80,21 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
     const { form, thing, premise = lead } = reading;
     const title = toTitle(premise);
     const cast = castOf(reading, premise, dictionary);
+    const seen = cast?.traits.includes('cast:unseen') ? undefined : cast?.name;
     const subjects = [
-        cast?.slots.deed ? cast.name : undefined,
+        cast?.slots.deed ? seen : undefined,
         thing?.name,
         reading.role,
         reading.a,
         reading.b,
         reading.topic,
-        cast?.name,
+        seen,
     ];
     const keywords = keywordsOf(told, subjects, kits);
-    const subject = [...subjects.map((phrase) => phrase?.text), ...keywords].find(
-        (text) => text && title.includes(text),
-    );
+    const subject = [...subjects, premise]
+        .map((phrase) => phrase && coreOf(phrase, kits))
+        .find((text) => text && title.includes(text));
+    const props = propsIn(told, thing);
     const labelled = labels.split(' ').flatMap((label) => dictionary.cues.get(label) ?? []);
     const isGrave =
         reading.twist && traitsOf(reading.twist, lead, form, dictionary).includes('sensitive');
@@ -101,14 +109,19 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
         form,
         meaning: NAMING.includes(form) ? null : meaningOf(premise, dictionary),
         traits: [...new Set(traits)].filter((trait) => trait !== 'sensitive' || !outline.isFiction),
-        slots: { ...slotsOf(outline, dictionary), ...cast?.slots, ...highlightsOf(outline), title },
+        slots: {
+            ...slotsOf(outline, dictionary),
+            ...cast?.slots,
+            ...highlightsOf(outline, props, dictionary),
+            title,
+        },
         subject: subject ?? title,
         kind: thing?.kind ?? 'unknown',
         kit: kitOf(told, lead, thing?.name ?? reading.role ?? reading.topic, kits),
         facts,
-        items: items.map((item) => ({ said: item.text, shown: toYou(item, dictionary.added) })),
+        items: items.map((item) => toItem(item, reading, dictionary.added)),
         count: reading.count ?? (form === 'list' && items.length ? items.length : null),
-        props: propsIn(told, thing),
+        props,
         keywords,
     };
 }

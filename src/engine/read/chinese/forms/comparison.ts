@@ -22,7 +22,8 @@ function cutParallel(clause: Phrase): ReturnType<typeof cut> {
     return isAlike && Math.abs(a.length - b.length) < 2 ? parts : null;
 }
 
-const THEN_AND_NOW = /^(.*?)(小时候|以前|过去|当年)([和与跟])(现在|长大后)(的?对比|)$/;
+const THEN_AND_NOW =
+    /^(.*?)(小时候|以前|过去|当年|第[一1].{1,2})([和与跟])(现在|长大后|第.{1,4}[天年周月次])(的?对比|)$/;
 
 export const readComparison: FormReader = (clause) => {
     const ages = cut(clause, THEN_AND_NOW);

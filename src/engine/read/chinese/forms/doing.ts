@@ -1,4 +1,4 @@
-import { DURATION, MONEY } from '../facts';
+import { DURATION, MONEY } from '../amounts';
 import { isObject, spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
 import { afterTags, concat, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader } from '../reading';
@@ -25,7 +25,7 @@ export const readChange: FormReader = (clause) => {
     const body = /^ru|^mq[bu]/.test(clause.tags) ? clause : dropStart(clause, EFFORT);
     const core = dropEnd(body, BEFORE_AFTER);
     const change = (named: Phrase, task?: Phrase, goal?: Phrase): ReturnType<FormReader> => {
-        const thing = toThing(named);
+        const thing = toThing(named) ?? (goal && thingsIn(named).at(-1));
         return (
             thing && {
                 form: 'change',

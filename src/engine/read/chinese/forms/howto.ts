@@ -1,4 +1,4 @@
-import { DURATION, NUMBER } from '../facts';
+import { DURATION, NUMBER } from '../amounts';
 import { toCount } from '../items';
 import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
 import {
@@ -21,7 +21,7 @@ const STEPS = new RegExp(`^(.*?)(${NUMBER})(个?(?:步骤|步|招)(?:教你|学�
 const TIMED = new RegExp(`^(${NUMBER}(?:分钟|秒钟?))(学会)?(.+)$`);
 export const LESSON =
     /^(?:的|保姆级|详细|入门|新手|操作|小)?(?:教程|教程来[了啦]|教学|全流程|做法|步骤|方法|画法|叠法|系法)$/;
-const LEARNER = new RegExp(`^(?:新手|小白|[零0]基础|手残党|手把手|保姆级|${DURATION}学会)$`);
+export const LEARNER = new RegExp(`^(?:新手|小白|[零0]基础|手残党|手把手|保姆级|${DURATION}学会)$`);
 const DISH_METHOD = /^(.+?)(的?(?:家常)?)([做画叠系]法)$/;
 
 function howto(task: Phrase | undefined, more: Partial<Reading> = {}): Reading | undefined {
@@ -55,7 +55,8 @@ const readHow: FormReader = (clause) => {
     const [object] = thingsIn(about);
     if (isBareVerb) {
         const whole = toThing(about)?.whole;
-        const target = whole ?? object?.name;
+        const target =
+            whole ?? (/^[nxw][nxwva]*$/.test(about.tags) && !object ? about : object?.name);
         const task = target && concat(slice(action, 0, 1), target);
         return howto(task, { topic: whole && action.words.length === 1 ? task : clause });
     }
@@ -65,7 +66,11 @@ const readHow: FormReader = (clause) => {
         const lacksObject = object && done.key !== about.key && done.tags.endsWith('v');
         return howto(toTask(lacksObject ? concat(done, object.name) : done), { topic: clause });
     }
-    const task = toTask(/^[ts]+$/.test(about.tags) ? concat(about, action) : action);
+    // In 倒车入库怎么一把过, what follows 怎么 means nothing without what comes before it.
+    const isBound = /[vw]$/.test(about.tags) && !/[nxh]/.test(action.tags);
+    const task = isBound
+        ? concat(about, action)
+        : toTask(/^[ts]+$/.test(about.tags) ? concat(about, action) : action);
     return howto(task, { topic: spokenLength(clause) > TOPIC_LENGTH ? task : clause });
 };
 

@@ -1,13 +1,13 @@
 import type { Trait } from '../../../brief';
 import { toCount } from '../items';
 import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
-import { concat, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
-import type { FormReader, Reading } from '../reading';
+import { concat, cut, dropEnd, dropStart, phraseOf, slice, type Phrase } from '../phrase';
+import type { Context, FormReader, Reading } from '../reading';
 import { toTask } from '../verbPhrase';
 
 const UNITS: [Trait, RegExp][] = [
     ['list:phrases', /(?:话术|金句|口头禅|短语|句子|俚语|成语|说法|的话|^话)$/],
-    ['list:mistakes', /(?:误区|错误|坑|雷区|陷阱|坏习惯|禁忌|套路|教训|弯路|后悔的决定)$/],
+    ['list:mistakes', /(?:误区|错误?|坑|雷区|陷阱|坏习惯|禁忌|套路|教训|弯路|后悔的决定)$/],
     ['list:reasons', /(?:原因|理由|好处|坏处|信号|迹象|表现|真相|征兆|特征)$/],
     [
         'list:tips',
@@ -17,6 +17,9 @@ const UNITS: [Trait, RegExp][] = [
 ];
 const COUNTERS = /^[个种条款件家本部大点类道句样招位首双支座处]$/;
 const INTRO = /^(?:盘点|分享|推荐|精选|安利|总结|教你|给大家|开箱|测评|这|那些)$/;
+const POINTS =
+    /^([^,]{2,}?)((?:一定|[只就先])?要?)(看|记住|牢记|注意|认准|做到|检查)([2-9两三四五六七八])([点处])$/;
+const PLACES = phraseOf([{ text: '地方', key: '地方', tag: 'n', cost: 0 }]);
 
 function topicOfList(list: Phrase): Phrase | undefined {
     const of = list.tags.lastIndexOf('u');
@@ -47,8 +50,25 @@ function readRemedies(phrase: Phrase, of: Phrase): Reading | undefined {
     };
 }
 
+/** 挑西瓜看三点 ends in its measure word, and lists 挑西瓜要看的点. */
+function readPoints(clause: Phrase, { must, of }: Context['added']): Reading | undefined {
+    const [topic, , verb, number, unit] = cut(clause, POINTS) ?? [];
+    if (!topic || !verb || !unit) return undefined;
+    return {
+        form: 'list',
+        list: concat(topic, must, verb, of, unit.key === '点' ? unit : PLACES),
+        unit: unit.key === '点' ? unit : PLACES,
+        topic,
+        thing: thingsIn(topic).at(-1),
+        count: toCount(number?.key ?? ''),
+        traits: ['list:tips'],
+    };
+}
+
 /** 省电的3个技巧, 3个省电技巧 or, with no count, 省电小技巧. */
 export const readList: FormReader = (clause, { added }) => {
+    const points = readPoints(clause, added);
+    if (points) return points;
     const at = clause.words.findIndex(
         (word, index) =>
             word.tag === 'm' &&
@@ -63,10 +83,15 @@ export const readList: FormReader = (clause, { added }) => {
     );
     const count = toCount(clause.words[at]?.key ?? '');
     const remedy = at === 0 ? readRemedies(after, added.of) : undefined;
-    if (remedy) return { ...remedy, count };
+    // 三大误区 is counted with the plain measure word.
+    const units =
+        at < 0 || clause.words[at + 1]?.key === '大' ? undefined : slice(clause, at + 1, at + 2);
+    if (remedy) return { ...remedy, count, units };
     if (!/[nwhx]$/.test(after.tags) && !/^(?:决定|选择)$/.test(after.key)) return undefined;
     const known = UNITS.find(([, unit]) => unit.test(after.key))?.[0];
-    const isPlural = /(?:技巧|妙招|误区|窍门|事项|信号|迹象|的坑|好处)$|^盘点/.test(clause.key);
+    const isPlural = /(?:技巧|妙招|误区|窍门|事项|[^微]信号|迹象|的坑|犯的错|好处)$|^盘点/.test(
+        clause.key,
+    );
     // 别犯这3个错 lists 别犯的错.
     const isObject = clause.words[at - 1]?.key === '这' && /^[^r.]*[vwo]$/.test(before.tags);
     const isHeading =
@@ -90,6 +115,7 @@ export const readList: FormReader = (clause, { added }) => {
         topic: topicOfList(list),
         thing: known ? thingsIn(list)[0] : undefined,
         count,
+        units,
         traits: [known ?? (isPeople ? 'list:types' : 'list:picks')],
     };
 };

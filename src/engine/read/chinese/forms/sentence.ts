@@ -77,7 +77,7 @@ export const readQuestion: FormReader = (clause) => {
     }
     const hasQuestionWord =
         clause.tags.includes('i') &&
-        !/(?:(?<!为)什么|谁|哪|怎么).{0,3}[都也]|知道|告诉|问|这就是/.test(clause.key);
+        !/(?:(?<!为)(?:什么|啥)|谁|哪|怎么).{0,3}[都也]|知道|告诉|问|这就是/.test(clause.key);
     if (!hasQuestionWord && !ASKS.test(clause.key) && !clause.mark.includes('?')) return undefined;
     const traits: Trait[] = /为什么|为啥|为何/.test(clause.key) ? ['why'] : [];
     const { thing, topic } = mentions(afterTags(clause, /^i/));

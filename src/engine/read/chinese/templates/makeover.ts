@@ -1,5 +1,6 @@
+import { DURATION, NUMBER } from '../amounts';
 import type { Clause } from '../clauses';
-import { DURATION, factKind, NUMBER } from '../facts';
+import { factKind } from '../facts';
 import { thingsIn, toThing, type Thing } from '../nounPhrase';
 import { cut, dropStart, slice, type Phrase } from '../phrase';
 import type { Reading } from '../reading';

@@ -1,6 +1,6 @@
 import type { ObjectKind } from '../../../brief';
 import type { Clause } from '../clauses';
-import { spokenLength, thingsIn, topicOf, type Thing } from '../nounPhrase';
+import { spokenLength, thingsIn, topicOf, toThing, type Thing } from '../nounPhrase';
 import { afterTags, cut, type Phrase } from '../phrase';
 import type { Reading } from '../reading';
 import { isVenue } from '../setting';
@@ -24,7 +24,10 @@ function bareName(whole: Phrase): Thing | undefined {
 }
 
 function subjectIn(clause: Clause, isVisit: boolean): Thing | undefined {
-    const things = thingsIn(clause).filter(({ kind }) => !NOT_SOLD.includes(kind));
+    // In 能装下雨伞的挎包, the umbrella only describes the bag.
+    const things = [afterTags(clause, /^.*u/), clause]
+        .flatMap(thingsIn)
+        .filter(({ kind }) => !NOT_SOLD.includes(kind));
     const tried = cut(clause, /^(.*去(?:做|体验|玩))(.+)$/)?.[1];
     return (
         things.find((thing) => isVenue(thing) === isVisit) ?? things[0] ?? bareName(tried ?? clause)
@@ -34,6 +37,27 @@ function subjectIn(clause: Clause, isVisit: boolean): Thing | undefined {
 function offer(isVisit: boolean): Rereading {
     return ({ lead, reading }, clauses) => {
         const isReview = isVisit && !clauses.some(({ key }) => OWN.test(key));
+        const [first] = clauses;
+        // What follows a product's name is a selling point, even if it reads like a lesson.
+        const named = reading.form === 'howto' && lead !== first ? toThing(first, true) : undefined;
+        if (named)
+            return {
+                lead: first,
+                reading: {
+                    form: isReview ? 'review' : 'thing',
+                    thing: named,
+                    topic: topicOf(named),
+                },
+            };
+        const tried =
+            reading.form === 'question' &&
+            !/为什么|为啥|如果/.test(lead.key) &&
+            subjectIn(lead, isVisit);
+        if (tried)
+            return {
+                lead,
+                reading: { form: 'review', question: lead, thing: tried, topic: topicOf(tried) },
+            };
         if (!isOpen(reading, lead)) return undefined;
         if (reading.form === 'thing' || reading.form === 'service')
             return isReview && reading.thing?.kind !== 'skill' && reading.thing?.kind !== 'abstract'
@@ -42,7 +66,11 @@ function offer(isVisit: boolean): Rereading {
         const isAnecdote = /^r?h/.test(lead.tags) && !thingsIn(lead).some(isVenue);
         if (isVisit && isAnecdote) return undefined;
         for (const clause of clauses.slice(0, 2)) {
-            const thing = subjectIn(clause, isVisit);
+            const thing =
+                subjectIn(clause, isVisit) ??
+                (clause === lead && !NOT_SOLD.includes(reading.thing?.kind ?? 'body')
+                    ? reading.thing
+                    : undefined);
             if (!thing || (thing.kind === 'unknown' && clause !== lead)) continue;
             const sold: Reading['form'] = thing.kind === 'service' ? 'service' : 'thing';
             return {

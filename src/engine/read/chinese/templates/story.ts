@@ -8,7 +8,7 @@ import { isOpen, type Rereading } from './rereading';
 /** Anything that happens to someone is a plot. A bare noun or an opinion is not. */
 export const asDrama: Rereading = ({ lead, reading }, [first]) => {
     if ((lead === first && !isOpen(reading, first)) || !hasPredicate(first)) return undefined;
-    const happens = reading.form === 'event' || /[hr]/.test(first.tags);
+    const happens = reading.form === 'event' || /[hr]|^[^og]*v[^og]*$/.test(first.tags);
     if (!happens || (lead === first && reading.form === 'thing')) return undefined;
     return {
         lead: first,

@@ -1,15 +1,34 @@
-import { LESSON } from '../forms/howto';
+import type { ObjectKind } from '../../../brief';
+import { LEARNER, LESSON } from '../forms/howto';
 import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
-import { afterTags, concat, dropEnd } from '../phrase';
+import { afterTags, concat, dropEnd, dropStart, phraseOf, type Phrase } from '../phrase';
 import { COOKED } from '../roles';
 import { toDeliberateTask } from '../verbPhrase';
 import { isOpen, type Rereading } from './rereading';
+
+/** What one learns to do with a thing. Each verb is written alike in both scripts. */
+const LEARNT: Partial<Record<ObjectKind, string>> = {
+    toy: '玩',
+    software: '用',
+    gadget: '用',
+    appliance: '用',
+    cosmetic: '用',
+    clothing: '穿',
+    plant: '打理',
+};
+
+/** A topic with a verb in it can follow 教你 as it stands. */
+function taught(topic: Phrase, kind: ObjectKind = 'unknown'): Phrase {
+    if (/[vw]/.test(topic.tags)) return topic;
+    const text = LEARNT[kind] ?? '搞定';
+    return phraseOf([{ text, key: text, tag: 'v', cost: 0 }, ...topic.words]);
+}
 
 /** A bare action or noun phrase is what the video teaches. */
 export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => {
     const isStep = lead !== first && reading.form === 'experiment';
     if ((!isOpen(reading, first) && !isStep) || /^首?先/.test(first.key)) return undefined;
-    const topic = dropEnd(first, LESSON);
+    const topic = dropStart(dropEnd(first, LESSON), LEARNER);
     const whole = toThing(topic);
     // A verb is part of a dish's name, but not of a plant's or a hairstyle's.
     const named =
@@ -21,10 +40,11 @@ export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => 
         topic.key.startsWith('教') ? /^vr?h+/ : /^(?:mq)?[ns](?=v.*n$)/,
     );
     const isBare =
-        /^[nwxvastmq_]*[nwxv]$/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
+        /^[nwxvastmq_]*(?:[nwxv]|vmq|bvn|ldv)$/.test(topic.tags) &&
+        spokenLength(topic) <= TOPIC_LENGTH - 2;
     const task = isDish
         ? concat(added.make, named.name)
-        : (toDeliberateTask(action) ?? (isBare ? concat(added.master, topic) : undefined));
+        : (toDeliberateTask(action) ?? (isBare ? taught(topic, named?.kind) : undefined));
     const thing = named ?? thingsIn(action).at(-1);
     return task && { lead: first, reading: { form: 'howto', task, topic, thing } };
 };

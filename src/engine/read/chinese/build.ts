@@ -1,0 +1,56 @@
+import { FIXED_KINDS, HANDHELD_KINDS, type Build, type Item, type ObjectKind } from '../../brief';
+import type { AddedWords } from './lexicon';
+import { thingsIn, type Thing } from './nounPhrase';
+import { toYou } from './person';
+import type { Phrase } from './phrase';
+import type { Reading } from './reading';
+import { toTask } from './verbPhrase';
+
+const VISIBLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS];
+const INGREDIENTS: (ObjectKind | undefined)[] = ['produce', 'snack', 'dish'];
+
+/** In 没有烤箱 there is no oven to film. */
+export function isPresent({ name }: Thing, within: Phrase): boolean {
+    const start = within.words.findIndex((word) => word === name.words[0]);
+    return (
+        !/b[vpo]?$/.test(within.tags.slice(0, Math.max(start, 0))) &&
+        !/^[像比免]$/.test(within.words[start - 1]?.key ?? '')
+    );
+}
+
+export function objectIn(phrase: Phrase): string | undefined {
+    return thingsIn(phrase).find(
+        (thing) =>
+            VISIBLE.includes(thing.kind) &&
+            thing.name.words.at(-1)?.thing &&
+            isPresent(thing, phrase),
+    )?.name.text;
+}
+
+/** Whether it names someone or something and then says something of them. */
+export function hasSubject({ tags }: Phrase): boolean {
+    return /^[tsdc]*[akmq]*[rhnx][rhnxsuf]*(?:[dtgb]*[vopz]|[dgb]+[aw]|a$)(?!.*u[anx]*[nx]$)/.test(
+        tags,
+    );
+}
+
+export function buildOf(phrase: Phrase): Build {
+    const object = objectIn(phrase);
+    return { ...(hasSubject(phrase) && { shape: 'sentence' }), ...(object && { object }) };
+}
+
+/** A recipe's 土豆切丝 is said as 把土豆切丝. */
+function opensWithIngredient({ words, tags }: Phrase): boolean {
+    const named = /^n+(?=v.)/.exec(tags)?.[0].length ?? 0;
+    return INGREDIENTS.includes(words[named - 1]?.thing?.kind);
+}
+
+/** The same bare action is an order in a lesson, and something done in a day. */
+export function toItem(phrase: Phrase, { form }: Reading, added: AddedWords): Item {
+    const item = { said: phrase.text, shown: toYou(phrase, added), ...buildOf(phrase) };
+    if (form === 'howto' && opensWithIngredient(phrase))
+        return { ...item, said: `把${item.said}`, shown: `把${item.shown}`, shape: 'command' };
+    const isAction = form === 'howto' ? /[vw]/.test(phrase.tags) : !item.shape && toTask(phrase);
+    if (!isAction) return item;
+    return { ...item, shape: form === 'howto' || form === 'list' ? 'command' : 'activity' };
+}
