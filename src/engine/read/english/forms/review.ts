@@ -177,6 +177,11 @@ function isLabel(phrase: Phrase): boolean {
     return hasCue(phrase, 'review') && !hasTag(phrase, 'num', 'price', 'prep', 'pron', 'be');
 }
 
+function firstVisit(main: Phrase): string | undefined {
+    const words = /^(?:my )?(first time (?:at|in|trying) .+)/i.exec(say(main))?.[1];
+    return words && `it's my ${words}`;
+}
+
 export function readReview(idea: Idea): Draft | null {
     const asked = questioned(idea);
     const found = asked ?? labelled(idea) ?? tried(idea) ?? visitedOrUsed(idea);
@@ -191,7 +196,7 @@ export function readReview(idea: Idea): Draft | null {
         isAsked: asked !== null,
         slots: {
             question: asked ? say(idea.main) : undefined,
-            claim: idea.clause ? say(idea.main) : undefined,
+            claim: idea.clause ? say(idea.main) : firstVisit(idea.main),
         },
     };
 }

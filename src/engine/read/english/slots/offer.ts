@@ -38,9 +38,15 @@ function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
 }
 
 /** What the thing does, as it follows "it" or "that": "stays cold all night". */
-function featIn(after: Phrase): Phrase {
+function featIn(after: Phrase, { form }: Draft): Phrase {
     const words = skip(after, (token) => isWord(token, 'that', 'which', 'who'));
     const verb = first(skip(words, (token) => token.tag === 'adv'));
+    // What a place is or has is nothing that a camera can catch it doing.
+    if (
+        form === 'review' &&
+        (isTag(verb, 'be', 'modal') || isNegative(verb) || verb.verb?.base === 'have')
+    )
+        return [];
     return verb.isFinite && !verb.isGlued ? words : [];
 }
 
@@ -55,9 +61,26 @@ function angleIn(after: Phrase): Phrase {
         : [];
 }
 
+/** "A slide to the bar" is "the slide to the bar" once it has been mentioned. */
+function featureIn(words: Phrase): string | undefined {
+    const opener = first(words);
+    if (isNegative(opener) || isTag(opener, 'adv', 'num') || opener.low === 'way') return undefined;
+    if (opener.isName) return words.length > 1 ? say(words) : undefined;
+    return `the ${say(skip(words, (token) => token.tag === 'det'))}`;
+}
+
+/** The angle as an echo that stands alone: "Free refills?", "Inside a windmill?". */
+function echoOf(angle: Phrase, sight: string | undefined): string | undefined {
+    if (isWord(first(angle), 'with', 'where'))
+        return hasWord(angle, 'my', 'our') ? undefined : say(angle.slice(1));
+    return sight && say(angle);
+}
+
 /** What there is to film of an angle: "in a lighthouse" gives "the lighthouse". */
 function sightIn(angle: Phrase, { form }: Draft): string | undefined {
     if (first(angle).low === 'where') return `the part ${say(angle)}`;
+    if (first(angle).low === 'with' && !hasTag(angle, 'poss', 'pron'))
+        return featureIn(angle.slice(1));
     const noun = isWord(first(angle), ...SETTING_WORDS) ? nounPhraseAt(angle, 1) : null;
     if (!noun || noun.head.isName || noun.tokens.some(isNegative) || hasCue(noun.core, 'time'))
         return undefined;
@@ -112,6 +135,15 @@ function fullName(idea: Idea, draft: Draft, after: Phrase, facts: Fact[]): strin
         return `our ${words}`;
     const forms = thingSlots(thing);
     if (!forms['thing.the']?.startsWith('the ')) return words;
+    if (
+        form === 'review' &&
+        !hasWord(thing.core, 'only') &&
+        !/est$/.test(first(thing.core).low) &&
+        !hasCue(thing.core, 'superlative') &&
+        !thing.head.isPlural &&
+        at(tail, 1).tag !== 'num'
+    )
+        return `this ${words}`;
     if (hasCue(thing.core, 'superlative')) return `the ${words}`;
     if (tail.length === 0 || !isLinked) return `${thing.head.isPlural ? 'these' : 'this'} ${words}`;
     return /^an? /.test(forms['thing.a'] ?? '') ? withArticle(words) : words;
@@ -133,7 +165,8 @@ export function readOffer(
         first(main).tag !== 'wh' &&
         at(main, 1) === first(draft.thing?.tokens ?? []) &&
         asked.length > 0;
-    const [feat, angle] = isQuestion ? [[], []] : [featIn(after), angleIn(after)];
+    const [feat, angle] = isQuestion ? [[], []] : [featIn(after, draft), angleIn(after)];
+    const sight = sightIn(angle, draft);
     const pronoun = isWord(first(main), 'are', 'do', 'were') ? 'they' : 'it';
     return {
         slots: {
@@ -141,7 +174,8 @@ export function readOffer(
             feat: say(feat),
             angle: say(angle),
             'angle.you': sayToCreator(angle),
-            'angle.object': sightIn(angle, draft),
+            'angle.object': sight,
+            lure: keepsAngle(idea) ? echoOf(angle, sight) : undefined,
             order: draft.form === 'review' ? orderIn(idea, draft) : undefined,
             'question.short': isAboutIt ? `${first(main).low} ${pronoun} ${say(asked)}` : undefined,
         },
