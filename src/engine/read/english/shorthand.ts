@@ -61,7 +61,10 @@ export function asJudgement(words: Phrase): string | undefined {
     const from = first(words).tag === 'adv' ? 2 : 1;
     const [quality, name] = [at(words, from - 1), words.slice(from)];
     const isQuality =
-        (quality.tag === 'adj' || quality.classes.startsWith('a') || isCue(quality, 'praise')) &&
+        (quality.tag === 'adj' ||
+            quality.classes.startsWith('a') ||
+            quality.low === 'fun' ||
+            isCue(quality, 'praise')) &&
         !isTag(quality, 'det', 'num') &&
         (quality.tag !== 'verb' || last(words).low === 'everything') &&
         !quality.isName &&
@@ -71,7 +74,10 @@ export function asJudgement(words: Phrase): string | undefined {
     if (!isQuality || name.length === 0 || name.length > 2) return undefined;
     const said = say(words.slice(0, from));
     if (say(name) === 'everything') return `everything is ${said}`;
-    if (last(name).tag !== 'noun' || hasTag(name, 'prep', 'num', 'det', 'conj', 'adj'))
+    if (
+        (!last(name).classes.includes('n') && last(name).tag !== 'noun') ||
+        hasTag(name, 'prep', 'num', 'det', 'conj', 'adj')
+    )
         return undefined;
     return `the ${say(name)} ${last(name).isPlural || last(name).low === 'staff' ? 'are' : 'is'} ${said}`;
 }

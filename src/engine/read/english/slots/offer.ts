@@ -28,6 +28,9 @@ import { thingSlots, withArticle } from './thing';
 const SAYS_HOW_TO_ORDER =
     /\b(?:dm|link|code|pick[ -]?up|call|text|message|online|whatsapp|email|in store|walk-ins?|etsy|wishlist)\b/i;
 const SETTING_WORDS = ['with', 'behind', 'in', 'inside', 'on', 'under', 'from'];
+const REGIONS = 'world country state county city town village area neighborhood'.split(' ');
+const MADE_BY_SPEAKER =
+    /^(?:that )?(?:i|we) (?:hand ?)?(?:make|pour|bake|sew|knit|crochet|paint|carve|grow|roast|design|sell|build|print)\b/i;
 /** Parts of a meal, which nobody orders by that name. */
 const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce chutney'.split(' ');
 
@@ -41,10 +44,11 @@ function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
 function featIn(after: Phrase, { form }: Draft): Phrase {
     const words = skip(after, (token) => isWord(token, 'that', 'which', 'who'));
     const verb = first(skip(words, (token) => token.tag === 'adv'));
+    if (verb.tag === 'be') return [];
     // What a place is or has is nothing that a camera can catch it doing.
     if (
         form === 'review' &&
-        (isTag(verb, 'be', 'modal') || isNegative(verb) || verb.verb?.base === 'have')
+        (verb.tag === 'modal' || isNegative(verb) || verb.verb?.base === 'have')
     )
         return [];
     return verb.isFinite && !verb.isGlued ? words : [];
@@ -78,7 +82,7 @@ function echoOf(angle: Phrase, sight: string | undefined): string | undefined {
 
 /** What there is to film of an angle: "in a lighthouse" gives "the lighthouse". */
 function sightIn(angle: Phrase, { form }: Draft): string | undefined {
-    if (first(angle).low === 'where') return `the part ${say(angle)}`;
+    if (hasTag(angle, 'price') || isWord(last(angle), ...REGIONS)) return undefined;
     if (first(angle).low === 'with' && !hasTag(angle, 'poss', 'pron'))
         return featureIn(angle.slice(1));
     const noun = isWord(first(angle), ...SETTING_WORDS) ? nounPhraseAt(angle, 1) : null;
@@ -166,11 +170,18 @@ export function readOffer(
         at(main, 1) === first(draft.thing?.tokens ?? []) &&
         asked.length > 0;
     const [feat, angle] = isQuestion ? [[], []] : [featIn(after, draft), angleIn(after)];
-    const sight = sightIn(angle, draft);
+    const isOwnWork = MADE_BY_SPEAKER.test(say(after));
+    const sight = isWord(first(feat), 'has', 'have')
+        ? featureIn(feat.slice(1))
+        : sightIn(angle, draft);
     const pronoun = isWord(first(main), 'are', 'do', 'were') ? 'they' : 'it';
     return {
         slots: {
             topic: fullName(idea, draft, after, facts),
+            audience:
+                keepsAngle(idea) && first(angle).low === 'for' && !hasTag(angle, 'price')
+                    ? say(angle.slice(1))
+                    : undefined,
             feat: say(feat),
             angle: say(angle),
             'angle.you': sayToCreator(angle),
@@ -181,6 +192,7 @@ export function readOffer(
         },
         traits: traitsThatHold({
             yesno: isYesNo,
+            owner: isOwnWork,
             personal:
                 /^(?:i|i'\w+|my)$/.test(first(after).low) ||
                 hasWord(feat, 'i', 'me', 'my') ||
