@@ -154,6 +154,8 @@ export function reviewedIn(noun: NounPhrase): NounPhrase {
     if (place && isOneOf(place, VENUE_KINDS)) return place;
     if (noun.head.nounLength === 1 && ['studio', 'pool'].includes(noun.head.singular))
         return { ...noun, kind: 'outing' };
+    if (noun.head.low === 'haul') return { ...noun, kind: 'shop' };
+    if (noun.head.low === 'tasting') return { ...noun, kind: 'outing' };
     if (noun.kind !== 'person') return noun;
     return {
         ...noun,

@@ -3,7 +3,7 @@ import { findPrice } from '../facts';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { OFFER_FORMS } from '../leftovers';
-import { isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
+import { isAnimate, isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import { findTraits, traitsThatHold } from '../traits';
 import {
@@ -69,6 +69,7 @@ function angleIn(after: Phrase): Phrase {
 function featureIn(words: Phrase): string | undefined {
     const opener = first(words);
     if (isNegative(opener) || isTag(opener, 'adv', 'num') || opener.low === 'way') return undefined;
+    if (hasTag(words, 'conj')) return undefined;
     if (opener.isName) return words.length > 1 ? say(words) : undefined;
     return `the ${say(skip(words, (token) => token.tag === 'det'))}`;
 }
@@ -77,12 +78,14 @@ function featureIn(words: Phrase): string | undefined {
 function echoOf(angle: Phrase, sight: string | undefined): string | undefined {
     if (isWord(first(angle), 'with', 'where'))
         return hasWord(angle, 'my', 'our') ? undefined : say(angle.slice(1));
+    if (at(angle, 1).tag === 'be') return say(angle.slice(2));
     return sight && say(angle);
 }
 
 /** What there is to film of an angle: "in a lighthouse" gives "the lighthouse". */
 function sightIn(angle: Phrase, { form }: Draft): string | undefined {
-    if (hasTag(angle, 'price') || isWord(last(angle), ...REGIONS)) return undefined;
+    if (hasTag(angle, 'price') || (angle.length <= 3 && isWord(last(angle), ...REGIONS)))
+        return undefined;
     if (first(angle).low === 'with' && !hasTag(angle, 'poss', 'pron'))
         return featureIn(angle.slice(1));
     const noun = isWord(first(angle), ...SETTING_WORDS) ? nounPhraseAt(angle, 1) : null;
@@ -94,6 +97,14 @@ function sightIn(angle: Phrase, { form }: Draft): string | undefined {
     return form === 'review' && hasWord(noun.determiner, 'my', 'our')
         ? undefined
         : sayToCreator(noun.tokens);
+}
+
+/** "For night nurses", but not "for weddings" or "for my aunt". */
+function audienceIn(angle: Phrase): string | undefined {
+    const noun = first(angle).low === 'for' ? nounPhraseAt(angle, 1) : null;
+    const isGroup =
+        noun?.determiner.length === 0 && (isAnimate(noun) || /(?:ers|people)$/.test(noun.head.low));
+    return isGroup ? say(angle.slice(1)) : undefined;
 }
 
 /** What a question asks of its thing, past any words that only place it: "to the coast any good". */
@@ -130,7 +141,9 @@ function fullName(idea: Idea, draft: Draft, after: Phrase, facts: Fact[]): strin
         idea.clause || draft.slots?.question || hasCue(after, 'review', 'verdict')
             ? []
             : (findPrice([thing.head, ...after])?.others.slice(1) ?? after);
-    const isLinked = !isTag(first(tail), 'noun', 'conj', 'mark');
+    const isLinked =
+        !isTag(first(tail), 'noun', 'conj', 'mark') &&
+        !isWord(first(tail), 'ranked', 'rated', 'reviewed', 'tested');
     const words = say([...thing.tokens, ...(isLinked ? tail : [])]);
     if (thing.determiner.length > 0) return words;
     if (hasWord(tail, 'i', 'my', 'our') && !thing.head.isName && first(tail).low !== 'for')
@@ -178,10 +191,7 @@ export function readOffer(
     return {
         slots: {
             topic: fullName(idea, draft, after, facts),
-            audience:
-                keepsAngle(idea) && first(angle).low === 'for' && !hasTag(angle, 'price')
-                    ? say(angle.slice(1))
-                    : undefined,
+            audience: keepsAngle(idea) ? audienceIn(angle) : undefined,
             feat: say(feat),
             angle: say(angle),
             'angle.you': sayToCreator(angle),
