@@ -8,6 +8,11 @@ test.each([
         { aim: 'open a jar when the lid is stuck', proviso: 'when the lid is stuck' },
     ],
     ['How do I waterproof my boots?', { lure: 'waterproof your boots' }],
+    [
+        'wax your skis so they glide',
+        { proviso: 'so they glide', 'aim.my': 'wax my skis so they glide' },
+    ],
+    ['lay gravel', { task: 'lay gravel' }],
     ['lentil soup in 20 minutes', { lure: 'lentil soup in 20 minutes' }],
 ])('the how-to "%s" keeps its angle', (idea, slots) => {
     expect(pack.read(idea, 'tutorial').slots).toMatchObject(slots);
@@ -50,4 +55,14 @@ test.each([
     ['what to do when your sauce splits', 'tutorial', { aim: 'respond when your sauce splits' }],
 ])('"%s" is read for what gets worked on', (idea, template, slots) => {
     expect(pack.read(idea, template as 'tutorial').slots).toMatchObject(slots);
+});
+
+test.each([
+    ['tablecloth into a skirt', 'into:sewn', 'skirt'],
+    ['attic into a guest room', 'into:space', 'guest room'],
+    ['ladder into a bookshelf', 'into:built', 'bookshelf'],
+])('"%s" makes one thing into another', (idea, craft, product) => {
+    const { traits, slots } = pack.read(idea, 'before-after');
+    expect(traits).toContain(craft);
+    expect(slots['goal.noun']).toBe(product);
 });

@@ -14,6 +14,8 @@ import { at, first, isCue, isNegative, isTag, isVerb, isWord, type Phrase } from
 
 const EDIBLE_KINDS: ObjectKind[] = ['dish', 'produce', 'snack', 'drink', 'bread', 'cake'];
 
+const ORDER_WORD = / (?:first|next|last)$/;
+
 function shapeOf(words: Phrase): Build['shape'] {
     if (readClause(words)) return 'sentence';
     if (isCommand(words)) return 'command';
@@ -68,10 +70,24 @@ function commandFor(
 }
 
 function asInstruction(item: Item, place: StepPlace, lex: Lex): Item {
-    if (item.shape) return item;
     const words = lex(item.said);
     const opener = first(words);
+    // "Lime" and "butter" are verbs too.
+    const isFood = words.length === 1 && EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind);
+    if (
+        place.inRecipe &&
+        isWord(opener, 'splash', 'pinch', 'dash', 'squeeze', 'drizzle') &&
+        at(words, 1).low === 'of'
+    )
+        return {
+            ...item,
+            said: `add a ${item.said}`,
+            shown: `add a ${item.shown}`,
+            shape: 'command',
+        };
+    if (item.shape && !isFood) return item;
     const isAction =
+        !isFood &&
         opener.verb?.form === 'base' &&
         (opener.classes.startsWith('v') ||
             (!opener.sense?.isListed && isTag(at(words, 1), 'adv', 'adj', 'det')));
@@ -85,5 +101,11 @@ function asInstruction(item: Item, place: StepPlace, lex: Lex): Item {
 /** The steps of a how-to about a `kind` of thing, as said to someone who is following along. */
 export function asInstructions(items: Item[], kind: ObjectKind, lex: Lex): Item[] {
     const inRecipe = EDIBLE_KINDS.includes(kind);
-    return items.map((item, index) => asInstruction(item, { isFirst: index === 0, inRecipe }, lex));
+    return items.map((item, index) => {
+        // The script says where each step comes.
+        const [said = '', shown = ''] = [item.said, item.shown].map((text) =>
+            text.replace(ORDER_WORD, ''),
+        );
+        return asInstruction({ ...item, said, shown }, { isFirst: index === 0, inRecipe }, lex);
+    });
 }

@@ -187,6 +187,8 @@ function fromResult(idea: Idea): Phrase | null {
 export function readHowTo(idea: Idea): Draft | null {
     const task = afterHow(idea) ?? afterMethod(idea) ?? asInstruction(idea) ?? fromResult(idea);
     if (!task || shortAction(task).length === 0) return null;
+    // In "rug placement", the first word is no command.
+    if (isWord(at(task, 1), 'placement', 'technique', 'basics', 'bun')) return null;
     const program = nounPhraseAt(
         until(idea.main, (token) => isCue(token, 'howto') || !isTag(token, 'noun')),
     );

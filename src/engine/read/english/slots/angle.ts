@@ -22,6 +22,8 @@ import { inflect } from './task';
 import { thingSlots } from './thing';
 
 const LONGEST_AIM = 60;
+const YEAR = /^(?:19|20)\d\d$/;
+const OWN_PRONOUNS = new Map(Object.entries({ your: 'my', yours: 'mine', yourself: 'myself' }));
 
 /** The task with all that follows it in the same thought. */
 function wholeTask(main: Phrase, task: Phrase): Phrase {
@@ -55,14 +57,27 @@ function findAid(aim: Phrase): string | undefined {
     return ['person', 'pet', 'body', 'abstract'].includes(noun.kind) ? undefined : say(noun.tokens);
 }
 
-/** What makes it harder than usual: "without a drill", "when the lid is stuck". */
-function findProviso(aim: Phrase): string | undefined {
-    const start = aim.findIndex(
-        (token, index) =>
-            isWord(token, 'without', 'when', 'if') ||
-            (token.low === 'with' && at(aim, index + 1).low === 'no'),
-    );
-    return start > 1 ? say(aim.slice(start)) : undefined;
+/** What sets it apart from the usual way: "without a drill", "so the lid stays on". */
+function findProviso(aim: Phrase, aid: string | undefined): string | undefined {
+    const start = aim.findIndex((token, index) => {
+        const next = at(aim, index + 1);
+        if (token.low === 'for')
+            return !durationAt(aim, index + 1) && !isWord(next, 'beginners', 'dummies', 'a', 'an');
+        if (token.low === 'with')
+            return next.low === 'no' || (!aid && first(aim).meaning !== 'makes');
+        return isWord(token, 'without', 'when', 'if', 'so', 'before', 'while');
+    });
+    return start > 1 && start < aim.length - 1 ? sayToCreator(aim.slice(start)) : undefined;
+}
+
+/** "Wash your boots" as the speaker would say it of themselves. */
+function asOwn(aim: Phrase): string {
+    const words = aim.map((token, index) => {
+        const isSubject = token.low === 'you' && at(aim, index + 1).tag === 'verb';
+        const text = isSubject ? 'I' : OWN_PRONOUNS.get(token.low);
+        return text ? { ...token, text } : token;
+    });
+    return say(words);
 }
 
 /** "On day 1", "in week 6", "at 3 months", in the order typed. */
@@ -71,6 +86,7 @@ function milestonesIn(words: Phrase): string[] {
         const age = token.low === 'at' ? durationAt(words, index + 1) : null;
         if (age) return `at ${say(age)}`;
         const next = at(words, index + 1);
+        if (token.low === 'in' && YEAR.test(next.text)) return `in ${next.text}`;
         const isNumbered =
             isWord(token, 'day', 'week', 'month', 'year') &&
             next.tag === 'num' &&
@@ -101,7 +117,7 @@ function withOrigin(main: Phrase, { form, thing }: Draft): string | undefined {
     if (form !== 'change' || !thing || !main.includes(thing.head)) return undefined;
     const origin = until(main.slice(main.indexOf(thing.head) + 1), (token) => token.tag === 'mark');
     const isOrigin =
-        isWord(first(origin), 'from', 'off', 'i', 'we') &&
+        isWord(first(origin), 'from', 'i', 'we') &&
         origin.length > 1 &&
         !hasWord(origin, 'to', 'into', 'vs', 'and');
     return isOrigin ? `${thingSlots(thing)['thing.the']} ${say(origin)}` : undefined;
@@ -113,17 +129,22 @@ export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Ph
     const aim = task.length > 0 ? wholeTask(source, task) : [];
     const [outset, milestone] = comparesTimes(opening, draft) ? milestonesIn(opening) : [];
     const isTaught = draft.form === 'howto';
+    const aid = isTaught ? findAid(aim) : undefined;
     // The reader supplies a verb for a bare subject, which a hook does better without.
-    const typed = hasWord(main, first(task).low)
-        ? aim
-        : aim.filter((token) => main.includes(token));
+    const hasOwnVerb = hasWord(main, first(task).low);
+    const typed = hasOwnVerb ? aim : aim.filter((token) => main.includes(token));
     return {
         aim: say(aim),
         'aim.you': sayToCreator(aim),
         lure: isTaught && hasTag(typed, 'noun', 'verb') ? sayToCreator(typed) : undefined,
-        aid: isTaught ? findAid(aim) : undefined,
-        proviso: isTaught ? findProviso(aim) : undefined,
-        limit: findLimit(until(main, (token) => token.low.endsWith("n't"))),
+        'aim.my': asOwn(aim),
+        aid,
+        proviso: isTaught ? findProviso(aim, aid) : undefined,
+        showpiece:
+            isTaught && isWord(first(task), 'master', 'do') && !hasOwnVerb ? say(typed) : undefined,
+        limit: findLimit(
+            until(opening, (token) => token.low === 'first' || token.low.endsWith("n't")),
+        ),
         state: main.find((token) => isCue(token, 'neglected', 'faulty'))?.low,
         find: withOrigin(main, draft),
         outset,

@@ -17,8 +17,10 @@ import {
     hasWord,
     isCue,
     isNegative,
+    isVerb,
     isWord,
     last,
+    say,
     until,
 } from '../words/token';
 
@@ -125,6 +127,17 @@ function fromConversion({ main, lex }: Idea): Draft | null {
     };
 }
 
+/** "Lay gravel" looks like a noun phrase, but its first word is nearly always a verb. */
+function fromBareCommand(idea: Idea): Draft | null {
+    const { main, lex } = idea;
+    const opener = first(main);
+    if (main.length < 2 || !opener.classes.startsWith('v') || opener.isInCompound) return null;
+    if (at(main, 1).sense?.kind === 'abstract') return null;
+    const command = lex(`how to ${opener.low} ${say(main.slice(1))}`).slice(2);
+    if (!isVerb(first(command), 'base') || last(main).sense?.kind === 'dish') return null;
+    return { form: 'howto', task: command, thing: nounPhraseAt(command, 1), listing: 'steps' };
+}
+
 function fromNoun(idea: Idea, { thing }: Draft): Draft | null {
     const named = until(
         idea.main,
@@ -193,5 +206,8 @@ export function asTutorial(idea: Idea, draft: Draft): Draft | null {
         return fromSentence(idea, draft);
     return first(main).tag === 'verb'
         ? (readHowTo({ ...idea, hint: 'howto' }) ?? fromSentence(idea, draft))
-        : (fromConversion(idea) ?? fromNoun(idea, draft) ?? fromSentence(idea, draft));
+        : (fromConversion(idea) ??
+              fromBareCommand(idea) ??
+              fromNoun(idea, draft) ??
+              fromSentence(idea, draft));
 }

@@ -1,10 +1,10 @@
-import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
+import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, type Trait } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
 import { lacksArticle, withArticle } from '../slots/thing';
-import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
-import { at, hasWord, inGroup, isCue, isWord, say, type Token } from '../words/token';
+import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
+import { at, first, hasWord, inGroup, isCue, isWord, say, type Token } from '../words/token';
 
 const TREATMENTS = [
     'pedicure',
@@ -20,7 +20,13 @@ const TREATMENTS = [
     'organisation',
     'reset',
     'rescape',
+    'rebound',
+    'chaos',
+    'disaster',
 ];
+
+const GARDENS = ['garden', 'patch', 'meadow', 'orchard', 'oasis', 'border'];
+const SEWN = ['quilt', 'cushion', 'pillow', 'bear', 'plushie', 'plush', 'blanket', 'apron'];
 
 function namesWork(token: Token): boolean {
     const isVerbal = inGroup(token, 'changes') || token.meaning === 'fixes';
@@ -61,8 +67,38 @@ function fromMaterial({ main, lex }: Idea, draft: Draft): Draft | null {
     return { ...draft, thing: source, slots: { ...draft.slots, goal, ...sides } };
 }
 
+function craftOf(product: NounPhrase, source: NounPhrase): Trait | undefined {
+    if (isWord(product.head, ...GARDENS)) return 'into:garden';
+    if (
+        hasWord(product.core, ...SEWN) ||
+        isOneOf(product, ['clothing', 'bag']) ||
+        source.kind === 'clothing'
+    )
+        return 'into:sewn';
+    if (isOneOf(product, VENUE_KINDS, ['room', 'vehicle']) && isOneOf(source, FIXED_KINDS))
+        return 'into:space';
+    const isBuilt =
+        isOneOf(source, FIXED_KINDS, ['goods', 'decor', 'tool', 'kitchenware', 'toy', 'gadget']) &&
+        source.kind !== 'body' &&
+        product.kind !== 'person';
+    return isBuilt ? 'into:built' : undefined;
+}
+
+/** One thing made into another is a different job from the same thing made better. */
+function withProduct({ lex }: Idea, draft: Draft): Draft {
+    const goal = lex(draft.slots?.goal ?? '');
+    const product = isWord(first(goal), 'a', 'an') ? nounPhraseAt(goal) : null;
+    const craft = product?.end === goal.length && draft.thing && craftOf(product, draft.thing);
+    if (!craft) return draft;
+    return {
+        ...draft,
+        traits: [...(draft.traits ?? []), craft],
+        slots: { ...draft.slots, 'goal.noun': say(goal.slice(1)) },
+    };
+}
+
 /** Makes sure that a makeover's `thing` is what gets worked on. */
 export function withWorkpiece(idea: Idea, draft: Draft): Draft {
     if (draft.form !== 'change') return draft;
-    return fromMaterial(idea, draft) ?? withoutJobName(idea, draft) ?? draft;
+    return withProduct(idea, fromMaterial(idea, draft) ?? withoutJobName(idea, draft) ?? draft);
 }
