@@ -34,7 +34,8 @@ test('a wish to make a video, and a closing please, are not part of the idea', (
 test.each([
     ['day as a roofer in a heatwave', { role: 'roofer', occasion: 'in a heatwave' }],
     ['deliver leaflets with me on my scooter', { occasion: 'on my scooter' }],
-    ["florist's Friday", { role: 'florist', sentence: "this is a florist's Friday" }],
+    ['welder on a night shift', { sentence: "I'm a welder on a night shift" }],
+    ["florist's Friday", { role: 'florist', sentence: "I'm a florist" }],
 ])('the day "%s" keeps what sets it apart', (idea, slots) => {
     expect(pack.read(idea, 'day-in-life').slots).toMatchObject(slots);
 });

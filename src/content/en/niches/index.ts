@@ -13,6 +13,9 @@ import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
 
+/** A day's shots are worth having even when only one word, in passing, leads to them. */
+const daysInPassing = { ...days, id: 'days-in-passing', when: 'form:routine', about: 'premise' };
+
 /** In the order in which they are tried. */
 export const niches = [
     voices,
@@ -29,4 +32,5 @@ export const niches = [
     parts,
     tasks,
     topics,
+    daysInPassing,
 ];

@@ -4,10 +4,12 @@ import { isOneOf, nounPhraseAt } from './syntax/nounPhrase';
 import { first, isCue, isWord, last, say, type Phrase } from './words/token';
 
 /** One goes for a swim, but takes the subway. */
-const OUTINGS = 'nap swim walk run ride hike bath shower picnic workout surf quiz lie-in'.split(
-    ' ',
-);
-const FIXTURES = 'subway metro bus train tram ferry commute dentist doctor vet matinee'.split(' ');
+const OUTINGS = `nap swim walk run ride hike bath shower picnic workout surf quiz lie-in test exam
+    meeting call lesson experiment session sale game match appointment shift film movie puzzle party
+    break interview lecture tantrum meltdown delivery visit`.split(/\s+/);
+const FIXTURES =
+    `subway metro bus train tram ferry commute dentist doctor vet matinee park lab beach
+    office market pool playground laundry rush`.split(/\s+/);
 
 /** A day is jotted down without articles: "library, long walk" is said "the library, a long walk". */
 export function asPartOfDay(entry: Phrase): string {

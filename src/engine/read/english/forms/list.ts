@@ -146,7 +146,7 @@ function fromHeading({ main, clause, rest, opening, template }: Idea): Draft | n
     if (
         isTally ||
         isOneDish ||
-        last(main).low === 'challenge' ||
+        isWord(last(main), 'challenge', 'results') ||
         isTuition ||
         isSentence ||
         isOffer ||

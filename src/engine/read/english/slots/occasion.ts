@@ -1,11 +1,32 @@
 import type { BriefSlots } from '../../../brief';
 import { nounPhraseAt } from '../syntax/nounPhrase';
-import { at, hasWord, isWord, say, until, type Phrase } from '../words/token';
-import { roleSlots } from './role';
-import { withArticle } from './thing';
+import {
+    at,
+    first,
+    hasWord,
+    isVerb,
+    isWord,
+    say,
+    until,
+    type Phrase,
+    type Token,
+} from '../words/token';
+import { findRole, roleSlots } from './role';
 
 const LONGEST_OCCASION = 36;
 const LINKS = 'in on at during while before after without with'.split(' ');
+
+const TRYING = /^(?:heat|rain|snow|storm|season|winter|summer|dark|monsoon|hot|cold|wet|busi)/;
+
+/** "In a kitchen" is where any chef works. Weather, a figure, a name or a lack make it another day. */
+function setsApart(token: Token): boolean {
+    return (
+        token.isName ||
+        /\d/.test(token.low) ||
+        TRYING.test(token.low) ||
+        isWord(token, 'no', 'only', 'without', 'while', 'during')
+    );
+}
 
 /** What sets this day apart from others of its kind: "in a heatwave", "with no staff". */
 function findOccasion(main: Phrase): string | undefined {
@@ -21,19 +42,29 @@ function findOccasion(main: Phrase): string | undefined {
     );
     const isUsable =
         words.length > 1 && say(words).length <= LONGEST_OCCASION && !hasWord(words, 'as');
-    return isUsable ? say(words) : undefined;
+    return isUsable && words.some(setsApart) ? say(words) : undefined;
 }
 
 /** The job in "a baker's Sunday" or "vet morning". */
 function leadingRole(main: Phrase): BriefSlots {
-    const start = isWord(at(main, 0), 'a', 'an') ? 1 : 0;
+    const start = isWord(first(main), 'a', 'an') ? 1 : 0;
     const job = nounPhraseAt(main.slice(start, start + 1));
     const isAlone = at(main, start + 1).sense?.kind !== 'person';
-    const slots = job?.kind === 'person' && !job.head.isPlural && isAlone ? roleSlots(job) : {};
-    const lacksArticle = slots.role && start === 0 && at(main, 1).low === "'s";
-    return lacksArticle ? { ...slots, sentence: `this is ${withArticle(say(main))}` } : slots;
+    return job?.kind === 'person' && !job.head.isPlural && isAlone ? roleSlots(job) : {};
 }
 
-export function occasionSlots(main: Phrase): BriefSlots {
-    return { ...(hasWord(main, 'as') ? {} : leadingRole(main)), occasion: findOccasion(main) };
+/** "Day as a vet in Leeds" is a heading. Its speaker would say "I'm a vet in Leeds". */
+function introduction(main: Phrase, job: BriefSlots): string | undefined {
+    if (!job.role) return undefined;
+    const end = main.findIndex((token) => token.text === job.role?.split(' ').at(-1)) + 1;
+    const tail = end > 0 ? main.slice(end) : [];
+    const continues = first(tail).tag === 'prep' || isVerb(first(tail), 'ing');
+    return `I'm ${job['role.a']}${continues ? ` ${say(tail)}` : ''}`;
+}
+
+/** Adds to a day's slots who lives it, and what sets it apart. */
+export function withOccasion(slots: BriefSlots, main: Phrase): BriefSlots {
+    const named = slots.role ? slots : roleSlots(findRole(main, true));
+    const job = named.role ? named : leadingRole(main);
+    return { ...slots, ...job, sentence: introduction(main, job), occasion: findOccasion(main) };
 }

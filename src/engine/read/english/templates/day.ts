@@ -3,7 +3,7 @@ import type { Draft } from '../forms/draft';
 import { readRoutine } from '../forms/routine';
 import type { Idea } from '../idea';
 import { OFFER_FORMS } from '../leftovers';
-import { occasionSlots } from '../slots/occasion';
+import { withOccasion } from '../slots/occasion';
 import { isOccupation, roleSlots } from '../slots/role';
 import { topicOf } from '../slots/thing';
 import { isSpeakers } from '../syntax/clause';
@@ -155,6 +155,5 @@ function rereadAsDay(idea: Idea, draft: Draft): Draft | null {
 export function asDay(idea: Idea, draft: Draft): Draft | null {
     const day = rereadAsDay(idea, draft) ?? draft;
     if (day.form !== 'routine') return null;
-    const { occasion, ...job } = occasionSlots(idea.main);
-    return { ...day, slots: { ...day.slots, ...(day.slots?.role ? {} : job), occasion } };
+    return { ...day, slots: withOccasion(day.slots ?? {}, idea.main) };
 }
