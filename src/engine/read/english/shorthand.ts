@@ -24,7 +24,23 @@ const SIZE_RANGE = /^(?:\d+|x*s|newborn) to \w+(?: months| years)?$/i;
 export function noteLead(words: Phrase, thing: NounPhrase, isReview: boolean): string | null {
     const opener = first(words);
     const its = thing.head.isPlural ? "they're" : "it's";
-    if (isWord(opener, 'saw', 'got', 'bought', 'went', 'left', 'came', 'ate', 'slept')) return 'I';
+    if (
+        isWord(
+            opener,
+            'saw',
+            'got',
+            'bought',
+            'went',
+            'left',
+            'came',
+            'ate',
+            'slept',
+            'missed',
+            'found',
+            'had',
+        )
+    )
+        return 'I';
     if (isReview && isWord(opener, 'explained', 'gave', 'remembered', 'forgot', 'offered'))
         return 'they';
     if (isOneOf(thing, ['clothing', 'shoes']) && SIZE_RANGE.test(say(words)))

@@ -152,9 +152,13 @@ export function reviewedIn(noun: NounPhrase): NounPhrase {
     const isOfPlace = isCue(noun.head, 'admission') || isWord(noun.head, ...VISIT_WORDS);
     const place = isOfPlace ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
-    if (noun.head.nounLength === 1 && ['studio', 'pool'].includes(noun.head.singular))
+    if (['takeaway', 'takeout'].includes(noun.head.singular)) return { ...noun, kind: 'eatery' };
+    if (
+        noun.head.singular === 'studio' ||
+        (noun.head.nounLength === 1 && noun.head.singular === 'pool')
+    )
         return { ...noun, kind: 'outing' };
-    if (noun.head.low === 'haul') return { ...noun, kind: 'shop' };
+    if (isWord(noun.head, 'haul', 'sale')) return { ...noun, kind: 'shop' };
     if (noun.head.low === 'tasting') return { ...noun, kind: 'outing' };
     if (noun.kind !== 'person') return noun;
     return {

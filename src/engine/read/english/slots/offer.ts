@@ -44,11 +44,10 @@ function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
 function featIn(after: Phrase, { form }: Draft): Phrase {
     const words = skip(after, (token) => isWord(token, 'that', 'which', 'who'));
     const verb = first(skip(words, (token) => token.tag === 'adv'));
-    if (verb.tag === 'be') return [];
     // What a place is or has is nothing that a camera can catch it doing.
     if (
         form === 'review' &&
-        (verb.tag === 'modal' || isNegative(verb) || verb.verb?.base === 'have')
+        (isTag(verb, 'be', 'modal') || isNegative(verb) || verb.verb?.base === 'have')
     )
         return [];
     return verb.isFinite && !verb.isGlued ? words : [];
@@ -107,6 +106,16 @@ function audienceIn(angle: Phrase): string | undefined {
     return isGroup ? say(angle.slice(1)) : undefined;
 }
 
+/** The case that a question is about: "any good in winter" gives "in winter". */
+function caseIn(asked: Phrase): string | undefined {
+    const start = asked.findIndex((token) =>
+        isWord(token, 'for', 'if', 'with', 'without', 'when', 'in'),
+    );
+    return start > 0 && !hasTag(asked, 'price') && !at(asked, start + 1).isName
+        ? say(asked.slice(start))
+        : undefined;
+}
+
 /** What a question asks of its thing, past any words that only place it: "to the coast any good". */
 function askedOf(after: Phrase): Phrase {
     const isPlaced = isTag(first(after), 'prep', 'to', 'wh', 'noun') && !first(after).cues.verdict;
@@ -142,7 +151,7 @@ function fullName(idea: Idea, draft: Draft, after: Phrase, facts: Fact[]): strin
             ? []
             : (findPrice([thing.head, ...after])?.others.slice(1) ?? after);
     const isLinked =
-        !isTag(first(tail), 'noun', 'conj', 'mark') &&
+        !isTag(first(tail), 'noun', 'mark') &&
         !isWord(first(tail), 'ranked', 'rated', 'reviewed', 'tested');
     const words = say([...thing.tokens, ...(isLinked ? tail : [])]);
     if (thing.determiner.length > 0) return words;
@@ -192,6 +201,7 @@ export function readOffer(
         slots: {
             topic: fullName(idea, draft, after, facts),
             audience: keepsAngle(idea) ? audienceIn(angle) : undefined,
+            proviso: isAboutIt && keepsAngle(idea) ? caseIn(asked) : undefined,
             feat: say(feat),
             angle: say(angle),
             'angle.you': sayToCreator(angle),
