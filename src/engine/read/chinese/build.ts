@@ -7,6 +7,8 @@ import type { Reading } from './reading';
 import { toTask } from './verbPhrase';
 
 const VISIBLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS];
+/** A list of things to check names them, even where a name could be read as an action. */
+const LOOKED_AT = /(?:看|查|认准|注意)的/;
 const INGREDIENTS: (ObjectKind | undefined)[] = ['produce', 'snack', 'dish'];
 
 /** In 没有烤箱 there is no oven to film. */
@@ -46,11 +48,16 @@ function opensWithIngredient({ words, tags }: Phrase): boolean {
 }
 
 /** The same bare action is an order in a lesson, and something done in a day. */
-export function toItem(phrase: Phrase, { form }: Reading, added: AddedWords): Item {
+export function toItem(phrase: Phrase, { form, list }: Reading, added: AddedWords): Item {
     const item = { said: phrase.text, shown: toYou(phrase, added), ...buildOf(phrase) };
     if (form === 'howto' && opensWithIngredient(phrase))
         return { ...item, said: `把${item.said}`, shown: `把${item.shown}`, shape: 'command' };
-    const isAction = form === 'howto' ? /[vw]/.test(phrase.tags) : !item.shape && toTask(phrase);
+    const isAction =
+        form === 'howto'
+            ? /[vw]/.test(phrase.tags)
+            : !item.shape &&
+              toTask(phrase) &&
+              !(form === 'list' && LOOKED_AT.test(list?.key ?? ''));
     if (!isAction) return item;
     return { ...item, shape: form === 'howto' || form === 'list' ? 'command' : 'activity' };
 }

@@ -17,9 +17,10 @@ import { afterTags, phraseOf, type Phrase } from './phrase';
 import { FOR_SALE } from './roles';
 import { modifierOf, sparkOf } from './spark';
 
+/** Leaves a hook room for a few words more. */
 const HOOK_LENGTH = 9;
 const SHORTEST_GIST = 4;
-const LONGEST_QUESTION = 12;
+const LONGEST_GIST = 13;
 const SHORTEST_FEATURE = 3;
 /** About the speaker, the viewer or the video, and not about the thing. */
 const NO_FEATURE = /[我你:]|推荐|分享|探店|看过来|好物|必[看备]|[用买]了|真的|^就|^因为|[^不只]要/;
@@ -30,19 +31,18 @@ const FILMABLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS].filter(
 const STRESS =
     /^(?:真的|其实|到底|究竟|竟然|居然|突然|终于|已经|正在|非常|特别|超级|今天|最近|全程|保姆级|手把手|沉浸式|vlog)$/;
 
-function fits(phrase: Phrase): boolean {
+function fits(phrase: Phrase, longest: number): boolean {
     return (
-        spokenLength(phrase) <= HOOK_LENGTH &&
+        spokenLength(phrase) <= longest &&
         phrase.key.length >= SHORTEST_GIST &&
-        !/[."]/.test(phrase.tags)
+        !/[:、]/.test(phrase.key)
     );
 }
 
 /** Only stress and a named thing's whereabouts are cut, since any other cut may lose the point. */
 function gistOf({ lead, reading }: Outline): Phrase | undefined {
     const { premise = lead, form, question } = reading;
-    if (question) return spokenLength(question) <= LONGEST_QUESTION ? question : undefined;
-    if (form === 'unknown' || premise.tags.includes('i')) return undefined;
+    if (question) return spokenLength(question) <= LONGEST_GIST ? question : undefined;
     const plain = phraseOf(
         premise.words.filter(
             ({ key }, at) =>
@@ -52,7 +52,9 @@ function gistOf({ lead, reading }: Outline): Phrase | undefined {
         ),
     );
     const isNamed = (form === 'thing' || form === 'review') && reading.thing?.kind !== 'abstract';
-    return [premise, plain, ...(isNamed ? [afterTags(plain, /^[nxsf]+u/)] : [])].find(fits);
+    return [premise, plain, ...(isNamed ? [afterTags(plain, /^[nxsf]+u/)] : [])].find((gist) =>
+        fits(gist, LONGEST_GIST),
+    );
 }
 
 /** A whole short clause, so that the number keeps what it counts. Prices have slots of their own. */
@@ -64,7 +66,7 @@ function statOf({ told, facts, items, reading }: Outline): Phrase | undefined {
     ];
     return splitClauses(told).find(
         (clause) =>
-            fits(clause) &&
+            fits(clause, HOOK_LENGTH) &&
             !/^[cd]|i/.test(clause.tags) &&
             !taken.some(({ text }) => clause.text.includes(text)) &&
             clause.words.some(

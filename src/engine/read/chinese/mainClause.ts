@@ -37,7 +37,7 @@ const SENTENCE_LENGTH = 26;
 const NEEDS_NEXT =
     /^(?:如果|虽然|因为|只要你|自从|为了|与其|明明|在)[^,]*$|^(?:如何|怎么)用[^,]{1,5}$|(?:[^前最0]后|的时候|[那当][天年晚]|[^小]时|说)$/;
 const NEEDS_LAST =
-    /^(?:却|而是?|才|就(?!是)|也|都(?!是)|还是|所以|到底|究竟|值不值|值得.*吗|哪个|怎么选|.{0,4}怎么办|是|坚持了?[\d一二两三半]|会怎|真.*吗)/;
+    /^(?:却|而是?|才|就(?!是)|也|都(?!是)|还是|所以|到底|究竟|值不值|值得.*吗|哪个|怎么选|.{0,4}怎么办|是|坚持了?[\d一二两三半]|会怎|真.*吗|.{1,4}还.{1,3}吗$)/;
 
 function belongTogether(first: Clause, second: Clause, opensIdea: boolean): boolean {
     if (first.key.length + second.key.length >= SENTENCE_LENGTH || /[?!。]/.test(first.mark))

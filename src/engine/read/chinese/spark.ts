@@ -10,7 +10,7 @@ const AMOUNT = /(?<![vb])v{1,2}l?(?:mq+|m(?=$|\.))+(?![nxhaum])/g;
 /** Something missing or never done: 没有烤箱, 五年没洗. */
 const LACK = /(?:mq+(?=bv)|d)?b(?:[vwo]+a?[nxh]*|a?[nxh]+v?)(?=$|[.uif])/g;
 
-const UNTELLING = /[前后]$|^(?:怎么样|[都也]|过了|想说|[这那]么|一[张个只]..$)/;
+const UNTELLING = /[前后的]$|^(?:怎么样|.什么$|[都也]|过了|想说|[这那]么|一[张个只]..$)/;
 
 function fits(phrase: Phrase): boolean {
     const length = spokenLength(phrase);
@@ -29,20 +29,13 @@ function comments(clause: Phrase, isQuestion = false): Phrase[] {
         .filter(({ index }) => !/[pj][^vw]*$/.test(clause.tags.slice(0, index)))
         .filter(({ index }) => isQuestion || !/vl[^.uf]*$/.test(clause.tags.slice(0, index)))
         .map(({ index }) => dropStart(slice(clause, index), /^[都也就却才还]$/))
-        .filter(({ tags }) => !/^[^loip]*u/.test(tags));
+        .filter(({ tags }) => !/^[^loip]*u|^o[tmq]+$/.test(tags));
 }
 
 /** What sets a named thing apart: the 只卖一种馅 of 只卖一种馅的包子铺. */
 export function modifierOf(named: Phrase): Phrase | undefined {
     const modifier = slice(named, 0, Math.max(named.tags.lastIndexOf('u'), 0));
     return /[vwob]/.test(modifier.tags) && fits(modifier) ? modifier : undefined;
-}
-
-/** A modifier that ends in its verb keeps its 的: 旧船改的. */
-function standalone(modifier: Phrase, named: Phrase): Phrase {
-    return /^[^bod]*[vw]$/.test(modifier.tags)
-        ? slice(named, 0, modifier.words.length + 1)
-        : modifier;
 }
 
 /** The idea's most striking few words, able to stand alone before a question mark. */
@@ -71,7 +64,8 @@ export function sparkOf({ lead, told, reading, items }: Outline): Phrase | undef
                     tags.length > 2,
             ),
         ...runsOf(premise, LACK).filter(({ key }) => !/^(?:千万)?(?:别|不要)/.test(key)),
-        ...(modifier ? [standalone(modifier, thing.whole)] : []),
+        // 旧船改的 says nothing without its 的.
+        ...(modifier && !/^[^bo]*[vw]$/.test(modifier.tags) ? [modifier] : []),
         ...(reading.claim || reading.setup || form === 'change' ? comments(lead) : []),
     ].find(isSpark);
 }

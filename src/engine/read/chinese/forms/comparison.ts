@@ -7,10 +7,11 @@ const VERSUS = /^(.+?)( ?(?:vs\.?|pk|对比) ?)(.+)$/;
 const EITHER = /^(.+?)(,? ?还是 ?)(.+)$/;
 const BOTH =
     /^(.+?)([和与跟])(.+?)(,?(?:到底|究竟)?(?:哪.{1,7}|谁更.+|有(?:什么|啥|何)(?:区别|不同|差别)|的(?:区别|差别|差距|对比)|(?:区别|差别|差)在哪里?|该?怎么选|选哪.+|对比))$/;
-const CHOOSE = /^(.*(?:到底|究竟|应该|该|选择|选|是))(.+)$/;
+const CHOOSE = /^(.*(?:到底|究竟|应该|该|选择|选|是|.买(?=.{1,3}的$)))(.+)$/;
 const VERDICT = /^(?:更?好|更?划算|呢|到底|哪个.*|谁更.*|怎么选)$/;
 
 function isOption(side: Phrase): boolean {
+    if (/^[nwv]*[an]u$/.test(side.tags)) return true;
     return !/^[rh]+$|^[tcd]+$|l/.test(side.tags) && Boolean(toThing(side) ?? toTask(side));
 }
 

@@ -9,6 +9,9 @@ import { hasPredicate, toDeliberateTask, toTask } from '../verbPhrase';
 const WHEN =
     /^(每?当|每次|)(.+?)(的时候|时|的样子|的瞬间|的那一刻| ?be like|是一?种?(?:什么|怎样)样?的?(?:体验|感觉)|的我|的你|之?后|)$/;
 const IF = /^(假如|如果|要是|假设)(.+?)(会怎么?样|会发生什么|的话|)$/;
+/** These name a subject and claim nothing, whatever verbs they have in them. */
+const TITLE =
+    /(?:想说的话?|记录|实录|瞬间|现场|现状|合集|的一生|的(?:真实)?(?:收入|感受|经历|故事|心得|压力|看法|内幕|真相))$/;
 const ASKS = /[吗呢]$|(.)[不没]\1|怎么办/;
 const PAST =
     /昨[天晚]|上周|去年|那天|那年|小时候|上次|当年|曾经|第一次|差点|终于|^我?本?以为|^我.*(?:发现|捡到|遇到|收到)/;
@@ -118,6 +121,10 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
     if (!hasPredicate(clause)) {
         const { thing, topic } = mentions(clause);
         return { form: 'unknown', thing, topic: /^[tsavzf]$/.test(clause.tags) ? clause : topic };
+    }
+    if (TITLE.test(clause.key) && !/[了是]/.test(clause.key)) {
+        const { thing, topic } = mentions(clause);
+        return { form: 'unknown', thing, topic: isShortTopic(clause) ? clause : topic };
     }
     const claim = dropStart(clause, /^(?:其实|说真的|说实话|但是?|所以)$/);
     const said = { claim, ...mentions(claim) };

@@ -1,7 +1,7 @@
 import type { ObjectKind } from '../../../brief';
 import { LEARNER, LESSON } from '../forms/howto';
 import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
-import { afterTags, concat, dropEnd, dropStart, phraseOf, type Phrase } from '../phrase';
+import { afterTags, concat, cut, dropEnd, dropStart, phraseOf, type Phrase } from '../phrase';
 import { COOKED } from '../roles';
 import { toDeliberateTask } from '../verbPhrase';
 import { isOpen, type Rereading } from './rereading';
@@ -19,6 +19,8 @@ const LEARNT: Partial<Record<ObjectKind, string>> = {
 
 /** A topic with a verb in it can follow 教你 as it stands. */
 function taught(topic: Phrase, kind: ObjectKind = 'unknown'): Phrase {
+    const [trouble, remedy] = cut(topic, /^(.{2,})(处理|清理|清洗|修复|去除|保养|整理)$/) ?? [];
+    if (trouble && remedy) return concat(remedy, trouble);
     if (/[vw]/.test(topic.tags)) return topic;
     const text = LEARNT[kind] ?? '搞定';
     return phraseOf([{ text, key: text, tag: 'v', cost: 0 }, ...topic.words]);
