@@ -1,4 +1,5 @@
 import announcing from './announcing.json';
+import asking from './asking.json';
 import changing from './changing.json';
 import grammar from './grammar.json';
 import living from './living.json';
@@ -14,6 +15,7 @@ import unscripted from './unscripted.json';
 
 export const stocks = {
     announcing,
+    asking,
     changing,
     grammar,
     living,

@@ -5,6 +5,7 @@ import hotTake from './hot-take.json';
 import myReason from './my-reason.json';
 import straightAnswer from './straight-answer.json';
 import theList from './the-list.json';
+import theRealReason from './the-real-reason.json';
 import thisOrThat from './this-or-that.json';
 
 export default [
@@ -15,5 +16,6 @@ export default [
     myReason,
     straightAnswer,
     theList,
+    theRealReason,
     thisOrThat,
 ];

@@ -1,8 +1,8 @@
-import allStaged from './all-staged.json';
+import allATest from './all-a-test.json';
+import oldPromise from './old-promise.json';
 import ownTwist from './own-twist.json';
 import plainSight from './plain-sight.json';
 import stakeout from './stakeout.json';
-import theWarning from './the-warning.json';
 import wrongAboutYou from './wrong-about-you.json';
 
-export default [allStaged, ownTwist, plainSight, stakeout, theWarning, wrongAboutYou];
+export default [allATest, oldPromise, ownTwist, plainSight, stakeout, wrongAboutYou];
