@@ -2,9 +2,11 @@ import fc from 'fast-check';
 
 import { lexicon } from '@/content/zh-Hans/lexicon';
 import { TEMPLATE_IDS } from '@/domain/options';
-import { BRIEF_SLOTS, MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
+import { MEANINGS, OBJECT_KINDS, TRAITS } from '@/engine/brief';
 import { createChineseReader } from '@/engine/read/chinese';
 import { tidyIdea } from '@/engine/read/tidyIdea';
+
+import { missingSlots } from './readerContract';
 
 const kits = [
     { id: 'coffee', words: ['咖啡', '拿铁'] },
@@ -209,23 +211,6 @@ test('the lexicon names only kinds, meanings and traits that exist', () => {
     );
 });
 
-const NOT_ALWAYS = ['spark.object', 'question.short'];
-const REQUIRED = {
-    thing: ['thing', 'topic'],
-    service: ['thing', 'topic'],
-    event: ['claim'],
-    plot: ['claim', 'setup'],
-    situation: ['setup'],
-    whatif: ['claim'],
-    question: ['question'],
-    howto: ['task', 'topic'],
-    list: ['list', 'unit', 'units'],
-    comparison: ['a', 'b', 'topic'],
-    review: ['thing', 'topic'],
-    experiment: ['task', 'topic'],
-    change: ['thing', 'topic'],
-    routine: ['topic'],
-};
 const PIECES =
     '我|我妈|猫|老板|的|了|不|把|如何|还是|vs|当|假如|探店|坚持|改造|改成|没想到|结果|才发现|结尾|先|再|的一天|每天|做|洗|拿铁|厨房|跑步|方法|三步|41个|57天|68元|Zeta|，|，|：|、|？| |【|】|“|𠮷'.split(
         '|',
@@ -238,15 +223,7 @@ test('any idea gets the slots of its form, and loses no number or name', () => {
             const { text } = tidyIdea(pieces.join(''));
             fc.pre(text !== '');
             const { form, slots, facts, items, subject } = read(text, template);
-            const dotted = BRIEF_SLOTS.filter(
-                (slot) => slots[slot.split('.')[0]] && !NOT_ALWAYS.includes(slot),
-            );
-            const needed = [
-                form === 'unknown' ? 'title' : 'premise',
-                ...(REQUIRED[form] ?? []),
-                ...dotted,
-            ];
-            expect(needed.filter((slot) => !slots[slot])).toEqual([]);
+            expect(missingSlots({ form, slots })).toEqual([]);
             expect(slots.title).toContain(subject);
             const kept = JSON.stringify([
                 slots.title,

@@ -137,3 +137,11 @@ test('an unlisted "-ing" word before its object is a verb', () => {
         task: 'microcement our hallway',
     });
 });
+
+test.each(['ferris', 'rescape', 'boise'])('the unlisted word "%s" is not mended', (word) => {
+    expect(pack.read(`my ${word} video diary`).slots.title.toLowerCase()).toContain(word);
+});
+
+test("what a seller's one thing does is not part of its name", () => {
+    expect(pack.read('our lamp screws onto any shelf', 'product-seeding').slots.thing).toBe('lamp');
+});

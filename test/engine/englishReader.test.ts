@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
 import { lexicon } from '@/content/en/lexicon';
-import { BRIEF_SLOTS } from '@/engine/brief';
 import { createEnglishReader } from '@/engine/read/english';
+
+import { missingSlots } from './readerContract';
 
 const kits = Object.entries({
     fruit: ['apple', 'pear'],
@@ -107,23 +108,6 @@ const EXAMPLES = [
     ['a day as an electrician', 'routine', { role: 'electrician', 'role.a': 'an electrician' }],
     ['now hiring: evening cook, apply by June 9', 'notice', { 'role.a': 'an evening cook' }],
 ];
-
-const ALWAYS = {
-    thing: ['thing', 'topic'],
-    service: ['thing', 'topic'],
-    event: ['claim'],
-    plot: ['claim', 'setup'],
-    situation: ['setup'],
-    whatif: ['claim'],
-    question: ['question'],
-    howto: ['task', 'topic'],
-    list: ['list', 'unit', 'units'],
-    comparison: ['a', 'b', 'topic'],
-    review: ['thing', 'topic'],
-    experiment: ['task', 'topic'],
-    change: ['thing', 'topic'],
-    routine: ['topic'],
-};
 
 describe('forms', () => {
     test.each(EXAMPLES)('%s', (idea, form, slots) => {
@@ -343,17 +327,7 @@ test('any mix of words gives a brief that keeps the contract', () => {
     fc.assert(
         fc.property(text, (idea) => {
             const { form, slots } = read(idea);
-            // A spark need not name an object.
-            const dotted = BRIEF_SLOTS.filter(
-                (name) => name.split('.')[0] in slots && name !== 'spark.object',
-            );
-            const promised = [
-                'title',
-                ...(form === 'unknown' ? [] : ['premise']),
-                ...(ALWAYS[form] ?? []),
-                ...dotted,
-            ];
-            expect(promised.filter((name) => !slots[name])).toEqual([]);
+            expect(missingSlots({ form, slots })).toEqual([]);
         }),
         { seed: 1, numRuns: 2000 },
     );

@@ -80,10 +80,17 @@ function agreesWith(subject: Token, { token, tokens, index }: Position): boolean
 
 /** "Our tents zip at the side", "the porter fixes a lamp". */
 function followsDefiniteSubject(position: Position): boolean {
-    const { before, next } = position;
+    const { token, before, next } = position;
     const opener = openerBefore(position);
     if (before.sense?.cast)
         return isWord(opener, 'a', 'an', 'the', 'my') && isWord(next, 'a', 'an', 'the');
+    // A seller says what one thing does: "our tent folds into a pocket".
+    if (!before.isPlural && before.sense?.isListed && opener.low === 'our')
+        return (
+            isWord(next, 'into', 'onto', 'to', 'with') &&
+            !token.isInCompound &&
+            inGroup(token, 'instructs')
+        );
     return (
         before.isPlural &&
         !before.isName &&

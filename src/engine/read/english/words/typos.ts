@@ -7,7 +7,7 @@ const SHORTEST_MENDED = 5;
 const WORD = /w\/o?(?= )|(?<![\p{L}\d@#./'-])\p{L}+(?![\p{L}\d'-]|\.\p{L})/giu;
 const WORD_PAIR = /\b(to )?([a-z]{3,8}) (?=([a-z]+)( (?:my|the|an?|your|our)\b)?)/gi;
 
-/** What a word may have been before two letters swapped, or one was doubled or left out. */
+/** What a word may have been before two letters swapped, or one was doubled or undoubled. */
 function slipsOf(word: string): string[] {
     const slips: string[] = [];
     for (let index = 1; index < word.length; index++) {
@@ -16,10 +16,9 @@ function slipsOf(word: string): string[] {
             word.charAt(index),
             word.slice(index + 1),
         ];
-        slips.push(start + end.charAt(0) + letter + end.slice(1), start + letter + letter + end);
+        slips.push(start + end.charAt(0) + letter + end.slice(1));
+        if (index > 1) slips.push(start + letter + letter + end);
         if (start.endsWith(letter)) slips.push(start + end);
-        if (word.length > SHORTEST_MENDED)
-            slips.push(...[...'aeiouhc'].map((missing) => start + missing + letter + end));
     }
     return slips;
 }
@@ -48,7 +47,9 @@ export function createSpeller(lexicon: Lexicon, dictionary: Dictionary): (text: 
         return (
             closed !== undefined ||
             isCommonVerb ||
-            (classes !== '' && (dictionary.senses.has(singular) || cues.has(singular)))
+            (classes !== '' &&
+                word.startsWith(singular) &&
+                (dictionary.senses.has(singular) || cues.has(singular)))
         );
     }
 
