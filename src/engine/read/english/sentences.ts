@@ -59,7 +59,7 @@ function featureLead(words: Phrase, thing: NounPhrase, isPlural: boolean): strin
     if (!noun || hasTag(words, 'verb', 'pron', 'poss') || noun.head.isName) return null;
     if (noun.end < words.length && !isTag(at(words, noun.end), 'prep', 'conj')) return null;
     const there = noun.head.isPlural ? 'there are' : "there's";
-    if (first(words).low === 'no') return there;
+    if (first(words).low === 'no') return at(words, 1).low === 'more' ? 'that means' : there;
     if (
         !isSubstantial(noun) ||
         isWord(first(words), 'the', 'all', 'every', 'each', 'this', 'lots') ||
@@ -105,7 +105,7 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
     const opener = first(skip(words, (token) => token.tag === 'adv'));
     const isTimed =
         durationAt(words, 0) !== null &&
-        !hasWord(words, 'ago', 'later', 'old', 'apart', 'after', 'left') &&
+        !hasWord(words, 'ago', 'later', 'old', 'apart', 'after', 'left', 'from', 'since') &&
         last(words).tag !== 'prep';
     if (isWord(opener, 'rained', 'snowed', 'took', 'takes')) return 'it';
     if (isWord(first(words), 'nowhere', 'nothing') && at(words, 1).tag === 'to') return "there's";
@@ -187,6 +187,10 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | null {
 export function asSentence(fragment: Phrase, draft: Draft): string | undefined {
     const judged = draft.form === 'review' ? asJudgement(fragment) : undefined;
     if (judged) return judged;
+    const extra =
+        last(fragment).low === 'included' && !hasTag(fragment, 'be') ? fragment.slice(0, -1) : [];
+    if (extra.length > 0 && OFFER_FORMS.includes(draft.form))
+        return `${say(extra)} ${last(extra).isPlural || hasTag(extra, 'conj') ? 'are' : 'is'} included`;
     const clause = readClause(fragment);
     // A reviewer's notes leave out the article: "soup was cold".
     const isNote =

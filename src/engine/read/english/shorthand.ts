@@ -55,6 +55,9 @@ export function noteLead(words: Phrase, thing: NounPhrase, isReview: boolean): s
     if (isArea && opener.isName && thing.kind === 'service' && !isReview) return 'we cover';
     if (/^(?:set|pack|box) of \d/.test(say(words))) return 'you get a';
     if (/^(?:always|sold out|right next|next to)\b/.test(say(words))) return "it's";
+    if (/^(?:way |far )?too |^\d+ (?:hours?|min\w*) from /.test(say(words))) return "it's";
+    if (/^\w+ (?:years|months) since /.test(say(words))) return "it's been";
+    if (opener.low === 'ages') return `${its} for`;
     if (opener.low === 'any') return 'you can have';
     if (opener.low === 'max') return "it's";
     if (opener.low === 'the' && isWord(at(words, 1), 'only', 'best')) return its;
@@ -112,6 +115,8 @@ function namedPrice(words: Phrase): string | undefined {
         return undefined;
     const cost = say(words.slice(at(words, joint).low === 'from' ? joint : sum));
     if (first(name).tag === 'num' && last(name).isPlural) return `it's ${cost} for ${say(name)}`;
+    if (isWord(last(name), 'midweek', 'weekdays', 'weekends', 'off-peak'))
+        return `it's ${cost} ${say(name)}`;
     if (last(name).isPlural) return `${say(name)} are ${cost}`;
     return `${isTag(first(name), 'det', 'poss') ? '' : 'the '}${say(name)} is ${cost}`;
 }
