@@ -14,8 +14,6 @@ import { at, first, isCue, isNegative, isTag, isVerb, isWord, type Phrase } from
 
 const EDIBLE_KINDS: ObjectKind[] = ['dish', 'produce', 'snack', 'drink', 'bread', 'cake'];
 
-const ORDER_WORD = / (?:first|next|last)$/;
-
 function shapeOf(words: Phrase): Build['shape'] {
     if (readClause(words)) return 'sentence';
     if (isCommand(words)) return 'command';
@@ -64,16 +62,19 @@ function commandFor(
         return `use ${lacksArticle(noun) ? withArticle(text) : text}`;
     const isIngredient = isOneOf(noun, EDIBLE_KINDS, ['cosmetic'])
         ? inRecipe || noun.head.sense?.isListed
-        : inRecipe && words.length === 1 && !noun.head.verb;
+        : inRecipe && !isFirst && noun.head.classes.slice(0, 1) !== 'v';
     if (!isIngredient) return undefined;
-    return `${isFirst ? 'start with' : 'add'} ${words.length === 1 ? 'the ' : ''}${text}`;
+    return `${isFirst ? 'take' : 'add'} ${words.every((word) => word.tag === 'noun') ? 'the ' : ''}${text}`;
 }
 
 function asInstruction(item: Item, place: StepPlace, lex: Lex): Item {
     const words = lex(item.said);
     const opener = first(words);
     // "Lime" and "butter" are verbs too.
-    const isFood = words.length === 1 && EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind);
+    const isFood =
+        words.length === 1 &&
+        (EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind) ||
+            (place.inRecipe && isWord(opener, 'oil', 'salt', 'flour')));
     if (
         place.inRecipe &&
         isWord(opener, 'splash', 'pinch', 'dash', 'squeeze', 'drizzle') &&
@@ -104,7 +105,7 @@ export function asInstructions(items: Item[], kind: ObjectKind, lex: Lex): Item[
     return items.map((item, index) => {
         // The script says where each step comes.
         const [said = '', shown = ''] = [item.said, item.shown].map((text) =>
-            text.replace(ORDER_WORD, ''),
+            text.replace(index === 0 ? / first$/ : / (?:next|last)$/, ''),
         );
         return asInstruction({ ...item, said, shown }, { isFirst: index === 0, inRecipe }, lex);
     });

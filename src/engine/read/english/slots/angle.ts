@@ -10,6 +10,7 @@ import {
     isCue,
     isNegative,
     isTag,
+    isVerb,
     isWord,
     last,
     say,
@@ -107,7 +108,10 @@ export function comparesTimes(words: Phrase, { form }: Draft): boolean {
                 (hasWord(words, 'first', 'old', 'day') || hasTag(words, 'num'))) ||
             words.some((token, index) => {
                 const span = token.low === 'after' ? durationAt(words, index + 1) : null;
-                return span && isWord(at(words, index + span.length + 1), 'of', 'on', 'with', '');
+                const isAged = !words.some(
+                    (word) => isVerb(word, 'past', 'done') || word.cues.neglected,
+                );
+                return span && (isAged || isWord(at(words, index + span.length + 1), 'of', 'on'));
             }))
     );
 }

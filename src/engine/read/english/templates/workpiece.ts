@@ -80,7 +80,8 @@ function craftOf(product: NounPhrase, source: NounPhrase): Trait | undefined {
     const isBuilt =
         isOneOf(source, FIXED_KINDS, ['goods', 'decor', 'tool', 'kitchenware', 'toy', 'gadget']) &&
         source.kind !== 'body' &&
-        product.kind !== 'person';
+        product.kind !== 'person' &&
+        !isWord(source.head, 'wall', 'ceiling', 'floor', 'lawn');
     return isBuilt ? 'into:built' : undefined;
 }
 
