@@ -3,6 +3,8 @@ import { pack } from '@/content/en';
 test.each([
     ['my rabbit when I open the fridge', 'this is my rabbit when I open the fridge'],
     ['me at the garden center', 'this is me at the garden center'],
+    ['guy who owns a kayak', 'this is the guy who owns a kayak'],
+    ['every uncle carving a turkey', 'this is every uncle carving a turkey'],
     ['when you drop your toast', undefined],
 ])('the sketch %j is presented as %j', (idea, claim) => {
     expect(pack.read(idea, 'comedy').slots.claim).toBe(claim);

@@ -17,6 +17,7 @@ const pack = {
                 row('oven glass', 'Oven door'),
                 row('scrub shelf', 'Shelf'),
                 row('bee', 'Hive'),
+                row('paint', 'Easel'),
             ],
         },
         {
@@ -43,6 +44,7 @@ test.each([
     ['how to clean STOVES', 'Oven'],
     ['how to clean the glass in your oven', 'Oven door'],
     ['scrubbing my shelves', 'Shelf'],
+    ['how to paint a stove', 'Easel'],
     ['how to hang a shelf', undefined],
 ])('%j finds %j', (idea, place) => {
     expect(draftFor(idea).niche?.place).toBe(place);

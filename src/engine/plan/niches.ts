@@ -42,6 +42,8 @@ interface Words {
     /** A trigger of one word must be here too: "the week after Easter" is not about Easter. */
     named: ReadonlySet<string>;
     heads: ReadonlySet<string>;
+    /** What is done says more than what it is done to. */
+    verb?: string;
     /** For the title and for the twist, the forms of each of its longer words. */
     telling: string[][][];
 }
@@ -64,9 +66,13 @@ function tellingWords(text: string, pack: Pack): string[][] {
 
 /** The row with the most words in the idea. */
 function bestRow(table: NicheTable, idea: Words, pack: Pack): NicheRow | undefined {
-    const { anywhere, central, named, heads } = idea;
+    const { anywhere, central, named, heads, verb } = idea;
     const weight = (word: string): number =>
-        1 + Number(central.has(word)) / 4 + Number(heads.has(word)) / 4 + word.length / 100;
+        1 +
+        Number(word === verb) / 2 +
+        Number(central.has(word)) / 4 +
+        Number(heads.has(word)) / 4 +
+        word.length / 100;
     const fires = (words: string[]): boolean =>
         words.every((word) => anywhere.has(word)) &&
         words.some((word) => central.has(word) && (words.length > 1 || named.has(word)));
@@ -101,6 +107,7 @@ export function findNiche(
         anywhere: stems(title, premise, role, ...facts.map(({ text }) => text)),
         named: stems(subject, thing, role, cast, task),
         heads: stems(headWord(subject), headWord(cast ?? thing ?? '')),
+        verb: task?.split(' ')[0],
         telling: [title, twist ?? '']
             .map((text) => tellingWords(text, pack))
             .filter((words) => words.length > 0),

@@ -66,7 +66,7 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
         return main.slice(1);
     const isSketch = template === 'comedy' && !clause;
     if (isSketch && isDoing(main))
-        return [...lex(hasWord(main, 'you', 'your') ? "you're" : "I'm"), ...main];
+        return [...lex(hasWord(main, 'you', 'your', 'yourself') ? "you're" : "I'm"), ...main];
     const actor = clause ? null : nounPhraseAt(main);
     if (
         actor &&
@@ -162,9 +162,11 @@ export function readQuotation({ main, rest, lex }: Idea): Draft | null {
 /** "My dog when I get home" presents somebody, so it cannot follow "you know when". */
 function impressionOf({ main, lex }: Idea, setup: Phrase): string | undefined {
     if (say(setup).startsWith('this is ')) return say(setup);
-    const reactor = nounPhraseAt(main);
-    return reactor && isAnimate(reactor) && isWord(at(main, reactor.end), 'when', 'whenever')
-        ? say([...lex('this is'), ...main])
+    const actor = nounPhraseAt(main);
+    if (!actor || !isAnimate(actor)) return undefined;
+    const next = at(main, actor.end);
+    return isWord(next, 'when', 'whenever', 'who') || isVerb(next, 'ing')
+        ? say([...lex(lacksArticle(actor) ? 'this is the' : 'this is'), ...main])
         : undefined;
 }
 
