@@ -160,7 +160,7 @@ describe('the template settles doubts', () => {
 
 describe('highlights and traits', () => {
     test('a gist drops only stress', () => {
-        expect(read('我家猫居然学会了开冰箱').slots.gist).toBe('我家猫学会了开冰箱');
+        expect(read('我家胖猫今天居然学会了开冰箱').slots.gist).toBe('我家胖猫学会了开冰箱');
         expect(read('室友每天半夜起来给仙人掌唱歌').slots.gist).toBeUndefined();
     });
 
@@ -181,6 +181,75 @@ describe('highlights and traits', () => {
 
     test('the 别 of 特别 forbids nothing', () => {
         expect(read('今年的冬天特别冷').traits).not.toContain('against');
+    });
+});
+
+describe('short forms', () => {
+    test.each([
+        ['开花店赔了八万，想跟大家聊一聊', { spark: '赔了八万' }],
+        ['车站旁边新开的那家羊汤馆值得去吗', { spark: '值得去吗' }],
+        ['不掉毛的浴巾，到手35', { feature: '不掉毛', sum: '35元' }],
+        ['山楂条，12一袋，不加糖', { feature: '不加糖', sum: '12一袋' }],
+        ['湖边的茶馆，人均40，就是蚊子太多', { sum: '人均40', flaw: '蚊子太多' }],
+        ['旧木门改茶几', { sentence: '我把旧木门改成了茶几' }],
+        ['如何叠衬衫', { sentence: '教你叠衬衫' }],
+        ['邮递员的一天', { sentence: '这是邮递员的一天' }],
+        ['我弟把吉他和雨伞都弄坏了', { objects: '吉他和雨伞' }],
+        ['我姐总是偷穿我的外套', { 'deed.you': '偷穿你的外套' }],
+        ['四本治失眠的书', { units: '本' }],
+        ['租房的三大误区', { units: '个' }],
+    ])('%s', (idea, slots) => {
+        expect(read(idea).slots).toMatchObject(slots);
+    });
+
+    test('a cut-off modifier is no spark, and the price of a part is no sum', () => {
+        expect(read('退休老师开的馄饨店').slots.spark).toBeUndefined();
+        expect(read('河边的农家乐，烤鱼88一份').slots.sum).toBeUndefined();
+    });
+
+    test('a step is an order, and the same words in a day are an activity', () => {
+        expect(read('酸辣土豆丝：土豆切成丝，泡水，大火炒').items[0]).toMatchObject({
+            said: '把土豆切成丝',
+            shape: 'command',
+            object: '土豆',
+        });
+        const day = read('卖花第3天：进货，剪枝，收摊，收入180', 'day-in-life');
+        expect(day.items.map(({ said }) => said)).toEqual(['进货', '剪枝', '收摊']);
+        expect(day.items[0].shape).toBe('activity');
+    });
+});
+
+describe('kinds of idea that are easily misread', () => {
+    test.each([
+        [null, '挑芒果看三点：颜色、软硬、气味', { form: 'list', count: 3 }],
+        [null, '话剧社招新', { form: 'notice', traits: expect.arrayContaining(['notice:event']) }],
+        [null, '旧物交换周日在小区花园', { form: 'notice' }],
+        [null, '盲测四款薯片', { form: 'review', slots: { thing: '薯片' } }],
+        [null, '沙发买布的还是皮的', { form: 'comparison' }],
+        [null, '兽医提醒：别给猫喝牛奶', { form: 'statement', slots: { claim: '别给猫喝牛奶' } }],
+        ['tutorial', '铁锅生锈处理', { slots: { task: '处理铁锅生锈' } }],
+        ['tutorial', '象棋', { slots: { task: '玩象棋' } }],
+        ['product-seeding', '能装下雨伞的斜挎包', { kind: 'bag' }],
+        ['store-review', '两姐妹开的酸菜鱼', { kind: 'eatery' }],
+        ['day-in-life', '护士下了夜班都在干嘛', { form: 'routine', slots: { role: '护士' } }],
+        ['before-after', '给外婆换个发型', { slots: { cast: '外婆' } }],
+        ['before-after', '练书法第三年', { form: 'experiment', slots: { task: '练书法' } }],
+        ['twist-drama', '天天来蹭饭的大爷竟是房东', { slots: { twist: '是房东' } }],
+    ])('%s: %s', (template, idea, brief) => {
+        expect(read(idea, template)).toMatchObject(brief);
+    });
+
+    test.each([
+        '剧本：我爸学会了做饭',
+        '我爸学会了做饭，不知道咋写',
+        '想要个温馨点的，我爸学会了做饭',
+        '我爸学会了做饭，想给他拍一条但是别太严肃',
+    ])('the note to the app in %s is dropped', (idea) => {
+        expect(read(idea)).toEqual(read('我爸学会了做饭'));
+    });
+
+    test('a long topic gives its most telling word as the subject', () => {
+        expect(read('为什么明明很累还是会失眠').subject).toBe('失眠');
     });
 });
 

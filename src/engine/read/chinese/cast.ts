@@ -35,9 +35,11 @@ function deedSlots(after: Phrase, added: AddedWords): BriefSlots {
 }
 
 /** In 猫粮 or 宝宝辅食, nobody is there. */
-function isCharacter({ words, tags }: Phrase, index: number): boolean {
+function isCharacter(phrase: Phrase, index: number): boolean {
+    const { words, tags } = phrase;
     const trait = words[index]?.cast?.trait;
     if (/^(?:.?是|当|成为?)$/.test(words[index - 1]?.key ?? '') && index > 1) return false;
+    if (/[成像][了个只]?$/.test(slice(phrase, 0, index).key)) return false;
     const namesGoods = trait === 'cast:pet' || trait === 'cast:child';
     const compound = namesGoods ? /^(?:h|a*[nx]+(?:$|[.udogi]))/ : /^(?:h|[nx]+(?:$|[.u]))/;
     return (

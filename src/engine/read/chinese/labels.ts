@@ -1,5 +1,6 @@
 import type { Clause } from './clauses';
-import { cut, dropStart } from './phrase';
+import { cut, dropEnd, dropStart } from './phrase';
+import { ADVICE } from './topic';
 
 const LABEL =
     /^(?:pov|vlog|ootd|diy|主题|选题|标题|想法|求助|挑战|通知|公告|招聘|新品|上新|避雷|踩雷|种草|开箱|测评|评测|实测|教程|干货|科普|口播|日常|搞笑|段子|反转|剧情|(?:反转|搞笑)?短剧|反转剧|好物(?:分享|推荐)|沉浸式|(?:美食)?探店|收藏|必看|建议收藏)$/;
@@ -53,4 +54,15 @@ export function setLabelsAside(all: Clause[]): { labels: string; clauses: Clause
     }
     const labels = all.filter((clause) => isLabel(clause) || isHeading(clause));
     return { labels: labels.map((label) => label.key).join(' '), clauses };
+}
+
+const SPEAKS = /^(?:提醒|建议|忠告|科普|告诉你)$/;
+
+/** Takes out whoever is named before a colon as giving the advice that follows. */
+export function takeSpeaker(all: Clause[]): { speaker?: Clause; clauses: Clause[] } {
+    const [first, ...rest] = all;
+    const who = first && dropEnd(first, SPEAKS);
+    const isSpeaker = first?.mark === ':' && rest.length > 0 && /^[^vrpu]*h$/.test(who?.tags ?? '');
+    const advises = who !== first || ADVICE.test(rest[0]?.key ?? '');
+    return isSpeaker && advises ? { speaker: first, clauses: rest } : { clauses: all };
 }

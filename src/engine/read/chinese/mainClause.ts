@@ -1,4 +1,4 @@
-import { mergeClauses, type Clause } from './clauses';
+import { joinClauses, mergeClauses, type Clause } from './clauses';
 import { factKind } from './facts';
 import { readComparison } from './forms/comparison';
 import { readChange, readExperiment, readRoutine } from './forms/doing';
@@ -110,13 +110,18 @@ export function readMainClause(
         .filter((clause) => factKind(clause, false) === 'detail' || /改/.test(clause.key));
     const marked =
         firstReading([first], MARKED_FORMS, context) ??
-        firstReading(later, isProduct ? [readHowto, readNotice] : LATER_FORMS, {
+        firstReading(later, isProduct ? [readHowto, readNotice, readComparison] : LATER_FORMS, {
             ...context,
             labels: '',
         }) ??
         firstReading([first], [readQuestion], context);
     const isFeature =
         isProduct && marked?.lead !== first && (isOffer || /^mq/.test(marked?.lead.tags ?? ''));
+    // Two sides make no sense without the clause that says what they are sides of.
+    if (marked?.reading.form === 'comparison' && isProduct && marked.lead !== first) {
+        const premise = joinClauses([first, marked.lead]);
+        return { ...marked, reading: { ...marked.reading, premise, thing: named?.reading.thing } };
+    }
     if (marked && !isFeature) return marked;
     // 神器 and 好物 only announce the thing.
     const announced = /(?:神器|好物)(?:推荐|分享)?$/.test(first.key)

@@ -77,6 +77,8 @@ function entryOf({ words, tags }: Phrase): ThingEntry | undefined {
     const sold = /^[店铺馆]$/.test(last?.key ?? '') ? words[end - 2]?.thing?.kind : undefined;
     const venue = sold && SERVED_AT[sold];
     if (venue) return { kind: venue, measure: '家' };
+    const bundled = last?.key === '套餐' ? words[end - 2]?.thing : undefined;
+    if (bundled?.kind === 'service') return bundled;
     return last?.thing ?? (last?.tag === 'h' ? PERSON : last?.likeThing);
 }
 
@@ -105,7 +107,8 @@ export function isObject(thing?: Thing): thing is Thing {
  * The thing that a phrase names, or undefined if it is not a noun phrase.
  * Where one `isExpected`, as after 探店 or before a price, a known last word is proof enough.
  */
-export function toThing(whole: Phrase, isExpected = false): Thing | undefined {
+export function toThing(typed: Phrase, isExpected = false): Thing | undefined {
+    const whole = dropEnd(typed, /^的?那些事儿?$/);
     const of = whole.tags.lastIndexOf('u');
     if (of === 0 || (of > 0 && !isModifier(slice(whole, 0, of)))) return undefined;
     const priceless = dropEnd(dropStart(slice(whole, of + 1), PRICE), PRICE);
@@ -117,7 +120,9 @@ export function toThing(whole: Phrase, isExpected = false): Thing | undefined {
     const isNominalised =
         of > 0 && /^[nw]?v$/.test(bare.tags) && bare.words.at(-1)?.key.length === 2;
     if (!isCompound(bare, isExpected || of > 0) && !isNominalised) return undefined;
-    const entry = entryOf(bare);
+    // Nobody opens a dish: 老乡开的砂锅粥 is the place that serves it.
+    const served = /开的/.test(whole.key) && SERVED_AT[entryOf(bare)?.kind ?? 'unknown'];
+    const entry = served ? { kind: served, measure: '家' } : entryOf(bare);
     const kind = entry?.kind ?? (/[vw]$/.test(bare.tags) ? 'abstract' : 'unknown');
     if (
         CHORE.test(whole.key) &&

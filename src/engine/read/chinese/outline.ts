@@ -5,7 +5,7 @@ import { joinClauses, splitClauses, type Clause } from './clauses';
 import { factKind, priceInside, toFact } from './facts';
 import { readResolve } from './forms/sentence';
 import { sellingPoints } from './items';
-import { setLabelsAside } from './labels';
+import { setLabelsAside, takeSpeaker } from './labels';
 import { joinDependent, readMainClause } from './mainClause';
 import { takeEnding, takeTwist } from './payoff';
 import { dropStart, type Phrase } from './phrase';
@@ -58,7 +58,8 @@ export function outlineOf(
     template?: TemplateId | null,
 ): Outline | undefined {
     const { labels, clauses: typed } = setLabelsAside(splitClauses(idea));
-    const { clauses: spoken, ending } = takeEnding(typed);
+    const { speaker, clauses: advice } = takeSpeaker(typed);
+    const { clauses: spoken, ending } = takeEnding(advice);
     const isDrama = template === 'twist-drama' || /剧/.test(labels);
     const { clauses: untwisted, twist } = takeTwist(spoken, isDrama);
     const clauses = joinDependent(untwisted);
@@ -84,6 +85,7 @@ export function outlineOf(
     const main = settled ?? read;
     const at = clauses.indexOf(main.lead);
     const before = settled ? [] : clauses.slice(0, at);
+    const unsaid = before.filter(({ key }) => !main.reading.premise?.key.includes(key));
     const after =
         settled?.rest ??
         clauses.filter((clause) => clause !== main.lead && !before.includes(clause));
@@ -92,7 +94,7 @@ export function outlineOf(
         FOR_SALE.includes(reading.form) ||
         (isVenue(reading.thing) && !isStory) ||
         clauses.some((clause) => clause !== main.lead && factKind(clause) === 'price');
-    const points = [...before, ...others].flatMap((clause) =>
+    const points = [...unsaid, ...others].flatMap((clause) =>
         isForSale ? sellingPoints(clause) : [clause],
     );
     const facts = points.map((clause) =>
@@ -104,14 +106,15 @@ export function outlineOf(
     const isPriced = FOR_SALE.includes(reading.form) || reading.form === 'change';
     const price = isPriced ? priceInside(main.lead) : null;
     const told = joinClauses(clauses);
+    const { premise = main.lead } = reading;
     return {
         told,
         lead: main.lead,
         labels,
         isFiction: isDrama && reading.form === 'plot',
         reading: {
-            premise: main.lead,
             ...inLightOfFacts(reading, told, facts),
+            premise: speaker ? joinClauses([speaker, { ...premise, mark: '' }]) : premise,
             twist,
         },
         ending,

@@ -18,6 +18,7 @@ export function takeEnding(clauses: Clause[]): { clauses: Clause[]; ending?: Phr
 
 const REVEAL =
     /^(?:(?:但是?|可是?|却|结果|最后|后来|结尾|直到)?(?:万万没想到|没想到|谁知道?|哪知道?|殊不知|原来|其实|实际上|我?才(?:发现|知道|明白))|(?:却|结果|最后|后来|结尾|打开|回头|..后才?)我?(?:发现|一看)|(?:最后|结尾|结局)?反转是?|真相是|真相|结局是)$/;
+const UNMASKED = /^(.{3,}的.{0,5}?[^不还总老都也])((?:竟然?|居然|原来|其实|就)?是.{2,})$/;
 const SURPRISE = /^(?:竟然?|居然|其实|原来)$/;
 const IDENTITY = /(?:竟然?|居然|其实|原来).|才发现|才知道/;
 const OUTCOME = /^(?:结果|最后|直到|发现|但是?|可是?)$/;
@@ -52,11 +53,21 @@ function closingReveal(clauses: Clause[]): number {
     return isOwnClause && REVEALS.test(clauses[last]?.key ?? '') ? last : -1;
 }
 
+/** A lone clause that describes someone and then says who they are holds its own twist. */
+function unmask(clauses: Clause[]): Clause[] {
+    const [only, next] = clauses;
+    const parts = only && !next ? cut(only, UNMASKED) : null;
+    return parts && /[vw]/.test(parts[0].tags)
+        ? parts.map((part) => ({ ...part, mark: ',' }))
+        : clauses;
+}
+
 /** Takes out the reveal and all that follows it, worded to follow 原来. */
 export function takeTwist(
-    clauses: Clause[],
+    typed: Clause[],
     isDrama: boolean,
 ): { clauses: Clause[]; twist?: Phrase } {
+    const clauses = isDrama ? unmask(typed) : typed;
     const marked = clauses.findIndex(
         (clause, index) => index && isTwist(clause, clauses.slice(0, index)),
     );

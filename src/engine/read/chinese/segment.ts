@@ -143,7 +143,7 @@ export function segment(text: string, dictionary: Dictionary): Phrase {
     found.forEach((word, index) => (word.tag = tagInContext(word, index, found)));
     const words = joinStrays(found);
     for (const word of words) {
-        if (word.tag === 'n' && /.(?:[师员匠]|干部)$/.test(word.key)) word.tag = 'h';
+        if (word.tag === 'n' && /(?:[师匠]|.员|干部)$/.test(word.key)) word.tag = 'h';
         word.likeThing = 'nx'.includes(word.tag)
             ? dictionary.suffixes.get(word.key.slice(-1))
             : undefined;

@@ -33,7 +33,9 @@ export function placeSlots(lead: Phrase, thing: Thing | undefined, added: AddedW
     const place = venue ?? places.find(({ kind }) => kind === 'room');
     if (!place || place.name.key.length < 2) return {};
     // 火锅 and 烧烤 name the meal as well as the place that serves it.
-    const isMeal = /(?:火锅|烧烤|烤肉|日料|自助餐?|菜|串串|早茶)$/.test(place.name.key);
+    const isMeal =
+        /^(?:eatery|cafe)$/.test(place.kind) &&
+        /(?:火锅|烧烤|烤肉|日料|自助餐?|串串|[菜茶面粉饭鸡鸭鱼粥汤饼炖])$/.test(place.name.key);
     const name = place.name.text + (isMeal ? added.shop : '');
     return { location: name, 'place.at': added.at + name, ...(venue && { venue: name }) };
 }

@@ -13,7 +13,7 @@ function weightOf({ key, tag, cost, thing, cast, isGuess }: Word, kits: KitIndex
         Number(kits.has(key)) +
         Number(Boolean(isListed) && !cast) +
         Number('nwxh'.includes(tag) && !isGuess) -
-        Number(thing?.kind === 'abstract' && tag === 'n') +
+        Number((thing?.kind === 'abstract' && tag === 'n') || /^\d/.test(key)) +
         cost * PER_COST
     );
 }

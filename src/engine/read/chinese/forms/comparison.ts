@@ -11,7 +11,7 @@ const CHOOSE = /^(.*(?:到底|究竟|应该|该|选择|选|是|.买(?=.{1,3}的$
 const VERDICT = /^(?:更?好|更?划算|呢|到底|哪个.*|谁更.*|怎么选)$/;
 
 function isOption(side: Phrase): boolean {
-    if (/^[nwv]*[an]u$/.test(side.tags)) return true;
+    if (/^.{1,3}的$/.test(side.key) && !side.tags.includes('r')) return true;
     return !/^[rh]+$|^[tcd]+$|l/.test(side.tags) && Boolean(toThing(side) ?? toTask(side));
 }
 

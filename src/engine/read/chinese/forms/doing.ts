@@ -115,7 +115,7 @@ export const readRoutine: FormReader = (clause, { labels }) => {
     const body = dropStart(clause, /^(?:记录|分享)(?:一下)?$/);
     if (/一[天日](?:三餐)?都?吃(?:什么|啥)$/.test(body.key))
         return { form: 'routine', topic: body };
-    const who = /^想/.test(body.key) ? undefined : cut(body, DAY)?.[0];
+    const who = /^想|(?:怎么|如何)[拍剪做]/.test(body.key) ? undefined : cut(body, DAY)?.[0];
     if (!who) {
         const shared = cut(body, WITH_ME)?.[1] ?? (/vlog|日常/.test(labels) ? body : undefined);
         const task = shared && toDeliberateTask(shared);

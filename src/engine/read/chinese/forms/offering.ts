@@ -5,18 +5,18 @@ import { afterTags, cut, dropEnd, dropStart, slice, type Phrase } from '../phras
 import type { FormReader, Reading } from '../reading';
 
 const REVIEW_WORD =
-    /^(?:(?:今天)?(?:带你们?|带大家|去|来|深度|真实|沉浸式)?(?:探店|打卡|测评|评测|实测|开箱|试吃|试喝|试用|试色|试穿|避雷|踩雷|拔草|探访|试了|尝了|初?体验)|食记|(?:使用|入住)(?:感受|体验|心得|报告))$/;
+    /^(?:(?:今天)?(?:带你们?|带大家|去|来|深度|真实|沉浸式)?(?:探店|打卡|盲测|横评|测评|评测|实测|开箱|试吃|试喝|试用|试色|试穿|避雷|踩雷|拔草|探访|试了|尝了|初?体验)|食记|(?:使用|入住)(?:感受|体验|心得|报告))$/;
 const WORTH =
-    /^(.+?)(,?(?:到底|究竟|真的|还)*(?:值不值得?.{0,3}|值得.{0,3}吗|值吗|亏不亏|划算吗|好不好[吃用喝玩]?|好[吃用喝玩]吗|怎么样|有那么.{1,3}吗|是不是智商税|是智商税吗|能不能买|能买吗|能吃?回本吗|坑不坑|靠不靠谱|靠谱吗|真?便宜吗|能用吗|有没有必要[买办去]))$/;
+    /^(.+?)(,?(?:新手|小白|普通人|学生党|带娃|一个人|到底|究竟|真的|还)*(?:值不值得?.{0,3}|值得.{0,3}吗|值吗|亏不亏|划算吗|好不好[吃用喝玩]?|好[吃用喝玩]吗|怎么样|有那么.{1,3}吗|是不是智商税|是智商税吗|能不能买|能买吗|能吃?回本吗|坑不坑|靠不靠谱|靠谱吗|真?便宜吗|能用吗|有没有必要[买办去]))$/;
 const AFTER_USE = new RegExp(
     `^(.+?)((?:使用|[用穿开住])了?)(${DURATION})(.*(?:感受|体验|心得|评价|报告))$`,
 );
 const PITCH =
-    /^(?:(?:给大家|给你们|强烈)?(?:推荐|安利|种草|分享|介绍|宣传|推广)(?:一下|给你们|给大家)?|(?:新品)?(?:上新|上市|到货|上架|开售)[了啦]?|来[了啦]|招生|转让|vlog|日常)$/;
+    /^(?:我们(?:做|开发|设计)了一?[个款]|(?:给大家|给你们|强烈)?(?:推荐|安利|种草|分享|介绍|宣传|推广)(?:一下|给你们|给大家)?|(?:新品)?(?:上新|上市|到货|上架|开售)[了啦]?|来[了啦]|招生|转让|vlog|日常)$/;
 const NOTICES: [Trait, RegExp][] = [
     [
         'notice:event',
-        /(?:骑行?|跑团?|徒步|爬山|露营|球局?|桌游|读书会|活动|拼车|飞盘)(?:招人|招募|约人|缺人|报名)/,
+        /(?:骑行?|跑团?|徒步|爬山|露营|球局?|桌游|读书会|活动|拼车|飞盘)(?:招人|招募|约人|缺人|报名)|[招纳]新(?!员|人)/,
     ],
     [
         'notice:hiring',
@@ -28,15 +28,21 @@ const NOTICES: [Trait, RegExp][] = [
     ],
     [
         'notice:thanks',
-        /粉丝.{0,2}[破满到过][\d一二两三五十百千万]|[破满].{1,4}粉|(?:感谢|谢谢)(?:一下)?(?:大家|你们|粉丝|各位|新?老[顾客学会])/,
+        /粉丝.{0,2}[破满到过][\d一二两三五十百千万]|[破满].{1,4}粉|店.{0,4}满.{1,2}周年|(?:感谢|谢谢)(?:一下)?(?:大家|你们|粉丝|各位|新?老[顾客学会])/,
     ],
-    ['notice:closure', /(?:暂停营业|停业|闭店|店休|公休|歇业|放假通知)|店.*(?:休息|放假|搬)/],
+    [
+        'notice:closure',
+        /(?:暂停营业|停业|闭店|店休|公休|歇业|(?:放假|停[水电气课])通知)|店.*(?:休息|放假|搬)/,
+    ],
     ['notice:sale', /清仓|大促|促销|特卖|甩卖|全场.{0,4}[折减价]/],
     [
         'notice:event',
         /开业|开张|开幕|周年庆|店庆|试营业|[周号日].*(?:举办|办|有).*(?:市集|活动|会|展|赛)$/,
     ],
 ];
+/** Something named, then its day and its hour or place. */
+const SCHEDULED =
+    /^[^我你他她,]{3,}?(?:[本这下]个?)?(?:(?:周|星期)[一二三四五六日天]|\d+月\d+[日号])(?:[^,了]{0,6}点半?|在[^,了]{3,})$/;
 const HIRED = /^(.*?(?:招聘|诚聘|急招|招募|诚征|招))(.+)$/;
 
 function about(form: Reading['form'], thing: Thing): Reading {
@@ -55,7 +61,7 @@ export const readReview: FormReader = (clause, { labels }) => {
     const visited = cut(clause, /^(.{2,4}探店)(.+)$/)?.[1];
     const named = withoutAround(asked?.[0] ?? visited ?? clause, REVIEW_WORD);
     const isReview = named !== clause || /探店|测评|评测|实测|开箱|避雷|踩雷/.test(labels);
-    const thing = isReview ? toThing(named, true) : undefined;
+    const thing = isReview ? toThing(afterTags(named, /^mq(?=[^u]+$)/), true) : undefined;
     if (/体验/.test(clause.key) && !isObject(thing)) return undefined;
     if (!thing) return undefined;
     const premise = dropStart(clause, /^探店$/);
@@ -63,7 +69,11 @@ export const readReview: FormReader = (clause, { labels }) => {
 };
 
 export const readNotice: FormReader = (clause, { labels }) => {
-    const trait = NOTICES.find(([, cue]) => cue.test(clause.key) || cue.test(labels))?.[0];
+    const isScheduled =
+        SCHEDULED.test(clause.key) && !clause.words[0]?.cast && !clause.key.includes('每');
+    const trait =
+        NOTICES.find(([, cue]) => cue.test(clause.key) || cue.test(labels))?.[0] ??
+        (isScheduled ? 'notice:event' : undefined);
     if (!trait || /(?:开业|清仓|促销|招聘)的|第.天/.test(clause.key)) return undefined;
     const job = trait === 'notice:hiring' ? (cut(clause, HIRED)?.[1] ?? clause) : undefined;
     const post = job && dropEnd(afterTags(job, /^mq/), /^(?:[一两三\d]+[名位]|[了啦])$/);

@@ -139,7 +139,7 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
     const isAboutOthers = isStory
         ? (actor ?? /[他她]/.test(clause.key))
         : actor?.cast?.trait === 'cast:stranger' ||
-          (actor && isDone && /h.*v.*h/.test(clause.tags));
+          (actor?.cast?.trait !== 'cast:child' && actor && isDone && /h.*v.*h/.test(clause.tags));
     if (isAboutOthers && !isMine) {
         return { form: 'plot', ...said, setup: claim };
     }

@@ -7,6 +7,8 @@ import { isShortTopic } from '../topic';
 import { toDeliberateTask } from '../verbPhrase';
 import { isOpen, type Rereading } from './rereading';
 
+const HOW_SPENT = /怎么过的?$|[干忙做](?:嘛|啥|些?什么)$|一天.*多少钱?$/;
+
 function isJob({ tag, cast, key }: Word): boolean {
     return (
         tag === 'h' && !/^(?:人|们|\d+后)$/.test(key) && (!cast || /work|stranger/.test(cast.trait))
@@ -29,7 +31,9 @@ export const asDay: Rereading = ({ reading }, clauses, context) => {
     const isProduct =
         reading.form === 'thing' && HANDHELD_KINDS.some((kind) => kind === reading.thing?.kind);
     const isRemark = /^r?h+[dgb]/.test(first.tags) && /总|老是|又|很|太|不/.test(first.key);
-    if (!isOpen(reading, first) || isProduct || isRemark) return undefined;
+    const isAsked = reading.form === 'question' && HOW_SPENT.test(first.key);
+    if (!(isOpen(reading, first) || isAsked) || isProduct || (isRemark && !isAsked))
+        return undefined;
     for (const lead of clauses) {
         const routine = readRoutine(lead, context);
         if (routine) return { lead, reading: routine };
@@ -45,6 +49,13 @@ export const asDay: Rereading = ({ reading }, clauses, context) => {
     const task = role ? undefined : toDeliberateTask(first);
     return {
         lead: first,
-        reading: { form: 'routine', role, topic, task, thing: task && thingsIn(task).at(-1) },
+        reading: {
+            form: 'routine',
+            role,
+            topic,
+            question: reading.question,
+            task,
+            thing: task && thingsIn(task).at(-1),
+        },
     };
 };

@@ -2,7 +2,7 @@ import { DURATION, NUMBER } from '../amounts';
 import type { Clause } from '../clauses';
 import { factKind } from '../facts';
 import { thingsIn, toThing, type Thing } from '../nounPhrase';
-import { cut, dropStart, slice, type Phrase } from '../phrase';
+import { afterTags, cut, dropStart, slice, type Phrase } from '../phrase';
 import type { Reading } from '../reading';
 import { THEN } from '../roles';
 import { isShortTopic } from '../topic';
@@ -10,6 +10,7 @@ import { toDeliberateTask } from '../verbPhrase';
 import { isOpen, type Rereading } from './rereading';
 
 const RANGE = /^((?:.*从)?)([^,]{2,8}?)([瘦减养练长涨胖]?到|变成?|改成?)([^,了]{2,8})(,.*|)$/;
+const SO_FAR = new RegExp(`^(.+?)(的?第${DURATION}|(?:现在|如今|后来)的样子)$`);
 const TOOK = new RegExp(`^(.*(?:[花用]了?|历时|耗时))(${DURATION}(?:零${DURATION})?)(.*)$`);
 const OUTCOME = new RegExp(
     `^(?:现在|如今|终于|结果)..|^.{0,3}(?:瘦|轻|减|掉)了${NUMBER}|两个人$|判若两人|焕然一新|像新的|跟新的`,
@@ -39,12 +40,25 @@ function readLead(lead: Clause, { form, thing: named }: Reading): Reading | unde
     return thing && { form: 'change', thing, task, topic: [task].find(isShortTopic) ?? thing.name };
 }
 
+/** How far something has come: 练琴第三年, 老屋现在的样子. */
+function readProgress(lead: Clause): Reading | undefined {
+    const named = cut(lead, SO_FAR)?.[0];
+    if (!named || !isShortTopic(named)) return undefined;
+    const thing = changing(afterTags(named, /^.*u/));
+    if (thing && !toDeliberateTask(named)) return { form: 'change', thing, topic: named };
+    return /[vw]/.test(named.tags)
+        ? { form: 'experiment', task: named, topic: named, thing }
+        : undefined;
+}
+
 /** Whatever is named changes, and what it comes to is kept for the end. */
 export const asMakeover: Rereading = (main, clauses) => {
     const { lead } = main;
     const isOffer = main.reading.form === 'service';
     const reading =
-        (isOpen(main.reading, lead) && !isOffer && readLead(lead, main.reading)) || main.reading;
+        (isOpen(main.reading, lead) && !isOffer && readLead(lead, main.reading)) ||
+        readProgress(lead) ||
+        main.reading;
     if (reading.form !== 'change' && reading.form !== 'experiment') return undefined;
     const rest = clauses.filter((clause) => clause !== lead);
     const outcome = rest.find(

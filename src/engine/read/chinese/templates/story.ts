@@ -7,8 +7,12 @@ import { isOpen, type Rereading } from './rereading';
 
 /** Anything that happens to someone is a plot. A bare noun or an opinion is not. */
 export const asDrama: Rereading = ({ lead, reading }, [first]) => {
-    if ((lead === first && !isOpen(reading, first)) || !hasPredicate(first)) return undefined;
-    const happens = reading.form === 'event' || /[hr]|^[^og]*v[^og]*$/.test(first.tags);
+    if (
+        (lead === first && !isOpen(reading, first) && reading.form !== 'routine') ||
+        !hasPredicate(first)
+    )
+        return undefined;
+    const happens = reading.form === 'event' || /[hrl]|^[^og]*v[^og]*$/.test(first.tags);
     if (!happens || (lead === first && reading.form === 'thing')) return undefined;
     return {
         lead: first,

@@ -17,13 +17,16 @@ const LEARNT: Partial<Record<ObjectKind, string>> = {
     plant: '打理',
 };
 
+const TROUBLE = /^[^不]{2,}(?:了|发[黄霉黑臭]|起球|漏[水气]|生锈|掉[^,]{1,2}|异响|卡顿|反味|打结)$/;
+
 /** A topic with a verb in it can follow 教你 as it stands. */
 function taught(topic: Phrase, kind: ObjectKind = 'unknown'): Phrase {
     const [trouble, remedy] = cut(topic, /^(.{2,})(处理|清理|清洗|修复|去除|保养|整理)$/) ?? [];
     if (trouble && remedy) return concat(remedy, trouble);
-    if (/[vw]/.test(topic.tags)) return topic;
-    const text = LEARNT[kind] ?? '搞定';
-    return phraseOf([{ text, key: text, tag: 'v', cost: 0 }, ...topic.words]);
+    const isTrouble = TROUBLE.test(topic.key);
+    if (/[vw]/.test(topic.tags) && !isTrouble) return topic;
+    const text = (!isTrouble && LEARNT[kind]) || '搞定';
+    return phraseOf([{ text, key: text, tag: 'v', cost: 0 }, ...dropEnd(topic, /^了$/).words]);
 }
 
 /** A bare action or noun phrase is what the video teaches. */
@@ -39,11 +42,9 @@ export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => 
     // Who is taught, or where it is done, comes before the action.
     const action = afterTags(
         topic,
-        topic.key.startsWith('教') ? /^vr?h+/ : /^(?:mq)?[ns](?=v.*n$)/,
+        topic.key.startsWith('教') ? /^vr?h+/ : /^(?:mq)?[nsh](?=v.*n$)/,
     );
-    const isBare =
-        /^[nwxvastmq_]*(?:[nwxv]|vmq|bvn|ldv)$/.test(topic.tags) &&
-        spokenLength(topic) <= TOPIC_LENGTH - 2;
+    const isBare = !/[rio.y]/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
     const task = isDish
         ? concat(added.make, named.name)
         : (toDeliberateTask(action) ?? (isBare ? taught(topic, named?.kind) : undefined));
