@@ -195,8 +195,9 @@ export function asSentence(fragment: Phrase, draft: Draft): string | undefined {
     // A reviewer's notes leave out the article: "soup was cold".
     const isNote =
         draft.form === 'review' &&
-        clause?.finite.tag === 'be' &&
-        clause.actor?.tokens.length === 1 &&
+        clause?.actor?.tokens.length === 1 &&
+        (clause.finite.tag === 'be' ||
+            isWord(first(fragment), 'owner', 'chef', 'waiter', 'staff')) &&
         first(fragment).tag === 'noun' &&
         !first(fragment).isName;
     const lead = isNote ? 'the' : clause || isCommand(fragment) ? null : leadFor(fragment, draft);

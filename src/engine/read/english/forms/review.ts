@@ -3,6 +3,7 @@ import { kindOfFact } from '../facts';
 import type { Idea } from '../idea';
 import { isCompany } from '../slots/qualifier';
 import { findSpan } from '../slots/span';
+import { lacksArticle } from '../slots/thing';
 import { actionOf, isSpeakers } from '../syntax/clause';
 import {
     isOneOf,
@@ -48,11 +49,19 @@ export function besideLabel(
     return before && isSubstantial(before) ? before : after;
 }
 
-function questioned({ main }: Idea): NounPhrase | null {
-    const isWeighed = isQuestion(main) && first(main).tag !== 'wh' && hasCue(main, 'verdict');
+function questioned({ main, template }: Idea): NounPhrase | null {
+    const isWeighed =
+        isQuestion(main) &&
+        first(main).tag !== 'wh' &&
+        (hasCue(main, 'verdict') || (template === 'store-review' && hasWord(main, 'fun')));
     return isWeighed
         ? nounPhraseAt(
-              until(main, (token) => token.cues.verdict !== undefined),
+              until(
+                  main,
+                  (token, index) =>
+                      token.cues.verdict !== undefined ||
+                      (index > 1 && token.low === 'fun' && at(main, index + 1).tag !== 'noun'),
+              ),
               1,
           )
         : null;
@@ -181,6 +190,16 @@ export function companyIn({ main }: Idea): NounPhrase | null {
 /** "Taste test" names the kind of video, and is no fact about the thing. */
 function isLabel(phrase: Phrase): boolean {
     return hasCue(phrase, 'review') && !hasTag(phrase, 'num', 'price', 'prep', 'pron', 'be');
+}
+
+/** A headline leaves out its article: "corner deli makes its own bread". */
+export function withItsArticle(
+    { main, clause }: Idea,
+    claim: string | undefined,
+): string | undefined {
+    const actor = clause?.actor;
+    const isBare = actor?.start === 0 && lacksArticle(actor) && !first(main).isName;
+    return claim && isBare ? `the ${claim}` : claim;
 }
 
 function firstVisit(main: Phrase): string | undefined {

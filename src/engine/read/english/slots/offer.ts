@@ -31,6 +31,7 @@ const SETTING_WORDS = ['with', 'behind', 'in', 'inside', 'on', 'under', 'from'];
 const REGIONS = 'world country state county city town village area neighborhood'.split(' ');
 const MADE_BY_SPEAKER =
     /^(?:that )?(?:i|we) (?:hand ?)?(?:make|pour|bake|sew|knit|crochet|paint|carve|grow|roast|design|sell|build|print)\b/i;
+const ON_SALE = ['out', 'back', 'here', 'live', 'available', 'on', 'now', 'finally'];
 /** Parts of a meal, which nobody orders by that name. */
 const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce chutney'.split(' ');
 
@@ -44,6 +45,7 @@ function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
 function featIn(after: Phrase, { form }: Draft): Phrase {
     const words = skip(after, (token) => isWord(token, 'that', 'which', 'who'));
     const verb = first(skip(words, (token) => token.tag === 'adv'));
+    if (verb.tag === 'be' && hasWord(words.slice(1, 3), ...ON_SALE)) return [];
     // What a place is or has is nothing that a camera can catch it doing.
     if (
         form === 'review' &&
@@ -54,7 +56,9 @@ function featIn(after: Phrase, { form }: Draft): Phrase {
 }
 
 /** What follows the name and sets it apart: "in a lighthouse", "I keep in the car". */
-function angleIn(after: Phrase): Phrase {
+function angleIn(after: Phrase, { lex }: Idea, { form }: Draft): Phrase {
+    if (form === 'review' && first(after).low === 'has' && at(after, 1).tag === 'det')
+        return [...lex('with'), ...after.slice(1)];
     const opens =
         isTag(first(after), 'prep', 'wh', 'num', 'pron', 'poss', 'sub') ||
         isWord(first(after), 'that');
@@ -191,7 +195,9 @@ export function readOffer(
         first(main).tag !== 'wh' &&
         at(main, 1) === first(draft.thing?.tokens ?? []) &&
         asked.length > 0;
-    const [feat, angle] = isQuestion ? [[], []] : [featIn(after, draft), angleIn(after)];
+    const [feat, angle] = isQuestion
+        ? [[], []]
+        : [featIn(after, draft), angleIn(after, idea, draft)];
     const isOwnWork = MADE_BY_SPEAKER.test(say(after));
     const sight = isWord(first(feat), 'has', 'have')
         ? featureIn(feat.slice(1))

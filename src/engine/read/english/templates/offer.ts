@@ -1,7 +1,7 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
 import { kindOfFact } from '../facts';
 import type { Draft } from '../forms/draft';
-import { companyIn, reviewedIn } from '../forms/review';
+import { companyIn, reviewedIn, withItsArticle } from '../forms/review';
 import { isOnSale, offerOf } from '../forms/thing';
 import type { Idea, Lex } from '../idea';
 import { isOccupation } from '../slots/role';
@@ -67,7 +67,7 @@ function about(idea: Idea, draft: Draft, offer: Draft): Draft {
     const { claim, question } = draft.slots ?? {};
     return {
         ...offer,
-        slots: { claim, question },
+        slots: { claim: withItsArticle(idea, claim), question },
         clause: idea.clause,
         isAsked: draft.isAsked,
         traits: draft.traits?.filter((trait) => trait !== 'advice'),
