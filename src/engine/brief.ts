@@ -186,6 +186,7 @@ export const TRAITS = [
     'frame:method',
     'frame:lived',
     'frame:untold',
+    'frame:tricks',
 ] as const;
 
 export const BRIEF_SLOTS = [

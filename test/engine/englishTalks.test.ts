@@ -16,6 +16,36 @@ test.each([
     });
 });
 
+test.each([
+    ['is a heat pump worth it', 'frame:worth'],
+    ['Should cyclists pay road tax?', 'frame:debate'],
+    ['how a zip works', 'frame:works'],
+    ['why moss grows on one side', 'frame:cause'],
+    ['what happens if you skip a dental check', 'frame:consequence'],
+    ['history of the paperclip', 'frame:history'],
+    ['how to tell if a roof is failing', 'frame:signs'],
+    ['a letter to my teenage self', 'frame:younger'],
+    ['how I beat my stammer', 'frame:overcame'],
+    ['how I plan a week', 'frame:method'],
+    ['why a violin costs so much', 'frame:cost'],
+    ['what nobody tells you about boats', 'frame:untold'],
+    ['Happy 30th birthday Sam', 'frame:tribute'],
+    ['take the stairs', 'frame:urge'],
+])('"%s" promises a talk with the %s', (idea, frame) => {
+    expect(pack.read(idea, 'talking-head').traits).toContain(frame);
+});
+
+test.each(["don't take the stairs", 'stop ironing jeans', 'why I left the choir'])(
+    '"%s" has no stock heading',
+    (idea) => {
+        expect(pack.read(idea, 'talking-head').traits).not.toContain('framed');
+    },
+);
+
+test('a dated change is news', () => {
+    expect(pack.read('The pool closes early from Monday').form).toBe('notice');
+});
+
 test('a bare unit takes its subject from the words before it', () => {
     expect(pack.read('8 years of busking, 4 lessons').slots.list).toBe(
         'lessons from 8 years of busking',
@@ -33,7 +63,7 @@ test('a wish to make a video, and a closing please, are not part of the idea', (
 
 test.each([
     ['day as a roofer in a heatwave', { role: 'roofer', occasion: 'in a heatwave' }],
-    ['deliver leaflets with me on my scooter', { occasion: 'on my scooter' }],
+    ['deliver leaflets with me in the rain', { occasion: 'in the rain' }],
     ['welder on a night shift', { sentence: "I'm a welder on a night shift" }],
     ["florist's Friday", { role: 'florist', sentence: "I'm a florist" }],
 ])('the day "%s" keeps what sets it apart', (idea, slots) => {

@@ -8,6 +8,7 @@ import { allHold, holds, type Scope } from '../wording/scope';
 /** With no template, the first rule that holds decides: what the idea is, then type and style. */
 const TEMPLATE_RULES: [when: string, template: TemplateId][] = [
     ['twist', 'twist-drama'],
+    ['framed !frame:worth/method/urge/signs !items !form:notice/plot', 'talking-head'],
     ['steps/form:howto', 'tutorial'],
     ['form:routine', 'day-in-life'],
     ['form:review', 'store-review'],

@@ -70,19 +70,18 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     return isDiary ? [...lex('I'), ...tokens] : tokens;
 }
 
-/** "Vet here, …" says who is speaking, and is not the subject. */
+/** "Vet here, …" and "I'm a vet, stop…" say who is speaking, which is not the subject. */
 function withCredential(tokens: Phrase, lex: Lex): Phrase {
-    const job = nounPhraseAt(tokens);
-    const isIntroduced =
-        job?.kind === 'person' &&
-        job.determiner.length === 0 &&
-        !job.head.isName &&
-        !job.head.isPlural &&
-        at(tokens, job.end).low === 'here' &&
-        at(tokens, job.end + 1).tag === 'mark' &&
-        tokens.length > job.end + 2;
-    return isIntroduced
-        ? [...lex(`as ${withArticle(say(job.core))},`), ...tokens.slice(job.end + 2)]
+    const isOwned = first(tokens).low === 'i' && at(tokens, 1).tag === 'be';
+    const job = nounPhraseAt(tokens, isOwned ? 2 : 0);
+    if (job?.kind !== 'person' || job.head.isName || job.head.isPlural) return tokens;
+    const mark = isOwned ? job.end : job.end + 1;
+    const told = skip(tokens.slice(mark + 1), (token) => token.low === 'please');
+    const isIntroduced = isOwned
+        ? isWord(first(told), 'stop', "don't", 'never', 'always', 'you', 'your')
+        : job.determiner.length === 0 && at(tokens, job.end).low === 'here' && told.length > 0;
+    return isIntroduced && at(tokens, mark).tag === 'mark'
+        ? [...lex(`as ${withArticle(say(job.core))},`), ...told]
         : tokens;
 }
 

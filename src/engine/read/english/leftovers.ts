@@ -235,8 +235,9 @@ function pickItems(entries: Phrase[], parts: Part[], idea: Idea, draft: Draft): 
 function toItem(words: Phrase, { form }: Draft): Item {
     const item = { said: say(words), shown: sayToCreator(words), ...buildOf(words) };
     const said = form === 'routine' ? asPartOfDay(words) : item.said;
-    // With an article, "swim" is no longer a command.
-    return said === item.said ? item : { said, shown: item.shown, object: item.object };
+    // "A swim" is no command, and nor is "rust" in a list of things to check.
+    const isNoun = said !== item.said || (form === 'list' && words.length === 1);
+    return isNoun ? { said, shown: item.shown, object: item.object } : item;
 }
 
 export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {

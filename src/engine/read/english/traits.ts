@@ -1,5 +1,6 @@
 import type { Fact, Meaning, Trait } from '../../brief';
 import type { Draft } from './forms/draft';
+import { frameTraits } from './frames';
 import type { Idea } from './idea';
 import { OFFER_FORMS } from './leftovers';
 import type { Cue } from './lexicon';
@@ -111,7 +112,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
         !draft.isAsked &&
         form !== 'howto' &&
         affirms(opening, 'against');
-    return traitsThatHold({
+    const traits = traitsThatHold({
         owner: isOwner(idea, draft, facts),
         me: clause ? isSpeakers(clause) : hasWord(main, 'i'),
         you: clause && isWord(first(clause.subject), 'you'),
@@ -153,6 +154,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
         ),
         plural: thing?.head.isPlural && !(thing.head.isName && !thing.head.sense),
     });
+    return [...traits, ...frameTraits(idea)];
 }
 
 const OCCASIONS: [Cue, Meaning][] = [

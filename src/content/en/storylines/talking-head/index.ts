@@ -4,6 +4,7 @@ import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
 import myReason from './my-reason.json';
 import straightAnswer from './straight-answer.json';
+import theAngle from './the-angle.json';
 import theList from './the-list.json';
 import theSubject from './the-subject.json';
 import theTip from './the-tip.json';
@@ -16,6 +17,7 @@ export default [
     hotTake,
     myReason,
     straightAnswer,
+    theAngle,
     theList,
     theSubject,
     theTip,

@@ -76,7 +76,7 @@ function opensQualifier(side: Phrase, index: number): boolean {
 }
 
 /** "Gas vs induction", "tea or coffee?". */
-export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draft | null {
+export function readComparison({ main, clause, isAsked, rest, lex, template }: Idea): Draft | null {
     const between = main.findIndex(
         (token, index) => token.low === 'between' && at(main, index - 1).singular === 'difference',
     );
@@ -118,8 +118,11 @@ export function readComparison({ main, clause, isAsked, rest, lex }: Idea): Draf
             slots: { ...clauseSlots('a', a.slice(-1)), ...clauseSlots('b', b) },
             topic: a.slice(0, -1),
         };
+    // A talk weighs kinds, as in "cloth vs disposable", and not two things in the room.
+    const areKinds =
+        template === 'talking-head' && a.length === 1 && (b.length === 1 || last(b).isPlural);
     const spoken = (side: Phrase, noun: NounPhrase | null): Phrase =>
-        noun && lacksArticle(noun) ? [...lex('the'), ...side] : side;
+        noun && !areKinds && lacksArticle(noun) ? [...lex('the'), ...side] : side;
     const [left, right] = [nounPhraseAt(a), nounPhraseAt(b)];
     const isContest =
         left !== null && isAnimate(left) && !(right && isAnimate(right)) && first(b).tag !== 'pron';

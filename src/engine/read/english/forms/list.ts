@@ -1,14 +1,7 @@
 import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
 import { isCommand, withoutLeadIn } from '../syntax/clause';
-import {
-    isAnimate,
-    isOneOf,
-    isSubstantial,
-    nounPhraseAt,
-    nounPhrasesIn,
-    type NounPhrase,
-} from '../syntax/nounPhrase';
+import { isAnimate, isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
     first,
@@ -17,8 +10,6 @@ import {
     hasWord,
     isCue,
     isNegative,
-    isTag,
-    isVerb,
     isWord,
     last,
     say,
@@ -28,7 +19,8 @@ import {
     type Token,
 } from '../words/token';
 import type { Draft } from './draft';
-import { finerKinds, kindByPurpose, listKind } from './listKinds';
+import { finerKinds, kindByPurpose, listKind, occasionOf } from './listKinds';
+import { aboutOf } from './listTopic';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
     ' ',
@@ -37,46 +29,12 @@ const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten elev
 const ROUND_UPS = 'underrated overrated cheap free hidden weird easy useful useless'.split(' ');
 const LARGEST_COUNT = 101;
 const LONGEST_LIST = 44;
+const LONGEST_IN_HOOK = 40;
 const LONGEST_WHOLE_TOPIC = 30;
 
 export function countOf(token: Token): number | undefined {
     const count = /^\d+$/.test(token.low) ? Number(token.low) : NUMBER_WORDS.indexOf(token.low);
     return count >= 2 && count <= LARGEST_COUNT ? count : undefined;
-}
-
-/** What the items are about: the activity after "for" or "before", or the words before the unit. */
-function aboutOf(modifiers: Phrase, after: Phrase): Pick<Draft, 'topic' | 'task'> {
-    if (
-        first(after).tag === 'to' &&
-        last(after).tag !== 'prep' &&
-        isTag(at(after, 2), 'det', 'poss', 'noun', 'adj') &&
-        modifiers.every((token) => token.tag !== 'noun')
-    )
-        return { task: after.slice(1) };
-    if (first(after).tag === 'prep' && at(after, 1).low === 'being')
-        return { topic: after.slice(1) };
-    const gerund = after.findIndex(
-        (token, index) =>
-            token.verb?.form === 'ing' &&
-            (at(after, index - 1).tag === 'prep' || isWord(at(after, index - 1), 'when', 'while')),
-    );
-    if (gerund > 0)
-        return isVerb(at(after, gerund), 'ing')
-            ? { task: after.slice(gerund) }
-            : { topic: nounPhraseAt(after, gerund)?.tokens };
-    const subject = nounPhraseAt(skip(modifiers, (token) => token.tag !== 'noun'));
-    if (
-        subject &&
-        (isCue(subject.head, 'mass') || subject.head.isName || subject.head.verb?.form === 'ing')
-    )
-        return { topic: subject.tokens };
-    const object = nounPhrasesIn(after).find(
-        (noun) =>
-            isWord(at(after, noun.start - 1), 'about', 'of', 'in', 'for') &&
-            isSubstantial(noun) &&
-            (!isAnimate(noun) || (noun.start === 1 && first(after).low === 'of')),
-    );
-    return { topic: object?.tokens ?? (first(after).low === 'of' ? after.slice(1) : undefined) };
 }
 
 function unitIndexOf({ core }: NounPhrase): number {
@@ -169,6 +127,9 @@ function fromHeading({ main, clause, rest, opening, template }: Idea): Draft | n
             list: say(say(whole).length > LONGEST_LIST && canStandAlone ? named : whole),
             unit: say([...unit.slice(0, -1), { ...head, text: head.singular }]),
             units: say(unit),
+            occasion: occasionOf(whole.slice(index + 1)),
+            // A hook has no room for a heading this long, so a scene must say it.
+            sentence: say(whole).length > LONGEST_IN_HOOK ? `these are ${say(whole)}` : undefined,
         },
         traits: [
             kindByPurpose(head, after) ??

@@ -27,7 +27,15 @@ export function kindByPurpose(head: Token, after: Phrase): Trait | null {
         )
     )
         return 'list:mistakes';
-    return isThings && does('know', 'learn', 'tell', 'check') ? 'list:tips' : null;
+    return isThings && does('know', 'learn', 'tell', 'check', 'notice', 'help', 'wish', 'surprise')
+        ? 'list:tips'
+        : null;
+}
+
+/** When or for whom the list is, as it could open a sentence: "before you rent". */
+export function occasionOf(after: Phrase): string | undefined {
+    const start = after.findIndex((token) => isWord(token, 'before', 'when', 'if', 'for'));
+    return start >= 0 && start < after.length - 1 ? say(after.slice(start)) : undefined;
 }
 
 /** Finer kinds, which decide what is said of each item: a myth is corrected, and a scam is spotted. */

@@ -1,17 +1,9 @@
+import { isDated } from '../facts';
 import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
-import { shortAction, taskSlots } from '../slots/task';
 import { findThing } from '../slots/thing';
-import {
-    actionOf,
-    fromMainVerb,
-    innerAction,
-    isCommand,
-    readClause,
-    withoutLeadIn,
-    type Clause,
-} from '../syntax/clause';
-import { isAnimate, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
+import { actionOf, innerAction, isCommand, readClause, withoutLeadIn } from '../syntax/clause';
+import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import { traitsThatHold } from '../traits';
 import {
     at,
@@ -19,33 +11,20 @@ import {
     hasCue,
     hasTag,
     hasWord,
-    inGroup,
     isCue,
     isNegative,
     isTag,
     isVerb,
     isWord,
-    last,
     say,
     skip,
     until,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
+import { activityOf, topicOfClause } from './statementTopic';
 import { speakersTask } from './story';
 import { isOnSale } from './thing';
-
-/** The activity in "stop ironing jeans" or "don't iron jeans", which is talked about, not done. */
-function activityOf(predicate: Phrase): string | undefined {
-    const outer = fromMainVerb(predicate);
-    const action = first(outer).verb?.base === 'learn' ? outer : innerAction(outer);
-    const inner =
-        inGroup(first(action), 'chains') && isVerb(at(action, 1), 'ing') ? action.slice(1) : action;
-    const short = shortAction(until(inner, (token) => token.low === 'anymore'));
-    return inGroup(first(inner), 'states') || hasWord(short, 'this', 'it')
-        ? undefined
-        : taskSlots(short)['task.ing'];
-}
 
 function fromCommand({ main }: Idea): Draft | null {
     if (!isCommand(main)) return null;
@@ -64,33 +43,18 @@ function fromCommand({ main }: Idea): Draft | null {
     };
 }
 
-function topicOfClause({ subject, actor, predicate }: Clause): string | undefined {
-    if (first(subject).low === 'being') return say(subject);
-    if (isVerb(first(subject), 'ing')) return taskSlots(shortAction(subject))['task.ing'];
-    if (actor)
-        return isAnimate(actor) &&
-            actor.determiner.length === 0 &&
-            actor.head.isPlural &&
-            isSubstantial(actor)
-            ? say(actor.tokens)
-            : undefined;
-    const about = predicate.findIndex((token) => token.low === 'about');
-    if (about > 0 && at(predicate, about + 1).tag !== 'to')
-        return say(asTopic(predicate.slice(about + 1)) ?? []);
-    const judged = skip(predicate, (token) => token.tag !== 'to').slice(1);
-    if (first(subject).low === 'it')
-        return first(judged).low === 'be' && asTopic(judged)
-            ? `being ${say(judged.slice(1))}`
-            : activityOf(judged);
-    if (!isWord(first(subject), 'i', 'we', 'you')) return undefined;
-    // In "you're allowed to rest", the activity is the resting.
-    if (first(predicate).tag === 'be' && isVerb(first(fromMainVerb(predicate)), 'past', 'done'))
-        return activityOf(judged);
-    const isState =
-        first(predicate).tag === 'be' &&
-        last(predicate).tag === 'adj' &&
-        predicate.slice(1, -1).every((token) => token.tag === 'adv');
-    return isState ? `being ${last(predicate).text}` : activityOf(predicate);
+const CHANGES = 'move open reopen close start change return resume end'.split(' ');
+
+/** "The pool closes early from Monday" is news, and no opinion. */
+function fromNews({ main, clause, template }: Idea): Draft | null {
+    const isNews =
+        template === null &&
+        clause?.actor &&
+        !isAnimate(clause.actor) &&
+        isVerb(clause.finite, 's', 'base') &&
+        CHANGES.includes(clause.finite.verb?.base ?? '') &&
+        isDated(main);
+    return isNews ? { form: 'notice', traits: ['notice:closure', 'owner'] } : null;
 }
 
 function fromClause(idea: Idea): Draft | null {
@@ -226,6 +190,7 @@ function fromSaying({ main }: Idea): Draft | null {
 export function readStatement(idea: Idea): Draft | null {
     return (
         fromCommand(idea) ??
+        fromNews(idea) ??
         fromClause(idea) ??
         fromHeading(idea) ??
         fromWarning(idea) ??

@@ -1,0 +1,58 @@
+import { asTopic } from '../slots/clauses';
+import { shortAction, taskSlots } from '../slots/task';
+import { fromMainVerb, innerAction, type Clause } from '../syntax/clause';
+import { isAnimate, isSubstantial } from '../syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasWord,
+    inGroup,
+    isVerb,
+    isWord,
+    last,
+    say,
+    skip,
+    until,
+    type Phrase,
+} from '../words/token';
+
+/** The activity in "stop ironing jeans" or "don't iron jeans", which is talked about, not done. */
+export function activityOf(predicate: Phrase): string | undefined {
+    const outer = fromMainVerb(predicate);
+    const action = first(outer).verb?.base === 'learn' ? outer : innerAction(outer);
+    const inner =
+        inGroup(first(action), 'chains') && isVerb(at(action, 1), 'ing') ? action.slice(1) : action;
+    const short = shortAction(until(inner, (token) => token.low === 'anymore'));
+    return inGroup(first(inner), 'states') || hasWord(short, 'this', 'it')
+        ? undefined
+        : taskSlots(short)['task.ing'];
+}
+
+export function topicOfClause({ subject, actor, predicate }: Clause): string | undefined {
+    if (first(subject).low === 'being') return say(subject);
+    if (isVerb(first(subject), 'ing')) return taskSlots(shortAction(subject))['task.ing'];
+    if (actor)
+        return isAnimate(actor) &&
+            actor.determiner.length === 0 &&
+            actor.head.isPlural &&
+            isSubstantial(actor)
+            ? say(actor.tokens)
+            : undefined;
+    const about = predicate.findIndex((token) => token.low === 'about');
+    if (about > 0 && at(predicate, about + 1).tag !== 'to')
+        return say(asTopic(predicate.slice(about + 1)) ?? []);
+    const judged = skip(predicate, (token) => token.tag !== 'to').slice(1);
+    if (first(subject).low === 'it')
+        return first(judged).low === 'be' && asTopic(judged)
+            ? `being ${say(judged.slice(1))}`
+            : activityOf(judged);
+    if (!isWord(first(subject), 'i', 'we', 'you')) return undefined;
+    // In "you're allowed to rest", the activity is the resting.
+    if (first(predicate).tag === 'be' && isVerb(first(fromMainVerb(predicate)), 'past', 'done'))
+        return activityOf(judged);
+    const isState =
+        first(predicate).tag === 'be' &&
+        last(predicate).tag === 'adj' &&
+        predicate.slice(1, -1).every((token) => token.tag === 'adv');
+    return isState ? `being ${last(predicate).text}` : activityOf(predicate);
+}
