@@ -44,7 +44,7 @@ export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => 
         topic,
         topic.key.startsWith('教') ? /^vr?h+/ : /^(?:mq)?[nsh](?=v.*n$)/,
     );
-    const isBare = !/[rio.y]/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
+    const isBare = /^[^rio.y]+$/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
     const task = isDish
         ? concat(added.make, named.name)
         : (toDeliberateTask(action) ?? (isBare ? taught(topic, named?.kind) : undefined));
