@@ -123,6 +123,7 @@ export const TRAITS = [
     'yesno',
     'personal',
     'reach',
+    'wordy',
     'elapsed',
     'into:sewn',
     'into:space',
@@ -187,6 +188,10 @@ export const TRAITS = [
     'frame:lived',
     'frame:untold',
     'frame:tricks',
+    'frame:fact',
+    'frame:insider',
+    'frame:measure',
+    'frame:tour',
 ] as const;
 
 export const BRIEF_SLOTS = [

@@ -55,7 +55,12 @@ export function noteLead(words: Phrase, thing: NounPhrase, isReview: boolean): s
     if (isArea && opener.isName && thing.kind === 'service' && !isReview) return 'we cover';
     if (/^(?:set|pack|box) of \d/.test(say(words))) return 'you get a';
     if (/^(?:always|sold out|right next|next to)\b/.test(say(words))) return "it's";
-    if (/^(?:way |far )?too |^\d+ (?:hours?|min\w*) from /.test(say(words))) return "it's";
+    if (
+        /^(?:way |far )?too |^\d+ years old$|^better than |^\d+ (?:hours?|min\w*) from /.test(
+            say(words),
+        )
+    )
+        return "it's";
     if (/^\w+ (?:years|months) since /.test(say(words))) return "it's been";
     if (opener.low === 'ages') return `${its} for`;
     if (opener.low === 'any') return 'you can have';

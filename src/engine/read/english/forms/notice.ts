@@ -135,7 +135,8 @@ export function readNotice(idea: Idea): Draft | null {
     const isTopic =
         isTag(first(main), 'wh', 'sub') ||
         isWord(first(main), 'me') ||
-        (idea.template === 'store-review' && !hasWord(opening, 'our', 'we', 'us', 'my')) ||
+        ((idea.template === 'store-review' || idea.template === 'twist-drama') &&
+            !hasWord(opening, 'our', 'we', 'us', 'my')) ||
         (idea.template === 'day-in-life' && hasCue(main, 'routine')) ||
         (isVerb(first(main), 'ing') &&
             !hasCue(main.slice(0, 1), 'hiring', 'closure') &&

@@ -32,6 +32,7 @@ import type { Draft } from './draft';
 import { isQuestion } from './question';
 import { isAgenda } from './routine';
 
+const FOODS = ['dish', 'snack', 'produce', 'bread', 'cake'];
 const VISIT_WORDS = ['tour', 'visit', 'trip', 'experience', 'strategy', 'guide', 'run'];
 
 /** The noun phrase that a word such as "review" or "makeover" is about, on either side of it. */
@@ -161,7 +162,11 @@ export function reviewedIn(noun: NounPhrase): NounPhrase {
     const isOfPlace = isCue(noun.head, 'admission') || isWord(noun.head, ...VISIT_WORDS);
     const place = isOfPlace ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
-    if (['takeaway', 'takeout'].includes(noun.head.singular)) return { ...noun, kind: 'eatery' };
+    const sellsFood =
+        isWord(noun.head, 'stand', 'stall', 'cart') &&
+        noun.core.some(({ sense }) => sense && FOODS.includes(sense.kind));
+    if (sellsFood || ['takeaway', 'takeout'].includes(noun.head.singular))
+        return { ...noun, kind: 'eatery' };
     if (
         noun.head.singular === 'studio' ||
         (noun.head.nounLength === 1 && noun.head.singular === 'pool')

@@ -22,6 +22,7 @@ import {
     trim,
     type Phrase,
 } from '../words/token';
+import { spokenLetters } from './gist';
 import { keepsAngle } from './qualifier';
 import { thingSlots, withArticle } from './thing';
 
@@ -32,6 +33,8 @@ const REGIONS = 'world country state county city town village area neighborhood'
 const MADE_BY_SPEAKER =
     /^(?:that )?(?:i|we) (?:hand ?)?(?:make|pour|bake|sew|knit|crochet|paint|carve|grow|roast|design|sell|build|print)\b/i;
 const ON_SALE = ['out', 'back', 'here', 'live', 'available', 'on', 'now', 'finally'];
+/** More letters than this leave a 15-second opening no room for a lead-in. */
+const LONGEST_NAME = 38;
 /** Parts of a meal, which nobody orders by that name. */
 const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce chutney'.split(' ');
 
@@ -122,7 +125,10 @@ function caseIn(asked: Phrase): string | undefined {
 
 /** What a question asks of its thing, past any words that only place it: "to the coast any good". */
 function askedOf(after: Phrase): Phrase {
-    const isPlaced = isTag(first(after), 'prep', 'to', 'wh', 'noun') && !first(after).cues.verdict;
+    const isPlaced =
+        (isTag(first(after), 'prep', 'to', 'wh', 'noun') ||
+            (first(after).low === 'the' && hasWord(after, 'worth'))) &&
+        !first(after).cues.verdict;
     return isPlaced
         ? skip(after, (token) => !token.cues.verdict && !isWord(token, 'really', 'actually'))
         : after;
@@ -218,6 +224,9 @@ export function readOffer(
         },
         traits: traitsThatHold({
             yesno: isYesNo,
+            wordy:
+                spokenLetters([...(draft.thing?.tokens ?? []), ...(isQuestion ? [] : after)]) >
+                LONGEST_NAME,
             owner: isOwnWork,
             personal:
                 /^(?:i|i'\w+|my)$/.test(first(after).low) ||

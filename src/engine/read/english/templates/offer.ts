@@ -223,6 +223,8 @@ function asVerdict({ main, rest }: Idea, draft: Draft): Draft | null {
 export function asVisit(idea: Idea, draft: Draft): Draft | null {
     const verdict = asVerdict(idea, draft);
     if (verdict) return verdict;
+    if (draft.form === 'review' && draft.thing?.kind === 'room')
+        return { ...draft, thing: { ...draft.thing, kind: 'outing' } };
     const isOwn =
         draft.traits?.includes('owner') ||
         (first(idea.main).low === 'our' &&
