@@ -1,6 +1,7 @@
 import { totalSeconds } from '@/domain/pacing';
 import type { Scene, Script } from '@/domain/script';
 
+import { mentions } from '../overlap';
 import type { Wording } from '../pack';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import type { Setting } from '../plan/settings';
@@ -20,17 +21,18 @@ export interface StagedScene extends Setting {
 /** Any hook may be regenerated into one of only this many seconds. */
 const SHORTEST_HOOK = 1;
 
-/** The pen for spoken lines. They never lean on the hook, which may be regenerated without them. */
+/** The pen for spoken lines. A hook may be regenerated alone, so they leave it only the premise. */
 export function voiceFor(
     draft: Draft,
     version: Version,
     { hook, blanks }: Pick<Script, 'hook' | 'blanks'>,
 ): Pen {
+    const { premise = '' } = draft.brief.slots;
     return {
         ...penFor(draft, 'lines', version),
         speaks: true,
         hook: hook.line,
-        said: '\n',
+        said: `${mentions(hook.line, premise) ? premise.toLowerCase() : ''}\n`,
         asked: blanks,
     };
 }
