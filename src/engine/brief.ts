@@ -208,7 +208,7 @@ export const BRIEF_SLOTS = [
     'aim.my',
     'lure',
     'showpiece',
-    'goal.noun',
+    'product',
     'aid',
     'proviso',
     'limit',

@@ -12,6 +12,7 @@ test.each([
         'wax your skis so they glide',
         { proviso: 'so they glide', 'aim.my': 'wax my skis so they glide' },
     ],
+    ["how to park when you're nervous", { 'aim.my': "park when I'm nervous" }],
     ['lay gravel', { task: 'lay gravel' }],
     ['lentil soup in 20 minutes', { lure: 'lentil soup in 20 minutes' }],
 ])('the how-to "%s" keeps its angle', (idea, slots) => {
@@ -64,5 +65,5 @@ test.each([
 ])('"%s" makes one thing into another', (idea, craft, product) => {
     const { traits, slots } = pack.read(idea, 'before-after');
     expect(traits).toContain(craft);
-    expect(slots['goal.noun']).toBe(product);
+    expect(slots.product).toBe(product);
 });

@@ -1,6 +1,6 @@
-import type { BriefSlots } from '../../../brief';
+import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots } from '../../../brief';
 import type { Draft } from '../forms/draft';
-import { nounPhraseAt } from '../syntax/nounPhrase';
+import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import {
     at,
@@ -23,6 +23,8 @@ import { inflect } from './task';
 import { thingSlots } from './thing';
 
 const LONGEST_AIM = 60;
+const AFTER_I = new Map(Object.entries({ are: 'am', "'re": "'m", were: 'was' }));
+const LONG_UNITS = ['week', 'month', 'year'];
 const YEAR = /^(?:19|20)\d\d$/;
 const OWN_PRONOUNS = new Map(Object.entries({ your: 'my', yours: 'mine', yourself: 'myself' }));
 
@@ -63,7 +65,9 @@ function findProviso(aim: Phrase, aid: string | undefined): string | undefined {
     const start = aim.findIndex((token, index) => {
         const next = at(aim, index + 1);
         if (token.low === 'for')
-            return !durationAt(aim, index + 1) && !isWord(next, 'beginners', 'dummies', 'a', 'an');
+            return (
+                !hasTag(aim.slice(index), 'num') && !isWord(next, 'beginners', 'dummies', 'a', 'an')
+            );
         if (token.low === 'with')
             return next.low === 'no' || (!aid && first(aim).meaning !== 'makes');
         return isWord(token, 'without', 'when', 'if', 'so', 'before', 'while');
@@ -74,8 +78,9 @@ function findProviso(aim: Phrase, aid: string | undefined): string | undefined {
 /** "Wash your boots" as the speaker would say it of themselves. */
 function asOwn(aim: Phrase): string {
     const words = aim.map((token, index) => {
-        const isSubject = token.low === 'you' && at(aim, index + 1).tag === 'verb';
-        const text = isSubject ? 'I' : OWN_PRONOUNS.get(token.low);
+        const isSubject = token.low === 'you' && isTag(at(aim, index + 1), 'verb', 'be', 'modal');
+        const agreed = at(aim, index - 1).low === 'you' ? AFTER_I.get(token.low) : undefined;
+        const text = isSubject ? 'I' : (OWN_PRONOUNS.get(token.low) ?? agreed);
         return text ? { ...token, text } : token;
     });
     return say(words);
@@ -96,23 +101,35 @@ function milestonesIn(words: Phrase): string[] {
     });
 }
 
+/** The first length of time that runs to weeks or more. */
+function longSpanIn(words: Phrase): Phrase | undefined {
+    return words
+        .map((_, index) => durationAt(words, index) ?? [])
+        .find((span) => LONG_UNITS.includes(last(span).singular));
+}
+
+/** "After a year of lessons". In "cut back after ten years", the time went by before the work. */
+function followsEffort(words: Phrase): boolean {
+    const isJob = words.some((word) => isVerb(word, 'past', 'done') || word.cues.neglected);
+    return words.some((token, index) => {
+        const span = token.low === 'after' ? durationAt(words, index + 1) : null;
+        return span && (!isJob || isWord(at(words, index + span.length + 1), 'of', 'on'));
+    });
+}
+
 /** Two moments are compared, so the first exists only as an old picture. */
-export function comparesTimes(words: Phrase, { form }: Draft): boolean {
+export function comparesTimes(words: Phrase, { form, thing }: Draft): boolean {
+    if (form !== 'change' && form !== 'comparison') return false;
+    const isObject = thing && thing.kind !== 'body' && isOneOf(thing, FIXED_KINDS, HANDHELD_KINDS);
     const isPaired = hasWord(words, 'vs', 'versus', 'and', 'to');
     return (
-        (form === 'change' || form === 'comparison') &&
-        (milestonesIn(words).length > 0 ||
-            hasWord(words, 'later', 'ago', 'progress', 'journey', 'growth', 'evolution') ||
-            (isPaired && hasWord(words, 'now', 'today', 'latest')) ||
-            (form === 'comparison' &&
-                (hasWord(words, 'first', 'old', 'day') || hasTag(words, 'num'))) ||
-            words.some((token, index) => {
-                const span = token.low === 'after' ? durationAt(words, index + 1) : null;
-                const isAged = !words.some(
-                    (word) => isVerb(word, 'past', 'done') || word.cues.neglected,
-                );
-                return span && (isAged || isWord(at(words, index + span.length + 1), 'of', 'on'));
-            }))
+        milestonesIn(words).length > 0 ||
+        hasWord(words, 'later', 'ago', 'progress', 'journey', 'growth', 'evolution') ||
+        (isPaired && hasWord(words, 'now', 'today', 'latest')) ||
+        (form === 'comparison' &&
+            (hasWord(words, 'first', 'old', 'day') || hasTag(words, 'num'))) ||
+        (!isObject && words.some((token) => LONG_UNITS.includes(token.singular))) ||
+        followsEffort(words)
     );
 }
 
@@ -131,7 +148,8 @@ function withOrigin(main: Phrase, { form, thing }: Draft): string | undefined {
 export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Phrase): BriefSlots {
     const source = main.includes(last(task)) ? main : (draft.task ?? []);
     const aim = task.length > 0 ? wholeTask(source, task) : [];
-    const [outset, milestone] = comparesTimes(opening, draft) ? milestonesIn(opening) : [];
+    const overTime = comparesTimes(opening, draft) ? opening : [];
+    const [outset, milestone] = milestonesIn(overTime);
     const isTaught = draft.form === 'howto';
     const aid = isTaught ? findAid(aim) : undefined;
     // The reader supplies a verb for a bare subject, which a hook does better without.
@@ -151,6 +169,7 @@ export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Ph
         ),
         state: main.find((token) => isCue(token, 'neglected', 'faulty'))?.low,
         find: withOrigin(main, draft),
+        span: outset ? undefined : say(longSpanIn(overTime) ?? []),
         outset,
         milestone,
     };

@@ -94,7 +94,7 @@ function withProduct({ lex }: Idea, draft: Draft): Draft {
     return {
         ...draft,
         traits: [...(draft.traits ?? []), craft],
-        slots: { ...draft.slots, 'goal.noun': say(goal.slice(1)) },
+        slots: { ...draft.slots, product: say(goal.slice(1)) },
     };
 }
 
