@@ -2,7 +2,6 @@ import explainer from './explainer.json';
 import gently from './gently.json';
 import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
-import myReason from './my-reason.json';
 import straightAnswer from './straight-answer.json';
 import theList from './the-list.json';
 import theRealReason from './the-real-reason.json';
@@ -13,7 +12,6 @@ export default [
     gently,
     honestAnswers,
     hotTake,
-    myReason,
     straightAnswer,
     theList,
     theRealReason,
