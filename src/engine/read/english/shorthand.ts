@@ -63,6 +63,8 @@ export function noteLead(words: Phrase, thing: NounPhrase, isReview: boolean): s
         return "it's";
     if (/^\w+ (?:years|months) since /.test(say(words))) return "it's been";
     if (opener.low === 'ages') return `${its} for`;
+    if (words.length === 1 && isCue(opener, 'drawback', 'praise') && opener.low.endsWith('ing'))
+        return its;
     if (opener.low === 'any') return 'you can have';
     if (opener.low === 'max') return "it's";
     if (opener.low === 'the' && isWord(at(words, 1), 'only', 'best')) return its;

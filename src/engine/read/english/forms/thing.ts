@@ -37,7 +37,9 @@ export function isOnSale({ opening, rest }: Idea): boolean {
     );
 }
 
-export function offerOf(noun: NounPhrase, idea: Idea): Draft {
+export function offerOf(named: NounPhrase, idea: Idea): Draft {
+    const isPremises = named.head.singular === 'studio' && idea.template === 'product-seeding';
+    const noun: NounPhrase = isPremises ? { ...named, kind: 'service' } : named;
     const isTrade = noun.kind === 'person' && isOnSale(idea);
     const isLesson = noun.head.singular === 'workshop' && (isOnSale(idea) || isDated(idea.opening));
     const isMobile =

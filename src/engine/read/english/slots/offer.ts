@@ -32,9 +32,10 @@ const SETTING_WORDS = ['with', 'behind', 'in', 'inside', 'on', 'under', 'from'];
 const REGIONS = 'world country state county city town village area neighborhood'.split(' ');
 const MADE_BY_SPEAKER =
     /^(?:that )?(?:i|we) (?:hand ?)?(?:make|pour|bake|sew|knit|crochet|paint|carve|grow|roast|design|sell|build|print)\b/i;
-const ON_SALE = ['out', 'back', 'here', 'live', 'available', 'on', 'now', 'finally'];
+/** No demonstration can show these. */
+const STATES = ['last', 'smell', 'taste', 'look', 'feel', 'cost'];
 /** More letters than this leave a 15-second opening no room for a lead-in. */
-const LONGEST_NAME = 38;
+const LONGEST_NAME = 33;
 /** Parts of a meal, which nobody orders by that name. */
 const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce chutney'.split(' ');
 
@@ -48,11 +49,12 @@ function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
 function featIn(after: Phrase, { form }: Draft): Phrase {
     const words = skip(after, (token) => isWord(token, 'that', 'which', 'who'));
     const verb = first(skip(words, (token) => token.tag === 'adv'));
-    if (verb.tag === 'be' && hasWord(words.slice(1, 3), ...ON_SALE)) return [];
+    if (verb.tag === 'be' || STATES.includes(verb.verb?.base ?? '')) return [];
+    if (verb.verb?.base === 'have' && at(words, 1).tag === 'num') return [];
     // What a place is or has is nothing that a camera can catch it doing.
     if (
         form === 'review' &&
-        (isTag(verb, 'be', 'modal') || isNegative(verb) || verb.verb?.base === 'have')
+        (verb.tag === 'modal' || isNegative(verb) || verb.verb?.base === 'have')
     )
         return [];
     return verb.isFinite && !verb.isGlued ? words : [];
@@ -145,7 +147,9 @@ function orderIn({ opening }: Idea, { thing }: Draft): string | undefined {
     );
     if (!dish || !thing || !isOneOf(thing, ['eatery', 'cafe'])) return undefined;
     const name = skip(
-        dish.core,
+        dish.core.slice(
+            dish.core.findLastIndex((token) => isWord(token, 'having', 'trying', 'eating')) + 1,
+        ),
         (token) =>
             isTag(token, 'price', 'num') || hasCue([token], 'praise', 'drawback', 'superlative'),
     );
@@ -163,7 +167,9 @@ function fullName(idea: Idea, draft: Draft, after: Phrase, facts: Fact[]): strin
     const isLinked =
         !isTag(first(tail), 'noun', 'mark') &&
         !isWord(first(tail), 'ranked', 'rated', 'reviewed', 'tested');
-    const words = say([...thing.tokens, ...(isLinked ? tail : [])]);
+    const joint =
+        isTag(first(tail), 'adj', 'adv') || first(tail).low === 'only' ? idea.lex("that's") : [];
+    const words = say([...thing.tokens, ...(isLinked ? [...joint, ...tail] : [])]);
     if (thing.determiner.length > 0) return words;
     if (hasWord(tail, 'i', 'my', 'our') && !thing.head.isName && first(tail).low !== 'for')
         return `the ${words}`;
