@@ -24,7 +24,7 @@ test.each([
 test.each([
     [
         'tea room inside a windmill',
-        { 'angle.object': 'the windmill', topic: 'a tea room inside a windmill' },
+        { 'angle.object': 'the windmill', topic: 'this tea room inside a windmill' },
     ],
     ['is the ferry to the island worth it?', { 'question.short': 'is it worth it' }],
     [

@@ -13,3 +13,11 @@ test.each([
 test('a what-if is about its subject, not what the subject is given', () => {
     expect(pack.read('if my kettle had a lawyer', 'comedy').slots.topic).toBe('my kettle');
 });
+
+test('what a character has really been doing is kept for the twist', () => {
+    const idea = 'the porter who never smiles has been paying my rent';
+    expect(pack.read(idea, 'twist-drama').slots).toMatchObject({
+        premise: 'the porter never smiles',
+        twist: 'the porter has been paying my rent',
+    });
+});

@@ -62,7 +62,6 @@ function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionar
     }
     put('task.ing', slots.task);
     put('role.a', slots.role);
-    put('goal.noun', slots.goal);
     if (slots.unit) slots.units ??= added.these[0]?.slice(1);
     put('audience', audienceOf(told));
     put('ending', ending && toYou(ending, added));

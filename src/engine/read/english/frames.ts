@@ -1,7 +1,7 @@
 import type { Trait } from '../../brief';
 import type { Idea } from './idea';
 import { isCommand, withoutLeadIn } from './syntax/clause';
-import { first, isCue, isNegative, say, type Phrase } from './words/token';
+import { first, isCue, isNegative, isWord, say, type Phrase } from './words/token';
 
 /** The stock headings of a talk, each with the kind of talk that it promises. The first that fits wins. */
 const HEADINGS: [RegExp, Trait][] = [
@@ -18,6 +18,9 @@ const HEADINGS: [RegExp, Trait][] = [
         'frame:reply',
     ],
     [/^what (?:i|we) (?:\w+ )?miss\b/, 'frame:miss'],
+    [/\b(?:wants? you to know|wish(?:es)? (?:you|people|everyone) knew)$/, 'frame:insider'],
+    [/^how (?:big|deep|far|fast|old|hot|heavy|tall|many) /, 'frame:measure'],
+    [/\b(?:collection|shelf|bookshelf) tour$|^my [\w ]+ collection$/, 'frame:tour'],
     [/\bsays about you\b/, 'frame:personality'],
     [
         /^how\b.*\b(?:gets? you|makes? you (?:buy|spend)|tricks? (?:you|us)|keeps? you)\b/,
@@ -60,7 +63,7 @@ const HEADINGS: [RegExp, Trait][] = [
     ],
     [/^why (?!(?:i|we|my|our|you)\b)/, 'frame:cause'],
     [
-        /^how (?!(?:to|much|many|long|often|i|we|do (?:i|you|adults|people))\b)(?!.*\b(?:is|are|was)\b)|\bexplained\b|^explain\b|^what\b.*\b(?:does|means?)$|^what (?:is|are) (?!the\b|your\b)/,
+        /^how (?!(?:to|much|many|long|often|i|we|do (?:i|you|adults|people))\b)(?!.*\b(?:is|are|was)\b)|\bexplained\b|\bin (?:plain|simple) (?:english|terms|words)\b|^explain\b|^what\b.*\b(?:does|means?)$|^what (?:is|are) (?!the\b|your\b)/,
         'frame:works',
     ],
     [/^(?:being|growing up) (?!.*\b(?:is|isn't|doesn't)\b)/, 'frame:identity'],
@@ -78,10 +81,21 @@ function urges(main: Phrase): boolean {
     );
 }
 
-export function frameTraits({ main, opening, template }: Idea): Trait[] {
+/** "Snails have teeth" is there to be explained, where "snails are lovely" would be argued. */
+function statesFact({ clause, template }: Idea): boolean {
+    if (template !== null || !clause) return false;
+    const { actor } = clause;
+    if (!actor?.head.isPlural || actor.determiner.length > 0) return false;
+    const isOfSpecies = actor.kind === 'pet' || actor.kind === 'unknown';
+    return isOfSpecies && isWord(clause.finite, 'have', 'can', "can't", 'cannot');
+}
+
+export function frameTraits(idea: Idea): Trait[] {
+    const { main, opening, template } = idea;
     if (template !== null && template !== 'talking-head') return [];
     const headings = [main, opening].map((words) => say(words).toLowerCase());
     const frame = HEADINGS.find(([pattern]) => headings.some((text) => pattern.test(text)))?.[1];
     if (frame) return [frame, 'framed'];
+    if (statesFact(idea)) return ['frame:fact', 'framed'];
     return urges(main) ? ['frame:urge', 'framed'] : [];
 }

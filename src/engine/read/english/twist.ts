@@ -12,6 +12,7 @@ import {
     hasWord,
     inGroup,
     isTag,
+    isVerb,
     isWord,
     last,
     say,
@@ -215,6 +216,23 @@ function splitRelation(tokens: Phrase, lex: Lex): Told | null {
         : null;
 }
 
+/** In a drama, "the porter who never smiles has been paying my rent" says what is really going on. */
+function splitSecretDeed(tokens: Phrase, lex: Lex): Told | null {
+    const words = trim(tokens);
+    const actor = nounPhraseAt(words);
+    if (!actor || at(words, actor.end).low !== 'who') return null;
+    const start = words.findLastIndex(
+        (token, index) =>
+            (token.low === 'is' && isVerb(at(words, index + 1), 'ing')) ||
+            (token.low === 'has' && at(words, index + 1).low === 'been'),
+    );
+    if (start < actor.end + 3) return null;
+    return {
+        opening: introduce(words.slice(0, start), actor, lex),
+        twist: [...definite(actor, lex), ...words.slice(start)],
+    };
+}
+
 /** Two sentences about somebody else are a set-up and its reveal. */
 function isTale(tokens: Phrase): boolean {
     const hero = nounPhraseAt(tokens);
@@ -235,7 +253,11 @@ export function splitTwist(tokens: Phrase, lex: Lex, template: TemplateId | null
         splitIdentity(tokens, lex) ??
         splitAtCue(tokens, lex) ??
         splitSetting(tokens, lex) ??
-        (isDrama ? (splitLastThought(tokens, lex) ?? splitRelation(tokens, lex)) : null) ??
+        (isDrama
+            ? (splitLastThought(tokens, lex) ??
+              splitRelation(tokens, lex) ??
+              splitSecretDeed(tokens, lex))
+            : null) ??
         (isReport ? null : splitAtCorrection(tokens)) ?? { opening: tokens, twist: [] }
     );
 }

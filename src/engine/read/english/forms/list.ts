@@ -15,7 +15,6 @@ import {
     say,
     skip,
     until,
-    type Phrase,
     type Token,
 } from '../words/token';
 import type { Draft } from './draft';

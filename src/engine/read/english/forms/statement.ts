@@ -19,7 +19,6 @@ import {
     say,
     skip,
     until,
-    type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
 import { activityOf, topicOfClause } from './statementTopic';
