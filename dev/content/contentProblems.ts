@@ -115,13 +115,14 @@ function storylineProblems(storyline: Storyline, survey: Survey, pack: PackConte
         const phrases = [storyline.phrases, ...entries].flatMap((table) =>
             Object.entries(table).flatMap(([name, wordings]) => (name === 'when' ? [] : wordings)),
         );
+        const questions = Object.values(storyline.blanks ?? {}).map(([question]) => question);
         return [
             ...structureProblems(storyline),
             ...ownNames(storyline)
                 .filter((name) => IDEA_SLOTS.includes(name))
                 .map((name) => `{${name}} is taken by the idea`),
             ...unknownNames(parseConditions(conditions), around),
-            ...each(phrases, 'phrase', { ...around, repeats: true }),
+            ...each([...phrases, ...questions], 'phrase', { ...around, repeats: true }),
             ...hookProblems(storyline.hooks, around),
             ...storyline.beats.flatMap((beat) => beatProblems(beat, around)),
             ...each(
@@ -151,24 +152,19 @@ function nicheProblems(table: NicheTable, kits: readonly Kit[], around: Surround
             ...(kit === '' || kits.some(({ id }) => id === kit)
                 ? []
                 : [`"${triggers}" names no kit`]),
-            ...each(cells.filter(Boolean), 'phrase', { ...around, fiction: true }),
+            ...each(cells.filter(Boolean), 'phrase', around),
         ]),
     ];
     return within(`niches ${table.id}`, checked(nicheSchema, table, deeper));
 }
 
 /** Storylines share phrases and blanks, so one is unused only when the whole pack leaves it so. */
-function unusedNames({ common, storylines, kinds, kits }: PackContent): string[] {
-    const source = JSON.stringify([common, storylines, kinds, kits]);
-    const phrases = [...Object.keys(common.phrases), ...storylines.flatMap(ownNames)]
-        .filter((name) => ![...ENGINE_PHRASES, RETAKE_PHRASE].includes(name))
-        .map((name) => `{${name}}`);
-    const blanks = [common, ...storylines]
-        .flatMap((owner) => Object.keys(owner.blanks ?? {}))
-        .map((key) => `[${key}]`);
+function unusedNames({ named }: Survey, { common, storylines }: PackContent): string[] {
+    const phrases = [...Object.keys(common.phrases), ...storylines.flatMap(ownNames)];
+    const blanks = [common, ...storylines].flatMap((owner) => Object.keys(owner.blanks ?? {}));
     return [...new Set([...phrases, ...blanks])]
-        .filter((name) => !source.includes(name))
-        .map((name) => `${name} is never used`);
+        .filter((name) => !named.has(name) && ![...ENGINE_PHRASES, RETAKE_PHRASE].includes(name))
+        .map((name) => `"${name}" is never used`);
 }
 
 /** Problems in all but the storylines. */
@@ -217,7 +213,7 @@ function sharedProblems(survey: Survey, pack: PackContent): string[] {
 }
 
 export function packProblems(language: Language, pack: PackContent): string[] {
-    const survey: Survey = { language, reachable: new Map() };
+    const survey: Survey = { language, reachable: new Map(), named: new Set() };
     const problems = [
         ...sharedProblems(survey, pack),
         ...pack.storylines.flatMap((storyline) => storylineProblems(storyline, survey, pack)),
@@ -225,5 +221,5 @@ export function packProblems(language: Language, pack: PackContent): string[] {
     const unreachable = [...survey.reachable].flatMap(([source, isReached]) =>
         isReached ? [] : `"${source}": its conditions can never hold`,
     );
-    return [...problems, ...unreachable, ...unusedNames(pack)];
+    return [...problems, ...unreachable, ...unusedNames(survey, pack)];
 }

@@ -11,7 +11,6 @@ import {
 } from '@/engine/brief';
 import type { PackContent, Storyline } from '@/engine/pack';
 import { SPARE } from '@/engine/wording/rank';
-import { LOOKS } from '@/engine/write/manner';
 
 /** Phrases that the engine asks for by name. */
 export const ENGINE_PHRASES = [
@@ -41,6 +40,7 @@ export const IDEA_SLOTS: string[] = [
         'facts',
         'extras',
         'price.said',
+        'terms.said',
         'drawback.said',
         'emoji',
         'count',
@@ -71,7 +71,6 @@ export function exclusiveFlags(pack: PackContent): string[][] {
         family('kind', OBJECT_KINDS),
         family('shot', FRAMINGS),
         family('item', SHAPES),
-        family('look', LOOKS),
         family(
             'kit',
             pack.kits.map((kit) => kit.id),
@@ -95,7 +94,19 @@ export function flagNames(pack: PackContent): Set<string> {
             'priceInTitle',
             'trimmed',
         ],
-        ...['opens', 'ends', 'first', 'last', 'grouped', 'blanks', 'moves', 'whole', SPARE],
+        ...[
+            'opens',
+            'ends',
+            'first',
+            'last',
+            'grouped',
+            'blanks',
+            'moves',
+            'whole',
+            'told',
+            'hook',
+            SPARE,
+        ],
     ]);
 }
 

@@ -16,6 +16,8 @@ export interface Survey {
     language: Language;
     /** A shared wording need be reachable in only one of its places. */
     reachable: Map<string, boolean>;
+    /** Every slot, condition and blank that is referred to. */
+    named: Set<string>;
 }
 
 /** Where a wording stands, and what it may refer to there. */
@@ -52,8 +54,9 @@ function canHold(conditions: readonly Condition[], exclusive: readonly string[][
 }
 
 export function unknownNames(conditions: readonly Condition[], around: Surroundings): string[] {
-    return conditions
-        .flatMap(({ names }) => names)
+    const all = conditions.flatMap(({ names }) => names);
+    for (const name of all) around.named.add(name);
+    return all
         .filter((name) => !around.flags.has(name) && !around.slots.has(name))
         .map((name) => `unknown condition "${name}"`);
 }
@@ -63,7 +66,7 @@ export function wordingProblems(source: string, use: Use, around: Surroundings):
     const wording = parseWording(source);
     const parts = everyPart(wording.extended ?? wording.parts);
     const slots = parts.flatMap((part) => (part.type === 'slot' ? part.name : []));
-    const blanks = parts.flatMap((part) => (part.type === 'blank' ? part.key : []));
+    const blanks = parts.flatMap((part) => (part.type === 'blank' ? part : []));
     const choices = parts.flatMap((part) => (part.type === 'choice' ? part.conditions : []));
     const fixed = wording.parts.map((part) => (part.type === 'text' ? part.text : '')).join('');
     const needs = [
@@ -75,6 +78,7 @@ export function wordingProblems(source: string, use: Use, around: Surroundings):
     );
 
     around.reachable.set(source, around.reachable.get(source) || canHold(needs, around.exclusive));
+    for (const name of [...slots, ...blanks.map(({ key }) => key)]) around.named.add(name);
 
     const faults: [found: boolean, problem: string][] = [
         [needsItem && !around.repeats, 'it needs a repeated beat'],
@@ -102,7 +106,9 @@ export function wordingProblems(source: string, use: Use, around: Surroundings):
     return [
         ...unknownNames([...wording.conditions, ...choices], around),
         ...slots.filter((slot) => !around.slots.has(slot)).map((slot) => `unknown slot {${slot}}`),
-        ...blanks.filter((key) => !around.blanks[key]).map((key) => `no question for [${key}]`),
+        ...blanks
+            .filter(({ key, question }) => !question && !around.blanks[key])
+            .map(({ key }) => `no question for [${key}]`),
         ...faults.filter(([found]) => found).map(([, problem]) => problem),
         ...(wording.picture ? wordingProblems(wording.picture, 'picture', around) : []),
     ];

@@ -19,10 +19,15 @@ export function mentionsSubject(text: string, subject: string): boolean {
     return mentions(text, headWord(subject));
 }
 
-/** The words of `text` that `other` does not have. */
-export function wordsMissingFrom(other: string, text: string): string[] {
-    const known = new Set(wordsOf(other.toLowerCase()));
-    return wordsOf(text).filter((word) => !known.has(word.toLowerCase()));
+const NAME_OR_NUMBER = /^\p{Lu}.|\d/u;
+
+/** A headline may be told in other words, but its names and numbers must all come through. */
+export function comesAcross(headline: string, told: string): boolean {
+    const known = new Set(wordsOf(told.toLowerCase()));
+    const words = wordsOf(headline);
+    const missing = words.filter((word) => !known.has(word.toLowerCase()));
+    const lostName = missing.some((word) => (word === words[0] ? /\d/ : NAME_OR_NUMBER).test(word));
+    return !lostName && missing.length <= words.length / 3;
 }
 
 function wordPairs(text: string): string[] {

@@ -11,6 +11,9 @@ export type Phrases = Record<string, Wording | Wording[]>;
 /** A blank's question and the seconds that its answer may take, by the text in its brackets. */
 export type BlankTable = Record<string, [question: Wording, seconds: number]>;
 
+/** A blank this long asks for the user's own words. A shorter one asks for a figure. */
+export const OPEN_ANSWER_SECONDS = 2;
+
 export type HookWording = [line: Wording, overlay: Wording, picture: Wording];
 
 /** One thing that happens in a beat. Any of its lines goes with any of its pictures. */

@@ -48,7 +48,7 @@ function rewrite(kind: SectionKind, script: Script, draft: Draft, version: Versi
                 [],
             );
         case 'shots': {
-            const settings = settingsOfScenes(script.scenes, draft);
+            const settings = settingsOfScenes(script, draft);
             const { shots, blanks } = writeShots(settings, script, draft, version);
             return replaceSection(script, kind, shots, blanks);
         }

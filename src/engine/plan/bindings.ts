@@ -29,7 +29,7 @@ export function chooseBindings(
     draw('sight', kit.sights);
     for (const [name, entries] of Object.entries(storyline.sets ?? {})) {
         const open = entries.filter(({ when }) => holds(when?.toString(), scope));
-        const [entry] = bestFirst(open, ({ when }) => random() + (when ? 0.5 : 0));
+        const [entry] = bestFirst(open, ({ when }) => random() + Number(when !== undefined));
         if (entry) bindings[name] = entries.indexOf(entry);
     }
     return bindings;

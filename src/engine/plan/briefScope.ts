@@ -25,7 +25,7 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
         listed(
             brief.facts
                 .filter((fact) => fact.kind === kind)
-                .map(({ text, said = text }, at) => (at === 0 ? said : text)),
+                .map(({ text, said = text }, at) => (at === 0 || kind !== 'price' ? said : text)),
         );
     const beyondTitle = brief.facts.filter(({ text }) => !mentions(brief.slots.title, text));
     const options = scopeOf(request.style, [
@@ -53,6 +53,7 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
         terms: listed(factsOf(brief, 'terms')),
         drawback: listed(factsOf(brief, 'drawback')),
         'price.said': asSaid('price'),
+        'terms.said': asSaid('terms'),
         'drawback.said': asSaid('drawback'),
         extras: listed(beyondTitle.map((fact) => fact.text)),
         facts: listed(brief.facts.map((fact) => fact.text)),

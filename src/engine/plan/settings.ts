@@ -1,7 +1,8 @@
-import type { Scene } from '@/domain/script';
+import type { Hook, Scene, Script } from '@/domain/script';
 import { toSingleLine } from '@/domain/text';
 
-import { withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
+import { comesAcross } from '../overlap';
+import { valueOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 import { generalBeat, type Draft } from './draft';
 import { findPart } from './niches';
 import { singleStep, type Step } from './outline';
@@ -57,10 +58,14 @@ function settingAt(
     };
 }
 
-export function settingsOf(steps: readonly Step[], draft: Draft): Setting[] {
-    return steps.map((step, position) =>
-        settingAt(step, position, steps.length, draft, draft.scope),
-    );
+/** The first scene need not say the title again when the hook has `told` it. */
+function afterHook({ line }: Hook, { scope }: Draft): Scope {
+    return withFlags(scope, { told: comesAcross(valueOf('title', scope) ?? '', line) });
+}
+
+export function settingsOf(steps: readonly Step[], hook: Hook, draft: Draft): Setting[] {
+    const scope = afterHook(hook, draft);
+    return steps.map((step, position) => settingAt(step, position, steps.length, draft, scope));
 }
 
 export function stepOf(scene: Scene, draft: Draft): Step | undefined {
@@ -79,13 +84,14 @@ function ownWords({ heading, summary }: Scene, draft: Draft): Scope {
 
 /** The settings of scenes as they stand, in whatever order and by whoever they were written. */
 export function settingsOfScenes(
-    scenes: readonly Scene[],
+    { hook, scenes }: Pick<Script, 'hook' | 'scenes'>,
     draft: Draft,
 ): (Setting & { scene: Scene })[] {
+    const scope = afterHook(hook, draft);
     return scenes.map((scene, position) => {
         const known = stepOf(scene, draft);
         const step = known ?? singleStep(generalBeat(draft, position));
-        const parent = known ? draft.scope : ownWords(scene, draft);
+        const parent = known ? scope : ownWords(scene, draft);
         return { ...settingAt(step, position, scenes.length, draft, parent), scene };
     });
 }

@@ -19,7 +19,8 @@ export type Part =
     | { type: 'slot'; name: string }
     | { type: 'choice'; conditions: Condition[]; then: Part[]; otherwise: Part[] }
     | { type: 'prop'; parts: Part[] }
-    | { type: 'blank'; key: string; parts: Part[] };
+    /** With no `question` of its own, a blank is looked up by its `key`. */
+    | { type: 'blank'; key: string; parts: Part[]; question: Wording | undefined };
 
 export interface ParsedWording {
     conditions: Condition[];
@@ -84,8 +85,12 @@ function parseParts(source: string): Part[] {
         if (token === '<') return { type: 'prop', parts: partsUntil('>') };
         if (token === '[') {
             const start = at;
-            const parts = partsUntil(']');
-            return { type: 'blank', key: tokens.slice(start, at - 1).join(''), parts };
+            partsUntil(']');
+            const [key = '', question] = tokens
+                .slice(start, at - 1)
+                .join('')
+                .split(/: (.*)/);
+            return { type: 'blank', key, parts: parseParts(key), question };
         }
         if (!token.startsWith('{')) return { type: 'text', text: token };
         const name = token.slice(1, -1);

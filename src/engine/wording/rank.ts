@@ -6,7 +6,7 @@ import { lookUp, type Scope } from './scope';
 
 /** Chance can outweigh one or two small merits, so that like ideas do not get like scripts. */
 const CHANCE = 2.2;
-const IN_STYLE = 1.7;
+const IN_STYLE = 2.3;
 const OF_TYPE = 3.4;
 /** Always set. It marks a wording that is only for when no other fits. */
 export const SPARE = 'spare';
@@ -35,6 +35,7 @@ const CONTENT_SLOTS = [
     'terms',
     'drawback',
     'price.said',
+    'terms.said',
     'drawback.said',
     'facts',
     'quote',

@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/languages';
 import type { Blank } from '@/domain/script';
 
-import type { Wording } from '../pack';
+import { OPEN_ANSWER_SECONDS, type Wording } from '../pack';
 import type { ParsedWording, Part } from './parse';
 import type { Pen } from './pen';
 import { ranked } from './rank';
@@ -29,8 +29,16 @@ export function capitalised(text: string, language: Language): string {
     );
 }
 
-function addBlank(key: string, label: string, into: Rendered, scope: Scope, pen: Pen): void {
-    const entry = pen.blanks.find((table) => key in table)?.[key];
+function addBlank(
+    { key, question: asked }: Extract<Part, { type: 'blank' }>,
+    label: string,
+    into: Rendered,
+    scope: Scope,
+    pen: Pen,
+): void {
+    const entry = asked
+        ? ([asked, OPEN_ANSWER_SECONDS] as const)
+        : pen.blanks.find((table) => key in table)?.[key];
     if (!entry) throw new Error(`No question for the blank [${key}]`);
     const token = pen.idea.includes(`[${label}]`) ? `[${label}…]` : `[${label}]`;
     const question = phrase(entry[0], scope, pen) ?? label;
@@ -82,7 +90,7 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
             addParts(part.parts, into, scope, pen);
             const label = into.text.slice(1).replace(/[[\]]/g, '');
             into.text = before;
-            addBlank(part.key, label, into, scope, pen);
+            addBlank(part, label, into, scope, pen);
         }
     }
 }

@@ -1,10 +1,9 @@
 import { sum } from '@/domain/pacing';
 import type { Blank } from '@/domain/script';
 
+import { OPEN_ANSWER_SECONDS } from '../pack';
 import { secondsOf, type Line } from './candidates';
 
-/** A blank this long asks for the user's own words. A shorter one asks for a figure. */
-const OPEN_ANSWER_SECONDS = 2;
 /** Enough to turn a few words into a whole sentence. */
 const MOST_EXTRA_SECONDS = 3;
 const STEP_SECONDS = 0.5;

@@ -8,7 +8,7 @@ import { bestFirst } from '../random';
 import { parseWording } from '../wording/parse';
 import { luck, merit } from '../wording/rank';
 import { phrase, render } from '../wording/render';
-import { isUsable } from '../wording/scope';
+import { isUsable, withFlags } from '../wording/scope';
 import { CAMERAWORK } from './manner';
 import { withNote, writePicture } from './pictures';
 
@@ -98,7 +98,11 @@ export function writeHook(draft: Draft, version: Version, taken: readonly string
         pen,
     );
     return {
-        ...withNote(writePicture(order, scope, draft, pen), delivery, draft),
+        ...withNote(
+            writePicture(order, withFlags(scope, { hook: true }), draft, pen),
+            delivery,
+            draft,
+        ),
         line: opening.line,
         overlay: overlay ?? '',
         promise: draft.storyline.id,

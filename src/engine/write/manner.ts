@@ -16,9 +16,6 @@ export const CAMERAWORK: Record<VideoType, Camerawork> = {
     vlog: { face: 0.5, framings: ['pov', 'close'] },
 };
 
-/** The retakes of one version share a way of filming. The pack says what each is. */
-export const LOOKS = [1, 2, 3, 4, 5, 6];
-
 /** How each style shares out the time among the opening, the middle and the last two scenes. */
 const RHYTHMS: Record<Style, [opening: number, middle: number, nextToLast: number, last: number]> =
     {

@@ -1,6 +1,6 @@
 import type { Hook, Shot } from '@/domain/script';
 
-import { mentions, mentionsSubject, wordsMissingFrom, wordsOf } from '../overlap';
+import { comesAcross, mentions, mentionsSubject } from '../overlap';
 import type { Draft } from '../plan/draft';
 import type { Setting } from '../plan/settings';
 import type { Pen } from '../wording/pen';
@@ -10,15 +10,6 @@ import { withNote } from './pictures';
 
 /** An action quotes what it puts on screen. */
 const IN_QUOTES = /["“「«].*["”」»]/;
-const NAME_OR_NUMBER = /^\p{Lu}.|\d/u;
-
-/** A headline may be told in other words, but its names and numbers must all come through. */
-function comesAcross(headline: string, told: string): boolean {
-    const [first] = wordsOf(headline);
-    const missing = wordsMissingFrom(told, headline);
-    const lostName = missing.some((word) => (word === first ? /\d/ : NAME_OR_NUMBER).test(word));
-    return !lostName && missing.length <= wordsOf(headline).length / 3;
-}
 
 /** What the lines left unsaid, each with the position of the shot that should show it. */
 function unsaid(
@@ -47,9 +38,9 @@ function unsaid(
         const own = shots.findIndex((shot) => scenes.get(shot.sceneId)?.items.includes(item));
         place(item.said, own >= 0 ? own : spread(at, items.length));
     });
-    facts.forEach(({ kind, text }, at) =>
-        place(text, kind === 'terms' ? last : spread(at, facts.length)),
-    );
+    facts.forEach(({ kind, text, said = text }, at) => {
+        if (!mentions(told, said)) place(text, kind === 'terms' ? last : spread(at, facts.length));
+    });
     place(slots.turn, last);
     place(
         slots.twist,

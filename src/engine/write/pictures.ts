@@ -7,8 +7,15 @@ import type { ParsedWording } from '../wording/parse';
 import type { Pen } from '../wording/pen';
 import { ranked } from '../wording/rank';
 import { capitalised, keep, phrase, render, write } from '../wording/render';
-import { usable, valueOf, withFlags, withValues, type Scope } from '../wording/scope';
-import { CAMERAWORK, LOOKS } from './manner';
+import {
+    unusedWordings,
+    usable,
+    valueOf,
+    withFlags,
+    withValues,
+    type Scope,
+} from '../wording/scope';
+import { CAMERAWORK } from './manner';
 
 const FAVOURED_FRAMING = 0.7;
 /** A type that cares this much about the speaker's face explains every shot that goes against it. */
@@ -23,6 +30,14 @@ export interface PictureOrder {
     leads: boolean;
     /** What is said over it. An object of the idea's that it names belongs in the shot. */
     line: string;
+}
+
+/** Another way to film a shot, which neither this version nor the last has used. */
+function newRetake(scope: Scope, pen: Pen): string | undefined {
+    const fresh = ranked(unusedWordings('retake', scope, pen.used) ?? [], scope, pen)
+        .map((wording) => render(wording, scope, pen))
+        .find(({ text }) => !pen.replaces.includes(text));
+    return fresh && keep(fresh, pen).text;
 }
 
 export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pen: Pen): Picture {
@@ -41,26 +56,16 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
     const seen = keep(render(wording, scope, pen), pen);
     const againstType = Math.abs(face) >= STRONG_PREFERENCE && face > 0 !== wording.face;
     const stage = (): Scope =>
-        withValues(withFlags(scope, { [`shot:${wording.framing}`]: true }), { action: seen.text });
+        withValues(withFlags(scope, { [`shot:${wording.framing}`]: true }), {
+            action: seen.text,
+        });
     const stagings = draft.pack.common.staging[videoType][wording.face ? 'face' : 'away'];
     const staged = order.leads || againstType ? write(stagings, stage(), pen) : undefined;
 
     const isNiches = seen.slots.some((slot) => slot.startsWith('own.'));
     // Where there is only one thing to film, a new version films it another way.
-    const isRetake =
-        pen.counter > 0 &&
-        (isNiches || draft.storyline.fiction || pen.replaces.includes(seen.text));
-    const action = withNote(
-        { action: (staged ?? seen).text },
-        isRetake
-            ? phrase(
-                  '{retake}',
-                  withFlags(scope, { [`look:${LOOKS[pen.counter % LOOKS.length]}`]: true }),
-                  pen,
-              )
-            : undefined,
-        draft,
-    ).action;
+    const retake = pen.replaces.includes(seen.text) ? newRetake(stage(), pen) : undefined;
+    const { action } = withNote({ action: (staged ?? seen).text }, retake, draft);
 
     const ownProps = draft.brief.props.filter(({ word }) =>
         mentions(`${seen.text} ${order.line}`, word),

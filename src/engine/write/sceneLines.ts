@@ -89,7 +89,9 @@ export class SceneLines {
 
     private scope(): Scope {
         const { facts } = this.draft.brief;
-        const unsaid = facts.filter(({ text }) => !this.voice.said.includes(text.toLowerCase()));
+        const unsaid = facts.filter(({ text, said = text }) =>
+            [text, said].every((words) => !this.voice.said.includes(words.toLowerCase())),
+        );
         const key = unsaid.map(({ text }) => text).join();
         const scope = this.scopes.get(key) ?? withNextFacts(this.setting.scope, unsaid, this.draft);
         this.scopes.set(key, scope);

@@ -25,7 +25,7 @@ export function writeScenes(
     draft: Draft,
     version: Version,
 ): StagedScene[] {
-    const settings = settingsOf(stepsFor(script.scenes, draft), draft);
+    const settings = settingsOf(stepsFor(script.scenes, draft), script.hook, draft);
     const rehearsals = timeScenes(settings, draft, voiceFor(draft, version, script));
     const scenes = writeSceneTexts(settings, script.hook, draft, version).map(
         (text, at): Scene => ({

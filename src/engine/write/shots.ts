@@ -7,7 +7,7 @@ import { writePicture } from './pictures';
 import { speakScenes, voiceFor, type StagedScene } from './speech';
 
 /** The hook says how the type is filmed. A reminder every few scenes keeps the actions readable. */
-const STAGED_EVERY = 3;
+const STAGED_EVERY = 2;
 
 /** Shots for the scenes as they stand, and the blanks that their lines ask for. */
 export function writeShots(

@@ -7,7 +7,6 @@ import notes from './notes.json';
 import perks from './perks.json';
 import motifs from './motifs.json';
 import plots from './plots.json';
-import reveals from './reveals.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
@@ -23,7 +22,6 @@ export const niches = [
     bits,
     plots,
     motifs,
-    reveals,
     venues,
     goods,
     perks,

@@ -4,6 +4,7 @@ import grammar from './grammar.json';
 import handling from './handling.json';
 import listing from './listing.json';
 import living from './living.json';
+import outlining from './outlining.json';
 import plotting from './plotting.json';
 import progressing from './progressing.json';
 import reviewing from './reviewing.json';
@@ -12,6 +13,7 @@ import serving from './serving.json';
 import sketching from './sketching.json';
 import talking from './talking.json';
 import teaching from './teaching.json';
+import testing from './testing.json';
 import trades from './trades.json';
 import unscripted from './unscripted.json';
 
@@ -22,6 +24,7 @@ export const stocks = {
     handling,
     listing,
     living,
+    outlining,
     plotting,
     progressing,
     reviewing,
@@ -30,6 +33,7 @@ export const stocks = {
     sketching,
     talking,
     teaching,
+    testing,
     trades,
     unscripted,
 };
