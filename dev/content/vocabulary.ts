@@ -104,6 +104,7 @@ export function flagNames(pack: PackContent): Set<string> {
             'moves',
             'whole',
             'told',
+            'asked',
             'hook',
             SPARE,
         ],

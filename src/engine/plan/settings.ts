@@ -58,9 +58,12 @@ function settingAt(
     };
 }
 
-/** The first scene need not say the title again when the hook has `told` it. */
+/** The first scene follows on from a hook that has `told` the title, or `asked` a question. */
 function afterHook({ line }: Hook, { scope }: Draft): Scope {
-    return withFlags(scope, { told: comesAcross(valueOf('title', scope) ?? '', line) });
+    return withFlags(scope, {
+        told: comesAcross(valueOf('title', scope) ?? '', line),
+        asked: /[?？]$/.test(line),
+    });
 }
 
 export function settingsOf(steps: readonly Step[], hook: Hook, draft: Draft): Setting[] {

@@ -10,7 +10,7 @@ const IN_STYLE = 2.3;
 const OF_TYPE = 3.4;
 /** Always set. It marks a wording that is only for when no other fits. */
 export const SPARE = 'spare';
-const ONLY_SPARE = -9;
+const ONLY_SPARE = -12;
 const PER_CONDITION = 0.9;
 const HANDLING = 1.2;
 const NICHE = 3.8;

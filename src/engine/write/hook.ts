@@ -18,7 +18,7 @@ const FACE_WEIGHT = 0.25;
 const PER_IDEA_WORD = 0.9;
 const MOST_IDEA_WORDS = 5;
 const ONLY_THE_TITLE = -2.3;
-const SHARED = -12;
+const SHARED = -20;
 
 interface Opening {
     line: string;
