@@ -3,7 +3,7 @@ import type { ServerResponse } from 'node:http';
 import { FAILURES, type Dialect, type Ending, type Failure, type RawReply } from './dialect';
 
 /** One request that passed the provider's checks. */
-export interface Exchange {
+interface Exchange {
     response: ServerResponse;
     dialect: Dialect;
     key: string;
@@ -67,7 +67,7 @@ const REPLIES = {
     },
 } satisfies Record<string, (exchange: Exchange) => void>;
 
-export type BehaviourName = keyof typeof REPLIES | Failure;
+type BehaviourName = keyof typeof REPLIES | Failure;
 
 /** A named case, the text that the model answers with, or a whole HTTP reply. */
 export type Behaviour = BehaviourName | { text: string } | RawReply;

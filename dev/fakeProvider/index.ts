@@ -1,2 +1,2 @@
-export { BEHAVIOUR_NAMES, testKey, type Behaviour, type BehaviourName } from './behaviours';
+export { BEHAVIOUR_NAMES, testKey } from './behaviours';
 export { startFakeProvider, type FakeProvider } from './server';

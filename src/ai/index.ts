@@ -8,9 +8,7 @@ import { InvalidReply } from './errors';
 import type { Transport } from './http';
 import { createProvider, type AiProvider } from './provider';
 
-export { AiError, type AiErrorCode } from './errors';
-export type { Transport } from './http';
-export type { AiProvider } from './provider';
+export { AiError } from './errors';
 export { toScriptJson, type ScriptJson } from './scriptJson';
 
 /** An invalid reply gets one more try, within the same deadline. */

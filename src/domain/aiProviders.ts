@@ -3,7 +3,7 @@ import { toSingleLine } from './text';
 export const AI_PROVIDERS = ['openai', 'anthropic', 'gemini', 'deepseek', 'compatible'] as const;
 export type AiProviderId = (typeof AI_PROVIDERS)[number];
 
-export interface ProviderPreset {
+interface ProviderPreset {
     /** The maker's own name. Null where the interface has to describe it. */
     name: string | null;
     /** Null where the user gives the address. */

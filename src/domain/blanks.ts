@@ -3,7 +3,7 @@ import { toSingleLine } from './text';
 
 const BRACKETED = /(\[[^[\]]+\])/;
 
-export interface TextPart {
+interface TextPart {
     text: string;
     /** Set when this part is an open blank's token. */
     blank?: Blank;

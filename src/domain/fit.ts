@@ -26,19 +26,6 @@ function measure(seconds: number, available: number, language: Language, pace = 
     return { spoken, available, cut: { amount, unit: words ? 'words' : 'characters' } };
 }
 
-export function linesFit(
-    lines: readonly string[],
-    available: number,
-    language: Language,
-    blanks: readonly Blank[],
-): SpeechFit {
-    return measure(
-        sum(lines.map((line) => speechSeconds(line, language, blanks))),
-        available,
-        language,
-    );
-}
-
 /** A hook at its cap counts as exactly 3 s. */
 export function hookFit(
     line: string,
@@ -53,8 +40,11 @@ export function hookFit(
 type Spoken = Pick<Script, 'shots' | 'blanks' | 'request'>;
 
 export function sceneFit(scene: Pick<Scene, 'id' | 'seconds'>, script: Spoken): SpeechFit {
-    const lines = shotsOfScene(script.shots, scene.id).map((shot) => shot.line);
-    return linesFit(lines, scene.seconds, script.request.language, script.blanks);
+    const { language } = script.request;
+    const seconds = shotsOfScene(script.shots, scene.id).map(({ line }) =>
+        speechSeconds(line, language, script.blanks),
+    );
+    return measure(sum(seconds), scene.seconds, language);
 }
 
 /** Rescales scenes to the script's length, giving each the time that its lines need if it can. */

@@ -2,7 +2,7 @@ import { parseHashtags, type HashtagProblem } from './hashtags';
 import { looksEmpty } from './idea';
 import { LIST_LIMIT } from './script';
 
-export interface HashtagRow {
+interface HashtagRow {
     /** None when the row is empty or has a problem, several when several were pasted. */
     tags: string[];
     problem: HashtagProblem | 'list-full' | null;

@@ -1,14 +1,14 @@
 import { foldCase, toSingleLine } from './text';
 
 export const MIN_HASHTAGS = 3;
-export const MAX_HASHTAGS = 10;
+const MAX_HASHTAGS = 10;
 /** TikTok, Reels and Douyin take no more than five, so the engines stop there. */
 export const MAX_WRITTEN_HASHTAGS = 5;
 
 export type HashtagProblem = 'hashtag-empty' | 'hashtag-space' | 'hashtag-duplicate';
 
 /** Without the later of any two that differ only in case or width. */
-export function uniqueHashtags(tags: readonly string[]): string[] {
+function uniqueHashtags(tags: readonly string[]): string[] {
     const keys = tags.map(foldCase);
     return tags.filter((_, position) => keys.indexOf(keys[position] ?? '') === position);
 }

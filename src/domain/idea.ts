@@ -4,7 +4,7 @@ export const IDEA_LIMIT = 280;
 export const TITLE_LIMIT = 80;
 const DEFAULT_TITLE_LENGTH = 40;
 
-export type IdeaProblem = 'idea-empty' | 'idea-too-long';
+type IdeaProblem = 'idea-empty' | 'idea-too-long';
 
 /** True when nothing in the text would show on screen. */
 export function looksEmpty(text: string): boolean {

@@ -101,7 +101,7 @@ export function formatSpan({ start, end }: Span): string {
     return `${timecode(start)}–${timecode(end)}`;
 }
 
-export type SecondsProblem = 'seconds-empty' | 'seconds-not-whole' | 'seconds-out-of-range';
+type SecondsProblem = 'seconds-empty' | 'seconds-not-whole' | 'seconds-out-of-range';
 
 /** Reads seconds typed in any script's digits. */
 export function parseSeconds(typed: string): number | SecondsProblem {

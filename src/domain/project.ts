@@ -1,14 +1,11 @@
 import type { Engine, ScriptRequest } from './options';
 import type { Script, SectionKind } from './script';
 
-export const PROJECT_STATUSES = ['generating', 'ready', 'failed'] as const;
-export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
-
 export interface Project extends ScriptRequest {
     id: string;
     title: string;
     engine: Engine;
-    status: ProjectStatus;
+    status: 'generating' | 'ready' | 'failed';
     /** ISO 8601, UTC. */
     createdAt: string;
     updatedAt: string;

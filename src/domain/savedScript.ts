@@ -67,7 +67,7 @@ function dependentStates(
     );
 }
 
-export interface Rewrite {
+interface Rewrite {
     kind: SectionKind;
     engine: Engine;
     /** The section's revision when the engine was asked. */

@@ -110,7 +110,7 @@ export function shotsOfScene(shots: readonly Shot[], sceneId: string): Shot[] {
     return shots.filter((shot) => shot.sceneId === sceneId);
 }
 
-export interface LocationUse {
+interface LocationUse {
     inHook: boolean;
     sceneNumbers: number[];
 }

@@ -6,7 +6,7 @@ import { sayNumbers } from './spokenNumbers';
 import { toAsciiDigits } from './text';
 import { countLetters, WRITING_SYSTEMS } from './writingSystems';
 
-export interface SpeakingRate {
+interface SpeakingRate {
     /** Letters or characters a second, unhurried and on camera. */
     units: number;
     /** Null where words are not spaced. */

@@ -82,7 +82,7 @@ function readSection<K extends SectionKind>(
     return SCHEMAS[kind].safeParse(content).data;
 }
 
-export interface ReadSections {
+interface ReadSections {
     sections: Sections;
     /** Those that were missing or unreadable. Each stands empty in `sections`. */
     damaged: SectionKind[];

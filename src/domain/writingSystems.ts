@@ -1,6 +1,6 @@
 import type { Language } from './languages';
 
-export interface WritingSystem {
+interface WritingSystem {
     /** Runs of this system's letters and marks. */
     letters: RegExp;
     /** The languages written in it. The first stands for it when the text's language is another. */

@@ -45,7 +45,7 @@ function finishWithAi(id: string, request: ScriptRequest): Promise<void> {
     });
 }
 
-export interface StartedScript {
+interface StartedScript {
     id: string;
     /** Resolves once the project is ready or failed. For Instant it already is ready. */
     finished: Promise<void>;

@@ -1,5 +1,5 @@
 import { patchItem } from '@/domain/editing';
-import { fitToLength, hookFit, linesFit, sceneFit } from '@/domain/fit';
+import { fitToLength, hookFit, sceneFit } from '@/domain/fit';
 import { hookCap, SPEAKING_RATES, speechSeconds } from '@/domain/speech';
 
 import { SCRIPT } from './sample';
@@ -32,7 +32,15 @@ test('cutting as many characters as an overrun says makes the line fit', () => {
     const line = '汤'.repeat(40);
     for (const fit of [
         (text) => hookFit(text, 'zh-Hans'),
-        (text) => linesFit([text], 4, 'zh-Hans', []),
+        (text) =>
+            sceneFit(
+                { id: 'a', seconds: 4 },
+                {
+                    shots: [{ sceneId: 'a', line: text }],
+                    blanks: [],
+                    request: { language: 'zh-Hans' },
+                },
+            ),
     ]) {
         const { amount, unit } = fit(line).cut;
         expect(unit).toBe('characters');
