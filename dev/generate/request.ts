@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
-import { parseJson } from '@/ai/json';
 import { TEMPLATES } from '@/content/templates';
 import { DOCUMENT_FORMATS, type DocumentFormat } from '@/document';
 import type { AiConnection } from '@/domain/aiProviders';
 import { ideaProblem } from '@/domain/idea';
+import { parseJson } from '@/domain/json';
 import { LANGUAGES } from '@/domain/languages';
 import {
     DEFAULT_STYLE,

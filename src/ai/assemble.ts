@@ -4,6 +4,7 @@ import { fitToLength } from '@/domain/fit';
 import type { ScriptRequest } from '@/domain/options';
 import { replaceSection } from '@/domain/replaceSection';
 import {
+    textsOf,
     toListItems,
     type Blank,
     type LocationItem,
@@ -25,12 +26,8 @@ function unanswered(blanks: ScriptJson['blanks']): Blank[] {
     return blanks.map((blank) => ({ ...blank, answer: null }));
 }
 
-function tagsOf(script: Script): string[] {
-    return script.hashtags.map((tag) => tag.text);
-}
-
 function postFits(script: Script): boolean {
-    return captionFits(script.caption, script.request.platform, tagsOf(script));
+    return captionFits(script.caption, script.request.platform, textsOf(script.hashtags));
 }
 
 /** Mends what arithmetic can, and throws `InvalidReply` for the rest. */
@@ -79,7 +76,7 @@ function toSection(
         case 'checklist':
             return toListItems('check', reply.checklist);
         case 'caption':
-            return mendCaption(reply.caption, tagsOf(script), platform);
+            return mendCaption(reply.caption, textsOf(script.hashtags), platform);
         case 'hashtags':
             return toListItems('tag', mendHashtags(reply.hashtags, script.caption, platform));
     }

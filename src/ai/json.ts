@@ -1,11 +1,4 @@
-/** Undefined for text that is not JSON. The parser's own error would quote the text. */
-export function parseJson(text: string): unknown {
-    try {
-        return JSON.parse(text);
-    } catch {
-        return undefined;
-    }
-}
+import { parseJson } from '@/domain/json';
 
 function outermost(text: string, open: string, close: string): string {
     const start = text.indexOf(open);

@@ -3,13 +3,19 @@ import { MAX_WRITTEN_HASHTAGS, MIN_HASHTAGS } from '@/domain/hashtags';
 import { LANGUAGE_NAMES, type Language } from '@/domain/languages';
 import type { ScriptRequest } from '@/domain/options';
 import { HOOK_SECONDS } from '@/domain/pacing';
-import { MAX_SHOTS_PER_SCENE, SECTION_KINDS, type Script, type SectionKind } from '@/domain/script';
+import {
+    MAX_SHOTS_PER_SCENE,
+    SECTION_KINDS,
+    type RequestKind,
+    type Script,
+    type SectionKind,
+} from '@/domain/script';
 import { hookCap, SPEAKING_RATES } from '@/domain/speech';
 import { toSingleLine } from '@/domain/text';
 
 import { CAPTION_GUIDANCE, STYLE_GUIDANCE, TEMPLATE_GUIDANCE, TYPE_GUIDANCE } from './guidance';
 import { sceneIdsFor } from './mendStory';
-import { exampleOf, replySchema, sectionsOf, type JsonSchema, type RequestKind } from './schema';
+import { exampleOf, replySchema, sectionsOf, type JsonSchema } from './schema';
 import { toScriptJson } from './scriptJson';
 
 export interface PromptContext {

@@ -5,7 +5,9 @@ import {
     type AiConnection,
     type AiProviderId,
 } from '@/domain/aiProviders';
+import { parseJson } from '@/domain/json';
 import type { ScriptRequest } from '@/domain/options';
+import type { RequestKind } from '@/domain/script';
 
 import type { Adapter, Endpoint } from './adapters/adapter';
 import { anthropic } from './adapters/anthropic';
@@ -14,9 +16,8 @@ import { gemini } from './adapters/gemini';
 import { AiError, InvalidReply } from './errors';
 import { failureOf } from './failures';
 import { postJson, type Transport } from './http';
-import { findJson, parseJson } from './json';
+import { findJson } from './json';
 import { buildPrompt, type Prompt, type PromptContext } from './prompt';
-import type { RequestKind } from './schema';
 import { readSectionJson, type SectionJson } from './scriptJson';
 
 export interface AiProvider {

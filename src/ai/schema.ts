@@ -1,7 +1,4 @@
-import { FRAMINGS, SECTION_KINDS, type SectionKind } from '@/domain/script';
-
-/** A whole script is one request, so that its sections agree. */
-export type RequestKind = SectionKind | 'script';
+import { FRAMINGS, SECTION_KINDS, type RequestKind, type SectionKind } from '@/domain/script';
 
 export function sectionsOf(kind: RequestKind): readonly SectionKind[] {
     return kind === 'script' ? SECTION_KINDS : [kind];

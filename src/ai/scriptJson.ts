@@ -3,11 +3,18 @@ import { z } from 'zod/v3';
 import { openBlanks } from '@/domain/blanks';
 import { looksEmpty } from '@/domain/idea';
 import { MAX_SCENE_SECONDS, MIN_SCENE_SECONDS } from '@/domain/pacing';
-import { FIELD_LIMIT, FRAMINGS, LIST_LIMIT, type ListItem, type Script } from '@/domain/script';
+import {
+    FIELD_LIMIT,
+    FRAMINGS,
+    LIST_LIMIT,
+    textsOf,
+    type RequestKind,
+    type Script,
+} from '@/domain/script';
 
 import { InvalidReply } from './errors';
 import { plainLine, plainLines } from './plainText';
-import { sectionsOf, type RequestKind } from './schema';
+import { sectionsOf } from './schema';
 
 const USUAL_BLANK_SECONDS = 1.5;
 
@@ -100,7 +107,6 @@ export function readSectionJson<Kind extends RequestKind>(
 
 export function toScriptJson(script: Script): ScriptJson {
     const { hook, scenes } = script;
-    const textsOf = (items: readonly ListItem[]): string[] => items.map((item) => item.text);
     return {
         hook: {
             line: hook.line,

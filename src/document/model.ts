@@ -1,7 +1,14 @@
 import { openBlanks } from '@/domain/blanks';
 import type { Language } from '@/domain/languages';
 import { formatSpan, HOOK_SPAN, withSpans, type Span } from '@/domain/pacing';
-import { SECTION_KINDS, type Blank, type Script, type SectionKind } from '@/domain/script';
+import {
+    isEmptySection,
+    SECTION_KINDS,
+    textsOf,
+    type Blank,
+    type Script,
+    type SectionKind,
+} from '@/domain/script';
 import { toSingleLine } from '@/domain/text';
 import type { Translate } from '@/locales/keys';
 
@@ -151,16 +158,15 @@ export function sectionBlock(kind: SectionKind, script: Script, t: Translate): B
         case 'caption':
             return { type: 'paragraph', text: fromScript(script.caption) };
         case 'hashtags':
-            return { type: 'tags', tags: script.hashtags.map((tag) => tag.text) };
+            return { type: 'tags', tags: textsOf(script.hashtags) };
     }
 }
 
 function documentSection(kind: SectionKind, script: Script, t: Translate): DocumentSection {
-    const isEmpty = kind !== 'hook' && script[kind].length === 0;
     return {
         kind,
         heading: t(`sections.${kind}`),
-        block: isEmpty
+        block: isEmptySection(kind, script)
             ? { type: 'note', text: t('document.empty') }
             : sectionBlock(kind, script, t),
     };

@@ -77,10 +77,11 @@ export function addressOf({ provider, baseUrl }: AiTarget): string | null {
     return PROVIDER_PRESETS[provider].baseUrl ?? cleanAddress(baseUrl ?? '');
 }
 
-/** A server on the device itself needs no network. */
-export function worksOffline(target: AiTarget): boolean {
+/** True when the device is known to be offline, unless the server is on the device itself. */
+export function isOutOfReach(target: AiTarget, network: { isConnected?: boolean }): boolean {
+    if (network.isConnected !== false) return false;
     const address = addressOf(target);
-    return address !== null && isLoopback(new URL(address));
+    return address === null || !isLoopback(new URL(address));
 }
 
 export function modelOf({ provider, model }: Omit<AiConnection, 'key'>): string {

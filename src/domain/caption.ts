@@ -1,6 +1,5 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
-
 import type { Platform } from './options';
+import { longestStart } from './text';
 
 /** In UTF-16 units, the strictest way that a platform is known to count. */
 export const CAPTION_LIMITS: Record<Platform, number> = {
@@ -36,11 +35,7 @@ export function captionFits(caption: string, platform: Platform, tags: readonly 
 /** The longest start of `text` that fits with an ellipsis, ending on a whole word where it can. */
 export function shortenToFit(text: string, fits: (text: string) => boolean): string {
     if (fits(text)) return text;
-    let kept = '';
-    for (const character of splitGraphemes(text)) {
-        if (!fits(`${kept}${character}…`)) break;
-        kept += character;
-    }
+    const kept = longestStart(text, (start) => fits(`${start}…`));
     const wordEnd = text.lastIndexOf(' ', kept.length);
     const whole = wordEnd > kept.length / 2 ? text.slice(0, wordEnd) : kept;
     return `${whole.replace(/[\s,.:;，。、：；]+$/, '')}…`;

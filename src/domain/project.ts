@@ -1,3 +1,5 @@
+import type { TranslationKey } from '@/locales/keys';
+
 import type { Engine, ScriptRequest } from './options';
 import type { Script, SectionKind } from './script';
 
@@ -37,6 +39,11 @@ export interface ProjectRecord {
     failure: string | null;
     /** Sections that could not be read. Their stored rows stay until the user replaces them. */
     damaged: SectionKind[];
+}
+
+/** The text that says what sort of video it is: its template, else its type. */
+export function genreKey({ templateId, videoType }: ScriptRequest): TranslationKey {
+    return templateId ? `templates.${templateId}` : `videoTypes.${videoType}`;
 }
 
 /** Only what an engine may be told. */

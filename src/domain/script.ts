@@ -21,6 +21,8 @@ export const FRAMINGS = [
 ] as const;
 
 export type SectionKind = (typeof SECTION_KINDS)[number];
+/** What an engine is asked to write. A whole script is one request, so that its sections agree. */
+export type RequestKind = SectionKind | 'script';
 export type Framing = (typeof FRAMINGS)[number];
 
 export const FIELD_LIMIT = 5000;
@@ -106,6 +108,10 @@ export interface Script extends Sections {
     blanks: Blank[];
 }
 
+export function isEmptySection(kind: SectionKind, sections: Sections): boolean {
+    return kind !== 'hook' && sections[kind].length === 0;
+}
+
 export function shotsOfScene(shots: readonly Shot[], sceneId: string): Shot[] {
     return shots.filter((shot) => shot.sceneId === sceneId);
 }
@@ -128,8 +134,12 @@ export function toListItems(prefix: string, texts: readonly string[]): ListItem[
     return texts.map((text, position) => ({ id: `${prefix}-${position + 1}`, text, done: false }));
 }
 
+export function textsOf(items: readonly ListItem[]): string[] {
+    return items.map((item) => item.text);
+}
+
 /** Items that come back after a regenerate keep their ticks. */
 export function keepTicks(next: readonly ListItem[], previous: readonly ListItem[]): ListItem[] {
-    const ticked = new Set(previous.filter((item) => item.done).map((item) => item.text));
+    const ticked = new Set(textsOf(previous.filter((item) => item.done)));
     return next.map((item) => ({ ...item, done: ticked.has(item.text) }));
 }

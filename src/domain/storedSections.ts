@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { EMPTY_HOOK, emptyScene } from './editing';
+import { parseJson } from './json';
 import {
     FRAMINGS,
     SECTION_KINDS,
@@ -53,14 +54,6 @@ const blanksSchema = z.array(
     }),
 );
 
-function fromJson(json: string | null | undefined): unknown {
-    try {
-        return JSON.parse(json ?? 'null');
-    } catch {
-        return undefined;
-    }
-}
-
 export function toStoredSection(kind: SectionKind, sections: Sections): StoredSection {
     if (kind === 'caption') return { text: sections.caption, items: null };
     if (kind !== 'hook') return { text: null, items: JSON.stringify(sections[kind]) };
@@ -72,7 +65,7 @@ function readSection<K extends SectionKind>(
     kind: K,
     stored: StoredSection | undefined,
 ): Sections[K] | undefined {
-    const items = fromJson(stored?.items);
+    const items = parseJson(stored?.items ?? '');
     const content =
         kind === 'caption'
             ? stored?.text
@@ -111,9 +104,9 @@ export function readSections(stored: Record<SectionKind, StoredSection | undefin
 }
 
 export function readPlan(json: string | null): StoredPlan | null {
-    return planSchema.safeParse(fromJson(json)).data ?? null;
+    return planSchema.safeParse(parseJson(json ?? '')).data ?? null;
 }
 
 export function readBlanks(json: string | null): Blank[] {
-    return blanksSchema.safeParse(fromJson(json)).data ?? [];
+    return blanksSchema.safeParse(parseJson(json ?? '')).data ?? [];
 }

@@ -5,15 +5,22 @@ export function countCharacters(text: string): number {
     return countGraphemes(text);
 }
 
-/** Stops at the limit, so it is quick on a text of any size. */
-export function firstCharacters(text: string, limit: number): string {
+/** As many whole characters as fit. It stops there, so it is quick on a text of any size. */
+export function longestStart(
+    text: string,
+    fits: (start: string, characters: number) => boolean,
+): string {
     let kept = '';
-    let count = 0;
+    let characters = 0;
     for (const character of splitGraphemes(text)) {
-        if (count++ === limit) break;
+        if (!fits(kept + character, ++characters)) break;
         kept += character;
     }
     return kept;
+}
+
+export function firstCharacters(text: string, limit: number): string {
+    return longestStart(text, (_, characters) => characters <= limit);
 }
 
 export function exceedsCharacters(text: string, limit: number): boolean {

@@ -2,12 +2,13 @@ import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-q
 import { useNetworkState } from 'expo-network';
 import { useSyncExternalStore } from 'react';
 
-import { worksOffline } from '@/domain/aiProviders';
+import { isOutOfReach } from '@/domain/aiProviders';
+import type { RequestKind } from '@/domain/script';
 import { aiTargetOf, type Settings } from '@/domain/settings';
 import { queryClient } from '@/lib/queryClient';
 import { forgetKey, keepKey, testKey } from '@/services/aiAccess';
 import { readKey } from '@/services/keyStore';
-import { isRunning, watchRequests, type Subject } from '@/services/runningRequests';
+import { isRunning, watchRequests } from '@/services/runningRequests';
 
 import { cacheSettings, useSettings } from './useSettings';
 import { useTask, type Task } from './useTask';
@@ -51,11 +52,11 @@ export type AiObstacle = 'no-key' | 'offline';
 export function useAiObstacle(): AiObstacle | null {
     const target = aiTargetOf(useSettings());
     const keyState = useKeyState();
-    const { isConnected } = useNetworkState();
+    const network = useNetworkState();
     if (keyState !== 'saved') return 'no-key';
-    return isConnected === false && !worksOffline(target) ? 'offline' : null;
+    return isOutOfReach(target, network) ? 'offline' : null;
 }
 
-export function useAiIsWriting(projectId: string, subject: Subject): boolean {
+export function useAiIsWriting(projectId: string, subject: RequestKind): boolean {
     return useSyncExternalStore(watchRequests, () => isRunning(projectId, subject));
 }

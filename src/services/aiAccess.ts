@@ -1,7 +1,7 @@
 import { getNetworkStateAsync } from 'expo-network';
 
 import { AiError, testConnection } from '@/ai';
-import { cleanKey, keyLast4, worksOffline, type AiConnection } from '@/domain/aiProviders';
+import { cleanKey, isOutOfReach, keyLast4, type AiConnection } from '@/domain/aiProviders';
 import { aiTargetOf, type Settings } from '@/domain/settings';
 
 import { readKey, removeKey, saveKey } from './keyStore';
@@ -13,8 +13,7 @@ export async function connectToAi(): Promise<AiConnection> {
     const target = aiTargetOf(settings);
     const { key } = await readKey(target);
     if (key === null) throw new AiError('no-key');
-    const { isConnected } = await getNetworkStateAsync();
-    if (isConnected === false && !worksOffline(target)) throw new AiError('offline');
+    if (isOutOfReach(target, await getNetworkStateAsync())) throw new AiError('offline');
     return { ...target, model: settings.aiModel, key };
 }
 

@@ -1,27 +1,24 @@
-import type { SectionKind } from '@/domain/script';
+import type { RequestKind } from '@/domain/script';
 
 import { ProblemError } from './problems';
 import { watchProjects } from './projects';
 
-/** What is being written: a whole script, or one section of it. */
-export type Subject = SectionKind | 'script';
-
 interface RunningRequest {
     projectId: string;
-    subject: Subject;
+    subject: RequestKind;
     controller: AbortController;
 }
 
 const running = new Set<RunningRequest>();
 const watchers = new Set<() => void>();
 
-function matching(projectId: string, subject?: Subject): RunningRequest[] {
+function matching(projectId: string, subject?: RequestKind): RunningRequest[] {
     return [...running].filter(
         (request) => request.projectId === projectId && (!subject || request.subject === subject),
     );
 }
 
-export function isRunning(projectId: string, subject: Subject): boolean {
+export function isRunning(projectId: string, subject: RequestKind): boolean {
     return matching(projectId, subject).length > 0;
 }
 
@@ -31,7 +28,7 @@ export function watchRequests(watcher: () => void): () => void {
 }
 
 /** Without a subject, cancels all of the project's requests. */
-export function cancelRequests(projectId: string, subject?: Subject): void {
+export function cancelRequests(projectId: string, subject?: RequestKind): void {
     matching(projectId, subject).forEach(({ controller }) => controller.abort());
 }
 
@@ -43,7 +40,7 @@ export function throwIfCancelled(signal: AbortSignal): void {
 /** The subject counts as running, and can be cancelled, until `work` has saved its outcome. */
 export async function runRequest<T>(
     projectId: string,
-    subject: Subject,
+    subject: RequestKind,
     work: (signal: AbortSignal) => Promise<T>,
 ): Promise<T> {
     const request = { projectId, subject, controller: new AbortController() };

@@ -1,5 +1,5 @@
 import { writeScript } from '@/ai';
-import { cleanAddress, keyLast4, worksOffline } from '@/domain/aiProviders';
+import { cleanAddress, isOutOfReach, keyLast4 } from '@/domain/aiProviders';
 
 import { startFakeProvider, testKey } from '../../dev/fakeProvider';
 import { expectFailure, request, withFakeProvider } from './support';
@@ -51,9 +51,11 @@ test('a pasted endpoint keeps its query', async () => {
 });
 
 test('only a compatible provider on loopback works offline', () => {
-    expect(worksOffline(ai.connection())).toBe(true);
-    expect(worksOffline(ai.connection({ provider: 'openai' }))).toBe(false);
-    expect(worksOffline(ai.connection({ baseUrl: 'https://models.example' }))).toBe(false);
+    const offline = { isConnected: false };
+    expect(isOutOfReach(ai.connection({ provider: 'openai' }), {})).toBe(false);
+    expect(isOutOfReach(ai.connection(), offline)).toBe(false);
+    expect(isOutOfReach(ai.connection({ provider: 'openai' }), offline)).toBe(true);
+    expect(isOutOfReach(ai.connection({ baseUrl: 'https://models.example' }), offline)).toBe(true);
 });
 
 test('the last four characters never give a short key away', () => {

@@ -5,7 +5,7 @@ import { renderDocument } from '@/document';
 import { toListItems } from '@/domain/script';
 import { translatorFor } from '@/lib/i18n';
 
-import { AWKWARD_TEXTS, filledWith, sample } from './sample';
+import { AWKWARD_TEXTS, filledWith, sample, SECTIONS } from './sample';
 
 const parser = new MarkdownIt({ html: true });
 
@@ -32,21 +32,11 @@ function readBack(script, title = 'Puncture repair') {
 }
 
 const timed = (timecodes, seconds) => `{strong_open}${timecodes}{strong_close} · ${seconds} s`;
-const HEADINGS = [
-    'Hook',
-    'Scenes',
-    'Shots',
-    'Props',
-    'Locations',
-    'Checklist',
-    'Caption',
-    'Hashtags',
-];
 
 function expectSameText(text) {
     expect(readBack(filledWith(text), text)).toEqual({
         h1: [text.replace(/\s+/g, ' ')],
-        h2: HEADINGS,
+        h2: SECTIONS,
         'blockquote p': [expect.stringContaining('This is a draft.')],
         p: [timed('0:00–0:03', 3), text, text, '#bikerepair #puncture #cycling'],
         'ol li p': ['0:03–0:07', '0:07–0:11', '0:11–0:15'].map(
@@ -104,6 +94,6 @@ test('keeps underscores in hashtags as text', () => {
 
 test('keeps the heading of an emptied section and says that it is empty', () => {
     const found = readBack({ ...sample, shots: [], props: [], caption: '', hashtags: [] });
-    expect(found.h2).toEqual(HEADINGS);
+    expect(found.h2).toEqual(SECTIONS);
     expect(found.p.filter((text) => text === 'Nothing here yet.')).toHaveLength(4);
 });

@@ -3,6 +3,17 @@ import { toListItems } from '@/domain/script';
 const scene = (id, heading, summary, seconds) => ({ id, heading, summary, seconds, beat: null });
 const take = (framing, action, line) => ({ framing, action, line, props: [], place: null });
 
+export const SECTIONS = [
+    'Hook',
+    'Scenes',
+    'Shots',
+    'Props',
+    'Locations',
+    'Checklist',
+    'Caption',
+    'Hashtags',
+];
+
 export const sample = {
     request: {
         idea: 'same-day puncture repair at Spoke & Chain, bring any bike',

@@ -3,20 +3,11 @@ import { test as base, expect } from '@playwright/test';
 import { App } from '../../dev/browser/app';
 import { withStoredDatabase } from '../../dev/browser/storedDatabase';
 import { startFakeProvider, type FakeProvider } from '../../dev/fakeProvider';
+import { SECTIONS } from '../document/sample';
 
-export { expect };
+export { expect, SECTIONS };
 
 export const IDEA = 'My dog steals one sock every morning';
-export const SECTIONS = [
-    'Hook',
-    'Scenes',
-    'Shots',
-    'Props',
-    'Locations',
-    'Checklist',
-    'Caption',
-    'Hashtags',
-];
 
 export const test = base.extend<{ app: App; provider: FakeProvider; allowedOrigins: string[] }>({
     allowedOrigins: ({ baseURL }, provide) => provide([baseURL]),

@@ -7,7 +7,7 @@ import { HashtagCountWarning } from '@/components/script/PostWarnings';
 import { Button } from '@/components/ui/Button';
 import { AS_TYPED, Field } from '@/components/ui/Field';
 import { onlyRepeats, readHashtagRows } from '@/domain/hashtagRows';
-import { toListItems } from '@/domain/script';
+import { textsOf, toListItems } from '@/domain/script';
 import { useItems } from '@/hooks/useItems';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -27,13 +27,10 @@ export function HashtagsEditor({ projectId, script }: EditorProps): ReactNode {
     const { language } = script.request;
 
     // What is still in the Add field counts as a last row, so that Save does not lose it.
-    const rows = readHashtagRows([...items.map((item) => item.text), typed]);
+    const rows = readHashtagRows([...textsOf(items), typed]);
     const errors = rows.map(({ problem }) => problem && t(`errors.${problem}`));
     const tags = rows.flatMap((row) => row.tags);
-    const unchanged = isEqual(
-        tags,
-        script.hashtags.map((item) => item.text),
-    );
+    const unchanged = isEqual(tags, textsOf(script.hashtags));
     const blocking = onlyRepeats(typed, tags) ? errors.slice(0, -1) : errors;
 
     function addTyped(): void {

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TemplateId } from '@/domain/options';
-import type { Project } from '@/domain/project';
+import { genreKey, type Project } from '@/domain/project';
 import { titleLanguage } from '@/domain/title';
 import type { ProjectActions } from '@/hooks/useProjectActions';
 import { prefetchProject } from '@/hooks/useProjects';
@@ -38,7 +38,7 @@ export function ProjectRow({ project, actions, swiped }: ProjectRowProps): React
     const { t, formatDay } = useTranslation();
     const { templateId, status, title } = project;
     const details = [
-        t(templateId ? `templates.${templateId}` : `videoTypes.${project.videoType}`),
+        t(genreKey(project)),
         t(`platforms.${project.platform}`),
         t('units.seconds', { seconds: project.lengthSec }),
     ];

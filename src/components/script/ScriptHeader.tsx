@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { scriptText } from '@/document';
 import { totalSeconds } from '@/domain/pacing';
-import type { Project } from '@/domain/project';
+import { genreKey, type Project } from '@/domain/project';
 import type { Script } from '@/domain/script';
 import { titleLanguage } from '@/domain/title';
 import { useCopy } from '@/hooks/useCopy';
@@ -30,10 +30,10 @@ export function ScriptHeader({ project, script, onSelectScene }: ScriptHeaderPro
     const { t } = useTranslation();
     const copy = useCopy();
     const exporting = useExport();
-    const { id, title, templateId, lengthSec: length } = project;
+    const { id, title, lengthSec: length } = project;
     const total = totalSeconds(script.scenes);
     const details = [
-        t(templateId ? `templates.${templateId}` : `videoTypes.${project.videoType}`),
+        t(genreKey(project)),
         t(`styles.${project.style}`),
         t(`platforms.${project.platform}`),
     ];

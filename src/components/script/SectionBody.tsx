@@ -5,7 +5,7 @@ import { DirectionView } from '@/components/ui/DirectionView';
 import { Message } from '@/components/ui/Message';
 import { Text } from '@/components/ui/Text';
 import { directionOf } from '@/domain/languages';
-import type { Script, SectionKind } from '@/domain/script';
+import { isEmptySection, type Script, type SectionKind } from '@/domain/script';
 import type { Anchor } from '@/hooks/useAnchors';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -64,7 +64,7 @@ export function SectionBody(props: SectionBodyProps): ReactNode {
                 <Message tone="error">{t('script.damaged')}</Message>
             </Card>
         );
-    if (kind !== 'hook' && script[kind].length === 0)
+    if (isEmptySection(kind, script))
         return (
             <Card>
                 <Text style={tw`text-muted`}>{t('script.empty')}</Text>
