@@ -1,8 +1,8 @@
 import { AiError, rewriteSection, toScriptJson, writeScript, type ScriptJson } from '@/ai';
 import { loadPack } from '@/content/packs';
 import { locationText, renderDocument, type DocumentFormat } from '@/document';
-import { defaultTitle } from '@/domain/idea';
 import type { Script, SectionKind } from '@/domain/script';
+import { defaultTitle } from '@/domain/title';
 import { generate, regenerate } from '@/engine';
 import { translatorFor } from '@/lib/i18n';
 

@@ -1,10 +1,5 @@
-import {
-    addressOf,
-    cleanKey,
-    modelOf,
-    type AiConnection,
-    type AiProviderId,
-} from '@/domain/aiProviders';
+import { cleanKey } from '@/domain/aiKeys';
+import { addressOf, modelOf, type AiConnection, type AiProviderId } from '@/domain/aiProviders';
 import { parseJson } from '@/domain/json';
 import type { ScriptRequest } from '@/domain/options';
 import type { RequestKind } from '@/domain/script';

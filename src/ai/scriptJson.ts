@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 
 import { openBlanks } from '@/domain/blanks';
-import { looksEmpty } from '@/domain/idea';
 import { MAX_SCENE_SECONDS, MIN_SCENE_SECONDS } from '@/domain/pacing';
 import {
     FIELD_LIMIT,
@@ -11,6 +10,7 @@ import {
     type RequestKind,
     type Script,
 } from '@/domain/script';
+import { looksEmpty } from '@/domain/text';
 
 import { InvalidReply } from './errors';
 import { plainLine, plainLines } from './plainText';

@@ -1,5 +1,4 @@
-import { looksEmpty } from '@/domain/idea';
-import { longestStart, toSingleLine } from '@/domain/text';
+import { longestStart, looksEmpty, toSingleLine } from '@/domain/text';
 
 const UNNAMED = 'Shotbeat';
 /** File systems stop at 255 bytes. The rest is room for the extension and a copy's " (2)". */

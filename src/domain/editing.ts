@@ -1,4 +1,3 @@
-import { looksEmpty } from './idea';
 import {
     FIELD_LIMIT,
     shotsOfScene,
@@ -9,7 +8,7 @@ import {
     type Shot,
     type Take,
 } from './script';
-import { exceedsCharacters, toSingleLine } from './text';
+import { exceedsCharacters, looksEmpty, toSingleLine } from './text';
 
 const NEW_SCENE_SECONDS = 3;
 

@@ -1,6 +1,6 @@
 import { parseHashtags, type HashtagProblem } from './hashtags';
-import { looksEmpty } from './idea';
 import { LIST_LIMIT } from './script';
+import { looksEmpty } from './text';
 
 interface HashtagRow {
     /** None when the row is empty or has a problem, several when several were pasted. */

@@ -39,6 +39,11 @@ export function toSingleLine(text: string): string {
         .normalize('NFC');
 }
 
+/** True when nothing in the text would show on screen. */
+export function looksEmpty(text: string): boolean {
+    return !/[^\s\p{Cc}\p{Cf}\p{Cs}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u.test(text);
+}
+
 /** For comparing without case or width. The round trip through capitals also equates ß with ss. */
 export function foldCase(text: string): string {
     return text.normalize('NFKC').replace(/İ/g, 'I').toUpperCase().toLowerCase();

@@ -1,8 +1,14 @@
 import { shortenToFit } from './caption';
-import { TITLE_LIMIT } from './idea';
 import type { Project } from './project';
-import { exceedsCharacters } from './text';
+import { exceedsCharacters, firstCharacters, toSingleLine } from './text';
 import { suggestLanguage } from './writingSystems';
+
+export const TITLE_LIMIT = 80;
+const DEFAULT_TITLE_LENGTH = 40;
+
+export function defaultTitle(idea: string): string {
+    return firstCharacters(toSingleLine(idea), DEFAULT_TITLE_LENGTH).trim();
+}
 
 /** The script's language, unless the user wrote the title in another writing system. */
 export function titleLanguage({

@@ -1,7 +1,8 @@
 import { getNetworkStateAsync } from 'expo-network';
 
 import { AiError, testConnection } from '@/ai';
-import { cleanKey, isOutOfReach, keyLast4, type AiConnection } from '@/domain/aiProviders';
+import { cleanKey, keyLast4 } from '@/domain/aiKeys';
+import { isOutOfReach, type AiConnection } from '@/domain/aiProviders';
 import { aiTargetOf, type Settings } from '@/domain/settings';
 
 import { readKey, removeKey, saveKey } from './keyStore';

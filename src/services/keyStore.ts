@@ -1,12 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
-import {
-    bindKey,
-    keyFor,
-    type AiTarget,
-    type BoundKey,
-    type KeyLookup,
-} from '@/domain/aiProviders';
+import { bindKey, keyFor, type BoundKey, type KeyLookup } from '@/domain/aiKeys';
+import type { AiTarget } from '@/domain/aiProviders';
 
 const ITEM = 'ai-key';
 // Without this, iOS carries the item to the user's next phone.

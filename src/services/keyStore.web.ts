@@ -1,10 +1,5 @@
-import {
-    bindKey,
-    keyFor,
-    type AiTarget,
-    type BoundKey,
-    type KeyLookup,
-} from '@/domain/aiProviders';
+import { bindKey, keyFor, type BoundKey, type KeyLookup } from '@/domain/aiKeys';
+import type { AiTarget } from '@/domain/aiProviders';
 
 // A browser has no secure store, so the key stays in memory until the tab closes or reloads.
 let saved: BoundKey | null = null;

@@ -1,12 +1,12 @@
 import { rewriteSection, writeScript } from '@/ai';
 import { loadPack } from '@/content/packs';
-import { defaultTitle } from '@/domain/idea';
 import type { Language } from '@/domain/languages';
 import type { Engine, ScriptRequest } from '@/domain/options';
 import { requestOf, type SavedScript } from '@/domain/project';
 import { newlyWritten, withRewrite, type Replaced } from '@/domain/savedScript';
 import type { Script, SectionKind } from '@/domain/script';
 import { toSingleLine } from '@/domain/text';
+import { defaultTitle } from '@/domain/title';
 import { generate, regenerate, type Pack } from '@/engine';
 import type { Problem } from '@/locales/keys';
 

@@ -1,5 +1,6 @@
 import { writeScript } from '@/ai';
-import { cleanAddress, isOutOfReach, keyLast4 } from '@/domain/aiProviders';
+import { keyLast4 } from '@/domain/aiKeys';
+import { cleanAddress, isOutOfReach } from '@/domain/aiProviders';
 
 import { startFakeProvider, testKey } from '../../dev/fakeProvider';
 import { expectFailure, request, withFakeProvider } from './support';

@@ -1,8 +1,8 @@
 import { captionFits, shortenToFit } from '@/domain/caption';
-import { defaultTitle, ideaProblem } from '@/domain/idea';
+import { ideaProblem } from '@/domain/idea';
 import { systemLanguage } from '@/domain/languages';
 import { searchProjects } from '@/domain/search';
-import { copyTitle, titleLanguage } from '@/domain/title';
+import { copyTitle, defaultTitle, titleLanguage } from '@/domain/title';
 import { suggestLanguage } from '@/domain/writingSystems';
 
 const FAMILY = '👨‍👩‍👧';

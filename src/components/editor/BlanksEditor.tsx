@@ -7,9 +7,9 @@ import { Field } from '@/components/ui/Field';
 import { Message } from '@/components/ui/Message';
 import { fillBlanks, openBlanks } from '@/domain/blanks';
 import { hasOverlongText } from '@/domain/editing';
-import { looksEmpty } from '@/domain/idea';
 import { directionOf } from '@/domain/languages';
 import { withAnswers } from '@/domain/savedScript';
+import { looksEmpty } from '@/domain/text';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 

@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { AS_TYPED, Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { cleanKey } from '@/domain/aiProviders';
+import { cleanKey } from '@/domain/aiKeys';
 import { hasOverlongText } from '@/domain/editing';
-import { useKeyTasks } from '@/hooks/useAi';
+import { useKeyTasks } from '@/hooks/useKey';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Message } from '@/components/ui/Message';
 import { addressOf } from '@/domain/aiProviders';
 import { aiTargetOf, type Settings } from '@/domain/settings';
-import { useKeyState } from '@/hooks/useAi';
+import { useKeyState } from '@/hooks/useKey';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { KEY_STORE_PERSISTS } from '@/services/keyStore';

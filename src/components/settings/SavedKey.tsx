@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Message } from '@/components/ui/Message';
 import { Text } from '@/components/ui/Text';
-import { useKeyTasks, useKeyTest } from '@/hooks/useAi';
+import { useKeyTasks, useKeyTest } from '@/hooks/useKey';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { problemOf } from '@/services/problems';
