@@ -43,7 +43,7 @@ describe.each([
         'the reveal is kept back',
         [
             [
-                'a nurse opens her locker and her coat is wet',
+                'a nurse opens her locker. Her coat is wet',
                 'twist-drama',
                 { slots: { twist: 'her coat is wet' } },
             ],

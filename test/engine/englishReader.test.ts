@@ -83,7 +83,7 @@ const EXAMPLES = [
             'task.you': 'descale your kettle',
         },
     ],
-    ['how to open a jar with a spoon', 'howto', { tool: 'a spoon' }],
+    ['how to open a jar with a spoon', 'howto', { aid: 'a spoon' }],
     [
         'six camping mistakes',
         'list',

@@ -63,7 +63,7 @@ const SETTLED = [
             form: 'routine',
             slots: { role: 'night porter' },
             items: [],
-            facts: [{ said: 'today means 9 floors' }, { said: 'today means 2 radios' }],
+            facts: [{ text: '9 floors' }, { text: '2 radios' }],
         },
     ],
     [

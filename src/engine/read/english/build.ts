@@ -7,12 +7,19 @@ import {
     type ObjectKind,
 } from '../../brief';
 import type { Lex } from './idea';
+import { durationAt } from './slots/span';
 import { lacksArticle, thingSlots, withArticle } from './slots/thing';
 import { isCommand, readClause } from './syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt, nounPhrasesIn } from './syntax/nounPhrase';
 import { at, first, isCue, isNegative, isTag, isVerb, isWord, type Phrase } from './words/token';
 
 const EDIBLE_KINDS: ObjectKind[] = ['dish', 'produce', 'snack', 'drink', 'bread', 'cake'];
+const STAPLES = 'oil salt flour sugar vinegar soap soda yeast ice'.split(' ');
+const AMOUNT =
+    /^(?:splash|pinch|dash|squeeze|drizzle|dab|drop|knob|handful|shot|scoop|slice|clove|sprig|bunch|piece|bowl|cup|litre|liter|glass|tin|can|(?:tea|table)?spoon(?:ful)?) of \w+(?: \w+)?$/;
+/** "Simmer 10 min" leaves out its "for". */
+const TIMED =
+    /^(?:(?:air|pan|deep|tumble).)?(?:fry|dry|bake|boil|simmer|roast|steam|grill|microwave|chill|freeze|soak|steep|rest|leave|knead|blend|cook|marinate)(?= [\d-]+ ?(?:sec|min|hour|hr))/;
 
 function shapeOf(words: Phrase): Build['shape'] {
     if (readClause(words)) return 'sentence';
@@ -47,48 +54,48 @@ interface StepPlace {
     inRecipe: boolean;
 }
 
-/** The command that a step typed as a bare noun stands for: "honey", "sharp knife", "freezer". */
+/** The command that a step typed as a bare noun stands for: "honey", "pinch of salt", "freezer". */
 function commandFor(
     text: string,
     words: Phrase,
     { isFirst, inRecipe }: StepPlace,
 ): string | undefined {
-    if (inRecipe && isWord(first(words), 'fridge', 'freezer', 'oven') && !isFirst)
+    const add = isFirst ? 'take' : 'add';
+    if (inRecipe && /^(?:fridge|freezer|oven)(?: overnight| for .*)?$/.test(text) && !isFirst)
         return `put it in the ${text}`;
-    const noun = nounPhraseAt(words);
-    if (noun?.end !== words.length || words.some(isNegative)) return undefined;
+    if (AMOUNT.test(text)) return `${add} a ${text}`;
+    if (!isFirst && durationAt(words, 0)?.length === words.length) return `give it ${text}`;
+    const named = /^half an? /.test(text) ? words.slice(1) : words;
+    const noun = nounPhraseAt(named);
+    if (noun?.end !== named.length || words.some(isNegative)) return undefined;
     if (noun.head.low === 'heat') return `use ${text}`;
-    if (noun.head.sense?.isListed && isOneOf(noun, ['tool', 'kitchenware']))
+    if (!noun.head.sense?.isListed && !inRecipe) return undefined;
+    if (isOneOf(noun, ['tool', 'kitchenware']) && noun.head.sense?.isListed && !noun.head.verb)
         return `use ${lacksArticle(noun) ? withArticle(text) : text}`;
-    const isIngredient = isOneOf(noun, EDIBLE_KINDS, ['cosmetic'])
-        ? inRecipe || noun.head.sense?.isListed
-        : inRecipe && !isFirst && noun.head.classes.slice(0, 1) !== 'v';
-    if (!isIngredient) return undefined;
-    return `${isFirst ? 'take' : 'add'} ${words.every((word) => word.tag === 'noun') ? 'the ' : ''}${text}`;
+    if (!isOneOf(noun, EDIBLE_KINDS, ['cosmetic']) && !isWord(noun.head, ...STAPLES))
+        return undefined;
+    return `${add} ${words.every((word) => isTag(word, 'noun', 'adj')) && noun.head.low !== 'water' ? 'the ' : ''}${text}`;
 }
 
 function asInstruction(item: Item, place: StepPlace, lex: Lex): Item {
     const words = lex(item.said);
     const opener = first(words);
-    // "Lime" and "butter" are verbs too.
-    const isFood =
-        words.length === 1 &&
-        (EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind) ||
-            (place.inRecipe && isWord(opener, 'oil', 'salt', 'flour')));
-    if (
-        place.inRecipe &&
-        isWord(opener, 'splash', 'pinch', 'dash', 'squeeze', 'drizzle') &&
-        at(words, 1).low === 'of'
-    )
+    if (TIMED.test(item.said))
         return {
             ...item,
-            said: `add a ${item.said}`,
-            shown: `add a ${item.shown}`,
+            said: item.said.replace(TIMED, '$& for'),
+            shown: item.shown.replace(TIMED, '$& for'),
             shape: 'command',
         };
-    if (item.shape && !isFood) return item;
+    // "Lime" and "squeeze" are verbs too.
+    const isIngredient =
+        AMOUNT.test(item.said) ||
+        (words.length === 1 &&
+            (EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind) ||
+                isWord(opener, ...STAPLES)));
+    if (item.shape && !isIngredient) return item;
     const isAction =
-        !isFood &&
+        !isIngredient &&
         opener.verb?.form === 'base' &&
         (opener.classes.startsWith('v') ||
             (!opener.sense?.isListed && isTag(at(words, 1), 'adv', 'adj', 'det')));

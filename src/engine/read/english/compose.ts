@@ -1,119 +1,40 @@
 import type { Brief, BriefSlot, BriefSlots, Fact, Form } from '../../brief';
 import { asInstructions } from './build';
 import { findPrice } from './facts';
-import type { Draft } from './forms/draft';
+import { OFFER_FORMS, type Draft } from './forms/draft';
 import type { Idea } from './idea';
-import { findKeywords, keyPhraseOf } from './keywords';
+import { findKeywords } from './keywords';
 import type { Emphasis } from './kit';
-import { OFFER_FORMS, sortLeftovers } from './leftovers';
+import { sortLeftovers } from './leftovers';
+import { priceFact } from './prices';
 import { findProps, objectSlots } from './props';
-import { priceFact } from './sentences';
 import { angleSlots, comparesTimes } from './slots/angle';
 import { castAs, findCast, type Casting } from './slots/cast';
 import { clauseSlots } from './slots/clauses';
 import { findGist } from './slots/gist';
-import { highlightSlots } from './slots/highlights';
+import { findStat, highlightSlots, sparkSlots } from './slots/highlights';
 import { readOffer } from './slots/offer';
 import { findRole, roleSlots } from './slots/role';
 import { openingSentence } from './slots/sentence';
 import { findAudience, findCondition, placeSlots } from './slots/setting';
 import { findSpan } from './slots/span';
-import { sparkSlots } from './slots/spark';
-import { findStat } from './slots/stat';
 import { shortAction, taskSlots } from './slots/task';
-import { namesSubject, thingSlots, topicOf } from './slots/thing';
-import {
-    isOneOf,
-    isSubstantial,
-    nounPhraseAt,
-    nounPhrasesIn,
-    type NounPhrase,
-} from './syntax/nounPhrase';
+import { thingSlots } from './slots/thing';
+import { fallbackTopic, subjectOf, topicOfThing } from './subject';
+import { isOneOf } from './syntax/nounPhrase';
 import { sayToCreator } from './syntax/secondPerson';
 import { withWorkpiece } from './templates/workpiece';
 import { titleOf } from './title';
 import { findMeaning, findTraits } from './traits';
-import {
-    first,
-    hasWord,
-    isCue,
-    isNegative,
-    isTag,
-    makeToken,
-    say,
-    type Phrase,
-} from './words/token';
+import { hasWord, isNegative, makeToken, say, type Phrase } from './words/token';
 
-const MOST_SUBJECT_WORDS = 3;
+const PRICED_FORMS: Form[] = [...OFFER_FORMS, 'change', 'experiment', 'howto'];
 const TIMED_FORMS: Form[] = ['experiment', 'change', 'howto', 'review', 'event'];
 
 function castingOf({ main }: Idea, { cast, clause }: Draft): Casting {
     return cast
         ? castAs(cast)
         : findCast(cast === null ? [] : main, cast === null ? null : (clause ?? null));
-}
-
-/** The word or two of the title that the video is about, and that its slots will speak. */
-function subjectOf(
-    main: Phrase,
-    { thing, topic }: Draft,
-    casting: Casting,
-    slots: Brief['slots'],
-): Phrase {
-    const title = slots.title.toLowerCase();
-    const spoken = [slots.topic, slots.thing, slots.task, slots.cast].join('|').toLowerCase();
-    let unspoken: Phrase | undefined;
-    const fits = (phrase: Phrase): boolean => {
-        const words = say(phrase).toLowerCase();
-        if (!title.includes(words)) return false;
-        unspoken ??= phrase;
-        return spoken.includes(words);
-    };
-    const nouns = topic ? nounPhrasesIn(topic).concat(nounPhrasesIn(main)) : nounPhrasesIn(main);
-    const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
-    for (const noun of leads.concat(nouns.filter(isSubstantial), nouns)) {
-        const phrase = noun && keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
-        if (phrase && fits(phrase)) return phrase;
-    }
-    const word =
-        main.find((token) => token.tag === 'noun' && fits([token])) ??
-        main.findLast((token) => isTag(token, 'verb', 'adj') && fits([token]));
-    return word ? [word] : (unspoken ?? [first(main)]);
-}
-
-function fallbackTopic(
-    { main, opening }: Idea,
-    { form }: Draft,
-    { noun: character, slots }: Casting,
-): string | undefined {
-    if (form === 'question') return undefined;
-    if (character)
-        return character.head.isPlural && character.tokens.length === 1
-            ? say(character.tokens)
-            : slots.cast;
-    if (form === 'notice') return undefined;
-    const being = opening.findIndex((token) => token.low === 'being');
-    const state = being < 0 ? null : nounPhraseAt(opening, being + 1);
-    if (state) return `being ${say(state.tokens)}`;
-    const role = roleSlots(findRole(opening, false))['role.a'];
-    if (role) return `being ${role}`;
-    const noun = nounPhrasesIn(main).find(
-        (found) =>
-            isSubstantial(found) &&
-            namesSubject(found) &&
-            found.head.sense?.isListed &&
-            !isCue(found.head, 'generic', 'tips', 'mistakes', 'reasons', 'types'),
-    );
-    return noun && topicOf(noun);
-}
-
-/** The thing as the topic, unless a question or a claim only mentions it. */
-function topicOfThing(thing: NounPhrase, { form, clause, meaning }: Draft): string | undefined {
-    const isMentioned =
-        form === 'question'
-            ? meaning !== 'explains'
-            : form === 'statement' && clause && clause.actor?.head !== thing.head;
-    return isMentioned && !namesSubject(thing) ? undefined : topicOf(thing);
 }
 
 function asInTitle(subject: Phrase, title: string): string {
@@ -145,9 +66,8 @@ export function composeBrief(
     const casting = castingOf(idea, draft);
     const leftovers = sortLeftovers(idea, draft);
     const premise = draft.premise ?? main;
-    const priced = ['plot', 'situation', 'whatif', 'comparison'].includes(draft.form)
-        ? null
-        : findPrice(premise);
+    const isPriced = PRICED_FORMS.includes(draft.form) || draft.traits?.includes('owner');
+    const priced = isPriced ? findPrice(premise) : null;
     const facts: Fact[] = priced
         ? [priceFact(priced.price, draft), ...leftovers.facts]
         : leftovers.facts;
@@ -187,13 +107,10 @@ export function composeBrief(
             audience: idea.fields.audience ?? findAudience(opening),
             question: leftovers.question,
             finale: leftovers.items.at(-1)?.said,
-            sentence: openingSentence(spoken, mark, draft, facts),
+            sentence: openingSentence(idea, spoken, mark, draft, facts),
             gist: findGist(idea, draft, spoken, mark),
-            stat: findStat([
-                ...leftovers.details,
-                ...(draft.form === 'list' || draft.count ? [] : [main]),
-            ]),
             condition: draft.form === 'whatif' ? undefined : findCondition(main),
+            stat: findStat(leftovers.details, draft.form === 'list' ? [] : main),
         },
         draft.slots ?? {},
     );

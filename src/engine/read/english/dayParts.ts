@@ -14,14 +14,18 @@ const FIXTURES =
 /** A day is jotted down without articles: "library, long walk" is said "the library, a long walk". */
 export function asPartOfDay(entry: Phrase): string {
     const words = say(entry);
-    const isBare = entry.every((token) => /^[a-z-]+$/.test(token.text) && !token.closed);
+    const isBare = entry.every(
+        (token) => /^[a-z-]+$/.test(token.text) && !token.closed && token.tag !== 'num',
+    );
     if (!isBare || entry.length > 3) return words;
     if (words === 'school run' || isWord(last(entry), ...FIXTURES)) return `the ${words}`;
     if (isWord(last(entry), ...OUTINGS)) return withArticle(words);
     const noun = nounPhraseAt(entry);
-    if (noun?.end !== entry.length || noun.head.isPlural) return words;
+    if (noun?.end !== entry.length || noun.head.isPlural || /^(?:church|school)$/.test(words))
+        return words;
     if (isOneOf(noun, VENUE_KINDS, ['room'])) return `the ${words}`;
-    const isCounted = noun.head.sense?.isListed && lacksArticle(noun);
+    const isCounted =
+        noun.head.sense?.isListed && lacksArticle(noun) && (entry.length > 1 || !noun.head.verb);
     const isStretch = first(entry).tag === 'adj' && isCue(noun.head, 'stint');
     return isCounted || isStretch ? withArticle(words) : words;
 }

@@ -11,6 +11,8 @@ import {
     isWord,
     last,
     say,
+    skip,
+    until,
     type Phrase,
     type Token,
 } from './words/token';
@@ -75,6 +77,12 @@ function isTerms(phrase: Phrase): boolean {
     );
 }
 
+export function praises(phrase: Phrase): boolean {
+    return (
+        (hasCue(phrase, 'praise', 'merit') || hasWord(phrase, 'worth')) && !phrase.some(isNegative)
+    );
+}
+
 function isDrawback(phrase: Phrase): boolean {
     const isBadFood = isWord(first(phrase), 'dry', 'tough') && at(phrase, 1).sense?.kind === 'dish';
     if (isBadFood || GRIPE.test(say(phrase)) || phrase.some((token) => LOW_SCORE.test(token.low)))
@@ -84,13 +92,9 @@ function isDrawback(phrase: Phrase): boolean {
             (token.cues.drawback || token.cues.mishap) &&
             !(token.low === 'slow' && phrase.some((word) => word.verb?.form === 'past')),
     );
-    const isRedeemed =
-        at(phrase, index).low === 'but' &&
-        (hasCue(phrase, 'praise') || hasWord(phrase, 'good', 'nice', 'worth')) &&
-        !phrase.some(isNegative);
     return (
         index >= 0 &&
-        !isRedeemed &&
+        !praises(skip(phrase, (token) => token.low !== 'but')) &&
         !isWord(at(phrase, index + 1), 'ones', 'brands') &&
         !phrase
             .slice(0, index)
@@ -104,6 +108,8 @@ export function kindOfFact(phrase: Phrase, isOffer: boolean): FactKind {
     const isThreshold =
         isWord(at(phrase, sum + 1), 'off') ||
         (isWord(at(phrase, sum - 1), 'over') && hasCue(phrase, 'terms'));
+    // "$42 is too much" is a verdict.
+    if (isOffer && sum === 0 && at(phrase, 1).tag === 'be' && !praises(phrase)) return 'drawback';
     if (
         sum >= 0 &&
         !isThreshold &&
@@ -134,8 +140,8 @@ export function findPrice(phrase: Phrase): { price: Phrase; others: Phrase } | n
     // Money that is saved, won or lost is not what anything costs.
     if (
         lead.tag === 'num' ||
-        (isTag(lead, 'verb', 'pron', 'particle') &&
-            !['cost', 'spend', 'pay', 'start'].includes(lead.verb?.base ?? '') &&
+        (isTag(lead, 'verb', 'pron', 'particle', 'wh') &&
+            !['cost', 'pay', 'start'].includes(lead.verb?.base ?? '') &&
             start === index &&
             at(phrase, index + 1).tag !== 'noun')
     )
@@ -150,4 +156,35 @@ export function findPrice(phrase: Phrase): { price: Phrase; others: Phrase } | n
         price: phrase.slice(isJoint ? start + 1 : start, end),
         others: canLeave ? phrase.slice(0, start) : phrase,
     };
+}
+
+/** "No lockers", "only two tables". */
+function lacksAmenity(tokens: Phrase, index: number): boolean {
+    const [token, next] = [at(tokens, index), at(tokens, index + 1)];
+    const isScarce =
+        isWord(token, 'no', 'zero') ||
+        (token.low === 'only' && (next.tag === 'num' || next.low === 'one'));
+    if (!isScarce) return false;
+    const lacking = until(tokens.slice(index + 1), (word) => isTag(word, 'mark', 'conj'));
+    return (
+        hasCue(lacking.slice(0, 3), 'amenity') &&
+        !hasWord(lacking, 'needed', 'required', 'fee', 'fees')
+    );
+}
+
+function isComplaint(token: Token, index: number, tokens: Phrase): boolean {
+    const isColdFood =
+        token.low === 'cold' &&
+        at(tokens, index - 1).tag === 'mark' &&
+        at(tokens, index + 1).sense?.kind === 'dish';
+    return isColdFood || token.cues.complaint !== undefined || lacksAmenity(tokens, index);
+}
+
+/** "Broken locks" is a drawback in a review, though a locksmith's brief may well list them. */
+export function withComplaints(tokens: Phrase): Phrase {
+    return tokens.map((token, index) =>
+        isComplaint(token, index, tokens)
+            ? { ...token, isCued: true, cues: { ...token.cues, drawback: 1 } }
+            : token,
+    );
 }

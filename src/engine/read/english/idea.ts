@@ -1,5 +1,6 @@
 import type { TemplateId } from '@/domain/options';
 
+import { withComplaints } from './facts';
 import type { Fields } from './fields';
 import type { Hint } from './lexicon';
 import { isNote, splitDirections } from './notes';
@@ -8,17 +9,18 @@ import { readClause, type Clause } from './syntax/clause';
 import { nounPhraseAt } from './syntax/nounPhrase';
 import { splitParts, type Part } from './syntax/parts';
 import { withClausesApart, withMissingCommas } from './syntax/runOns';
-import { withComplaints } from './tagging/complaints';
 import { retagFor } from './tagging/headline';
 import { splitTwist } from './twist';
 import {
     at,
     first,
     hasCue,
+    hasWord,
     inGroup,
     isTag,
     isVerb,
     isWord,
+    last,
     say,
     skip,
     trim,
@@ -97,6 +99,20 @@ function splitSeries(part: Part, index: number): Part[] {
     ];
 }
 
+/** In "Spreadsheets: how to sort a list" and "Big update: I moved", the heading only files the idea. */
+function withoutHeading(parts: Part[]): Part[] {
+    const [heading = [], told = []] = parts.map(({ tokens }) => tokens);
+    const isHeaded =
+        isWord(parts[1]?.opener ?? first([]), ':', '|', '-', '–') &&
+        heading.length <= 3 &&
+        !readClause(heading);
+    const isWhole =
+        (isWord(first(told), 'how', 'why') && !hasWord(told, 'it', 'them', 'they', 'one')) ||
+        (hasCue(heading, 'change') && isVerb(first(told), 'ing')) ||
+        (last(heading).low === 'update' && hasWord(told, 'i', 'my'));
+    return isHeaded && isWhole && told.length > 2 ? parts.slice(1) : parts;
+}
+
 export function takeApart(tokens: Phrase, context: Context): Idea {
     const { template, lex } = context;
     const isReview =
@@ -111,16 +127,17 @@ export function takeApart(tokens: Phrase, context: Context): Idea {
             : tagged;
     const { told, ending } = splitDirections(withMissingCommas(withSpeaker(words, lex)));
     const { opening, twist } = splitTwist(told, lex, template);
-    const [lead, ...others] = splitParts(opening).flatMap(splitSeries);
+    const [lead, ...others] = withoutHeading(splitParts(opening)).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
     const rest = others.filter((part) => !isNote(part));
+    const notes = others.flatMap((part) => (rest.includes(part) ? [] : part.tokens));
     return {
         ...context,
         main,
         clause: readClause(main),
         isAsked: lead?.closer.low === '?',
         rest,
-        opening,
+        opening: opening.filter((token) => !notes.includes(token)),
         twist: trim(twist),
         ending,
     };

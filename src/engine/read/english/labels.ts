@@ -1,4 +1,5 @@
-import { anyOf, entriesOf, wordsOf, type Hint, type Lexicon } from './lexicon';
+import { anyOf, entriesOf, type Hint, type Lexicon } from './lexicon';
+import { createRequestStripper } from './requests';
 
 export interface Unlabelled {
     text: string;
@@ -7,7 +8,6 @@ export interface Unlabelled {
 
 const LABEL = /^(?:[[(]([^\])]{1,24})[\])]:?|([^:]{1,24}?)(?::| [-–—|] ))\s*/;
 const ARROW = / ?(?:→|[-=]{1,2}>) ?/;
-const LONGEST_REQUEST = 24;
 
 /** Short forms and habits of typing, with the words that they stand for. */
 const EXPANSIONS: [RegExp, string][] = [
@@ -15,6 +15,15 @@ const EXPANSIONS: [RegExp, string][] = [
     [/^tifu\W+(?:by )?(?=(?:not |\w+ly )?\w+ing\b)/i, 'I messed up by '],
     [/^tifu ?[:,.-]+ ?/i, 'storytime: '],
     [/^tifu\b/i, 'I messed up'],
+    [/^aitah?(?= for )/i, 'am I wrong'],
+    [/^wibta(?= if | for )/i, 'would I be wrong'],
+    [/^dae\b/i, 'does anyone else'],
+    [/ \*[^*]{1,24}\*(?= ?[|(]|$)|,? (?:(?:ep|episode|pt)\.? ?#?|#)\d+(?= ?[|:(]|$)/i, ''],
+    [
+        / [+&] (?:(?:try.on )?haul|q&a|giveaway|vlog|review|tips)\W*$|(?<= (?:in|on|at) .+) vlog$/i,
+        '',
+    ],
+    [/^\w+ made me buy (?:it|this)[:!]+ /i, ''],
     [/\bgrwm\b/i, 'get ready with me'],
     [/\bditl(?= of| as)/i, 'a day in the life'],
     [/\bno one\b/gi, 'nobody'],
@@ -28,10 +37,6 @@ const EXPANSIONS: [RegExp, string][] = [
         'how to ',
     ],
     [/ (?:lol|lmao|haha) (?=(?:i|he|she|they|we|it|my)\b)/gi, ', '],
-    [
-        /,? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise|show a \w+ day))\b[^.,]*/i,
-        '',
-    ],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [/(?<=\b(?:my|our|your) go) (?=to \w)/gi, '-'],
     [
@@ -45,23 +50,6 @@ const EXPANSIONS: [RegExp, string][] = [
         "it's",
     ],
     [
-        /^(?:i|we)(?: want to| wanna| need to|'?d like to) (?:film|vlog|show|document|record|share) (?=(?:my|our|an?|the|how|what)\b)/i,
-        '',
-    ],
-    [
-        /,? (?:and|but) (?:i (?:honestly |really )?(?:don'?t (?:really )?(?:do much|know (?:what to (?:say|film|post)|how to (?:film|make it|start)))|feel like there'?s a video)|idk (?:what|how))\b[^.,]*/i,
-        '',
-    ],
-    [
-        /^(?:(?:i )?(?:want to|wanna)|i'?d (?:like|love) to) (?:(?:do|make) one (?:where|about|on)|(?:talk|rant|vent|chat|moan) about) /i,
-        '',
-    ],
-    [/ and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i, '.'],
-    [
-        /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
-        '',
-    ],
-    [
         /(?<=\b(?:but|now|because|says?|said|thinks?|(?:tells?|told) (?:me|him|her|us|them)) )its(?= [a-z]+(?:[.,!?]|$))/gi,
         "it's",
     ],
@@ -69,29 +57,21 @@ const EXPANSIONS: [RegExp, string][] = [
         /(?<=\b(?:grandma|grandpa|grandad|nan))s(?= (?:\d+s?|ring|house|recipe|old|last|will|attic|garden|kitchen|watch|secret)\b)/gi,
         "'s",
     ],
-    [/^(?:restock(?:ed)?|back in stock|big news|it'?s here)[:!]+ /i, ''],
-    [/(?<=^my first [a-z ]{2,24} )(?:next to|compared to|beside)(?= my )/i, 'vs'],
-    [/ like i'?m (?:\d\d?|five|ten)(?: years old)?[.!?]*$/i, ''],
     [
-        /^(?:i'?m )?(?:not sure|idk|i don'?t know) (?:if|whether) (?:this|it)\b[^.,]{1,40}?,? but /i,
+        /^(?:[\w ]{1,16} (?:alert|reacts|explains)|restock(?:ed)?|back in stock|big news|it'?s here)[:!]+ /i,
         '',
     ],
-    [/^(?:(?:i'?m |i was )?thinking of(?= an? )|(?:soft|hard) sell for) /i, ''],
-    [
-        /^(?:(?:can|could) (?:you|u|we) |please |let's )?(?:do|make|write)(?: me)? one (?=about|on|where|for)/i,
-        'make a video ',
-    ],
+    [/(?<=^my first [a-z ]{2,24} )(?:next to|compared to|beside)(?= my )/i, 'vs'],
+    [/ like i'?m (?:\d\d?|five|ten)(?: years old)?[.!?]*$/i, ''],
     [/\beach others\b/gi, "each other's"],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],
     [/\bvs\./gi, 'vs'],
-    [/(?<!\bsays?|\bsaying),? please[.!]*$/i, ''],
     [
         /^(?:new(?: in| product| arrival| drop| launch| (?:menu )?item)?|just in)(?:[:!]+| -) /i,
         'new ',
     ],
-    [/(?<=[,.?!]) thank(?:s| you)[.!]*$/i, ''],
     [/^(?:introducing|presenting|announcing):? (?!.* to (?:my|our|the)\b)/i, ''],
 ];
 
@@ -121,59 +101,26 @@ function withoutSideLabels(text: string): string {
         .replace(/^before: ?([^:]{1,200}?)[.,;]? after: ?/i, '$1 → ');
 }
 
-/** "I want to film the school run like a heist" recasts one thing as another. */
+/** "I want to film the school run like a heist" and "meet Pip, our robot" stage their subject. */
 function withoutStaging(text: string): string {
-    return text.replace(
-        /^(?:i )?(?:want to|wanna) (?:do|film|tell) ((?:my|our|the) [^.,]{1,60}?) (?:like|as if it'?s) (?=an? )/i,
-        "$1 but it's ",
-    );
+    return text
+        .replace(/^[Mm]eet ([A-Z]\w+)[,:] ((?:the|our|my|an?) [^.,]+)/, '$2, called $1')
+        .replace(
+            /^(?:i )?(?:want to|wanna) (?:do|film|tell) ((?:my|our|the) [^.,]{1,60}?) (?:like|as if it'?s) (?=an? )/i,
+            "$1 but it's ",
+        );
 }
 
 /** Sets aside what frames an idea: labels, a request for a video, and chatter. */
 export function createLabelStripper(labels: Lexicon['labels']): (text: string) => Unlabelled {
     const hints = new Map(entriesOf(labels.hints));
-    const request = new Set(wordsOf(`${labels.request} ${labels.tones}`));
-    const media = new Set(wordsOf(labels.media));
-    const tones = new Set(wordsOf(labels.tones));
-    const about = new Set(wordsOf(labels.about));
     const bareLabel = new RegExp(`^(${anyOf(labels.bare)}),? (?:that |about |of )?`, 'i');
-    const openers = new RegExp(
-        `^(?:${anyOf(labels.openers)}(?:[,!] | (?=(?:i|my|we|our|the|an?|this|so|basically|guys)\\b))){1,6}`,
-        'i',
-    );
-    const pitch = new RegExp(
-        `^(?:(?:i|we) (?:want|need) to |help me |please )?${anyOf(labels.pitch)} (?:that |about )?(?=(?:my|our|the|how|why|what|we)\\b)`,
-        'i',
-    );
-    const fillers = new RegExp(`(?:,? ${anyOf(labels.fillers)}){1,4}(?=[.!?]*$|[,.])`, 'gi');
+    const withoutRequest = createRequestStripper(labels);
+    const fillers = new RegExp(`(?:,? ${anyOf(labels.fillers)}){1,4}(?=[.!?:…]*$|[,.])`, 'gi');
     const noise = new RegExp(
         ` ?(?:[[(]${anyOf(labels.noise)}[\\])]|[-–—|] ${anyOf(labels.noise)}$)`,
         'gi',
     );
-
-    /** "Can you make a quick video about…" names a medium, and then turns to its subject. */
-    function withoutRequest(text: string): string {
-        const words = text.split(' ');
-        let namesMedium = false;
-        let start = 0;
-        for (const [index, word] of words.slice(0, LONGEST_REQUEST).entries()) {
-            const low = word.toLowerCase().replace(/[,:]$/, '');
-            if (namesMedium && about.has(low))
-                start = index + (low.endsWith('ing') && /^(?:review|compar)/.test(low) ? 0 : 1);
-            else if (!request.has(low) && !media.has(low) && !/^\d+(?:s|-second)?$/.test(low))
-                break;
-            namesMedium = media.has(low) || (namesMedium && tones.has(low));
-            if (namesMedium && word.endsWith(':')) start = index + 1;
-        }
-        // The question mark was the request's. A question of the idea's own shows in its word order.
-        const subject = words.slice(start).join(' ').replace('?', '.');
-        return start > 0
-            ? subject.replace(
-                  /^how (?=(?:everyone|everybody|nobody|people|my|every|i (?:always|never|still|can'?t|go|end up|say|forget|feel|keep \w+ing))\b)/i,
-                  '',
-              )
-            : text;
-    }
 
     return (idea) => {
         let text = EXPANSIONS.reduce(
@@ -189,15 +136,12 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
             const found = hints.get(
                 (match?.[1] ?? match?.[2] ?? '').trim().toLowerCase().replace(/ /g, '-'),
             );
-            if (!match || !found) continue;
+            // Whatever opens a title in square brackets is a forum's tag.
+            if (!match || !(found || text.startsWith('['))) continue;
             text = text.slice(match[0].length);
-            if (hint === 'none') hint = found;
+            if (hint === 'none') hint = found ?? 'none';
         }
-        text = withoutRequest(withoutSpeakers(text))
-            .replace(openers, '')
-            .replace(pitch, '')
-            .replace(noise, '')
-            .replace(fillers, '');
+        text = withoutRequest(withoutSpeakers(text)).replace(noise, '').replace(fillers, '');
         return { text: /[\p{L}\d]/u.test(text) ? text : idea, hint };
     };
 }

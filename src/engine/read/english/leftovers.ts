@@ -1,33 +1,25 @@
-import type { Fact, FactKind, Form, Item, Trait } from '../../brief';
+import type { Fact, FactKind, Item, Trait } from '../../brief';
 import { buildOf } from './build';
-import { asPartOfDay } from './dayParts';
-import { isDated, kindOfFact, standingAlone } from './facts';
-import type { Draft } from './forms/draft';
+import { kindOfFact, praises, standingAlone } from './facts';
+import { OFFER_FORMS, type Draft } from './forms/draft';
 import { isQuestion } from './forms/question';
-import { isOnSale } from './forms/thing';
 import type { Idea } from './idea';
-import { asSentence, priceFact } from './sentences';
+import { happeningsOf, listEntries, pickItems, quotedItems, splitAt, toItem } from './items';
+import { priceFact } from './prices';
+import { asSentence } from './sentences';
 import { findQualifier } from './slots/qualifier';
 import { shortAction } from './slots/task';
-import { isCommand, isPast, isSpeakers, readClause } from './syntax/clause';
-import { isOneOf, nounPhraseAt } from './syntax/nounPhrase';
+import { isCommand, readClause } from './syntax/clause';
 import { joinParts, type Part } from './syntax/parts';
-import { sayToCreator } from './syntax/secondPerson';
-import { definite } from './twist';
 import {
     at,
     first,
+    hasCue,
     hasTag,
-    inGroup,
-    isCue,
+    hasWord,
     isNegative,
-    isTag,
-    isVerb,
-    isWord,
-    last,
     say,
     skip,
-    trim,
     type Phrase,
 } from './words/token';
 
@@ -42,90 +34,6 @@ export interface Leftovers {
     details: Phrase[];
 }
 
-export const OFFER_FORMS: Form[] = ['thing', 'service', 'review', 'notice'];
-
-function splitAt(phrase: Phrase, isJoint: (index: number) => boolean): Phrase[] {
-    const index = phrase.findIndex(
-        (_, place) => place > 0 && place < phrase.length - 1 && isJoint(place),
-    );
-    if (index < 0) return [phrase];
-    return [trim(phrase.slice(0, index)), phrase.slice(index)].filter((half) => half.length > 0);
-}
-
-/** Splits at "then", and at the "and" before a list's last entry. */
-function entriesOf(parts: Part[], count: number | undefined): Phrase[] {
-    const entries = parts.flatMap(({ tokens }) =>
-        splitAt(tokens, (index) => at(tokens, index).low === 'then'),
-    );
-    const final = entries.at(-1) ?? [];
-    if (entries.length === count || first(final).tag === 'conj') return entries;
-    const isOneDish = (index: number): boolean =>
-        [index - 1, index + 1].every((near) => at(final, near).sense?.kind === 'dish');
-    const isAlike = (index: number): boolean =>
-        count
-            ? entries.length === count - 1
-            : isCommand(final) === isCommand(final.slice(index + 1)) &&
-              !readClause(final) &&
-              !isOneDish(index);
-    return [
-        ...entries.slice(0, -1),
-        ...splitAt(
-            final,
-            (index) =>
-                at(final, index).tag === 'conj' && at(final, index).low === 'and' && isAlike(index),
-        ),
-    ].filter((entry) => entry.length > 0);
-}
-
-/** Whole clauses: a part with no subject of its own borrows the story's, or stays with the last. */
-export function happeningsOf(parts: Part[], { clause, lex }: Idea): Phrase[] {
-    const head = clause?.actor?.head;
-    const pronoun = head && (isCue(head, 'male') ? 'he' : isCue(head, 'female') ? 'she' : null);
-    const named =
-        clause?.actor && !clause.actor.head.isPlural && !isSpeakers(clause)
-            ? definite(clause.actor, lex)
-            : (clause?.subject ?? []);
-    const subject = pronoun && !head.isPlural ? lex(pronoun) : named;
-    const happenings: Part[] = [];
-    for (const part of parts) {
-        const words = standingAlone(part.tokens);
-        const verb = first(skip(words, (token) => token.tag === 'adv'));
-        const earlier = happenings.at(-1);
-        const continues =
-            part.closer.low !== '?' &&
-            (verb.isFinite ||
-                verb.tag === 'verb' ||
-                (verb.verb?.form === 's' &&
-                    !verb.sense?.isListed &&
-                    words.length > 1 &&
-                    !readClause(words))) &&
-            (verb.verb?.form === clause?.finite.verb?.form ||
-                (verb.verb?.form === 's' && clause?.finite.low === 'is') ||
-                (verb.verb?.mayBePast && clause !== null && isPast(clause)));
-        if (continues)
-            happenings.push({
-                ...part,
-                tokens: [
-                    ...subject,
-                    ...words.map((token) =>
-                        token === verb
-                            ? { ...token, tag: token.closed ?? 'verb', isFinite: true }
-                            : token,
-                    ),
-                ],
-            });
-        else if (
-            earlier &&
-            part.opener.low === ',' &&
-            !readClause(words) &&
-            !hasTag(words, 'price')
-        )
-            happenings.splice(-1, 1, joinParts(earlier, part));
-        else happenings.push(part);
-    }
-    return happenings.map((part) => part.tokens);
-}
-
 /** A shop's brief is a fact to each comma. In prose, a comma may fall inside one remark. */
 function remarksOf(parts: Part[], isOffer: boolean): Phrase[] {
     const remarks: Part[] = [];
@@ -135,8 +43,12 @@ function remarksOf(parts: Part[], isOffer: boolean): Phrase[] {
             remarks.splice(-1, 1, joinParts(earlier, part));
         else remarks.push(part);
     }
+    // "Slow but lovely" is one verdict, and "great view but no shade" is two.
     return remarks.flatMap(({ tokens }) =>
-        splitAt(tokens, (index) => isOffer && at(tokens, index).low === 'but'),
+        splitAt(
+            tokens,
+            (index) => isOffer && index > 1 && tokens.length > 4 && at(tokens, index).low === 'but',
+        ),
     );
 }
 
@@ -150,94 +62,50 @@ function continuesRemark({ tokens, opener }: Part, earlier: Part): boolean {
     );
 }
 
-/** In a day, "3 vans" and "a head torch" are not things that one does. */
-function isActivity(entry: Phrase): boolean {
-    const words = standingAlone(entry);
-    const noun = nounPhraseAt(words);
-    const isCount =
-        (first(words).tag === 'num' && !isDated(words.slice(0, 1))) ||
-        isWord(first(words), 'no', 'one', 'zero');
+/** "Budget makeover" and "full guide" have settled the form, and have nothing left to say. */
+function namesGenre({ tokens, opener, closer }: Part): boolean {
+    const isLabel =
+        tokens.length <= 4 &&
+        !hasTag(tokens.slice(0, -1), 'num', 'pron') &&
+        !hasTag(tokens, 'price') &&
+        closer.low !== ',';
     return (
-        !isCount &&
-        !(
-            noun?.end === words.length &&
-            isOneOf(noun, ['gadget', 'tool', 'bag', 'shoes', 'accessory'])
-        )
+        isLabel &&
+        hasCue(tokens, 'change', 'howto', 'routine', 'review') &&
+        (opener.low !== ',' || first(tokens).cues.change === tokens.length)
     );
+}
+
+/** In "hostel review: great beds, traffic all night", what follows the praise is the catch. */
+function catchIn(remarks: Phrase[], { main, hint, rest }: Idea): Phrase | undefined {
+    const isWeighed = hint === 'review' || hasCue(main, 'review') || rest[0]?.opener.low === ':';
+    const views = remarks.filter(
+        (remark) => !['price', 'terms'].includes(kindOfFact(remark, true)),
+    );
+    const final = views.pop() ?? [];
+    const isMixed = views.length > 0 && views.every(praises) && !praises(final);
+    const isVerdict =
+        hasWord(final, 'would', 'again', 'back', 'included', 'free') ||
+        final.some((token) => /\d\/\d/.test(token.low));
+    return isWeighed && isMixed && final.length > 2 && !isVerdict ? final : undefined;
 }
 
 function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
     const words = standingAlone(phrase);
     const text = say(words);
-    if (kind === 'terms') return { kind, text };
     if (kind === 'price') return priceFact(words, draft);
-    const said = asSentence(words, draft);
+    const said = asSentence(words, draft, kind);
+    if (kind === 'terms') return { kind, text, ...(said && { said }) };
     return { kind, text, ...buildOf(words), ...(said && { said, shape: 'sentence' }) };
 }
 
 /** What is said of the thing in the first thought: "hold a pint" is spoken as "they hold a pint". */
 function toQuality(words: Phrase, draft: Draft): Fact {
     const verb = first(skip(words, (token) => token.tag === 'adv'));
-    if (!verb.isFinite || isVerb(verb, 'past', 'done')) return toFact(words, draft, 'detail');
+    if (!verb.isFinite) return toFact(words, draft, 'detail');
     const text = say(words);
     const said = `${draft.thing?.head.isPlural ? 'they' : 'it'} ${text}`;
     return { kind: 'detail', text, ...buildOf(words), said, label: said, shape: 'sentence' };
-}
-
-/** Words to say or to drop are quoted exactly, down to a closing "but". */
-function quotedItems(parts: Part[], { opening }: Idea): Item[] {
-    return parts.map(({ tokens }) => {
-        const next = at(opening, opening.indexOf(last(tokens)) + 1);
-        const words = skip(
-            next.tag === 'conj' ? [...tokens, next] : tokens,
-            (token) => token.low === 'and',
-        );
-        const said = `"${say(words).replace(/^["“'‘]|["”'’]$/g, '')}"`;
-        return { said, shown: said };
-    });
-}
-
-/** After a colon, what is sold or reviewed has facts. Any other heading has items. */
-function headsList(idea: Idea, { form, thing, traits }: Draft): boolean {
-    if (form !== 'thing') return !OFFER_FORMS.includes(form) && !traits?.includes('owner');
-    if (isOnSale(idea) || idea.template === 'product-seeding' || idea.template === 'store-review')
-        return false;
-    return idea.template !== null || !thing || isOneOf(thing, ['abstract', 'skill', 'person']);
-}
-
-function pickSteps(entries: Phrase[]): Phrase[] {
-    const isStep = (entry: Phrase): boolean =>
-        isCommand(entry) || (entry.length === 1 && inGroup(first(entry), 'instructs'));
-    const isMethod = entries.length > 2 && entries.some(isStep);
-    return entries.filter((entry) => isStep(entry) || (isMethod && isActivity(entry)));
-}
-
-function pickItems(entries: Phrase[], parts: Part[], idea: Idea, draft: Draft): Phrase[] {
-    const { listing, form } = draft;
-    const isIntroduced = isWord(parts[0]?.opener ?? last([]), ':', '=');
-    const candidates = entries.filter(
-        (entry) =>
-            kindOfFact(entry, false) !== 'price' ||
-            (form === 'list' && !isTag(first(entry), 'price', 'prep', 'det')),
-    );
-    if (listing === 'story') return entries.filter((entry) => readClause(entry));
-    if (form === 'routine') return candidates.filter(isActivity);
-    if (listing === 'steps') return isIntroduced ? candidates : pickSteps(candidates);
-    const isPlainList = parts.every(
-        (part) => isWord(part.opener, ',', ';', '.', ')') || part === parts[0],
-    );
-    const isListed = listing
-        ? isIntroduced || form !== 'statement'
-        : isIntroduced && headsList(idea, draft);
-    return isPlainList && isListed ? candidates : [];
-}
-
-function toItem(words: Phrase, { form }: Draft): Item {
-    const item = { said: say(words), shown: sayToCreator(words), ...buildOf(words) };
-    const said = form === 'routine' ? asPartOfDay(words) : item.said;
-    // "A swim" is no command, and nor is "rust" in a list of things to check.
-    const isNoun = said !== item.said || (form === 'list' && words.length === 1);
-    return isNoun ? { said, shown: item.shown, object: item.object } : item;
 }
 
 export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
@@ -254,10 +122,10 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
                           !isNegative(first(tokens)) &&
                           (first(tokens).tag === 'wh' || at(tokens, 1).tag === 'pron')),
               );
-    const parts = later.filter((part) => !asked.includes(part));
+    const parts = later.filter((part) => !asked.includes(part) && !namesGenre(part));
     const isOffer = OFFER_FORMS.includes(draft.form) || draft.traits?.includes('owner') === true;
     const entries =
-        draft.listing === 'story' ? happeningsOf(parts, idea) : entriesOf(parts, draft.count);
+        draft.listing === 'story' ? happeningsOf(parts, idea) : listEntries(parts, draft.count);
     const picked = pickItems(entries, parts, idea, draft);
     const items = picked.length >= 2 ? picked : [];
     const isSorted = items.length > 0 || draft.listing === 'story';
@@ -266,15 +134,27 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
         : remarksOf(parts, isOffer);
     // With no heading before them, the first thought is the first step.
     const opensSteps =
-        isCommand(idea.main) && (parts[0]?.opener.low === ',' || first(idea.opening).low === '1');
+        isCommand(idea.main) &&
+        ((parts[0]?.opener.low === ',' && !hasWord(idea.main, 'a', 'an', 'your')) ||
+            first(idea.opening).low === '1');
     const isFirstItem = draft.listing === 'story' || (draft.listing === 'steps' && opensSteps);
     const told = items.length > 0 && isFirstItem ? [draft.premise ?? idea.main, ...items] : items;
     const qualifier = draft.details
         ? null
         : findQualifier(idea, draft, shortAction(draft.task ?? []));
     const phrases = [...(qualifier ? [qualifier] : []), ...(draft.details ?? []), ...remarks];
-    const kindOf = (phrase: Phrase): FactKind =>
-        phrase === qualifier ? 'detail' : kindOfFact(phrase, isOffer);
+    const snag = draft.form === 'review' ? catchIn(remarks, idea) : undefined;
+    const kindOf = (phrase: Phrase): FactKind => {
+        if (phrase === qualifier) return 'detail';
+        const kind = phrase === snag ? 'drawback' : kindOfFact(phrase, isOffer);
+        // Whoever sells a cabin with "no wifi" is proud of it.
+        const isSelling =
+            draft.form !== 'review' &&
+            (first(phrase).low === 'no' ||
+                hasWord(idea.main, 'our', 'we') ||
+                draft.traits?.includes('owner'));
+        return kind === 'drawback' && isSelling ? 'detail' : kind;
+    };
     return {
         question: asked[0] && say(standingAlone(asked[0].tokens)),
         details: phrases.filter((phrase) => kindOf(phrase) === 'detail'),

@@ -9,7 +9,16 @@ export type CastGroup =
 
 /** What a label such as "POV:" says about the idea after it. */
 export type Hint =
-    'situation' | 'plot' | 'event' | 'advice' | 'howto' | 'review' | 'routine' | 'change' | 'none';
+    | 'situation'
+    | 'plot'
+    | 'event'
+    | 'advice'
+    | 'howto'
+    | 'review'
+    | 'routine'
+    | 'change'
+    | 'fact'
+    | 'none';
 
 /** What the value of a brief's label is. A note is for the writer, and is never spoken. */
 export type FieldRole = FactKind | 'subject' | 'maker' | 'audience' | 'note';
@@ -26,6 +35,7 @@ export type VerbGroup =
     | 'reports'
     | 'states'
     | 'urges'
+    | 'attempts'
     | 'launches'
     | 'offers';
 
@@ -128,6 +138,12 @@ export type Cue =
     | 'charity'
     | 'plea'
     | 'faulty'
+    | 'treatment'
+    | 'recipe'
+    | 'figurative'
+    | 'subtitle'
+    | 'merit'
+    | 'extent'
     | 'opinion';
 
 export interface Lexicon {

@@ -1,3 +1,4 @@
+import type { Cue } from './lexicon';
 import { readClause } from './syntax/clause';
 import type { Part } from './syntax/parts';
 import {
@@ -8,6 +9,7 @@ import {
     hasTag,
     hasWord,
     isCue,
+    isNegative,
     isTag,
     isVerb,
     isWord,
@@ -28,21 +30,23 @@ export interface Directed {
 
 /** A wish shows itself within this many words. */
 const LONGEST_OPENING = 9;
+const GENRES: Cue[] = ['tone', 'angle', 'genre', 'subtitle'];
+const ENDING_LEADS =
+    "it we i the video could should can would will might 'd 'll want like to".split(' ');
+/** What a title adds to be clicked on. */
+const TEASER =
+    /^(?:and |but )?(?:here'?s (?:what|why|how|the)\b|(?:this is )?what (?:happened|i learn(?:ed|t))$|this is (?:why|how)$|what happens next|start here$|20\d\d$|let's (?:talk|discuss)(?: about it)?$|how to fix it|what to do instead|(?:do|say|try|use) this(?: instead)?$|the secret (?:you|they|nobody)|you're doing it wrong|you won't believe|(?:don't \w+ |watch this )before|must (?:see|watch)|wait for|watch (?:till|until|to) the end|it (?:actually )?work(?:s|ed)$|not what you think|gone (?:wrong|right)|step-by-step|(?:honestly|seriously|literally|obviously|basically|apparently|really|anyway|finally|sorry|help|thoughts|yes|yeah)$)/i;
 
-/** "…and maybe end with me asleep" is for the camera, not the script. */
+/** "…and maybe it could end with me asleep" is for the camera, not the script. */
 function splitEnding(tokens: Phrase): Directed {
     const cue = findCue(tokens, 'ending');
-    if (!cue || !isTag(at(tokens, cue.start - 1), 'mark', 'conj', 'adv'))
+    let end = cue?.start ?? 0;
+    while (at(tokens, end - 1).tag === 'adv' || isWord(at(tokens, end - 1), ...ENDING_LEADS)) end--;
+    if (!cue || !(isTag(at(tokens, end - 1), 'mark', 'conj') || at(tokens, end).low === 'maybe'))
         return { told: tokens, ending: [] };
-    let end = cue.start;
-    while (
-        isTag(at(tokens, end - 1), 'conj') ||
-        isWord(at(tokens, end - 1), 'maybe', 'please', 'just')
-    )
-        end--;
     const ending = until(tokens.slice(cue.end), (token) => token.low === '.');
     return {
-        told: [...tokens.slice(0, end), ...tokens.slice(cue.end + ending.length)],
+        told: [...trim(tokens.slice(0, end)), ...tokens.slice(cue.end + ending.length)],
         ending: trim(ending),
     };
 }
@@ -107,6 +111,15 @@ export function splitDirections(tokens: Phrase): Directed {
 function isToneNote(phrase: Phrase): boolean {
     if (hasCue(phrase.slice(0, 3), 'aside')) return true;
     if (first(phrase).low === 'not' && hasWord(phrase, 'vibe', 'vibes')) return true;
+    if (
+        /^(?:but )?(?:not(?:hing)? too|(?:don't )?(?:make|keep) it|(?:it )?should (?:feel|sound)) /.test(
+            say(phrase),
+        ) &&
+        hasCue(phrase, 'tone')
+    )
+        return true;
+    if (/^(?:(?:kind|sort) of|kinda|a bit|filmed|shot) like |^in the style of /.test(say(phrase)))
+        return true;
     const isMood =
         isWord(last(phrase), 'version', 'tone', 'vibe', 'vibes', 'style', 'please') ||
         isWord(first(phrase), 'kind', 'sort', 'something');
@@ -116,21 +129,28 @@ function isToneNote(phrase: Phrase): boolean {
 }
 
 /** What a published title adds about itself: "AMA", "part 2", "winter edition", "[Ana Eats]". */
-function isClutter({ tokens, opener }: Part): boolean {
+function isClutter({ tokens, opener, closer }: Part): boolean {
     const words = tokens.filter((token) => token.tag !== 'num');
     if (words.length > 4 || hasCue(words, 'terms') || hasTag(words, 'price')) return false;
+    const isSubtitle =
+        isWord(opener, '|', '(', '-', '–', '—', ':') &&
+        closer.low !== ',' &&
+        words.length === tokens.length;
     return (
         opener.low === '[' ||
         hasCue(words, 'channel') ||
-        (words.length === 1 && isWord(first(words), 'yes', 'yeah')) ||
-        (words.length <= 3 && (isCue(last(words), 'clutter') || /^r\/\w/.test(first(words).low))) ||
+        (isSubtitle && !tokens.some(isNegative) && hasCue(words.slice(-1), ...GENRES)) ||
+        tokens.every((token) => isTag(token, 'sub', 'conj')) ||
+        (words.length <= 3 &&
+            ((isCue(last(words), 'clutter') && !last(words).isPlural) ||
+                /^r\/\w/.test(first(words).low))) ||
         (tokens.length === 2 &&
             words.length === 1 &&
-            isWord(first(tokens), 'part', 'season', 'vol'))
+            isWord(first(tokens), 'part', 'season', 'vol', 'lesson'))
     );
 }
 
 /** A part that is about the video, and says nothing of its subject. */
 export function isNote(part: Part): boolean {
-    return isToneNote(part.tokens) || isClutter(part);
+    return isToneNote(part.tokens) || isClutter(part) || TEASER.test(say(part.tokens));
 }

@@ -26,6 +26,7 @@ import {
 } from './words/token';
 
 const MOST_PROPS = 8;
+const STAND_INS: ObjectKind[] = ['gadget', 'goods', 'toy', 'tool', 'vehicle', 'shoes', 'scent'];
 const FOODS: ObjectKind[] = ['dish', 'snack', 'produce', 'drink', 'plant'];
 
 /** "Banjo chords" cannot be filmed, but the banjo can. */
@@ -40,16 +41,7 @@ function objectIn(noun: NounPhrase): NounPhrase {
             : null;
     const isStandIn =
         inner &&
-        isOneOf(inner, [
-            'gadget',
-            'goods',
-            'toy',
-            'tool',
-            'kitchenware',
-            'vehicle',
-            'shoes',
-            'scent',
-        ]) &&
+        isOneOf(inner, STAND_INS) &&
         !isWord(noun.head, 'number', 'code', 'point', 'points');
     return isStandIn && isOneOf(noun, ['abstract', 'unknown', 'class', 'service', 'skill'])
         ? inner
@@ -64,8 +56,10 @@ function objectsIn(phrase: Phrase, thing: NounPhrase | null): NounPhrase[] {
         return (
             isSubstantial(noun) &&
             !isPlaceName &&
+            !(noun.head.isPlural && isCue(noun.head, 'reasons', 'routine')) &&
             noun.head.cues.terms !== 2 &&
             !isWord(lead, 'without', 'like', 'per') &&
+            !(lead.low === 'for' && noun.kind === 'dish') &&
             lead.tag !== 'price'
         );
     });

@@ -1,9 +1,7 @@
-import { VENUE_KINDS, type Fact } from '../../brief';
-import type { Draft } from './forms/draft';
-import { OFFER_FORMS } from './leftovers';
-import { asJudgement, noteLead, priceSentence } from './shorthand';
+import { VENUE_KINDS, type FactKind, type Form } from '../../brief';
+import { OFFER_FORMS, type Draft } from './forms/draft';
 import { durationAt } from './slots/span';
-import { articleFor } from './slots/thing';
+import { articleFor, isMass } from './slots/thing';
 import { isCommand, readClause } from './syntax/clause';
 import {
     isAnimate,
@@ -17,11 +15,8 @@ import {
     first,
     hasCue,
     hasTag,
-    hasWord,
-    inGroup,
     isCue,
     isTag,
-    isVerb,
     isWord,
     last,
     say,
@@ -31,180 +26,184 @@ import {
     type Token,
 } from './words/token';
 
+/** A note with one natural reading, and the words that it leaves out. */
+type Lead = [note: RegExp, lead: string];
+
+const TERMS: Lead[] = [
+    [/^(?:promo |discount )?code \w/, 'use'],
+    [/^(?:\d+.(?:year|month|day)|lifetime) (?:money.back )?(?:guarantee|warranty)$/, "there's a"],
+    [/^(?:closes|opens|starts|ends|launches) (?:at|on|in|this|next|[A-Z])/, 'it'],
+    [/^ships (?:in|from|to|free|worldwide)\b/, 'it'],
+    [/^(?:open|closed) (?:till|until|from|daily|late|every|all|on|\d|[A-Z]\w+days?)/, "it's"],
+    [/^(?:cash|card|members|pickup) only$/, "it's"],
+];
+
+const ANYWHERE: Lead[] = [
+    [/^(?:rained|snowed)\b/, 'it'],
+    [/^(?:took|takes) (?:\S+ (?:sec|min|hour|day|week|month|year)|ages|forever)/, 'it'],
+    [/^no(?:where|thing) to /, "there's"],
+    [/^from some(?:one|body) /, "that's coming"],
+    [/^(?:up|awake) since /, "I've been"],
+];
+
+const ON_OFFER: Lead[] = [
+    [/^(?:holds|fits|lasts|makes|sleeps|seats|serves|feeds|weighs) (?:\d|an? |up to )/, 'it'],
+    [/^fits (?:through|in|into|under|over|any|most|all) /, 'it'],
+    [/^[\d.]+ ?(?:g|kg|oz|ml|cm|l|lb)$/, "it's"],
+    [/^[\d.]+ ?(?:g|kg|oz|ml|l|lb) (?:jar|bottle|bag|tin|tube?|pouch|can|box)$/, 'it comes in a'],
+    [/^[\d.]+ ?(?:g|kg|oz|ml|l|lb) (?:jar|bottle|bag|tin|tube?|can)s$|^sizes \d/, 'it comes in'],
+    [/^(?:set|pack|box) of \d+$/, 'you get a'],
+    [/^(?:lots|loads|plenty) of /, 'you get'],
+    [/^(?:sold out|right next to|next to|(?:way |far )?too (?!many|much|few))/, "it's"],
+    [/^ages \d/, "it's for"],
+    [/^bit \w+$/, "it's a"],
+    [/^with /, 'it comes'],
+];
+
+const REVIEWER_DID = /^(?:waited|queued|paid|ordered|tried|got|spent|saw|bought|went|ate|slept) /;
+const SIZE_RANGE = /^(?:\d+|x*s|newborn) to \w+(?: months| years)?$/i;
+
+function leadIn(leads: Lead[], words: Phrase): string | undefined {
+    const text = say(words);
+    return leads.find(([note]) => note.test(text))?.[1].replace(/ a$/, ` ${articleFor(text)}`);
+}
+
+/** The lead for several things. What one of them "holds" is still said of one. */
+function inPlural(lead: string, words: Phrase): string {
+    if (lead === 'it') return at(words, 1).tag === 'num' ? 'each one' : lead;
+    return lead
+        .replace("it's", "they're")
+        .replace('it has', 'they have')
+        .replace('it comes', 'they come');
+}
+
+/** "Spotless", "slow but lovely", "baked at 6am", "solid oak". */
 function isDescription(words: Phrase): boolean {
-    const head = until(words, (token) => isTag(token, 'prep', 'to'));
+    const head = until(words, (token) => token.tag === 'prep');
     const isAdjective = (token: Token): boolean =>
-        token.tag === 'adj' ||
-        isCue(token, 'colour') ||
-        (token.classes.startsWith('a') && !token.isPlural);
-    if (head.length === 0 || hasCue(words, 'mishap')) return false;
+        !token.isName &&
+        (token.tag === 'adj' || (token.classes.startsWith('a') && !token.isPlural));
+    if (head.length === 0 || hasCue(words, 'mishap', 'superlative') || first(words).low === 'no')
+        return false;
     return (
         (isAdjective(last(head)) &&
             head.every((token) => isAdjective(token) || isTag(token, 'adv', 'conj'))) ||
-        (words.length === 2 &&
-            first(words).tag === 'noun' &&
-            isWord(last(words), 'washable', 'safe', 'friendly', 'resistant', 'proof', 'free')) ||
-        (isWord(first(words), 'done', 'ready') && isTag(at(words, 1), 'prep', 'sub')) ||
-        (isCue(last(head), 'passive') && head.length <= 2 && first(head).low !== 'no') ||
-        (isCue(first(head), 'passive') &&
-            at(words, 1).tag !== 'noun' &&
-            !last(words).sense?.isListed) ||
+        /^\w+ (?:washable|safe|friendly|resistant|proof|free)$/.test(say(words)) ||
+        (isCue(last(head), 'passive') &&
+            head
+                .slice(0, -1)
+                .every(
+                    (token) => token.tag === 'adv' || isWord(token, 'hand', 'family', 'slow'),
+                )) ||
         (isCue(last(words), 'material') && nounPhraseAt(words)?.core.length === words.length)
     );
 }
 
+/** "Folds flat" says what the thing does, where "punctures fixed" only looks as if it did. */
+function isPredicate(words: Phrase): boolean {
+    const [verb, next] = [first(words), at(words, 1)];
+    if (isWord(verb, "doesn't", "hasn't", "isn't", 'is', 'was', 'has')) return true;
+    if (verb.verb?.form !== 's' || next.verb?.mayBePast || next.verb?.form === 'done') return false;
+    return (
+        (verb.tag === 'verb' && !isTag(next, 'conj', 'edge')) ||
+        isWord(next, 'flat', 'fast', 'easily', 'quickly', 'like', 'well')
+    );
+}
+
 /** The words that make a sentence of a noun phrase about something on offer. */
-function featureLead(words: Phrase, thing: NounPhrase, isPlural: boolean): string | null {
+function featureLead(words: Phrase, thing: NounPhrase): string | undefined {
     const noun = nounPhraseAt(words);
-    if (!noun || hasTag(words, 'verb', 'pron', 'poss') || noun.head.isName) return null;
-    if (noun.end < words.length && !isTag(at(words, noun.end), 'prep', 'conj')) return null;
+    if (noun?.end !== words.length || hasTag(words, 'poss') || noun.head.isName) return undefined;
     const there = noun.head.isPlural ? 'there are' : "there's";
-    if (first(words).low === 'no') return at(words, 1).low === 'more' ? 'that means' : there;
-    if (
-        !isSubstantial(noun) ||
-        isWord(first(words), 'the', 'all', 'every', 'each', 'this', 'lots') ||
-        first(words).low.endsWith('/10') ||
-        hasCue(noun.core, 'superlative')
-    )
-        return null;
+    if (first(words).low === 'no') return at(words, 1).low === 'more' ? undefined : there;
+    if (!isSubstantial(noun) || noun.determiner.length > 0 || hasCue(words, 'superlative'))
+        return undefined;
     const isCounted =
-        first(words).tag === 'num' && (noun.head.isPlural || isWord(first(words), 'one', '1'));
-    if (isCounted && isCue(noun.head, 'variant')) return isPlural ? 'they come in' : 'it comes in';
-    const isVenue = isOneOf(thing, VENUE_KINDS);
-    if (isVenue && isCounted) return there;
-    const isBare =
-        noun.head.isPlural ||
-        isCue(noun.head, 'mass') ||
-        isWord(noun.head, 'staff', 'service', 'lighting') ||
-        noun.determiner.length > 0 ||
-        isCounted;
-    const isPart =
-        isCue(noun.head, 'feature') ||
-        (isVenue && first(words).tag === 'adj' && isBare) ||
-        (isBare && hasCue(words, 'praise', 'drawback')) ||
-        first(words).low === 'extra';
-    const isRating =
+        /^(?:\d+|[a-z]+)$/.test(first(words).low) &&
         first(words).tag === 'num' &&
-        isCue(at(words, 1), 'unit', 'measure') &&
-        noun.core.length > 2;
-    if (!isPart && !isRating) {
-        if (isCounted && !isAnimate(noun)) return 'you get';
-        if (isVenue && words.length === 1 && isBare) return "let's talk";
-        return isVenue &&
-            noun.core.length > 1 &&
-            isOneOf(noun, ['dish', 'bread', 'cake', 'drink']) &&
-            isBare
-            ? there
-            : null;
-    }
-    const has = isOneOf(thing, ['service', 'class']) ? there : isPlural ? 'they have' : 'it has';
-    return isBare ? has : `${has} ${articleFor(say(words))}`;
+        noun.head.isPlural;
+    if (isCounted && isOneOf(thing, VENUE_KINDS)) return there;
+    if (isCounted && isCue(noun.head, 'variant')) return 'it comes in';
+    const isPlace =
+        isOneOf(thing, VENUE_KINDS, ['service', 'class']) || isWord(noun.head, 'queue', 'wait');
+    if (!isCue(noun.head, 'feature')) return undefined;
+    const has = isPlace ? there : 'it has';
+    return noun.head.isPlural || isMass(noun) || first(words).low === 'one'
+        ? has
+        : `${has} ${articleFor(say(words))}`;
 }
 
-function leadFor(words: Phrase, { form, thing }: Draft): string | null {
-    const opener = first(skip(words, (token) => token.tag === 'adv'));
-    const isTimed =
-        durationAt(words, 0) !== null &&
-        !hasWord(words, 'ago', 'later', 'old', 'apart', 'after', 'left', 'from', 'since') &&
-        last(words).tag !== 'prep';
-    if (isWord(opener, 'rained', 'snowed', 'took', 'takes')) return 'it';
-    if (isWord(first(words), 'nowhere', 'nothing') && at(words, 1).tag === 'to') return "there's";
-    if (opener.low === 'from' && isWord(at(words, 1), 'someone', 'somebody'))
-        return "that's coming";
-    if (form === 'routine') {
-        if (isWord(opener, 'up', 'awake') && at(words, 1).low === 'since') return "I've been";
-        const isToday =
-            opener.tag === 'num' &&
-            nounPhraseAt(words) !== null &&
-            !words.some((token) => ['year', 'month', 'week', 'day'].includes(token.singular));
-        return isToday ? 'today means' : null;
-    }
-    if (isTimed)
-        return form === 'change' && !hasWord(words, 'of', 'years')
-            ? 'it took'
-            : form === 'howto'
-              ? 'it takes'
-              : (form === 'service' || form === 'review') && words.length === 2
-                ? 'you get'
-                : null;
-    if (form === 'howto' || form === 'change') {
-        if (opener.low === 'for') return 'this is';
-        if (isWord(opener, 'with', 'without')) return 'you can do it';
-    }
-    if (!thing || ![...OFFER_FORMS, 'change', 'howto'].includes(form) || thing.kind === 'person')
-        return null;
-    const isPlural = (thing.head.isPlural || thing.head.low === 'pair') && !thing.head.isName;
-    if (/^\d+(?:g|mg|kg|oz|ml|cm|l|lb)$/.test(opener.low) && OFFER_FORMS.includes(form))
-        return words.length > 1 ? 'you get' : isPlural ? "they're" : "it's";
-    const isPredicate =
-        isVerb(opener, 's') ||
-        (opener.verb?.form === 's' &&
-            !opener.sense?.isListed &&
-            isWord(at(words, 1), 'flat', 'fast', 'easily', 'quickly', 'small', 'like', 'well')) ||
-        isWord(opener, "doesn't", "hasn't", "isn't", 'is', 'was');
-    if (isPredicate && !isPlural) return 'it';
-    if (isPredicate) return at(words, 1).tag === 'num' ? 'each one' : null;
-    if (opener.low === 'bit' && words.length === 2) return isPlural ? "they're a" : "it's a";
-    if (
-        isWord(opener, "won't", 'tasted', 'looked', 'felt', 'smelled', 'arrived', 'lasted') ||
-        (isCue(opener, 'mishap') && at(words, 1).tag === 'prep')
-    )
-        return isPlural ? 'they' : 'it';
-    if (
-        form === 'review' &&
-        isWord(opener, 'waited', 'queued', 'paid', 'ordered', 'tried', 'got', 'spent')
-    )
-        return 'I';
-    if (
-        isDescription(words) ||
-        (opener.low === 'from' && at(words, 1).isName) ||
-        (opener.low === 'for' && !durationAt(words, 1)) ||
-        /^all over /.test(say(words))
-    )
-        return isPlural ? "they're" : "it's";
-    if (
-        form === 'change' &&
-        opener.verb?.mayBePast &&
-        inGroup(opener, 'changes') &&
-        isTag(at(words, 1), 'prep', 'mark', 'conj')
-    )
-        return isPlural ? 'they were' : 'it was';
-    if (
-        form === 'change' &&
-        isVerb(opener, 'past') &&
-        at(words, words.indexOf(opener) + 1).low === 'the'
-    )
-        return 'I';
-    if (form === 'notice' && say(words) === 'reward') return "there's a";
-    if (form === 'notice' || !OFFER_FORMS.includes(form)) return null;
-    if (isCue(opener, 'variant') && opener.isPlural && at(words, 1).tag === 'num')
-        return isPlural ? 'they come in' : 'it comes in';
-    if (opener.low === 'with') return isPlural ? 'they come' : 'it comes';
-    return featureLead(words, thing, isPlural) ?? noteLead(words, thing, form === 'review');
+function offerLead(words: Phrase, thing: NounPhrase, form: Form): string | undefined {
+    const lead = form === 'review' && REVIEWER_DID.test(say(words)) ? 'I' : leadIn(ON_OFFER, words);
+    // What a service has "delivered" or "collected" is not the service.
+    if (lead || (form === 'service' && first(words).verb?.form === 'past')) return lead;
+    if (isOneOf(thing, ['clothing', 'shoes']) && SIZE_RANGE.test(say(words)))
+        return 'sizes run from';
+    if (isPredicate(skip(words, (token) => token.tag === 'adv')))
+        return thing.head.isPlural ? undefined : 'it';
+    if (isDescription(words) || (first(words).low === 'for' && !hasTag(words, 'num')))
+        return "it's";
+    return featureLead(words, thing);
 }
 
-/** A fragment as a sentence that contains it word for word, when only one reading is natural. */
-export function asSentence(fragment: Phrase, draft: Draft): string | undefined {
-    const judged = draft.form === 'review' ? asJudgement(fragment) : undefined;
-    if (judged) return judged;
-    const extra =
-        last(fragment).low === 'included' && !hasTag(fragment, 'be') ? fragment.slice(0, -1) : [];
-    if (extra.length > 0 && OFFER_FORMS.includes(draft.form))
-        return `${say(extra)} ${last(extra).isPlural || hasTag(extra, 'conj') ? 'are' : 'is'} included`;
+function leadFor(words: Phrase, { form, thing }: Draft): string | undefined {
+    const isDuration = durationAt(words, 0)?.length === words.length;
+    if (form === 'change')
+        return isDuration && last(words).singular !== 'year' ? 'it took' : undefined;
+    if (form === 'howto') {
+        if (isWord(first(words), 'with', 'without')) return 'you can do it';
+        return isDuration ? 'it takes' : first(words).low === 'for' ? "it's" : undefined;
+    }
+    if (!thing || isAnimate(thing) || !OFFER_FORMS.includes(form) || form === 'notice')
+        return undefined;
+    const lead = offerLead(words, thing, form);
+    return lead && thing.head.isPlural && !thing.head.isName ? inPlural(lead, words) : lead;
+}
+
+/** A reviewer's "soggy chips" is said as "the chips are soggy". "Vegan options" passes no judgement. */
+function asJudgement(words: Phrase): string | undefined {
+    const from = first(words).tag === 'adv' ? 2 : 1;
+    const [quality, name] = [at(words, from - 1), words.slice(from)];
+    const judges =
+        isCue(quality, 'merit', 'extent', 'praise', 'drawback') &&
+        (quality.classes.includes('a') || isCue(quality, 'merit')) &&
+        !quality.isInCompound &&
+        !isCue(quality, 'superlative', 'negative');
+    const isNamed =
+        name.length <= 2 &&
+        name.every((token) => token.tag === 'noun') &&
+        !last(name).classes.startsWith('a');
+    if (!judges || name.length === 0 || !isNamed) return undefined;
+    const be = last(name).isPlural || last(name).low === 'staff' ? 'are' : 'is';
+    return `the ${say(name)} ${be} ${say(words.slice(0, from))}`;
+}
+
+/** "Gloves provided", "breakfast included". */
+function asExtra(words: Phrase): string | undefined {
+    const extra = words.slice(0, -1);
+    const isNamed =
+        extra.length > 0 &&
+        extra.every((token) => isTag(token, 'noun', 'adj', 'conj') || token.low === 'all');
+    if (!isNamed || !isWord(last(words), 'included', 'provided')) return undefined;
+    return `${say(extra)} ${last(extra).isPlural || hasTag(extra, 'conj') ? 'are' : 'is'} ${last(words).low}`;
+}
+
+/** A fragment as a sentence, when only one reading is natural. Any other is spoken as it was typed. */
+export function asSentence(fragment: Phrase, draft: Draft, kind: FactKind): string | undefined {
+    const after = (lead: string | undefined): string | undefined =>
+        lead && `${lead} ${say(fragment)}`;
+    if (kind === 'terms') return after(leadIn(TERMS, fragment));
+    const isReview = draft.form === 'review';
+    const reworded = asExtra(fragment) ?? (isReview ? asJudgement(fragment) : undefined);
+    if (reworded) return reworded;
     const clause = readClause(fragment);
     // A reviewer's notes leave out the article: "soup was cold".
     const isNote =
-        draft.form === 'review' &&
-        clause?.actor?.tokens.length === 1 &&
-        (clause.finite.tag === 'be' ||
-            isWord(first(fragment), 'owner', 'chef', 'waiter', 'staff')) &&
-        first(fragment).tag === 'noun' &&
-        !first(fragment).isName;
-    const lead = isNote ? 'the' : clause || isCommand(fragment) ? null : leadFor(fragment, draft);
-    return lead ? `${lead} ${say(fragment)}` : undefined;
-}
-
-export function priceFact(words: Phrase, draft: Draft): Fact {
-    const said = priceSentence(words, draft);
-    return { kind: 'price', text: say(words), ...(said && { said }) };
+        clause?.finite.tag === 'be' &&
+        clause.subject.every((token) => token.tag === 'noun' && !token.isName);
+    if (clause)
+        return isReview && isNote && first(fragment).tag === 'noun' ? after('the') : undefined;
+    return isCommand(fragment)
+        ? undefined
+        : after(leadIn(ANYWHERE, fragment) ?? leadFor(fragment, draft));
 }

@@ -1,13 +1,28 @@
-import type { Form } from '../../brief';
+import { FIXED_KINDS, HANDHELD_KINDS, type Brief, type Form } from '../../brief';
 import type { Draft } from './forms/draft';
 import { isOnSale } from './forms/thing';
 import type { Idea } from './idea';
+import { keyPhraseOf } from './keywords';
+import type { Casting } from './slots/cast';
+import { namesSubject } from './slots/findThing';
+import { findRole, roleSlots } from './slots/role';
 import { shortAction, taskSlots } from './slots/task';
 import { topicOf } from './slots/thing';
-import { isOneOf, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
-import { at, first, hasTag, inGroup, isTag, isWord, say, type Phrase } from './words/token';
+import { isOneOf, isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasTag,
+    hasWord,
+    inGroup,
+    isTag,
+    isWord,
+    say,
+    type Phrase,
+} from './words/token';
 
 const LONGEST_TOPIC = 28;
+const MOST_SUBJECT_WORDS = 3;
 const DISCUSSED: Form[] = ['statement', 'question', 'unknown', 'thing'];
 
 /** Goods and a story's objects drop their article only because the idea is a headline. */
@@ -54,12 +69,18 @@ function shortTopic({ topic, task = [], thing, slots, form }: Draft): string | u
     if (day) return shortDay(day);
     if (slots?.topic) return slots.topic.startsWith('when ') ? undefined : slots.topic;
     if (topic) return thing && first(topic).tag === 'wh' ? topicOf(thing) : undefined;
-    if (say(task).length <= LONGEST_TOPIC) return undefined;
+    // "Stopping snoring" is no topic.
+    if (form === 'howto' && /^(?:stop|avoid) \w+ing\b/.test(say(task)))
+        return `how to ${say(shortAction(task))}`;
     const action = shortAction(task);
     if (say(action).length <= LONGEST_TOPIC) return undefined;
     const core = coreOf(action);
     if (core.length > 0 && say(core).length <= LONGEST_TOPIC) return taskSlots(core)['task.ing'];
-    return thing && ['howto', 'change', 'situation'].includes(form) ? topicOf(thing) : undefined;
+    return thing &&
+        !hasWord(thing.determiner, 'their', 'his', 'her') &&
+        ['howto', 'change', 'situation'].includes(form)
+        ? topicOf(thing)
+        : undefined;
 }
 
 /** Settles how the subject is spoken of, whichever rule found it. */
@@ -76,4 +97,58 @@ export function withPlainSubject(idea: Idea, draft: Draft): Draft {
         topic,
         slots: { ...draft.slots, topic: shortTopic({ ...draft, thing }) },
     };
+}
+
+/** The word or two of the title that the video is about, and that its slots will speak. */
+export function subjectOf(
+    main: Phrase,
+    { thing, topic }: Draft,
+    casting: Casting,
+    slots: Brief['slots'],
+): Phrase {
+    const title = slots.title.toLowerCase();
+    const spoken = [slots.topic, slots.thing, slots.task, slots.cast].join('|').toLowerCase();
+    let unspoken: Phrase | undefined;
+    const fits = (phrase: Phrase): boolean => {
+        const words = say(phrase).toLowerCase();
+        if (!title.includes(words)) return false;
+        unspoken ??= phrase;
+        return spoken.includes(words);
+    };
+    const nouns = topic ? nounPhrasesIn(topic).concat(nounPhrasesIn(main)) : nounPhrasesIn(main);
+    const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
+    for (const noun of leads.concat(nouns.filter(isSubstantial), nouns)) {
+        const phrase = noun && keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
+        if (phrase && fits(phrase)) return phrase;
+    }
+    const word =
+        main.find((token) => token.tag === 'noun' && fits([token])) ??
+        main.findLast((token) => isTag(token, 'verb', 'adj') && fits([token]));
+    return word ? [word] : (unspoken ?? [first(main)]);
+}
+
+/** With no thing to talk about, there may be a character or the speaker's job. */
+export function fallbackTopic(
+    { opening }: Idea,
+    { form }: Draft,
+    { noun, slots }: Casting,
+): string | undefined {
+    if (form === 'question') return undefined;
+    if (noun) return noun.head.isPlural && noun.tokens.length === 1 ? say(noun.tokens) : slots.cast;
+    const role = roleSlots(findRole(opening, false))['role.a'];
+    return role && form !== 'notice' ? `being ${role}` : undefined;
+}
+
+/** The thing as the topic, unless a question, a claim or a scene only mentions it. */
+export function topicOfThing(
+    thing: NounPhrase,
+    { form, clause, meaning, traits }: Draft,
+): string | undefined {
+    const isTold =
+        form === 'statement'
+            ? clause || traits?.includes('you')
+            : form === 'situation' && !isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS);
+    const isMentioned =
+        form === 'question' ? meaning !== 'explains' : isTold && clause?.actor?.head !== thing.head;
+    return isMentioned && !namesSubject(thing) ? undefined : topicOf(thing);
 }

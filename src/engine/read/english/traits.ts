@@ -1,8 +1,7 @@
 import type { Fact, Meaning, Trait } from '../../brief';
-import type { Draft } from './forms/draft';
+import { OFFER_FORMS, type Draft } from './forms/draft';
 import { frameTraits } from './frames';
 import type { Idea } from './idea';
-import { OFFER_FORMS } from './leftovers';
 import type { Cue } from './lexicon';
 import { actionOf, innerAction, isPast, isSpeakers } from './syntax/clause';
 import { nounPhrasesIn } from './syntax/nounPhrase';
@@ -196,19 +195,7 @@ function meaningOfVerb({ clause, task }: Draft): Meaning | null {
     // Nothing is mislaid in "lost 5 kg", or built in "makes me cry".
     const isIdiom =
         hasCue(action.slice(1, 3), 'measure') ||
-        (hasWord(
-            action.slice(1, 3),
-            'weight',
-            'sure',
-            'me',
-            'you',
-            'plans',
-            'friends',
-            'money',
-            'sense',
-            'fun',
-            'excuses',
-        ) &&
+        (hasCue(action.slice(1, 3), 'figurative') &&
             ['makes', 'loses'].includes(first(action).meaning ?? ''));
     if (
         first(action).meaning === 'oversleeps' &&

@@ -1,85 +1,33 @@
 import type { TemplateId } from '@/domain/options';
 
 import type { Lex } from './idea';
+import {
+    splitIdentity,
+    splitRelation,
+    splitSecretDeed,
+    splitSetting,
+    type Told,
+} from './identities';
 import { isCommand, isPast, readClause } from './syntax/clause';
-import { isAnimate, nounPhraseAt, type NounPhrase } from './syntax/nounPhrase';
+import { isAnimate, nounPhraseAt } from './syntax/nounPhrase';
 import {
     at,
     findCue,
     first,
-    hasCue,
     hasTag,
     hasWord,
     inGroup,
+    isCue,
     isTag,
-    isVerb,
     isWord,
     last,
-    say,
     skip,
     trim,
     until,
     type Phrase,
 } from './words/token';
 
-export interface Told {
-    opening: Phrase;
-    /** A whole clause, or empty. */
-    twist: Phrase;
-}
-
-export function definite({ determiner, core, head }: NounPhrase, lex: Lex): Phrase {
-    const needsThe =
-        isWord(first(determiner), 'a', 'an') || (determiner.length === 0 && !head.isName);
-    return [...(needsThe ? lex('the') : determiner), ...core];
-}
-
-/** Makes a clause of a character whose only verb went to the twist. */
-function introduce(subject: Phrase, actor: NounPhrase, lex: Lex): Phrase {
-    const relative = skip(subject.slice(actor.end), (token) => token.tag === 'wh');
-    if (first(skip(relative, (token) => token.tag === 'adv')).isFinite)
-        return [...actor.tokens, ...relative];
-    const lacksObject =
-        isTag(last(relative), 'verb', 'prep', 'to') && first(relative).tag !== 'prep';
-    if (lacksObject && readClause(relative)) return [...relative, ...definite(actor, lex)];
-    return [...subject, ...lex(actor.head.isPlural ? 'have a secret' : 'has a secret')];
-}
-
-function wasSoAllAlong(predicate: Phrase): boolean {
-    const words = trim(predicate);
-    return (
-        hasTag(words.slice(0, 2), 'be') &&
-        !hasTag(words, 'mark', 'conj') &&
-        !hasTag(words.slice(1), 'verb') &&
-        words.some((token) => token.sense?.cast) &&
-        /(?:all along|(?:the|this) (?:whole|entire) time)$/.test(say(words))
-    );
-}
-
-/** "The cleaner is actually the owner", or "turns out to be". */
-function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
-    const clause = readClause(tokens);
-    if (!clause?.actor || clause.subject.some((token) => token.tag === 'mark')) return null;
-    const { actor, subject, predicate, finite } = clause;
-    const turnsOut = finite.cues.twist !== undefined && isWord(at(predicate, 3), 'be');
-    const isUnmasked =
-        finite.tag === 'be' &&
-        isWord(at(predicate, 1), 'actually', 'secretly', 'really') &&
-        isAnimate(actor);
-    const truth = predicate.slice(turnsOut ? 4 : 2);
-    if (!turnsOut && wasSoAllAlong(predicate))
-        return {
-            opening: introduce(subject, actor, lex),
-            twist: [...definite(actor, lex), ...predicate],
-        };
-    if (!turnsOut && !(isUnmasked && isTag(first(truth), 'det', 'poss', 'num'))) return null;
-    const [present, past] = actor.head.isPlural ? ['are', 'were'] : ['is', 'was'];
-    const be = lex(isPast(clause) ? past : present);
-    return {
-        opening: introduce(subject, actor, lex),
-        twist: [...definite(actor, lex), ...be, ...truth],
-    };
-}
+const BELIEFS = ['think', 'assume', 'suspect', 'believe', 'accuse', 'blame', 'expect'];
 
 function splitAtCue(tokens: Phrase, lex: Lex): Told | null {
     const cue = findCue(tokens, 'twist');
@@ -100,7 +48,11 @@ function splitAtCue(tokens: Phrase, lex: Lex): Told | null {
             twist: [...lex(subject + be), ...reveal.slice(2)],
         };
     }
-    if (!nounPhraseAt(reveal)) return null;
+    if (!nounPhraseAt(reveal) || isCue(last(reveal), 'vague')) return null;
+    // Only a bare name takes "it's". Anything with a verb of its own stays as it was typed.
+    const told = until(reveal, (token) => isTag(token, 'wh', 'pron'));
+    if (told.some((token) => token.isFinite || token.tag === 'verb'))
+        return { opening, twist: reveal };
     return {
         opening,
         twist: [
@@ -143,94 +95,64 @@ function splitAtCorrection(tokens: Phrase): Told | null {
     const isTurn =
         at(words, index).low === 'but' &&
         at(words, index - 1).low === ',' &&
-        !hasWord(words, 'i', 'my', 'me', 'we', 'our', 'you');
+        !hasWord(words, 'i', 'my', 'me', 'we', 'our', 'you', 'still');
     return believed || (isStory && (unmasks || isPuzzle || isTurn))
         ? { opening: trim(words.slice(0, index)), twist }
         : null;
 }
 
-/** "A first date where the waiter is secretly her ex". */
-function splitSetting(tokens: Phrase, lex: Lex): Told | null {
-    const index = tokens.findLastIndex(
-        (token) => isWord(token, 'where', 'but', '.') && token !== last(tokens),
+/** "…but I still hear footsteps" is the mystery itself. "…but it's his sister" answers one. */
+function answers(opening: Phrase, reveal: Phrase): boolean {
+    const clause = readClause(reveal);
+    const names =
+        clause?.finite.tag === 'be' && nounPhraseAt(clause.predicate, 1)?.kind === 'person';
+    return (
+        names ||
+        hasWord(reveal, 'actually', 'secretly') ||
+        opening.some((token) => BELIEFS.includes(token.verb?.base ?? ''))
     );
-    const told = index > 1 ? splitIdentity(tokens.slice(index + 1), lex) : null;
-    return told && { opening: trim(tokens.slice(0, index)), twist: told.twist };
 }
 
-/** In a drama, the last sentence or a closing "but…" is the reveal, if it tells of anything. */
-function splitLastThought(tokens: Phrase, lex: Lex): Told | null {
+/** In a drama, the last sentence is the reveal, and so is a last clause that answers the rest. */
+function splitLastThought(tokens: Phrase): Told | null {
     const words = trim(tokens);
     const lead = until(words, (token) => token.tag === 'mark');
     if (last(tokens).low === '?' || isCommand(lead) || isWord(first(lead), 'how', 'what'))
         return null;
-    const joints = [
-        words.findLastIndex((token) => isWord(token, '.', '…', '!', '?', ';', '—', '–', '-')),
-        words.findLastIndex((token) => token.low === 'but'),
-        words.findLastIndex((token) => token.low === ','),
-        words.findLastIndex((token) => isWord(token, 'until', 'because')),
-        words.findLastIndex((token) => token.low === 'and'),
-    ];
-    for (const index of joints.filter((joint) => joint > 2)) {
+    const lastOf = (...joints: string[]): number =>
+        words.findLastIndex((token) => isWord(token, ...joints));
+    const stop = lastOf('.', '…', '!', '?', ';', '—', '–', '-');
+    const turns = [lastOf('but'), stop < 0 ? lastOf('and') : -1].filter(
+        (index) =>
+            index > stop + 1 && answers(words.slice(stop + 1, index), words.slice(index + 1)),
+    );
+    for (const index of [
+        ...turns,
+        Math.max(stop, lastOf('until')),
+        stop,
+        lastOf(','),
+        lastOf('because'),
+    ].filter((joint) => joint > 2)) {
         const opening = trim(words.slice(0, index));
         const reveal = skip(
             words.slice(index + 1),
             (token) => token.tag === 'conj' || isWord(token, 'until', 'except'),
         );
+        const goesOn = index !== stop && hasWord(reveal, 'still', 'keeps');
         if (
-            !opening.some((token) => isTag(token, 'verb', 'be')) ||
+            !hasTag(opening, 'verb', 'be') ||
+            goesOn ||
             isWord(first(reveal), 'you') ||
             hasTag(reveal.slice(-2), 'wh')
         )
             continue;
-        const isEcho =
-            isWord(first(reveal), 'so', 'neither') &&
-            isWord(at(reveal, 1), 'did', 'does', 'is', 'was', 'has', 'had');
-        if (isEcho || readClause(reveal)) return { opening, twist: reveal };
-        if (
-            first(reveal).tag === 'poss' &&
-            !hasTag(reveal, 'num') &&
-            nounPhraseAt(reveal)?.end === reveal.length &&
-            !isWord(at(words, index), ',', 'and')
-        )
-            return { opening, twist: [...lex("it's"), ...reveal] };
+        const isSentence =
+            index === stop &&
+            (isWord(first(reveal), 'so', 'neither', 'when', 'after') ||
+                first(reveal).tag === 'poss');
+        if (isSentence || readClause(reveal)) return { opening, twist: reveal };
     }
     return null;
-}
-
-/** In a drama, "the new lodger is her lost son" gives away who someone is. */
-function splitRelation(tokens: Phrase, lex: Lex): Told | null {
-    const clause = readClause(trim(tokens));
-    if (clause?.actor?.kind !== 'person' || clause.finite.tag !== 'be') return null;
-    const { actor, subject, predicate } = clause;
-    const isSomeone =
-        (nounPhraseAt(predicate, 1)?.kind === 'person' ||
-            (at(predicate, 2).low === 'one' && predicate.length > 3)) &&
-        isWord(at(predicate, 1), 'the', 'his', 'her', 'my', 'their') &&
-        !hasCue(predicate, 'superlative');
-    return isSomeone
-        ? {
-              opening: introduce(subject, actor, lex),
-              twist: [...definite(actor, lex), ...predicate],
-          }
-        : null;
-}
-
-/** In a drama, "the porter who never smiles has been paying my rent" says what is really going on. */
-function splitSecretDeed(tokens: Phrase, lex: Lex): Told | null {
-    const words = trim(tokens);
-    const actor = nounPhraseAt(words);
-    if (!actor || at(words, actor.end).low !== 'who') return null;
-    const start = words.findLastIndex(
-        (token, index) =>
-            (token.low === 'is' && isVerb(at(words, index + 1), 'ing')) ||
-            (token.low === 'has' && at(words, index + 1).low === 'been'),
-    );
-    if (start < actor.end + 3) return null;
-    return {
-        opening: introduce(words.slice(0, start), actor, lex),
-        twist: [...definite(actor, lex), ...words.slice(start)],
-    };
 }
 
 /** Two sentences about somebody else are a set-up and its reveal. */
@@ -254,7 +176,7 @@ export function splitTwist(tokens: Phrase, lex: Lex, template: TemplateId | null
         splitAtCue(tokens, lex) ??
         splitSetting(tokens, lex) ??
         (isDrama
-            ? (splitLastThought(tokens, lex) ??
+            ? (splitLastThought(tokens) ??
               splitRelation(tokens, lex) ??
               splitSecretDeed(tokens, lex))
             : null) ??

@@ -1,7 +1,7 @@
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
 import { durationAt, findSpan } from '../slots/span';
-import { actionOf, isPast, isSpeakers, readClause } from '../syntax/clause';
+import { actionOf, isCommand, isPast, isSpeakers } from '../syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
@@ -23,7 +23,8 @@ import { isThenAndNow } from './comparison';
 import type { Draft } from './draft';
 import { besideLabel } from './review';
 
-function isLabelled({ hint, rest }: Idea): boolean {
+function isLabelled({ hint, rest, template }: Idea): boolean {
+    if (template === 'product-seeding') return hint === 'change';
     return (
         hint === 'change' ||
         rest.some(
@@ -90,7 +91,8 @@ function fromAction(idea: Idea): Draft | null {
     const later = task.findIndex(
         (token, index) => inGroup(token, 'changes') && isWord(at(task, index + 1), 'it', 'them'),
     );
-    const goal = goalAt(task, later > 0 ? later + 2 : thing.end);
+    const into = inGroup(verb, 'changes') ? task.findIndex((token) => token.low === 'into') : -1;
+    const goal = goalAt(task, later > 0 ? later + 2 : Math.max(into, thing.end));
     // "Making my hall less gloomy", "getting my brows done".
     const isImproved =
         ['make', 'get'].includes(verb.verb?.base ?? '') &&
@@ -145,12 +147,12 @@ function fromLabel(idea: Idea): Draft | null {
     if (
         first(main).tag === 'wh' ||
         first(main).isFinite ||
+        isCommand(main) ||
         isOnOffer ||
         (last(main).low === 'day' && idea.template === 'day-in-life')
     )
         return null;
-    if (last(main).low === 'progress' && nounPhraseAt(main)?.end === main.length)
-        return { form: 'change', thing: nounPhraseAt(main) };
+
     const origin = first(main).low === 'from' && hasTag(main, 'to') ? nounPhraseAt(main, 1) : null;
     if (origin && isOneOf(origin, ['body', 'room'])) return { form: 'change', thing: origin };
     const sequel = rest[0]?.tokens ?? [];
@@ -176,21 +178,6 @@ function fromLabel(idea: Idea): Draft | null {
     };
 }
 
-/** "Furniture flip: turning a crate into a stool". */
-function fromHeading(idea: Idea): Draft | null {
-    const [sequel, ...rest] = idea.rest;
-    if (
-        sequel?.opener.low !== ':' ||
-        !hasCue(idea.main, 'change') ||
-        !hasWord(sequel.tokens, 'into')
-    )
-        return null;
-    const draft = fromAction({ ...idea, main: sequel.tokens, clause: readClause(sequel.tokens) });
-    return draft && { ...draft, premise: sequel.tokens, rest };
-}
-
 export function readChange(idea: Idea): Draft | null {
-    return idea.twist.length > 0
-        ? null
-        : (fromAction(idea) ?? fromHeading(idea) ?? fromLabel(idea));
+    return idea.twist.length > 0 ? null : (fromAction(idea) ?? fromLabel(idea));
 }

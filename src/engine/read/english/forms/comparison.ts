@@ -1,8 +1,10 @@
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
-import { findThing, lacksArticle } from '../slots/thing';
+import { findThing } from '../slots/findThing';
+import { inflect } from '../slots/task';
+import { articleFor, lacksArticle } from '../slots/thing';
 import { readClause } from '../syntax/clause';
-import { isAnimate, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
+import { isAnimate, isSubstantial, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import { splitParts, type Part } from '../syntax/parts';
 import {
     at,
@@ -10,11 +12,13 @@ import {
     hasCue,
     hasTag,
     hasWord,
+    inGroup,
     isCue,
     isTag,
     isWord,
     last,
     makeToken,
+    say,
     skip,
     trim,
     until,
@@ -36,16 +40,27 @@ export function isThenAndNow(phrase: Phrase): boolean {
 }
 
 /** "My garden day 1 vs day 90" compares one thing with itself. */
-function asChange(before: Phrase, after: Phrase): Draft | null {
+function asChange(before: Phrase, after: Phrase, isMakeover: boolean): Draft | null {
     const thing = nounPhraseAt(before);
-    if (!thing || isCue(thing.head, 'unit') || !isMoment(after)) return null;
-    const span = isWord(last(after), 'later')
-        ? after
-              .slice(0, -1)
-              .map((token) => token.text)
-              .join(' ')
-        : undefined;
+    const isLater =
+        isMoment(after) ||
+        (isMakeover && hasCue(after, 'unit', 'day') && !nounPhrasesIn(after).some(isSubstantial));
+    if (!thing || isCue(thing.head, 'unit') || !isLater) return null;
+    const span = isWord(last(after), 'later') ? say(after.slice(0, -1)) : undefined;
     return { form: 'change', thing, cast: isAnimate(thing) ? thing : null, slots: { span } };
+}
+
+/** "Leasing vs financing a car" and "$1 vs $100 steak" name what both sides share only once. */
+function withShared(a: Phrase, b: Phrase): Phrase {
+    const areActs =
+        [a, b].every((side) => first(side).verb?.form === 'ing') &&
+        isWord(at(b, 1), 'a', 'an') &&
+        !inGroup(first(b), 'needsPlace') &&
+        first(a).sense?.kind !== 'skill';
+    const arePrices = [a, b].every((side) => first(side).tag === 'price');
+    return a.length === 1 && (areActs || arePrices)
+        ? [{ ...first(a), tag: first(b).tag }, ...b.slice(1)]
+        : a;
 }
 
 /** Three or more sides are a list. */
@@ -121,15 +136,24 @@ export function readComparison({ main, clause, isAsked, rest, lex, template }: I
     // A talk weighs kinds, as in "cloth vs disposable", and not two things in the room.
     const areKinds =
         template === 'talking-head' && a.length === 1 && (b.length === 1 || last(b).isPlural);
-    const spoken = (side: Phrase, noun: NounPhrase | null): Phrase =>
-        noun && !areKinds && lacksArticle(noun) ? [...lex('the'), ...side] : side;
+    const spoken = (side: Phrase): Phrase => {
+        if (first(side).verb?.form === 'base' && first(side).classes === 'v')
+            return inflect(side, 'ing');
+        const noun = nounPhraseAt(side);
+        if (!noun || areKinds || !lacksArticle(noun) || at(side, noun.end).tag === 'num')
+            return side;
+        return [...lex(versus < 0 ? articleFor(say(side)) : 'the'), ...side];
+    };
     const [left, right] = [nounPhraseAt(a), nounPhraseAt(b)];
     const isContest =
         left !== null && isAnimate(left) && !(right && isAnimate(right)) && first(b).tag !== 'pron';
     return (
-        asChange(a, b) ?? {
+        asChange(a, b, template === 'before-after') ?? {
             form: 'comparison',
-            slots: { ...clauseSlots('a', spoken(a, left)), ...clauseSlots('b', spoken(b, right)) },
+            slots: {
+                ...clauseSlots('a', spoken(withShared(a, b))),
+                ...clauseSlots('b', spoken(b)),
+            },
             topic:
                 isWord(last(b), 'reality') && rest[0] && !readClause(rest[0].tokens)
                     ? rest[0].tokens

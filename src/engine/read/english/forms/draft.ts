@@ -5,6 +5,8 @@ import type { NounPhrase } from '../syntax/nounPhrase';
 import type { Part } from '../syntax/parts';
 import type { Phrase } from '../words/token';
 
+export const OFFER_FORMS: Form[] = ['thing', 'service', 'review', 'notice'];
+
 /** What a form's rule found. Slots with several wordings are made from the phrases here. */
 export interface Draft {
     form: Form;

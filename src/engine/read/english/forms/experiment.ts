@@ -1,7 +1,7 @@
 import type { Idea } from '../idea';
+import { findThing } from '../slots/findThing';
 import { durationAt, findSpan } from '../slots/span';
 import { shortAction } from '../slots/task';
-import { findThing } from '../slots/thing';
 import { actionOf, innerAction, isSpeakers } from '../syntax/clause';
 import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
 import {
@@ -22,17 +22,22 @@ import type { Draft } from './draft';
 
 /** "30 days of yoga", "a week without coffee", "no sugar for a month". */
 function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | null {
-    if (last(main).low === 'challenge' && main.length > 2 && first(main).tag !== 'verb')
-        return {
-            task: [
-                ...lex(isTag(first(main), 'det', 'poss') ? 'to try' : 'to try the').slice(1),
-                ...main,
-            ],
-        };
     const duration = durationAt(main, 0);
     const words = until(main.slice(duration?.length ?? 0), (token) =>
         isWord(token, 'results', 'progress'),
     );
+    if (
+        last(words).low === 'challenge' &&
+        words.length > 2 &&
+        !duration &&
+        first(words).tag !== 'verb'
+    )
+        return {
+            task: [
+                ...lex(isTag(first(words), 'det', 'poss') ? 'to try' : 'to try the').slice(1),
+                ...words,
+            ],
+        };
     const span = duration ? say(duration) : findSpan(main, 'for');
     if (!span) return null;
     const subject = isWord(first(words), 'of') ? words.slice(1) : words;

@@ -1,9 +1,9 @@
 import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
 import type { Idea, Lex } from '../idea';
-import { findTool } from '../slots/setting';
+import { findThing } from '../slots/findThing';
 import { findSpan } from '../slots/span';
 import { inflect, shortAction } from '../slots/task';
-import { findThing, thingSlots } from '../slots/thing';
+import { thingSlots } from '../slots/thing';
 import { actionOf, isCommand } from '../syntax/clause';
 import { isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import {
@@ -133,18 +133,11 @@ function fromResult(idea: Idea): Phrase | null {
         (hasWord(main, 'beginner', 'beginners') || /sec|min/.test(findSpan(main, 'in') ?? ''));
     const isLesson =
         isPrimer ||
-        (cue !== null && isWord(at(main, cue.start), 'tutorial', 'recipe', 'from', 'step'));
+        (cue !== null &&
+            isWord(at(main, cue.start), 'tutorial', 'recipe', 'from', 'step') &&
+            !at(main, cue.end).sense?.isListed);
     const isRecipe =
-        (isWord(
-            first(main),
-            'easy',
-            'quick',
-            'no-bake',
-            'one-pan',
-            'one-pot',
-            'homemade',
-            'foolproof',
-        ) ||
+        (isCue(first(main), 'recipe') ||
             (first(main).low === 'perfect' && hasCue(main, 'habit')) ||
             /^\d+[ -](?:min|ingredient)/.test(say(main))) &&
         !hasTag(idea.opening, 'price') &&
@@ -155,13 +148,13 @@ function fromResult(idea: Idea): Phrase | null {
     )
         return null;
     const named = until(
-        skip(main, (token) => isWord(token, 'diy', 'recipe', 'for')),
+        skip(main.slice(at(main, 1).low === 'only' ? 2 : 0), (token) =>
+            isWord(token, 'diy', 'recipe', 'for'),
+        ),
         (token) => token.cues.howto !== undefined && !token.isInCompound,
     );
     const result = nounPhraseAt(named);
-    if (result && at(named, result.end).low === "'s")
-        return hasWord(main, 'recipe') ? [...lex('to make').slice(1), ...main] : null;
-    if (!result) return null;
+    if (!result || at(named, result.end).low === "'s") return null;
     const isLook =
         isOneOf(result, ['cosmetic', 'body', 'skill'], hasWord(main, 'home') ? ['service'] : []) &&
         !isWord(first(main), 'diy', 'homemade');
@@ -205,7 +198,7 @@ export function readHowTo(idea: Idea): Draft | null {
         form: 'howto',
         task,
         thing: program?.kind === 'software' ? program : (source ?? findThing(shortAction(task))),
-        slots: { tool: findTool(task, idea.rest) },
+
         isAsked: idea.isAsked || (isWord(first(idea.main), 'how') && at(idea.main, 1).isFinite),
         listing: 'steps',
         count: last(task).low === 'steps' ? task.slice(-3).map(countOf).find(Boolean) : undefined,

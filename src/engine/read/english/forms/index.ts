@@ -1,5 +1,5 @@
 import type { Idea } from '../idea';
-import { findThing } from '../slots/thing';
+import { findThing } from '../slots/findThing';
 import { isTag } from '../words/token';
 import { readAppeal, readThanks } from './appeal';
 import { readChange } from './change';
@@ -9,11 +9,11 @@ import { readExperiment } from './experiment';
 import { readHowTo } from './howto';
 import { readLesson } from './lesson';
 import { readList } from './list';
-import { readNotice } from './notice';
+import { readNews, readNotice } from './notice';
 import { readExplainer, readQuestion } from './question';
 import { readReview } from './review';
 import { readRoutine } from './routine';
-import { readQuotation, readSituation } from './situation';
+import { readSituation } from './situation';
 import { readStatement } from './statement';
 import { readEvent, readPlot } from './story';
 import { readPitch, readThing } from './thing';
@@ -26,11 +26,11 @@ const RULES: FormRule[] = [
     readWhatIf,
     readComparison,
     readSituation,
-    readQuotation,
     readList,
     readLesson,
     readExplainer,
     readNotice,
+    readNews,
     readExperiment,
     readChange,
     readHowTo,

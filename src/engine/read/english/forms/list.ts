@@ -1,6 +1,7 @@
 import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
 import { isCommand, withoutLeadIn } from '../syntax/clause';
+import { FOOD_KINDS } from '../syntax/nounKind';
 import { isAnimate, isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
@@ -18,8 +19,7 @@ import {
     type Token,
 } from '../words/token';
 import type { Draft } from './draft';
-import { finerKinds, kindByPurpose, listKind, occasionOf } from './listKinds';
-import { aboutOf } from './listTopic';
+import { aboutOf, finerKinds, kindByPurpose, listKind, occasionOf } from './listKinds';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
     ' ',
@@ -87,13 +87,16 @@ function fromHeading({ main, clause, rest, opening, template }: Idea): Draft | n
         ((hasTag(after.slice(0, 2), 'price') && isWord(first(after), 'for')) ||
             isCue(head, 'container'));
     const isPlainThing =
-        kind === 'list:picks' && !count && hasTag(opening, 'price') && rest.length > 0;
+        !count &&
+        (kind === 'list:picks'
+            ? hasTag(opening, 'price') && rest.length > 0
+            : template === 'product-seeding' && first(main).low === 'our');
     const isTuition =
         head.singular === 'lesson' && !count && !isWord(first(after), 'from', 'i', 'learned', 'my');
     const isOneDish =
         !count &&
-        isOneOf(noun, ['dish', 'bread', 'cake']) &&
-        isWord(first(after), 'in', 'near', 'i');
+        isOneOf(noun, FOOD_KINDS) &&
+        (template === 'tutorial' || isWord(first(after), 'in', 'near', 'i'));
     // "Six painters, one wall" counts a scene's parts.
     const isTally =
         !kind &&
@@ -155,7 +158,8 @@ function afterSubject(idea: Idea): Draft | null {
     if (clause || !heading || !countOf(first(heading.tokens)) || hasTag(opening, 'price', 'wh'))
         return null;
     const list = fromHeading({ ...idea, main: heading.tokens, rest });
-    if (!list || list.traits?.includes('list:picks') || hasWord(heading.tokens, 'steps'))
+    const isAdvice = hasCue(heading.tokens, 'tips', 'mistakes', 'reasons', 'types', 'wording');
+    if (!list || !isAdvice || hasWord(heading.tokens, 'steps') || idea.template === 'day-in-life')
         return null;
     const premise = [...main, heading.opener, ...heading.tokens];
     // "Lessons" alone would not say what they are about.

@@ -1,7 +1,29 @@
 import { VENUE_KINDS, type Trait } from '../../../brief';
-import { isOneOf, type NounPhrase } from '../syntax/nounPhrase';
+import {
+    isAnimate,
+    isOneOf,
+    isSubstantial,
+    nounPhraseAt,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
 import { traitsThatHold } from '../traits';
-import { first, hasCue, isCue, isWord, say, until, type Phrase, type Token } from '../words/token';
+import {
+    at,
+    first,
+    hasCue,
+    isCue,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+    say,
+    skip,
+    until,
+    type Phrase,
+    type Token,
+} from '../words/token';
+import type { Draft } from './draft';
 
 export function listKind(unit: Phrase): Trait | null {
     if (isCue(first(unit), 'wording')) return 'list:phrases';
@@ -50,4 +72,39 @@ export function finerKinds(head: Token, noun: NounPhrase, after: Phrase): Trait[
             isOneOf(noun, VENUE_KINDS) ||
             /^to (?:do|see) (?:in|near|around) [A-Z]/.test(say(after)),
     });
+}
+
+/** What the items are about: the activity after "for" or "before", or the words before the unit. */
+export function aboutOf(modifiers: Phrase, after: Phrase): Pick<Draft, 'topic' | 'task'> {
+    if (
+        first(after).tag === 'to' &&
+        last(after).tag !== 'prep' &&
+        isTag(at(after, 2), 'det', 'poss', 'noun', 'adj') &&
+        modifiers.every((token) => token.tag !== 'noun')
+    )
+        return { task: after.slice(1) };
+    if (first(after).tag === 'prep' && at(after, 1).low === 'being')
+        return { topic: after.slice(1) };
+    const gerund = after.findIndex(
+        (token, index) =>
+            token.verb?.form === 'ing' &&
+            (at(after, index - 1).tag === 'prep' || isWord(at(after, index - 1), 'when', 'while')),
+    );
+    if (gerund > 0)
+        return isVerb(at(after, gerund), 'ing')
+            ? { task: after.slice(gerund) }
+            : { topic: nounPhraseAt(after, gerund)?.tokens };
+    const subject = nounPhraseAt(skip(modifiers, (token) => token.tag !== 'noun'));
+    if (
+        subject &&
+        (isCue(subject.head, 'mass') || subject.head.isName || subject.head.verb?.form === 'ing')
+    )
+        return { topic: subject.tokens };
+    const object = nounPhrasesIn(after).find(
+        (noun) =>
+            isWord(at(after, noun.start - 1), 'about', 'of', 'in', 'for') &&
+            isSubstantial(noun) &&
+            (!isAnimate(noun) || (noun.start === 1 && first(after).low === 'of')),
+    );
+    return { topic: object?.tokens ?? (first(after).low === 'of' ? after.slice(1) : undefined) };
 }

@@ -1,8 +1,8 @@
-import type { Trait } from '../../../brief';
+import { VENUE_KINDS, type Trait } from '../../../brief';
 import { hasDayAndHour, isDated } from '../facts';
 import type { Idea } from '../idea';
+import { findThing } from '../slots/findThing';
 import { roleSlots } from '../slots/role';
-import { findThing } from '../slots/thing';
 import { isPast, type Clause } from '../syntax/clause';
 import {
     isAnimate,
@@ -23,10 +23,18 @@ import {
     isTag,
     isVerb,
     isWord,
+    last,
     say,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
+
+const CHANGES = 'move open reopen close start change return resume end'.split(' ');
+const NEWS: Draft = { form: 'notice', traits: ['notice:closure', 'owner'] };
+const OWN_NEWS =
+    /^(?:we(?:'re| are) (?:sold out|raising|putting (?:our )?prices up)|(?:our )?prices (?:are going|go|will go) up)/;
+const BIRTHDAY =
+    /^(?:turns|is turning|is) (?:\d+|one|two|three|five|ten)(?: years? old| on| this| next| today| tomorrow|$)/;
 
 function isDiscount(phrase: Phrase): boolean {
     return phrase.some(
@@ -173,4 +181,35 @@ export function readNotice(idea: Idea): Draft | null {
         traits,
         thing: kind === 'notice:closure' && thing?.start !== 0 ? null : thing,
     };
+}
+
+/** "The pool closes early from Monday", "Price update: …" and "our deli turns 5" are no opinions. */
+export function readNews({ main, clause, template, rest }: Idea): Draft | null {
+    if (template !== null && template !== 'product-seeding') return null;
+    const [told, ...others] = rest;
+    const isHeaded =
+        main.length === 2 &&
+        isWord(last(main), 'update', 'notice', 'change', 'announcement') &&
+        !isWord(first(main), 'life', 'personal');
+    if (isHeaded && told?.opener.low === ':' && !hasWord(told.tokens, 'i', 'my'))
+        return { ...NEWS, premise: told.tokens, rest: others, cast: null };
+    if (OWN_NEWS.test(say(main))) return NEWS;
+    if (!clause) return null;
+    const { actor, finite, predicate, subject } = clause;
+    if (
+        actor &&
+        (isCue(actor.head, 'business') || isOneOf(actor, VENUE_KINDS)) &&
+        !isAnimate(actor) &&
+        BIRTHDAY.test(say(predicate))
+    )
+        return {
+            form: 'notice',
+            traits: ['notice:event', 'owner'],
+            slots: { topic: say(actor.tokens) },
+        };
+    const isPlace = actor
+        ? !isAnimate(actor) && !hasWord(subject, 'my', 'our', 'new')
+        : first(subject).low === 'we';
+    const changes = isVerb(finite, 's', 'base') && CHANGES.includes(finite.verb?.base ?? '');
+    return template === null && isPlace && changes && isDated(main) ? NEWS : null;
 }

@@ -1,6 +1,7 @@
 import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
-import { articleFor, findThing, lacksArticle, topicOf } from '../slots/thing';
+import { findThing } from '../slots/findThing';
+import { articleFor, lacksArticle, topicOf } from '../slots/thing';
 import { isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,

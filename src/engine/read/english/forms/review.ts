@@ -5,6 +5,7 @@ import { isCompany } from '../slots/qualifier';
 import { findSpan } from '../slots/span';
 import { lacksArticle } from '../slots/thing';
 import { actionOf, isSpeakers } from '../syntax/clause';
+import { isFood } from '../syntax/nounKind';
 import {
     isOneOf,
     isSubstantial,
@@ -32,7 +33,6 @@ import type { Draft } from './draft';
 import { isQuestion } from './question';
 import { isAgenda } from './routine';
 
-const FOODS = ['dish', 'snack', 'produce', 'bread', 'cake'];
 const VISIT_WORDS = ['tour', 'visit', 'trip', 'experience', 'strategy', 'guide', 'run'];
 
 /** The noun phrase that a word such as "review" or "makeover" is about, on either side of it. */
@@ -96,7 +96,7 @@ function tried({ main, clause }: Idea): NounPhrase | null {
             : ['eat', 'stay', 'sleep', 'dine'].includes(verb.verb?.base ?? '') &&
               isWord(at(action, 1), 'at', 'in') &&
               place !== null &&
-              isOneOf(place, VENUE_KINDS, ['unknown']);
+              isOneOf(place, VENUE_KINDS, ['unknown'], hasWord(action, 'hotel') ? ['room'] : []);
     if (
         verb.tag !== 'verb' ||
         !(
@@ -113,7 +113,8 @@ function tried({ main, clause }: Idea): NounPhrase | null {
 }
 
 /** Somebody else's place, or a product "after six months". */
-function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhrase | null {
+function visitedOrUsed(idea: Idea): NounPhrase | null {
+    const { main, clause, opening, rest, template } = idea;
     // In a story, a place is only the setting.
     if (template === 'twist-drama') return null;
     const isPointedOut =
@@ -125,7 +126,7 @@ function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhr
         ? main.findIndex((token) => token.low === 'time') + 2
         : 0;
     const thing = clause && !isPointedOut ? null : nounPhraseAt(main, visit);
-    if (!thing || isAgenda(main, rest) || at(main, thing.end).cues.routine === 2) return null;
+    if (!thing || isAgenda(idea) || at(main, thing.end).cues.routine === 2) return null;
     if (
         isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS) &&
         !isOneOf(thing, ['body', 'room', 'plant']) &&
@@ -145,15 +146,8 @@ function visitedOrUsed({ main, clause, opening, rest, template }: Idea): NounPhr
         template !== 'day-in-life' &&
         rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
     const isRanked =
-        isWord(
-            first(thing.core),
-            'best',
-            'worst',
-            'cheapest',
-            'worst-rated',
-            'best-rated',
-            'top-rated',
-        ) && isWord(at(main, thing.end), 'in', 'near');
+        /^(?:best|worst|cheapest|top-rated)/.test(first(thing.core).low) &&
+        isWord(at(main, thing.end), 'in', 'near');
     return (isOneOf(thing, VENUE_KINDS) || isCriticised || isRanked) && !isOwn ? thing : null;
 }
 
@@ -163,8 +157,7 @@ export function reviewedIn(noun: NounPhrase): NounPhrase {
     const place = isOfPlace ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
     const sellsFood =
-        isWord(noun.head, 'stand', 'stall', 'cart') &&
-        noun.core.some(({ sense }) => sense && FOODS.includes(sense.kind));
+        isWord(noun.head, 'stand', 'stall', 'cart', 'window', 'hatch') && noun.core.some(isFood);
     if (sellsFood || ['takeaway', 'takeout'].includes(noun.head.singular))
         return { ...noun, kind: 'eatery' };
     if (
@@ -207,11 +200,6 @@ export function withItsArticle(
     return claim && isBare ? `the ${claim}` : claim;
 }
 
-function firstVisit(main: Phrase): string | undefined {
-    const words = /^(?:my )?(first time (?:at|in|trying) .+)/i.exec(say(main))?.[1];
-    return words && `it's my ${words}`;
-}
-
 export function readReview(idea: Idea): Draft | null {
     const asked = questioned(idea);
     const found = asked ?? labelled(idea) ?? tried(idea) ?? visitedOrUsed(idea);
@@ -226,7 +214,7 @@ export function readReview(idea: Idea): Draft | null {
         isAsked: asked !== null,
         slots: {
             question: asked ? say(idea.main) : undefined,
-            claim: idea.clause ? say(idea.main) : firstVisit(idea.main),
+            claim: idea.clause ? say(idea.main) : undefined,
         },
     };
 }

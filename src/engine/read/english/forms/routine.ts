@@ -1,10 +1,11 @@
+import { isDated } from '../facts';
 import type { Idea } from '../idea';
+import { findThing } from '../slots/findThing';
 import { roleSlots } from '../slots/role';
 import { shortAction } from '../slots/task';
-import { findThing, withArticle } from '../slots/thing';
+import { withArticle } from '../slots/thing';
 import { isCommand, isSpeakers, type Clause } from '../syntax/clause';
 import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
-import type { Part } from '../syntax/parts';
 import {
     at,
     first,
@@ -24,6 +25,7 @@ import {
 import type { Draft } from './draft';
 
 const LONGEST_TOPIC = 44;
+const FIRST_THINGS = 'gym coffee breakfast run swim walk yoga lie-in'.split(' ');
 
 /** Gives a headline its missing determiner: "my night routine", "a slow Sunday". */
 function stintOf(idea: Idea): string {
@@ -105,22 +107,25 @@ function fromSchedule({ rest, hint }: Idea, clause: Clause): Draft | null {
     };
 }
 
-/** "Gym, calls, errands, dinner": a day told as a bare list. */
-export function isAgenda(main: Phrase, rest: Part[]): boolean {
+/** "Gym, calls, errands, dinner", "6am swim, two meetings, lunch": a day told as a bare list. */
+export function isAgenda({ main, rest, template }: Idea): boolean {
+    if (rest.length < 2 || rest.some(({ opener }) => opener.low !== ',')) return false;
     const entries = [main, ...rest.map((part) => part.tokens)];
+    if (/\d[ap]m$/.test(first(main).low))
+        return (
+            template === 'day-in-life' || (template === null && !hasTag(entries.flat(), 'price'))
+        );
+    if (template === 'day-in-life' && main.length <= 2 && isWord(last(main), ...FIRST_THINGS))
+        return true;
     return (
-        rest.length >= 3 &&
-        rest.every(({ opener }) => opener.low === ',') &&
+        rest.length > 2 &&
         entries.every(
             (entry) =>
                 entry.length <= 3 &&
                 !hasTag(entry, 'price', 'adj', 'det') &&
                 !hasCue(entry, 'terms'),
         ) &&
-        entries.some(
-            (entry) =>
-                hasCue(entry, 'stint', 'routine', 'generic') || /\d[ap]m$/.test(first(entry).low),
-        )
+        entries.some((entry) => hasCue(entry, 'stint', 'routine', 'generic') || isDated(entry))
     );
 }
 
@@ -158,7 +163,7 @@ export function readRoutine(idea: Idea): Draft | null {
             main.some((token) => /\d[ap]m$/.test(token.low)));
     if (clause) return fromSchedule(idea, clause);
     const [next] = idea.rest;
-    if (next && !isShared && !isStint && isAgenda(main, idea.rest))
+    if (next && !isShared && !isStint && isAgenda(idea))
         return {
             form: 'routine',
             premise: idea.lex('a day in my life'),

@@ -1,14 +1,14 @@
 import { standingAlone } from '../facts';
 import type { Idea } from '../idea';
-import { happeningsOf } from '../leftovers';
+import { happeningsOf } from '../items';
 import { asTopic, clauseSlots } from '../slots/clauses';
-import { findThing, lacksArticle } from '../slots/thing';
+import { findThing } from '../slots/findThing';
+import { lacksArticle } from '../slots/thing';
 import { actionOf, innerAction, isCommand, isPast, isSpeakers, readClause } from '../syntax/clause';
 import { isAnimate, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
-    hasCue,
     hasTag,
     hasWord,
     inGroup,
@@ -94,16 +94,9 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
                 ? actor.determiner.length === 0
                 : isWord(first(main), 'my', 'every') || isCue(first(main), 'kin')) &&
             !hasTag(main, 'price');
-        if (isPlaced && at(after, 1).tag === 'num' && first(after).low === 'at')
-            return [...lex("it's"), ...after.slice(1)];
-        if (isPlaced && !hasCue(after, 'time', 'day')) return doing;
-        if (isPlaced && first(after).low === 'on' && !last(after).isPlural)
-            return [...lex("it's"), ...after.slice(1)];
-        if (
-            isWord(first(after), 'who') &&
-            !isWord(first(main), 'a', 'an') &&
-            (template === 'comedy' || !isVerb(at(after, 1), 'past'))
-        )
+        if (isPlaced) return [...lex('this is'), ...main];
+        const isType = first(after).low === 'who' && !isWord(first(main), 'a', 'an');
+        if (isType && (isSketch || !isVerb(at(after, 1), 'past')))
             return [...actor.tokens, ...after.slice(1)];
     }
     // "My plants after one day without me".
@@ -111,11 +104,8 @@ function sceneOf({ main, opening, hint, template, clause, lex }: Idea): Phrase |
         return [...lex('this is'), ...main];
     if (hint !== 'situation') return null;
     if (clause) return main;
-    return isDoing(main)
-        ? [...lex("you're"), ...main]
-        : actor?.determiner.length
-          ? [...lex("it's"), ...main]
-          : null;
+    if (isDoing(main)) return [...lex("you're"), ...main];
+    return actor?.determiner.length ? [...lex("it's"), ...main] : null;
 }
 
 function asDefinite(token: Token, index: number): Token {
@@ -133,30 +123,6 @@ export function splitTurn(scene: Phrase, subject: Phrase): [setup: Phrase, turn:
             return [setup, [...subject.map(asDefinite), ...after]];
     }
     return [scene, []];
-}
-
-/** A line with its speaker: "landlord: I can fix that myself". */
-export function readQuotation({ main, rest, lex }: Idea): Draft | null {
-    const speaker = nounPhraseAt(main);
-    const [line, ...others] = rest;
-    const isNamed = speaker?.end === main.length && isAnimate(speaker) && !speaker.head.isPlural;
-    if (!isNamed || line?.opener.low !== ':' || !hasWord(line.tokens, 'i', 'we', 'you'))
-        return null;
-    const words = say(line.tokens);
-    const said = [
-        ...lex(lacksArticle(speaker) ? 'the' : ''),
-        ...main,
-        ...lex('says'),
-        makeToken(`"${words}"`, 'quote'),
-    ];
-    return {
-        form: 'situation',
-        slots: clauseSlots('setup', said),
-        premise: [...lex('when'), ...said],
-        cast: speaker,
-        rest: others,
-        isAsked: false,
-    };
 }
 
 /** "My dog when I get home" presents somebody, so it cannot follow "you know when". */

@@ -1,9 +1,8 @@
-import { isDated } from '../facts';
 import type { Idea } from '../idea';
 import { asTopic } from '../slots/clauses';
-import { findThing } from '../slots/thing';
+import { findThing } from '../slots/findThing';
 import { actionOf, innerAction, isCommand, readClause, withoutLeadIn } from '../syntax/clause';
-import { isAnimate, nounPhraseAt } from '../syntax/nounPhrase';
+import { nounPhraseAt } from '../syntax/nounPhrase';
 import { traitsThatHold } from '../traits';
 import {
     at,
@@ -16,6 +15,7 @@ import {
     isTag,
     isVerb,
     isWord,
+    last,
     say,
     skip,
     until,
@@ -40,20 +40,6 @@ function fromCommand({ main }: Idea): Draft | null {
         slots: { topic: isDoing ? activityOf(command) : undefined },
         listing: 'points',
     };
-}
-
-const CHANGES = 'move open reopen close start change return resume end'.split(' ');
-
-/** "The pool closes early from Monday" is news, and no opinion. */
-function fromNews({ main, clause, template }: Idea): Draft | null {
-    const isNews =
-        template === null &&
-        clause?.actor &&
-        !isAnimate(clause.actor) &&
-        isVerb(clause.finite, 's', 'base') &&
-        CHANGES.includes(clause.finite.verb?.base ?? '') &&
-        isDated(main);
-    return isNews ? { form: 'notice', traits: ['notice:closure', 'owner'] } : null;
 }
 
 function fromClause(idea: Idea): Draft | null {
@@ -102,12 +88,19 @@ function fromClause(idea: Idea): Draft | null {
 /** "What nobody says about renting", "how tides work", "the truth about oat milk". */
 function fromHeading({ main, template }: Idea): Draft | null {
     const noun = nounPhraseAt(main);
+    // "The rise and fall of the fax" is about the fax.
+    const isEssay =
+        (template ?? 'talking-head') === 'talking-head' &&
+        first(main).low === 'the' &&
+        noun?.head.sense?.isListed === false;
     const about = main.findIndex((token, index) => {
         const before = at(main, index - 1);
         return (
             token.low === 'about' ||
+            (token.low === 'of' && isEssay) ||
             (isTag(token, 'prep', 'to') &&
-                (isCue(before, 'angle') || (token.low === 'from' && before.verb?.base === 'learn')))
+                ((isCue(before, 'angle') && !before.isInCompound) ||
+                    (token.low === 'from' && before.verb?.base === 'learn')))
         );
     });
     const isPoint =
@@ -125,6 +118,7 @@ function fromHeading({ main, template }: Idea): Draft | null {
         (about > 0 &&
             noun !== null &&
             ((noun.kind === 'abstract' && template !== 'product-seeding') ||
+                isEssay ||
                 isCue(noun.head, 'angle')));
     if (!isHeading || main.length < 2) return null;
     const subject = about > 0 ? main.slice(about + 1) : main;
@@ -133,7 +127,12 @@ function fromHeading({ main, template }: Idea): Draft | null {
         thing: findThing(
             isPoint && about < 0
                 ? main.slice(noun.end)
-                : until(subject, (token) => token.low === 'works'),
+                : until(
+                      subject,
+                      (token) =>
+                          token.low === 'works' ||
+                          (about < 0 && token === last(subject) && token.verb?.form === 's'),
+                  ),
         ),
         topic: asTopic(subject),
         traits: isWord(first(main), 'why') ? ['why'] : [],
@@ -189,7 +188,6 @@ function fromSaying({ main }: Idea): Draft | null {
 export function readStatement(idea: Idea): Draft | null {
     return (
         fromCommand(idea) ??
-        fromNews(idea) ??
         fromClause(idea) ??
         fromHeading(idea) ??
         fromWarning(idea) ??

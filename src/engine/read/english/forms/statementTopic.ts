@@ -1,4 +1,5 @@
 import { asTopic } from '../slots/clauses';
+import { findSpan } from '../slots/span';
 import { shortAction, taskSlots } from '../slots/task';
 import { fromMainVerb, innerAction, type Clause } from '../syntax/clause';
 import { isAnimate, isSubstantial } from '../syntax/nounPhrase';
@@ -40,7 +41,9 @@ export function topicOfClause({ subject, actor, predicate }: Clause): string | u
             : undefined;
     const about = predicate.findIndex((token) => token.low === 'about');
     if (about > 0 && at(predicate, about + 1).tag !== 'to')
-        return say(asTopic(predicate.slice(about + 1)) ?? []);
+        return findSpan(predicate, 'in')
+            ? undefined
+            : say(asTopic(predicate.slice(about + 1)) ?? []);
     const judged = skip(predicate, (token) => token.tag !== 'to').slice(1);
     if (first(subject).low === 'it')
         return first(judged).low === 'be' && asTopic(judged)

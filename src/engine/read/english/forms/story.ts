@@ -1,7 +1,8 @@
 import { HANDHELD_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
-import { articleFor, findThing } from '../slots/thing';
+import { findThing } from '../slots/findThing';
+import { articleFor } from '../slots/thing';
 import { actionOf, innerAction, isPast, isSpeakers, type Clause } from '../syntax/clause';
 import { isAnimate, isOneOf, isSubstantial, nounPhrasesIn } from '../syntax/nounPhrase';
 import { at, first, hasWord, inGroup, isCue, isWord, say, type Phrase } from '../words/token';
@@ -58,6 +59,7 @@ function isInvented({ actor, subject, finite }: Clause, main: Phrase): boolean {
 /** A story about made-up people. */
 export function readPlot({ main, clause, hint, twist, lex }: Idea): Draft | null {
     if (!clause || !(hint === 'plot' || twist.length > 0 || isInvented(clause, main))) return null;
+    if (hint === 'fact') return null;
     const { actor } = clause;
     const isHeadline =
         actor !== null &&

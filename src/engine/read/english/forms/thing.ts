@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import { HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
 import { isDated, kindOfFact } from '../facts';
 import type { Idea } from '../idea';
 import { keepsAngle } from '../slots/qualifier';
@@ -73,6 +73,7 @@ function waresIn(words: Phrase): NounPhrase | null {
 /** "Our mug keeps tea hot", "we sell oak shelves": a sentence whose point is the product. */
 export function readPitch(idea: Idea): Draft | null {
     const { clause, main } = idea;
+    if (idea.template === 'twist-drama' && !hasTag(idea.opening, 'price')) return null;
     if (!clause) {
         const wares = waresIn(skip(main, (token) => token.low === 'now'));
         return wares && isOneOf(wares, HANDHELD_KINDS)
@@ -96,18 +97,16 @@ export function readPitch(idea: Idea): Draft | null {
             isWord(first(action), 'sell', 'offer')) &&
         (!isPast(clause) || hasCue(action.slice(0, 1), 'new'));
     const isOwn =
-        isWord(first(main), 'our') || (isWord(first(main), 'my', 'new') && isOnSale(idea));
+        isWord(first(main), 'our') ||
+        (isWord(first(main), 'my', 'new') &&
+            isOnSale(idea) &&
+            (idea.rest.length > 0 || keepsAngle(idea) || !isDated(main)));
     const isBack =
         clause.finite.tag === 'be' &&
         at(clause.predicate, 1).low === 'back' &&
         clause.actor?.kind !== 'unknown';
-    const isMobile =
-        first(action).low === 'comes' &&
-        hasWord(action.slice(2, 3), 'you', 'your') &&
-        clause.subject.some((token) => token.sense?.kind === 'service');
     const isShown =
         isBack ||
-        isMobile ||
         (isOwn && (!isPast(clause) || inGroup(first(action), 'offers'))) ||
         (isWord(first(main), 'this', 'these') &&
             (!isPast(clause) || hasCue(main, 'praise') || first(action).meaning === 'fixes')) ||
@@ -119,16 +118,7 @@ export function readPitch(idea: Idea): Draft | null {
         first(action).verb?.base === 'need' &&
         isWord(at(action, 1), 'this', 'these', 'our');
     const noun = sells || isUrged ? nounPhraseAt(action, 1) : isShown ? clause.actor : null;
-    if (
-        !noun ||
-        !isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, VENUE_KINDS, [
-            'software',
-            'service',
-            'class',
-            'unknown',
-        ])
-    )
-        return null;
+    if (!noun || isOneOf(noun, ['skill', 'person', 'pet', 'abstract'])) return null;
     return { ...offerOf(noun, idea), slots: { claim: say(main) }, traits: sells ? ['owner'] : [] };
 }
 
@@ -161,14 +151,14 @@ export function readThing(idea: Idea): Draft | null {
         isWord(at(idea.main, lead.end), 'of', 'about') &&
         (lead.core.length === 1 || at(idea.main, lead.end + 1).tag === 'poss');
     const isPraised = isCue(first(idea.main), 'praise') && at(idea.main, 1).low === 'with';
-    const noun = isGenre
-        ? nounPhraseAt(idea.main, lead.end + 1)
+    const start = isGenre
+        ? lead.end + 1
         : isPraised
-          ? nounPhraseAt(idea.main, 2)
-          : first(idea.main).low === 'inside'
-            ? nounPhraseAt(idea.main, 1)
-            : lead;
-    if (!noun || idea.clause || (!isSubstantial(noun) && idea.main.length > 1)) return null;
+          ? 2
+          : Number(first(idea.main).low === 'inside');
+    const noun = nounPhraseAt(idea.main, start);
+    if (!noun || idea.clause || first(idea.main).low === 'dear') return null;
+    if (!isSubstantial(noun) && idea.main.length > 1) return null;
     // In "Nova, our new desk lamp", the second part says what the name is.
     const apposition =
         noun.head.isName && noun.kind === 'unknown'

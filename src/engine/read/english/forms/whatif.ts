@@ -1,5 +1,6 @@
 import type { Idea } from '../idea';
-import { articleFor, findThing } from '../slots/thing';
+import { findThing } from '../slots/findThing';
+import { articleFor } from '../slots/thing';
 import { isPast, readClause } from '../syntax/clause';
 import { nounPhraseAt } from '../syntax/nounPhrase';
 import { at, first, hasTag, isCue, isWord, say, skip, until } from '../words/token';

@@ -1,5 +1,6 @@
 import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots } from '../../../brief';
 import type { Draft } from '../forms/draft';
+import { readClause } from '../syntax/clause';
 import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import {
@@ -33,8 +34,11 @@ function wholeTask(main: Phrase, task: Phrase): Phrase {
     const end = main.indexOf(last(task)) + 1;
     const rest = end > 0 ? trim(until(main.slice(end), (token) => token.tag === 'mark')) : [];
     const continues =
-        isTag(first(rest), 'prep', 'sub', 'wh', 'conj', 'to') ||
-        isWord(first(rest), 'using', 'that', 'so', 'the');
+        first(rest).tag === 'conj'
+            ? !readClause(rest)
+            : !first(rest).cues.routine &&
+              (isTag(first(rest), 'prep', 'sub', 'wh', 'to') ||
+                  isWord(first(rest), 'using', 'that', 'so', 'the'));
     const whole = continues ? [...task, ...rest] : task;
     return inflect(say(whole).length <= LONGEST_AIM ? whole : task, 'base');
 }

@@ -35,6 +35,8 @@ const SOMEONE: Casting = {
     noun: null,
 };
 const LONGEST_DEED = 64;
+const WILFUL = /^(?:judges|hides|steals|ignores|demands|haunts|argues|eats|pretends|waits)$/;
+const MINDFUL = /^(?:hate|know|think|refuse|decide|want)$/;
 
 function pronounsFor(noun: NounPhrase): [him: string, his: string] {
     if (noun.head.isPlural) return ['them', 'their'];
@@ -102,24 +104,22 @@ function deedSlots({ predicate }: Clause): BriefSlots {
     const isPassive =
         isVerb(first(action), 'past', 'done') && helpers.some((token) => token.tag === 'be');
     const isSupposed = helpers.some((token) => token.tag === 'modal' && !isNegative(token));
-    if (!first(action).verb || isPassive || isSupposed || say(deed).length > LONGEST_DEED)
-        return {};
     if (
-        first(action).low === 'stop' &&
-        helpers.some(isNegative) &&
-        at(action, 1).verb?.form === 'ing'
-    ) {
-        return {
-            deed: say(deed),
-            'deed.base': say(inflect(action.slice(1), 'base')),
-            'deed.ing': say(action.slice(1)),
-        };
-    }
+        !first(action).verb ||
+        first(deed).isGlued ||
+        isPassive ||
+        isSupposed ||
+        say(deed).length > LONGEST_DEED
+    )
+        return {};
+    const goesOn = first(action).low === 'stop' && helpers.some(isNegative);
     const manner = helpers.flatMap((token) =>
         token.tag === 'adv' ? [token.text] : isNegative(token) ? ['not'] : [],
     );
     const inForm = (form: 'base' | 'ing'): string =>
-        [...manner, say(inflect(action, form))].join(' ');
+        goesOn && at(action, 1).verb
+            ? say(inflect(action.slice(1), form))
+            : [...manner, say(inflect(action, form))].join(' ');
     return { deed: say(deed), 'deed.base': inForm('base'), 'deed.ing': inForm('ing') };
 }
 
@@ -135,21 +135,7 @@ function isCharacter(noun: NounPhrase): boolean {
 function isActingObject({ actor, predicate }: Clause): boolean {
     const action = first(predicate).tag === 'be' ? actionOf(predicate) : fromMainVerb(predicate);
     const isWilful =
-        [
-            'judges',
-            'hides',
-            'steals',
-            'ignores',
-            'demands',
-            'haunts',
-            'argues',
-            'eats',
-            'pretends',
-            'waits',
-        ].includes(first(action).meaning ?? '') ||
-        ['hate', 'know', 'think', 'refuse', 'decide', 'want'].includes(
-            first(action).verb?.base ?? '',
-        );
+        WILFUL.test(first(action).meaning ?? '') || MINDFUL.test(first(action).verb?.base ?? '');
     return (
         actor !== null &&
         actor.determiner.length > 0 &&

@@ -1,6 +1,6 @@
 import type { BriefSlots } from '../../../brief';
 import { sayToCreator } from '../syntax/secondPerson';
-import { first, isTag, say, type Phrase } from '../words/token';
+import { first, isCue, isTag, say, type Phrase } from '../words/token';
 
 /** A slot that holds the user's words whole, with its `.you` form. */
 export function clauseSlots(
@@ -18,6 +18,7 @@ const LONGEST_TOPIC = 44;
 /** The phrase, if "let's talk about…" can be said of it. */
 export function asTopic(phrase: Phrase): Phrase | undefined {
     return say(phrase).length <= LONGEST_TOPIC &&
+        !(phrase.length === 1 && isCue(first(phrase), 'vague')) &&
         !isTag(first(phrase), 'pron', 'num', 'price', 'prep')
         ? phrase
         : undefined;

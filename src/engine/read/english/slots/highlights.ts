@@ -1,7 +1,12 @@
 import type { BriefSlots, Fact, OwnProp } from '../../../brief';
 import { shortForms, type ShortFormRules } from '../../shortForms';
+import { buildOf } from '../build';
 import type { Lex } from '../idea';
+import { nounPhraseAt } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
+import { at, first, isNegative, isTag, isWord, say, trim, type Phrase } from '../words/token';
+import { fitsHook } from './gist';
+import { durationAt } from './span';
 
 const LONGEST_FEATURE = 32;
 /** An amount with no more than its unit: "$9", "£30 an hour". */
@@ -31,4 +36,40 @@ export function highlightSlots(
         'topic.you': slots.topic && sayToCreator(lex(slots.topic)),
         'deed.you': deed && sayToCreator(lex(deed)),
     };
+}
+
+/** The closing words that set an idea apart, if they stand alone as an echo: "Without an oven?". */
+export function sparkSlots(premise: Phrase): BriefSlots {
+    const start = premise.findLastIndex(
+        (token, index) =>
+            token.low === 'without' ||
+            (isWord(token, 'in', 'for', 'after', 'under') &&
+                isTag(at(premise, index + 1), 'num', 'price')),
+    );
+    const tail = trim(premise.slice(start));
+    const standsAlone =
+        start > 1 &&
+        tail.length > 1 &&
+        fitsHook(tail) &&
+        !tail.some((token) => token.isFinite || token.tag === 'mark');
+    return standsAlone ? { spark: say(tail), 'spark.object': buildOf(tail).object } : {};
+}
+
+/** The idea's most telling count, with the words that make sense of it: "9 hours on a ladder". */
+export function findStat(details: Phrase[], main: Phrase): string | undefined {
+    const counts = details.filter(
+        (words) => nounPhraseAt(words)?.head.isPlural && !words.some((token) => token.isFinite),
+    );
+    const spans = main.flatMap((token, index) =>
+        isWord(token, 'for', 'in', 'after') ? [durationAt(main, index + 1) ?? []] : [],
+    );
+    const [stat] = [...counts, ...(main.some(isNegative) ? [] : spans)]
+        .filter(
+            (words) =>
+                first(words).tag === 'num' &&
+                /^(?:[a-z]+|\d{1,3})$/.test(first(words).low) &&
+                fitsHook(words),
+        )
+        .sort((one, other) => other.length - one.length);
+    return stat && say(stat);
 }

@@ -3,6 +3,7 @@ import { nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
+    hasCue,
     hasWord,
     isVerb,
     isWord,
@@ -55,7 +56,9 @@ function leadingRole(main: Phrase): BriefSlots {
 
 /** "Day as a vet in Leeds" is a heading. Its speaker would say "I'm a vet in Leeds". */
 function introduction(main: Phrase, job: BriefSlots): string | undefined {
-    if (!job.role) return undefined;
+    // "My first fair as a seller" is about the fair.
+    const as = main.findIndex((token) => token.low === 'as');
+    if (!job.role || (as > 0 && !hasCue(main.slice(0, as), 'stint', 'routine'))) return undefined;
     const end = main.findIndex((token) => token.text === job.role?.split(' ').at(-1)) + 1;
     const tail = end > 0 ? main.slice(end) : [];
     const continues = first(tail).tag === 'prep' || isVerb(first(tail), 'ing');

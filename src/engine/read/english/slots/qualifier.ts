@@ -1,7 +1,6 @@
 import type { Form } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
-import { readClause } from '../syntax/clause';
 import { nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
@@ -53,24 +52,34 @@ export function findQualifier(
             ? clause.predicate
             : null;
     const words = trim(
-        until(main.slice(end), (token) => isTag(token, 'mark', 'sub') || token.low === 'but'),
+        until(
+            main.slice(end),
+            (token, index) =>
+                isTag(token, 'mark', 'sub') ||
+                token.low === 'but' ||
+                (token.low === 'in' &&
+                    form === 'howto' &&
+                    durationAt(main, end + index + 1) !== null),
+        ),
     );
     const [opener, next] = [first(words), at(words, 1)];
     if (words.length < 2 || hasTag(words, 'price') || hasCue(words, 'currency', 'change'))
         return null;
-    if (opener.low === 'where')
-        return readClause(words.slice(1)) && last(words).tag !== 'be' ? words.slice(1) : null;
+
     if (isWord(opener, 'that', 'which'))
-        return next.isFinite && words.length > 2 ? words.slice(next.low === "'s" ? 2 : 1) : null;
-    if (words.some((token) => token.isFinite) && !hasWord(words, 'who', 'that')) return null;
+        return next.isFinite && !next.isGlued && !isVerb(next, 'past') && words.length > 2
+            ? words.slice(1)
+            : null;
+    const isClause = words.some((token) => token.isFinite) && !hasWord(words, 'who', 'that');
+    if (isClause || form === 'change') return null;
     if (opener.low === 'for')
-        return durationAt(words, 1) || isWord(next, 'free', 'sale', 'the') || slots?.claim
+        return durationAt(words, 1) ||
+            next.tag === 'num' ||
+            isWord(next, 'free', 'sale', 'the') ||
+            slots?.claim
             ? null
             : words;
-    const isDescribed =
-        (opener.tag === 'adj' || isVerb(opener, 'past', 'done')) &&
-        next.tag === 'prep' &&
-        !slots?.goal;
+
     if (opener.low === 'with' && next.low === 'no') return task.length > 0 ? words : words.slice(1);
     const isFeature =
         opener.low === 'with' &&
@@ -78,5 +87,5 @@ export function findQualifier(
         !slots?.claim &&
         !hasWord(words, 'my', 'our', 'me', 'us', 'his', 'her', 'their', 'you', 'your', 'it') &&
         !isCompany(nounPhraseAt(words, 1));
-    return isFeature || isDescribed || opener.low === 'without' ? words : null;
+    return isFeature || opener.low === 'without' ? words : null;
 }

@@ -1,41 +1,48 @@
 import type { Fact, Form } from '../../../brief';
 import { mentions } from '../../../overlap';
-import type { Draft } from '../forms/draft';
-import { OFFER_FORMS } from '../leftovers';
+import { OFFER_FORMS, type Draft } from '../forms/draft';
+import { isOnSale } from '../forms/thing';
+import type { Idea } from '../idea';
 import { isCommand, readClause } from '../syntax/clause';
 import { nounPhraseAt } from '../syntax/nounPhrase';
-import { first, hasCue, isCue, isVerb, isWord, say, type Phrase } from '../words/token';
+import { first, hasCue, isCue, isVerb, isWord, last, say, type Phrase } from '../words/token';
+import { keepsAngle } from './qualifier';
+import { durationAt } from './span';
 import { thingSlots, withArticle } from './thing';
 
 const LONGEST_SENTENCE = 110;
-const MOST_FRAGMENTS = 2;
 /** These are under way in the video. Other forms only talk about their activity. */
 const DONE_ON_CAMERA: Form[] = ['change', 'routine', 'howto', 'review', 'experiment'];
 
 /** "Tiny cafe by the pier" gives "this is the tiny cafe by the pier". */
-function presented(premise: Phrase, { form, thing }: Draft): string | undefined {
+function presented(premise: Phrase, idea: Idea, { form, thing }: Draft): string | undefined {
     const lead = nounPhraseAt(premise);
-    if (!lead) return undefined;
+    if (!lead || premise.length === 1 || (first(premise).tag === 'num' && durationAt(premise, 0)))
+        return undefined;
     const opener = lead.head.isPlural && !lead.head.isName ? 'these are' : 'this is';
-    const isDetermined = lead.determiner.length > 0 || (lead.head.isName && first(premise).isName);
     if (form === 'routine') {
-        if (isDetermined) return `${opener} ${say(premise)}`;
-        if (isWord(first(premise), 'day', 'week', 'night', 'morning') && lead.end === 1)
+        if (lead.determiner.length > 0) return `${opener} ${say(premise)}`;
+        if (isWord(first(premise), 'day', 'week', 'weekend', 'night', 'morning') && lead.end === 1)
             return `${opener} ${withArticle(say(premise))}`;
         return isCue(lead.head, 'stint', 'routine') ? `${opener} my ${say(premise)}` : undefined;
     }
-    const takesArticle = isDetermined || thingSlots(lead)['thing.the']?.startsWith('the ');
+    const isDetermined = lead.determiner.length > 0 || (lead.head.isName && first(premise).isName);
+    const isShown = form === 'review' || keepsAngle(idea) || isOnSale(idea);
     const isItsName =
-        takesArticle &&
+        (isDetermined || thingSlots(lead)['thing.the']?.startsWith('the ')) &&
         lead.kind !== 'abstract' &&
+        first(premise).low !== 'first' &&
+        lead.head.verb?.form !== 'ing' &&
         OFFER_FORMS.includes(form) &&
         lead.head === thing?.head &&
         !isWord(first(premise), 'this', 'these', 'that') &&
         !hasCue(premise, 'review', 'verdict');
-    return isItsName ? `${opener} ${isDetermined ? '' : 'the '}${say(premise)}` : undefined;
+    return isShown && isItsName
+        ? `${opener} ${isDetermined ? '' : 'the '}${say(premise)}`
+        : undefined;
 }
 
-function asWholeSentence(premise: Phrase, draft: Draft): string | undefined {
+function asWholeSentence(premise: Phrase, idea: Idea, draft: Draft): string | undefined {
     const { form } = draft;
     const [opener, words] = [first(premise), say(premise)];
     if (form === 'list' || form === 'situation' || form === 'whatif' || form === 'comparison')
@@ -44,20 +51,23 @@ function asWholeSentence(premise: Phrase, draft: Draft): string | undefined {
     if (readClause(premise)) return words;
     if (isCommand(premise))
         return form === 'howto' && opener.tag === 'verb' ? `here's how to ${words}` : words;
-    if (isVerb(opener, 'ing'))
-        return `${DONE_ON_CAMERA.includes(form) ? "I'm" : "let's talk about"} ${words}`;
-    return presented(premise, draft);
+    const isDone =
+        DONE_ON_CAMERA.includes(form) || isWord(opener, 'reacting', 'answering', 'replying');
+    if (isVerb(opener, 'ing') && !isCue(last(premise), 'subtitle', 'channel'))
+        return `${isDone ? "I'm" : "let's talk about"} ${words}`;
+    return presented(premise, idea, draft);
 }
 
 /** The idea's first thought as something to say, with none of its words lost. */
 export function openingSentence(
+    idea: Idea,
     premise: Phrase,
     mark: string,
     draft: Draft,
     facts: Fact[],
 ): string | undefined {
     if (mark) return say(premise) + mark;
-    const whole = asWholeSentence(premise, draft);
+    const whole = asWholeSentence(premise, idea, draft);
     if (!whole || whole.length > LONGEST_SENTENCE) return undefined;
     const details = facts.filter(({ kind }) => kind === 'detail');
     if (OFFER_FORMS.includes(draft.form)) {
@@ -68,6 +78,9 @@ export function openingSentence(
         return `${opener} ${thingSlots(draft.thing)['thing.the']}`;
     }
     // A fragment makes sense only after the words that it followed.
-    const fragments = details.filter(({ shape, text }) => !shape && !mentions(whole, text));
-    return [whole, ...fragments.slice(0, MOST_FRAGMENTS).map(({ text }) => text)].join(', ');
+    const [next] = idea.rest;
+    const sequel = details.find(
+        ({ shape, text }) => !shape && next?.opener.low === ',' && text === say(next.tokens),
+    );
+    return sequel && !mentions(whole, sequel.text) ? `${whole}, ${sequel.text}` : whole;
 }

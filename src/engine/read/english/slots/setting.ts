@@ -1,13 +1,6 @@
-import { HANDHELD_KINDS, VENUE_KINDS, type BriefSlots } from '../../../brief';
+import { VENUE_KINDS, type BriefSlots } from '../../../brief';
 import { readClause } from '../syntax/clause';
-import {
-    isOneOf,
-    isSubstantial,
-    nounPhraseAt,
-    nounPhrasesIn,
-    type NounPhrase,
-} from '../syntax/nounPhrase';
-import type { Part } from '../syntax/parts';
+import { isOneOf, isSubstantial, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
     capitalise,
@@ -25,7 +18,7 @@ import {
     type Phrase,
     type Token,
 } from '../words/token';
-import { findThing, labelOf, thingSlots } from './thing';
+import { labelOf, thingSlots } from './thing';
 
 const LONGEST_ASIDE = 48;
 
@@ -171,37 +164,4 @@ export function findCondition(phrase: Phrase): string | undefined {
     const condition = start < 0 ? [] : asideFrom(phrase, start);
     const isWhole = condition.length < phrase.length && readClause(condition.slice(1)) !== null;
     return isWhole ? say(condition) : undefined;
-}
-
-/** What a task is done with: "with a hair dryer", "using only foil". */
-export function findTool(task: Phrase, rest: Part[]): string | undefined {
-    const withPartner = (phrase: Phrase, noun: NounPhrase): string => {
-        const partner = isWord(at(phrase, noun.end), 'and')
-            ? nounPhraseAt(phrase, noun.end + 1)
-            : null;
-        return say(phrase.slice(noun.start, (partner ?? noun).end));
-    };
-    const tool = nounPhrasesIn(task).find((noun) => {
-        const isSole = isWord(at(task, noun.start - 1), 'just', 'only');
-        const lead = at(task, noun.start - (isSole ? 2 : 1));
-        const isInstrument =
-            isSole ||
-            lead.low === 'using' ||
-            first(task).meaning === 'cleans' ||
-            (first(task).meaning !== 'makes' &&
-                isOneOf(noun, ['tool', 'kitchenware', 'goods', 'gadget', 'paper', 'appliance'])) ||
-            isWord(first(task), 'remove', 'get');
-        return (
-            isWord(lead, 'with', 'using') &&
-            noun.start > 2 &&
-            isSubstantial(noun) &&
-            isInstrument &&
-            isOneOf(noun, HANDHELD_KINDS, ['appliance'])
-        );
-    });
-    if (tool) return withPartner(task, tool);
-    const needs = rest.at(-1)?.tokens ?? [];
-    const needed =
-        hasWord(needs, 'need') && hasWord(needs, 'just', 'only', 'all') ? findThing(needs) : null;
-    return needed ? withPartner(needs, needed) : undefined;
 }

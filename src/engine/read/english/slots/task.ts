@@ -94,12 +94,16 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
         return false;
     if (token.tag === 'wh' || isWord(token, 'i', 'we', 'you'))
         return !hasTag(action.slice(0, index), 'wh');
-    const isFirstPlace = !hasTag(action.slice(0, index), 'prep', 'to');
+    const own = action.slice(
+        action.findLastIndex((word, place) => place < index && word.tag === 'verb'),
+        index,
+    );
     const isNeeded =
-        inGroup(first(action), 'needsPlace') &&
-        isFirstPlace &&
+        (inGroup(first(own), 'needsPlace') ||
+            (token.low === 'from' && at(action, index + 1).verb?.form === 'ing')) &&
+        !hasTag(own, 'prep', 'to') &&
         !isWord(token, 'without', 'before', 'after', 'during', 'by', 'like') &&
-        first(action).verb?.base !== 'make';
+        first(own).verb?.base !== 'make';
     return (
         token.tag === 'prep' &&
         !isWord(token, 'of', 'than', 'as', 'into', 'about') &&
@@ -112,7 +116,11 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
 export function shortAction(phrase: Phrase): Phrase {
     // "With me" invites the viewer along, and is no part of what is done.
     const action = phrase.filter(
-        (token, index) => token.cues.routine !== 2 && at(phrase, index - 1).cues.routine !== 2,
+        (_, index) =>
+            ![index, index - 1].some(
+                (start) =>
+                    at(phrase, start).cues.routine === 2 && at(phrase, start + 2).low !== 'and',
+            ),
     );
     if ((first(action).tag !== 'verb' || !first(action).verb) && !isWord(first(action), 'be'))
         return [];
@@ -129,14 +137,23 @@ export function shortAction(phrase: Phrase): Phrase {
             (inGroup(first(words), 'reports') || inGroup(first(words), 'needsPlace')));
     if (isCutShort) words = until(action, (token) => token.tag === 'mark');
     const isVague =
-        words.length <= 3 &&
         isWord(at(words, 1), 'this', 'it', 'that', 'them') &&
-        last(words).tag !== 'noun';
+        (words.length <= 3
+            ? last(words).tag !== 'noun'
+            : at(words, 1).low === 'this' && at(words, 1).tag === 'pron');
     const isReport =
         inGroup(first(words), 'reports') &&
         !hasTag(words, 'wh') &&
         words.slice(1).some((token) => token.isFinite);
-    return isVague || isReport || say(words).length > LONGEST_TASK ? [] : words;
+    const isChained =
+        first(words).low === 'go' &&
+        at(words, 1).verb?.form === 'base' &&
+        at(words, 1).classes.startsWith('v');
+    const isCount =
+        words.length === 2 && last(words).tag === 'num' && !/\d\D/.test(last(words).low);
+    return isVague || isCount || isReport || isChained || say(words).length > LONGEST_TASK
+        ? []
+        : words;
 }
 
 export function taskSlots(task: Phrase): BriefSlots {

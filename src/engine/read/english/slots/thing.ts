@@ -1,13 +1,7 @@
 import indefinite from 'indefinite';
 
 import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots } from '../../../brief';
-import {
-    isAnimate,
-    isOneOf,
-    isSubstantial,
-    nounPhrasesIn,
-    type NounPhrase,
-} from '../syntax/nounPhrase';
+import { isAnimate, isOneOf, type NounPhrase } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import {
     at,
@@ -16,27 +10,22 @@ import {
     hasTag,
     hasWord,
     isCue,
-    isTag,
     isWord,
     last,
     say,
     skip,
     type Phrase,
-    type Token,
 } from '../words/token';
 
 /** Leaves room for a few more words in a hook. */
 const LONGEST_THING = 28;
 /** A short pair of nouns is one name: nobody calls a rice cooker "the cooker". */
 const LONGEST_KEPT_PAIR = 13;
+const UNNAMING = 'new own brand-new lot more many much few enough same'.split(' ');
 
-export function isMass({
-    head,
-    determiner,
-    start,
-    kind,
-    isUncounted = false,
-}: NounPhrase): boolean {
+export function isMass(noun: NounPhrase): boolean {
+    const { head, determiner, start, kind, isUncounted = false } = noun;
+    if (first(noun.core).low === 'one') return false;
     const isActivity =
         /...ing$/.test(head.low) &&
         (!head.sense?.isListed || ['skill', 'service', 'class'].includes(kind));
@@ -65,32 +54,14 @@ export function labelOf({ core, head }: NounPhrase): Phrase {
     let words = core.filter(
         (token) =>
             token.tag !== 'price' &&
-            !(
-                isWord(
-                    token,
-                    'new',
-                    'own',
-                    'brand-new',
-                    'lot',
-                    'more',
-                    'many',
-                    'much',
-                    'few',
-                    'enough',
-                    'same',
-                ) &&
-                !token.isName &&
-                token !== head
-            ),
+            !(isWord(token, ...UNNAMING) && !token.isName && token !== head),
     );
     const isCounted =
         first(words).tag === 'num' &&
         (head.isPlural || first(words).low === 'one') &&
         !(isCue(at(words, 1), 'unit', 'measure') && words.length > 2) &&
         !/^\d{4}|\d\D/.test(first(words).low);
-    // What is left of a rate: "$9 a month app".
-    const isRate = isWord(first(words), 'month', 'week', 'year', 'hour') && words.length > 1;
-    if (isCounted || isRate) words = words.slice(1);
+    if (isCounted) words = words.slice(1);
     while (
         say(words).length > LONGEST_THING &&
         words.indexOf(head) >= Math.max(2, head.nounLength) &&
@@ -230,68 +201,4 @@ export function topicOf(noun: NounPhrase): string {
             ? slots['thing.a']
             : slots['thing.the']) ?? ''
     );
-}
-
-/** One plain noun out of a whole sentence is seldom what the sentence is about. */
-export function namesSubject(noun: NounPhrase): boolean {
-    return (
-        noun.core.length > 1 ||
-        noun.head.isName ||
-        hasTag(noun.determiner, 'poss') ||
-        (noun.determiner.length === 0 && isMass(noun))
-    );
-}
-
-/** A lone word that names nothing to show or discuss, or that may really be a verb. */
-function isSlight({ core, head, determiner, start }: NounPhrase): boolean {
-    const mayBeVerb =
-        start > 0 &&
-        determiner.length === 0 &&
-        !head.isName &&
-        !head.sense?.isListed &&
-        !isCue(head, 'mass') &&
-        head.verb?.form === 'base';
-    return core.length === 1 && (mayBeVerb || isCue(head, 'slight'));
-}
-
-/** The first noun phrase that is neither a character nor a mere circumstance. */
-export function findThing(phrase: Phrase): NounPhrase | null {
-    const leadOf = (noun: NounPhrase): Token => at(phrase, noun.start - 1);
-    const nouns = nounPhrasesIn(phrase).filter((noun) => {
-        const verb = at(phrase, noun.end);
-        if (
-            noun.head.isName &&
-            noun.kind === 'unknown' &&
-            noun.determiner.length === 0 &&
-            verb.isFinite &&
-            verb.meaning
-        )
-            return false;
-        const isQuality = leadOf(noun).tag === 'be' && noun.start > 2 && !noun.head.sense?.isListed;
-        // Nobody needs a bus at hand to draw a bus.
-        const isPictured =
-            ['draw', 'sketch', 'sculpt'].includes(leadOf(noun).verb?.base ?? '') &&
-            isOneOf(noun, FIXED_KINDS, ['abstract']) &&
-            !hasTag(noun.determiner, 'poss');
-        return (
-            isSubstantial(noun) &&
-            !isAnimate(noun) &&
-            !isQuality &&
-            !isPictured &&
-            !isSlight(noun) &&
-            !isWord(leadOf(noun), 'without', 'like', 'than', 'as')
-        );
-    });
-    const isCircumstance = (noun: NounPhrase): boolean =>
-        isTag(leadOf(noun), 'prep', 'to') &&
-        (!isWord(leadOf(noun), 'about', 'of') || at(phrase, noun.start - 2).low === 'out');
-    const isObject = (noun: NounPhrase): boolean =>
-        isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, ['software']) &&
-        noun.kind !== 'room' &&
-        !(
-            isOneOf(noun, ['fixture', 'furniture']) &&
-            noun.head.isPlural &&
-            noun.tokens.length === 1
-        );
-    return nouns.find((noun) => !isCircumstance(noun)) ?? nouns.find(isObject) ?? null;
 }

@@ -32,14 +32,7 @@ export function withoutLeadIn(phrase: Phrase): Phrase {
     const comma = words.findIndex((token) => token.low === ',');
     if (comma > 0 && (isTag(opener, 'prep', 'sub', 'to') || isWord(opener, 'when', 'every')))
         return words.slice(comma + 1);
-    // In "after he leaves she calls", the second pronoun starts the sentence itself.
-    if (
-        isWord(opener, 'after', 'before') &&
-        at(words, 2).isFinite &&
-        canBeSubject(at(words, 3)) &&
-        at(words, 4).isFinite
-    )
-        return words.slice(3);
+
     if (isTag(opener, 'pron', 'poss', 'verb', 'wh')) return words;
     const start = opener.tag === 'prep' ? 1 : 0;
     const noun = nounPhraseAt(words, start);
@@ -177,22 +170,7 @@ export function actionOf(predicate: Phrase): Phrase {
 /** "Tried baking bread" and "learning to swim" are about the second verb. */
 export function innerAction(action: Phrase): Phrase {
     const verb = first(action);
-    if (
-        ![
-            'try',
-            'learn',
-            'start',
-            'decide',
-            'attempt',
-            'begin',
-            'manage',
-            'want',
-            'need',
-            'have',
-            'get',
-        ].includes(verb.verb?.base ?? '')
-    )
-        return action;
+    if (!inGroup(verb, 'attempts')) return action;
     const after = action.slice(at(action, 1).tag === 'to' ? 2 : 1);
     return isVerb(first(after), 'base', 'ing') && !inGroup(first(after), 'states') ? after : action;
 }

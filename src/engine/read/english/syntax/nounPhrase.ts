@@ -1,5 +1,6 @@
-import { HANDHELD_KINDS, type ObjectKind } from '../../../brief';
+import type { ObjectKind } from '../../../brief';
 import { at, first, isCue, isTag, isWord, last, type Phrase, type Token } from '../words/token';
+import { isFood, kindOfNoun } from './nounKind';
 
 export interface NounPhrase {
     tokens: Phrase;
@@ -18,7 +19,6 @@ export interface NounPhrase {
 
 const MOST_DETERMINERS = 2;
 const LONGEST_PHRASE = 14;
-const FOOD_KINDS: (ObjectKind | undefined)[] = ['dish', 'bread', 'cake', 'snack', 'drink'];
 
 /** A second thing that the verb takes: "paint the doors sage", "give my class homework". */
 function isComplement(phrase: Phrase, index: number, start: number): boolean {
@@ -28,9 +28,9 @@ function isComplement(phrase: Phrase, index: number, start: number): boolean {
     return (
         before.sense?.cast !== undefined &&
         token.nounLength === 1 &&
-        !token.sense?.cast &&
+        (!token.sense?.cast || isCue(token, 'kin')) &&
         at(phrase, start).tag === 'poss' &&
-        ['give', 'teach', 'send', 'feed', 'tell', 'owe'].includes(verb.verb?.base ?? '')
+        ['call', 'give', 'teach', 'send', 'feed', 'tell', 'owe'].includes(verb.verb?.base ?? '')
     );
 }
 
@@ -104,6 +104,8 @@ function joinsModifiers(phrase: Phrase, index: number): boolean {
     const [before, next] = [at(phrase, index - 1), at(phrase, index + 1)];
     if (before.tag === 'adj') return next.tag === 'adj';
     if (before.isName) return next.isName && at(phrase, index).low === '&';
+    if (isFood(before) && isCue(at(phrase, index + 2), 'venueHead')) return next.tag === 'noun';
+    if (index === 1 && isFood(before) && isFood(next)) return true;
     return (
         !before.isPlural &&
         next.tag === 'noun' &&
@@ -112,49 +114,6 @@ function joinsModifiers(phrase: Phrase, index: number): boolean {
         at(phrase, index + 2).tag === 'noun' &&
         at(phrase, index - 2).tag !== 'noun'
     );
-}
-
-function kindOf(core: Phrase, head: Token, owner: Token): ObjectKind {
-    const served = at(core, core.indexOf(head) - 1);
-    if (isCue(head, 'venueHead') && head.nounLength === 1) {
-        if (
-            head.low === 'bars' &&
-            ['dish', 'produce', 'snack'].includes(served.sense?.kind ?? '') &&
-            !isCue(served, 'mass')
-        )
-            return 'snack';
-        if (FOOD_KINDS.includes(served.sense?.kind))
-            return served.sense?.kind === 'dish' || head.low === 'bar' ? 'eatery' : 'cafe';
-        if (
-            (served.isName ||
-                isWord(served, 'vegan', 'vegetarian', 'halal', 'kosher') ||
-                first(core).sense?.kind === 'dish') &&
-            isWord(head, 'place', 'spot', 'joint')
-        )
-            return 'eatery';
-        if (head.low === 'place' && served.tag === 'noun' && served.sense?.isListed)
-            return 'outing';
-    }
-    if (isCue(head, 'assortment') && HANDHELD_KINDS.some((kind) => kind === served.sense?.kind))
-        return served.sense?.kind ?? 'goods';
-    // A paper frog is no pet, and a knitted carrot is not for eating.
-    if (
-        isCue(served, 'imitation') &&
-        head.nounLength === 1 &&
-        ['pet', 'produce', 'vehicle'].includes(head.sense?.kind ?? '')
-    )
-        return 'toy';
-    if (head.isName && served.isName && isWord(head, 'books', 'records', 'flowers')) return 'shop';
-    if (head.isName && !served.isName && served.sense?.cast && !head.sense?.isListed)
-        return served.sense.kind;
-    if (head.isName && core.length === 1 && head.sense?.kind === 'person') return 'person';
-    if (head.isName && FOOD_KINDS.includes(head.sense?.kind) && owner.low === "'s") return 'eatery';
-    if (head.isName)
-        return (
-            core.findLast((token) => token.isName && token.sense?.isListed)?.sense?.kind ??
-            'unknown'
-        );
-    return head.sense?.kind ?? (head.verb?.form === 'ing' ? 'abstract' : 'unknown');
 }
 
 /** The noun phrase that starts at a token, without any modifiers after its head. */
@@ -183,7 +142,7 @@ export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
         // "Mario's Deli" and "a children's book" are whole labels.
         const isInLabel =
             (at(phrase, index - 1).isName && at(phrase, index + 1).isName) ||
-            isWord(at(phrase, start), 'a', 'an');
+            (isWord(at(phrase, start), 'a', 'an') && at(phrase, index - 1).isPlural);
         if (at(phrase, index).tag === 'poss' && !isInLabel) coreStart = index + 1;
     }
     const words = phrase.slice(coreStart, end);
@@ -198,7 +157,7 @@ export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
         determiner: phrase.slice(start, coreStart),
         core: phrase.slice(coreStart, end),
         head,
-        kind: contents?.kind ?? kindOf(words, head, at(phrase, phrase.indexOf(head) - 1)),
+        kind: contents?.kind ?? kindOfNoun(words, head, at(phrase, phrase.indexOf(head) - 1)),
         start,
         end,
     };

@@ -10,6 +10,7 @@ import {
     isTag,
     isWord,
     last,
+    say,
     skip,
     trim,
     type Phrase,
@@ -45,14 +46,8 @@ function isBreak(tokens: Phrase, index: number): boolean {
 function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
     if (part.opener.low !== ',') return false;
     const opener = first(skip(earlier.tokens, (token) => token.tag === 'conj'));
-    if (
-        part.tokens.length === 1 &&
-        first(part.tokens).isName &&
-        earlier.tokens
-            .slice(-3)
-            .some((token, index, end) => token.low === 'in' && at(end, index + 1).isName)
-    )
-        return true;
+    const isRegion = part.tokens.length === 1 && first(part.tokens).isName;
+    if (isRegion && /\bin [A-Z]/.test(say(earlier.tokens.slice(-3)))) return true;
     if (isWord(first(part.tokens), 'who', 'which', 'because'))
         return !(at(part.tokens, 1).isFinite && isWord(at(part.tokens, 2), 'i', 'we', 'you'));
     const isCorrection =

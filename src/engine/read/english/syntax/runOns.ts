@@ -19,7 +19,7 @@ function awaitsClause(told: Phrase): boolean {
     const isMoment =
         isCue(last(told), 'time', 'unit') &&
         (at(told, told.length - 2).low === 'the' ||
-            (isWord(at(told, told.length - 2), 'one', 'next', 'last', 'every') &&
+            (isWord(at(told, told.length - 2), 'one', 'next', 'last', 'every', 'this', 'that') &&
                 isTag(at(told, told.length - 3), 'edge', 'mark', 'conj')));
     return (
         isMoment ||
@@ -59,13 +59,8 @@ function lacksComma(tokens: Phrase, index: number): boolean {
     if (token.low === 'available' && isTag(next, 'edge', 'mark')) return false;
     // In ", lifts kinda slow", the lone noun is what is slow.
     if (token.cues.afterthought) return token.tag !== 'adv' || at(tokens, index - 2).tag !== 'mark';
-    if (before.tag === 'price' && isWord(token, 'book', 'order'))
-        return isWord(next, 'before', 'by');
-    if (
-        (token.low === 'only' && next.tag === 'num') ||
-        (token.tag === 'price' && next.tag === 'noun' && !isCue(next, 'unit'))
-    )
-        return !hasTag(tokens.slice(0, index), 'verb', 'be');
+    if (before.tag === 'price' && isWord(token, 'book', 'order', 'only'))
+        return next.tag !== 'edge';
     // "Corner cafe lovely staff weak coffee".
     if (token.tag === 'adj' && next.tag === 'noun')
         return (

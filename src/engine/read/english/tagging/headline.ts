@@ -1,5 +1,6 @@
 import type { TemplateId } from '@/domain/options';
 
+import { isDated } from '../facts';
 import { readClause } from '../syntax/clause';
 import { isAnimate, isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
 import {
@@ -17,8 +18,8 @@ import {
     say,
     until,
     type Phrase,
-    type Verb,
 } from '../words/token';
+import { withOpeningVerb, withTaughtVerb } from './commands';
 
 /** In a story, "clown books wrong party" is something that happens, not a pile of nouns. */
 function withHeadlineVerb(tokens: Phrase): Phrase {
@@ -35,11 +36,14 @@ function withHeadlineVerb(tokens: Phrase): Phrase {
         return (
             token.verb?.form === (subject.head.isPlural ? 'base' : 's') &&
             (subject.kind === 'person' ||
+                (subject.determiner.length > 0 &&
+                    next.low === 'at' &&
+                    isDated(tokens.slice(index + 2, index + 3))) ||
                 (!token.sense?.isListed &&
                     (isOneOf(subject, ['pet', 'gadget', 'appliance']) ||
                         subject.determiner.length > 0 ||
                         isTag(next, 'prep', 'adv')))) &&
-            !isCue(token, 'tips', 'mistakes', 'types') &&
+            (!isCue(token, 'tips', 'mistakes', 'types') || next.low === 'flat') &&
             !isTag(next, 'edge', 'mark', 'wh', 'conj') &&
             next.low !== 'of'
         );
@@ -47,51 +51,6 @@ function withHeadlineVerb(tokens: Phrase): Phrase {
     return tokens.map((token) =>
         token === verb ? { ...token, tag: 'verb', isFinite: true } : token,
     );
-}
-
-/** "Fix screen flicker", "budget on a low wage". */
-function opensWork(tokens: Phrase): boolean {
-    const opener = first(tokens);
-    if (hasCue(tokens.slice(1, 3), 'tips', 'mistakes', 'howto')) return false;
-    const isAbstract = (opener.sense?.kind ?? 'abstract') === 'abstract';
-    return (
-        opener.meaning === 'fixes' ||
-        (/[%$£]/.test(at(tokens, 1).low) && isAbstract) ||
-        (inGroup(opener, 'instructs') &&
-            isAbstract &&
-            isWord(at(tokens, 1), 'on', 'with', 'without', 'like'))
-    );
-}
-
-/** In a tutorial "label freezer bags" is a command, and in a sketch "jogging" is something done. */
-function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
-    const opener = first(tokens);
-    const object = nounPhraseAt(tokens, 1);
-    const acts =
-        form === 'ing'
-            ? !isTag(at(tokens, 1), 'noun', 'conj') &&
-              !isWord(at(tokens, 1), 'vs', 'of') &&
-              !isCue(opener, 'celebration', 'time') &&
-              !tokens.some((token) => token.isFinite)
-            : opensWork(tokens) ||
-              (inGroup(opener, 'instructs') &&
-                  object !== null &&
-                  (object.head.isPlural || isCue(object.head, 'mass')) &&
-                  !hasCue(object.core, 'tips', 'mistakes', 'howto', 'picks') &&
-                  (!opener.sense?.isListed ||
-                      at(tokens, 1).tag === 'adj' ||
-                      ['abstract', 'shop'].includes(opener.sense.kind) ||
-                      (opener.sense.kind === 'produce' && object.kind === 'produce') ||
-                      at(tokens, object.end).low === 'so'));
-    if (
-        opener.tag !== 'noun' ||
-        opener.verb?.form !== form ||
-        opener.isInCompound ||
-        opener.isName ||
-        !acts
-    )
-        return tokens;
-    return [{ ...opener, tag: 'verb', isFinite: form === 'base' }, ...tokens.slice(1)];
 }
 
 /** In a shop's brief, "knit scarves, $20" names the goods and tells nobody to knit. */
@@ -107,7 +66,9 @@ function withOpeningLabel(tokens: Phrase, isSold: boolean): Phrase {
     const later = tokens.slice(lead.length);
     const isBrief =
         goods?.determiner.length === 0 &&
-        (hasTag(later, 'price') || hasCue(later, 'terms', 'currency'));
+        ((isSold && goods.end === lead.length && goods.head.isPlural) ||
+            hasTag(later, 'price') ||
+            hasCue(later, 'terms', 'currency'));
     const label = makeToken(say(lead.slice(0, size)).replace(' ', '-'), 'adj');
     return isBrief ? [label, ...tokens.slice(size)] : tokens;
 }
@@ -138,38 +99,6 @@ function withHero(tokens: Phrase): Phrase {
     );
 }
 
-/** Whatever follows "how to" or "how do I" is a verb, listed or not. */
-function withTaughtVerb(tokens: Phrase): Phrase {
-    const index = tokens.findIndex(
-        (token, place) =>
-            (at(tokens, place - 2).low === 'how' && at(tokens, place - 1).tag === 'to') ||
-            (at(tokens, place - 3).low === 'how' &&
-                isWord(at(tokens, place - 2), 'do', 'can') &&
-                isWord(at(tokens, place - 1), 'i', 'you')) ||
-            (place === 0 &&
-                token.low === 'back' &&
-                at(tokens, 1).low === 'up' &&
-                isTag(at(tokens, 2), 'det', 'poss')),
-    );
-    const word = at(tokens, index);
-    if (!isTag(word, 'noun', 'adj') && word.low !== 'back') return tokens;
-    const next = at(tokens, index + 1);
-    const isPair = next.nounLength === 2 || (!word.verb && next.verb?.form === 'base');
-    const [stem, head] = isPair ? [`${word.text} `, next] : ['', word];
-    const verb: Verb = {
-        base: stem + head.low,
-        form: 'base',
-        ing: stem + (head.verb?.ing ?? `${head.low.replace(/([^aeiou])e$/, '$1')}ing`),
-        mayBePast: false,
-        groups: ['instructs'],
-    };
-    return [
-        ...tokens.slice(0, index),
-        { ...makeToken(verb.base, 'verb'), verb },
-        ...tokens.slice(index + (isPair ? 2 : 1)),
-    ];
-}
-
 /** In "the album lands Friday", the word before the date is what the product does. */
 function withLaunchVerb(tokens: Phrase): Phrase {
     const index = tokens.findIndex(
@@ -193,10 +122,23 @@ function withLaunchVerb(tokens: Phrase): Phrase {
 
 /** "Our camp stool packs small" says what it does, where "our oak covers for radiators" names it. */
 function withProductVerb(tokens: Phrase): Phrase {
-    const product = isWord(first(tokens), 'our', 'this') ? nounPhraseAt(tokens) : null;
+    const product = isWord(first(tokens), 'our', 'this', 'my') ? nounPhraseAt(tokens) : null;
+    if (!product) return tokens;
+    const { head, end } = product;
+    const acts =
+        head.verb?.form === 's' &&
+        !head.isInCompound &&
+        at(tokens, end - 2).sense?.isListed &&
+        (isWord(at(tokens, end), 'onto', 'into') ||
+            (at(tokens, end).tag === 'prep' && hasWord(tokens, 'so') && !readClause(tokens)));
+    if (acts)
+        return tokens.map((token) =>
+            token === head ? { ...token, tag: 'verb', isFinite: true } : token,
+        );
     const isNamed =
-        product?.head.isPlural && isWord(at(tokens, product.end), 'for', 'with', 'from', 'in');
-    return product && !isNamed ? withHeadlineVerb(tokens) : tokens;
+        first(tokens).low === 'my' ||
+        (head.isPlural && isWord(at(tokens, end), 'for', 'with', 'from', 'in'));
+    return isNamed ? tokens : withHeadlineVerb(tokens);
 }
 
 /** "Rowing for beginners, $10" offers an activity, and nobody in it rows. */

@@ -67,6 +67,7 @@ export function isGerund(position: Position): boolean {
     if (before.tag === 'adj' || isThing || isKit || modifiesLabel(position)) return false;
     if (before.tag === 'noun') {
         if (['stop', 'prevent'].includes(position.clauseVerb?.verb?.base ?? '')) return true;
+        if (before.low === 'time') return true;
         const isDefinite = isTag(openerBefore(position), 'det', 'poss');
         if (before.sense?.cast) return isDefinite || !isTag(next, 'edge', 'mark');
         return (

@@ -20,7 +20,7 @@ function tagOfApostropheS({ before, next, token, tokens, index }: Position): Tag
     if (before.tag !== 'noun') return /one$|body$/.test(before.low) && next.sense ? 'poss' : 'be';
     const isActing =
         next.verb?.form === 'ing' &&
-        isTag(at(tokens, index + 2), 'det', 'poss', 'to') &&
+        isTag(at(tokens, index + 2), 'det', 'poss', 'to', 'prep', 'particle') &&
         !next.sense?.isListed;
     if (isActing || isTag(next, 'det', 'poss') || isWord(next, 'not', 'been', 'got')) return 'be';
     return isTag(next, 'noun', 'num', 'price', 'quote') || next.low === 'only' ? 'poss' : 'noun';
@@ -104,7 +104,9 @@ function tagOf(position: Position): Tag {
         return 'particle';
     if (isWord(token, 'only', 'upstairs', 'downstairs') && isTag(before, 'det', 'poss'))
         return 'adj';
-    if (token.low === 'past' && before.tag === 'verb') return 'prep';
+    if (token.low === 'past' && (before.tag === 'verb' || before.verb?.form === 'ing'))
+        return 'prep';
+    if (token.low === 'once' && (next.verb?.mayBePast || isTag(next, 'edge', 'mark'))) return 'adv';
     if (
         token.low === 'right' &&
         before.tag !== 'det' &&
@@ -121,7 +123,7 @@ function tagOf(position: Position): Tag {
     )
         return 'particle';
     if (token.low === 'so' && /^[ar]/.test(next.classes)) return 'adv';
-    if (isWord(token, 'this', 'these') && isTag(next, 'be', 'modal', 'edge', 'mark', 'prep'))
+    if (isWord(token, 'this', 'these') && isTag(next, 'be', 'modal', 'edge', 'mark', 'prep', 'det'))
         return 'pron';
     if (isWord(token, 'back', 'can', 'will') && isTag(before, 'det', 'poss')) return 'noun';
     if (

@@ -1,8 +1,7 @@
 import { HANDHELD_KINDS, type Form } from '../../../brief';
-import type { Draft } from '../forms/draft';
+import { OFFER_FORMS, type Draft } from '../forms/draft';
 import { readRoutine } from '../forms/routine';
 import type { Idea } from '../idea';
-import { OFFER_FORMS } from '../leftovers';
 import { withOccasion } from '../slots/occasion';
 import { isOccupation, roleSlots } from '../slots/role';
 import { topicOf } from '../slots/thing';
@@ -14,7 +13,6 @@ import {
     hasCue,
     hasTag,
     hasWord,
-    inGroup,
     isCue,
     isVerb,
     last,
@@ -121,19 +119,8 @@ function rereadAsDay(idea: Idea, draft: Draft): Draft | null {
         traits: ['me'],
         listing: 'points',
     };
-    if (clause) {
-        const isWayOfLife =
-            isSpeakers(clause) &&
-            isVerb(clause.finite, 'base') &&
-            draft.form === 'statement' &&
-            !inGroup(clause.finite, 'states');
-        return isWayOfLife ||
-            (idea.template === 'day-in-life' &&
-                idea.twist.length === 0 &&
-                !draft.traits?.includes('advice'))
-            ? { ...day, slots: { ...day.slots, claim: say(main) } }
-            : null;
-    }
+    if (clause && (idea.twist.length > 0 || draft.traits?.includes('advice'))) return null;
+    if (clause) return { ...day, slots: { ...day.slots, claim: say(main) } };
     const lead = nounPhraseAt(main);
     const isNamed =
         lead !== null &&
@@ -141,15 +128,8 @@ function rereadAsDay(idea: Idea, draft: Draft): Draft | null {
             hasCue(lead.core, 'superlative', 'celebration') ||
             isCue(lead.head, 'time'));
     if (isVerb(first(main), 'ing') || isNamed) return readRoutine({ ...idea, hint: 'routine' });
-    const isOccasion =
-        lead !== null &&
-        !(draft.thing && isOneOf(draft.thing, HANDHELD_KINDS) && idea.rest.length < 2);
-    return isOccasion ||
-        (idea.template === 'day-in-life' && main.length > 2) ||
-        draft.form === 'unknown' ||
-        (first(main).low === 'what' && last(main).low === 'like')
-        ? day
-        : null;
+    const isObject = draft.thing && isOneOf(draft.thing, HANDHELD_KINDS) && idea.rest.length < 2;
+    return isObject && main.length <= 2 ? null : day;
 }
 
 export function asDay(idea: Idea, draft: Draft): Draft | null {

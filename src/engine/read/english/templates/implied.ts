@@ -32,7 +32,7 @@ const hasOutcome: Sign = ({ clause, rest }) =>
 /** "Rusty gate", "dark box room to studio". */
 const awaitsChange: Sign = ({ main }, { form, thing }) => {
     if (form !== 'thing' || !thing || thing.kind === 'paper') return false;
-    if (thing.kind === 'room' && first(main).low === 'same') return true;
+
     const goal = at(main, thing.end + 1);
     const hasGoal =
         thing.core.length > 1 &&

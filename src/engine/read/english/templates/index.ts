@@ -4,12 +4,12 @@ import type { Draft, Rereading } from '../forms/draft';
 import type { Idea } from '../idea';
 import type { Hint } from '../lexicon';
 import { asDay } from './day';
-import { asDrama } from './drama';
 import { impliedBy } from './implied';
 import { asMakeover } from './makeover';
-import { asProduct, asVisit } from './offer';
-import { asSketch } from './sketch';
+import { asProduct } from './offer';
+import { asDrama, asSketch } from './stories';
 import { asTutorial } from './tutorial';
+import { asVisit } from './visit';
 
 const REREADINGS: Partial<Record<TemplateId, Rereading>> = {
     'twist-drama': asDrama,

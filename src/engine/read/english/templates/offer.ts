@@ -1,12 +1,10 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
-import { kindOfFact } from '../facts';
 import type { Draft } from '../forms/draft';
-import { companyIn, reviewedIn, withItsArticle } from '../forms/review';
+import { withItsArticle } from '../forms/review';
 import { isOnSale, offerOf } from '../forms/thing';
 import type { Idea, Lex } from '../idea';
-import { isOccupation } from '../slots/role';
 import { headOf } from '../slots/thing';
-import { actionOf, isSpeakers, readClause } from '../syntax/clause';
+import { actionOf, isSpeakers } from '../syntax/clause';
 import {
     isAnimate,
     isOneOf,
@@ -24,13 +22,12 @@ import {
     isCue,
     isVerb,
     isWord,
-    last,
     say,
     type Phrase,
 } from '../words/token';
 
-const OPEN: Form[] = ['thing', 'statement', 'event', 'question', 'unknown'];
-const WARES: ObjectKind[] = [
+export const UNMARKED: Form[] = ['thing', 'statement', 'event', 'question', 'unknown'];
+export const WARES: ObjectKind[] = [
     ...HANDHELD_KINDS,
     'appliance',
     'furniture',
@@ -41,7 +38,7 @@ const WARES: ObjectKind[] = [
 ];
 
 /** The noun of one of these kinds that the idea points at, or else the first thought's first. */
-function findOffered(
+export function findOffered(
     { main, opening }: Idea,
     kinds: readonly ObjectKind[],
 ): NounPhrase | undefined {
@@ -63,7 +60,7 @@ function findOffered(
 }
 
 /** The same words, as being about the thing that they sell or review. */
-function about(idea: Idea, draft: Draft, offer: Draft): Draft {
+export function asOfferOf(idea: Idea, draft: Draft, offer: Draft): Draft {
     const { claim, question } = draft.slots ?? {};
     return {
         ...offer,
@@ -80,7 +77,7 @@ function afterNeed(idea: Idea, draft: Draft): Draft | null {
     const isNeed =
         isAsked ||
         !draft.thing ||
-        !isOneOf(draft.thing, WARES, VENUE_KINDS, ['unknown']) ||
+        !isOneOf(draft.thing, WARES, VENUE_KINDS, rest[0]?.opener.low === '!' ? [] : ['unknown']) ||
         (isCue(draft.thing.head, 'generic') && draft.thing.kind === 'goods');
     const answer = rest[0]?.tokens ?? [];
     const product = nounPhraseAt(answer, isWord(first(answer), 'try', 'meet') ? 1 : 0);
@@ -88,7 +85,7 @@ function afterNeed(idea: Idea, draft: Draft): Draft | null {
         !isNeed ||
         !product ||
         !isSubstantial(product) ||
-        !isOneOf(product, WARES) ||
+        !(isOneOf(product, WARES) || first(answer).low === 'our') ||
         rest[0]?.opener.low === ','
     )
         return null;
@@ -125,7 +122,7 @@ function fromMaker(idea: Idea, draft: Draft): Draft | null {
     const { clause, lex } = idea;
     if (!clause || !isSpeakers(clause) || hasWord(idea.main, 'this', 'these')) return null;
     const product = productOf(actionOf(clause.predicate), lex);
-    return product && { ...about(idea, draft, offerOf(product, idea)), traits: ['owner'] };
+    return product && { ...asOfferOf(idea, draft, offerOf(product, idea)), traits: ['owner'] };
 }
 
 /** Whatever "my …" does or is, at a price, or whatever is launched, is the product, listed or not. */
@@ -150,14 +147,14 @@ function fromOccasion(idea: Idea, { form, thing }: Draft): Draft | null {
 }
 
 export function asProduct(idea: Idea, draft: Draft): Draft | null {
-    const answer = OPEN.includes(draft.form)
+    const answer = UNMARKED.includes(draft.form)
         ? (afterNeed(idea, draft) ?? fromMaker(idea, draft))
         : fromOccasion(idea, draft);
     if (answer) return answer;
     const isSettled =
         draft.form === 'thing' && draft.thing && isOneOf(draft.thing, WARES, ['unknown']);
     const product =
-        OPEN.includes(draft.form) && !isSettled
+        UNMARKED.includes(draft.form) && !isSettled
             ? (findOffered(idea, WARES) ?? ownSubject(idea))
             : undefined;
     const isInPassing =
@@ -165,97 +162,5 @@ export function asProduct(idea: Idea, draft: Draft): Draft | null {
         product.head !== draft.thing?.head &&
         !hasWord(idea.main, 'sell', 'selling');
     if (!product || isInPassing || draft.traits?.includes('owner')) return null;
-    return about(idea, draft, offerOf(product, idea));
-}
-
-/** A name alone, or a trade, stands for its premises: "Rosa's", "my florist". */
-function asBusiness({ main, opening }: Idea): NounPhrase | null {
-    const lead = nounPhraseAt(main);
-    if (!lead || !isSubstantial(lead)) return null;
-    if (isWord(lead.head, 'barber', 'hairdresser', 'stylist')) return { ...lead, kind: 'salon' };
-    if (isWord(lead.head, 'butcher', 'florist', 'tailor', 'cobbler', 'optician'))
-        return { ...lead, kind: 'shop' };
-    if (
-        lead.head.sense?.cast === 'stranger' &&
-        !lead.head.isName &&
-        isOccupation(lead) &&
-        (first(main).low === 'my' || !readClause(main))
-    )
-        return { ...lead, kind: 'service' };
-    if (!lead.head.isName || lead.kind !== 'unknown') return null;
-    const sort = nounPhrasesIn(opening).find((noun) =>
-        isOneOf(noun, VENUE_KINDS, ['dish', 'drink', 'bread', 'cake']),
-    );
-    const kind = !sort
-        ? 'shop'
-        : isOneOf(sort, VENUE_KINDS)
-          ? sort.kind
-          : sort.kind === 'dish'
-            ? 'eatery'
-            : 'cafe';
-    return { ...lead, kind };
-}
-
-/** "Our Lakeside weekend: great pool, awful beds". Nobody runs down what they sell. */
-function asVerdict({ main, rest }: Idea, draft: Draft): Draft | null {
-    const lead = nounPhraseAt(main);
-    const isTrip =
-        draft.form === 'routine' ||
-        hasCue(main, 'journey') ||
-        isWord(last(main), 'holiday', 'stay', 'visit');
-    const isJudged = rest.some(
-        ({ tokens }) =>
-            kindOfFact(tokens, true) === 'drawback' ||
-            (isTrip && (hasCue(tokens, 'praise') || kindOfFact(tokens, true) === 'price')),
-    );
-    if (!lead || !isJudged || !['routine', 'service', 'notice', 'thing'].includes(draft.form))
-        return null;
-    const place = isCue(lead.head, 'stint') ? nounPhraseAt(lead.core.slice(0, -1)) : null;
-    const thing = place ?? draft.thing ?? lead;
-    const isExperience = place ? !isOneOf(place, VENUE_KINDS) : thing.kind === 'abstract';
-    return {
-        form: 'review',
-        thing: isExperience ? { ...thing, kind: 'outing' } : thing,
-        cast: null,
-    };
-}
-
-export function asVisit(idea: Idea, draft: Draft): Draft | null {
-    const verdict = asVerdict(idea, draft);
-    if (verdict) return verdict;
-    if (draft.form === 'review' && draft.thing?.kind === 'room')
-        return { ...draft, thing: { ...draft.thing, kind: 'outing' } };
-    const isOwn =
-        draft.traits?.includes('owner') ||
-        (first(idea.main).low === 'our' &&
-            !isWord(at(idea.main, 1), 'town', 'village', 'city', 'local')) ||
-        (first(idea.main).low === 'my' &&
-            hasCue(idea.main, 'business') &&
-            draft.form === 'thing') ||
-        idea.fields.facts.some(({ kind }) => kind === 'terms');
-    if (isOwn) return null;
-    const isTried =
-        draft.form === 'service' &&
-        !hasCue(idea.opening, 'terms') &&
-        !hasWord(idea.opening, 'my', 'we');
-    if (isTried) return { ...draft, form: 'review' };
-    if (!OPEN.includes(draft.form)) return null;
-    const isLead = draft.form === 'thing' || idea.clause?.finite.low === 'paid';
-    const named = isLead && draft.thing && isOneOf(draft.thing, WARES) ? draft.thing : null;
-    if (named && hasCue(idea.opening, 'terms', 'new') && !hasWord(idea.main, 'at', 'from'))
-        return null;
-    const thing =
-        named ??
-        asBusiness(idea) ??
-        findOffered(idea, VENUE_KINDS) ??
-        findOffered(idea, WARES) ??
-        (draft.form === 'thing' &&
-        draft.thing &&
-        isOneOf(draft.thing, ['unknown', 'skill', 'abstract', 'room', 'fixture']) &&
-        !isOnSale(idea)
-            ? draft.thing
-            : null);
-    return thing
-        ? about(idea, draft, { form: 'review', thing: reviewedIn(thing), cast: companyIn(idea) })
-        : null;
+    return asOfferOf(idea, draft, offerOf(product, idea));
 }

@@ -1,13 +1,13 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type Form, type ObjectKind } from '../../../brief';
+import type { Form } from '../../../brief';
 import { asWork } from '../forms/change';
 import type { Draft } from '../forms/draft';
 import { asAvoidance, readHowTo } from '../forms/howto';
 import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
-import { findTool } from '../slots/setting';
 import { shortAction } from '../slots/task';
 import { articleFor, isMass, lacksArticle } from '../slots/thing';
 import { isCommand, readClause } from '../syntax/clause';
+import { FOOD_KINDS } from '../syntax/nounKind';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
     at,
@@ -17,25 +17,22 @@ import {
     hasWord,
     isCue,
     isNegative,
+    isTag,
     isVerb,
     isWord,
     last,
     say,
+    skip,
     until,
+    type Token,
 } from '../words/token';
 
-const FOODS: ObjectKind[] = ['bread', 'cake', 'dish', 'snack', 'drink'];
 const KEPT: Form[] = ['howto', 'list', 'comparison', 'notice', 'whatif', 'plot', 'situation'];
 
 /** What one is taught to do with a thing. Null when that could be anything. */
 function verbFor(noun: NounPhrase): string | null {
     if (isCue(noun.head, 'played')) return 'play';
-    if (
-        ['photo', 'picture', 'pic', 'selfie', 'headshot', 'screenshot', 'note'].includes(
-            noun.head.singular,
-        )
-    )
-        return 'take';
+    if (/^(?:photo|picture|pic|selfie|\w+shot|note)$/.test(noun.head.singular)) return 'take';
     if (hasWord(noun.core.slice(0, -1), 'watercolor', 'watercolour', 'gouache')) return 'paint';
     if (isCue(noun.head, 'written')) return 'write';
     if (isWord(noun.head, 'sketch', 'drawing', 'portrait', 'doodle')) return 'draw';
@@ -47,13 +44,8 @@ function verbFor(noun: NounPhrase): string | null {
         (noun.kind === 'abstract' && noun.head.verb?.form === 'ing' && !noun.head.sense?.isListed)
     )
         return 'do';
-    if (isOneOf(noun, FOODS) || hasCue(noun.core, 'crafted')) return 'make';
-    if (
-        noun.kind === 'unknown' &&
-        !noun.head.classes &&
-        noun.core.some((token) => ['dish', 'produce'].includes(token.sense?.kind ?? ''))
-    )
-        return 'make';
+    if (isOneOf(noun, FOOD_KINDS) || hasCue(noun.core, 'crafted')) return 'make';
+    if (!noun.head.classes && noun.core.some(({ sense }) => sense?.kind === 'dish')) return 'make';
     if (noun.kind === 'produce') return noun.core.length > 1 ? 'make' : 'prepare';
     if (noun.kind === 'plant') return 'look after';
     return isOneOf(noun, ['software', 'gadget', 'appliance', 'tool', 'cosmetic', 'kitchenware'])
@@ -66,7 +58,7 @@ function isFaulty(noun: NounPhrase, { main, opening, clause }: Idea): boolean {
     if (clause?.actor?.head === noun.head && hasTag(noun.determiner, 'poss')) return true;
     const isBroken =
         hasCue(noun.core, 'neglected', 'faulty', 'dirt') &&
-        !isOneOf(noun, FOODS, ['produce']) &&
+        !isOneOf(noun, FOOD_KINDS, ['produce']) &&
         !noun.head.isInCompound;
     return (
         isBroken ||
@@ -80,16 +72,12 @@ function isFaulty(noun: NounPhrase, { main, opening, clause }: Idea): boolean {
 function generalVerbFor(noun: NounPhrase, { rest, opening }: Idea): string {
     const isRecipe = rest.length > 1 && rest[0]?.opener.low === ':' && !noun.head.classes;
     if (isRecipe || hasWord(opening, 'recipe', 'ingredients')) return 'make';
-    if (isOneOf(noun, ['clothing', 'shoes', 'accessory'])) return 'style';
-    if (noun.kind === 'room') return 'set up';
     if (noun.kind === 'pet') return 'look after';
-    if (!isOneOf(noun, FIXED_KINDS, HANDHELD_KINDS)) return 'master';
-    const isWanted = hasCue(noun.core, 'praise') || first(noun.core).low.endsWith('-free');
-    if (isWanted) return 'get';
-    return isOneOf(noun, ['paper', 'decor', 'toy', 'furniture', 'bag']) ? 'make' : 'do';
+    return isOneOf(noun, ['paper', 'decor', 'toy', 'furniture', 'bag']) ? 'make' : 'master';
 }
 
 function articleOf(noun: NounPhrase, verb: string): string {
+    if (verb === 'play' && noun.core.length === 1) return '';
     if (verb !== 'master') return lacksArticle(noun) ? articleFor(first(noun.tokens).text) : '';
     const isWhole =
         noun.determiner.length > 0 || noun.head.isPlural || noun.head.isName || isMass(noun);
@@ -97,7 +85,7 @@ function articleOf(noun: NounPhrase, verb: string): string {
 }
 
 function lessonOn(noun: NounPhrase, idea: Idea): Draft {
-    const { main, rest, lex } = idea;
+    const { main, lex } = idea;
     const verb = isFaulty(noun, idea) ? 'fix' : (verbFor(noun) ?? generalVerbFor(noun, idea));
     const after = main.slice(main.indexOf(noun.head) + 1);
     const tail = last(noun.tokens) === noun.head && first(after).low === 'of' ? after : [];
@@ -106,13 +94,7 @@ function lessonOn(noun: NounPhrase, idea: Idea): Draft {
         ...noun.tokens,
         ...tail,
     ];
-    return {
-        form: 'howto',
-        task,
-        thing: noun,
-        slots: { tool: findTool([...task, ...main.slice(noun.end)], rest) },
-        listing: 'steps',
-    };
+    return { form: 'howto', task, thing: noun, listing: 'steps' };
 }
 
 /** "Old jeans into a bag". */
@@ -132,23 +114,30 @@ function fromBareCommand(idea: Idea): Draft | null {
     const { main, lex } = idea;
     const opener = first(main);
     if (main.length < 2 || !opener.classes.startsWith('v') || opener.isInCompound) return null;
-    if (at(main, 1).sense?.kind === 'abstract') return null;
+    if (at(main, 1).sense?.kind === 'abstract' || isCue(at(main, 1), 'slight')) return null;
     const command = lex(`how to ${opener.low} ${say(main.slice(1))}`).slice(2);
     if (!isVerb(first(command), 'base') || last(main).sense?.kind === 'dish') return null;
     return { form: 'howto', task: command, thing: nounPhraseAt(command, 1), listing: 'steps' };
 }
 
 function fromNoun(idea: Idea, { thing }: Draft): Draft | null {
+    const isMethod = (token: Token): boolean =>
+        (isCue(token, 'howto') && !token.isInCompound) || token.low === 'lesson';
+    // "The trick to flat seams" is about the seams.
+    const link = idea.main.findIndex((token, index, words) =>
+        token.low === 'to'
+            ? isMethod(at(words, index - 1)) || at(words, index - 1).low === 'secret'
+            : token.low === 'for' && at(words, index - 1).low === 'fix',
+    );
     const named = until(
         idea.main,
-        (token, index) =>
-            index > 0 &&
-            !token.isInCompound &&
-            isCue(token, 'howto') &&
-            !isWord(token, 'technique', 'method'),
+        (token, index) => index > 0 && isMethod(token) && !isWord(token, 'technique', 'method'),
     );
-    const noun = nounPhraseAt(named, first(named).low === 'beginner' ? 1 : 0) ?? thing;
-    return noun && noun.kind !== 'person' ? lessonOn(noun, idea) : null;
+    const noun =
+        (link > 0 ? nounPhraseAt(idea.main, link + 1) : null) ??
+        nounPhraseAt(named, first(named).low === 'beginner' ? 1 : 0) ??
+        thing;
+    return noun && noun.kind !== 'person' && !isMethod(noun.head) ? lessonOn(noun, idea) : null;
 }
 
 /** "Gate squeaks? Oil the hinge", "I fold my socks in thirds", "your knife is blunt". */
@@ -166,8 +155,10 @@ function fromSentence(idea: Idea, draft: Draft): Draft | null {
         .find((found) => found?.thing);
     if (lesson) return lesson;
     const { main, lex } = idea;
-    const isAbility = first(main).low === 'can' && at(main, 1).tag === 'pron';
-    const task = isAbility ? main.slice(2) : (asAvoidance(main, lex) ?? asWork(draft.task ?? []));
+    const isAbility = isWord(first(main), 'can', "can't") && isTag(at(main, 1), 'pron', 'verb');
+    const task = isAbility
+        ? skip(main, (token) => isTag(token, 'modal', 'pron'))
+        : (asAvoidance(main, lex) ?? asWork(draft.task ?? []));
     if (shortAction(task).length > 0)
         return {
             ...draft,
@@ -177,7 +168,9 @@ function fromSentence(idea: Idea, draft: Draft): Draft | null {
             listing: 'steps',
         };
     const { thing, isAsked } = draft;
-    return thing?.head.sense?.isListed ? { ...lessonOn(thing, idea), isAsked } : null;
+    return thing?.head.sense?.isListed && (isFaulty(thing, idea) || verbFor(thing))
+        ? { ...lessonOn(thing, idea), isAsked }
+        : null;
 }
 
 /** Whatever has no marked form of its own is something to teach. */
@@ -197,11 +190,7 @@ export function asTutorial(idea: Idea, draft: Draft): Draft | null {
             ...draft,
             task: [...idea.lex('how to respond').slice(2), ...main.slice(3)],
         });
-    if (first(main).tag === 'wh' && at(main, 1).tag === 'to' && !draft.thing)
-        return fromSentence(idea, {
-            ...draft,
-            task: [...idea.lex('how to work out').slice(2), ...main],
-        });
+
     if (clause || idea.isAsked || isNegative(first(main)) || draft.form === 'question')
         return fromSentence(idea, draft);
     return first(main).tag === 'verb'

@@ -6,62 +6,60 @@ import { lacksArticle, withArticle } from '../slots/thing';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import { at, first, hasWord, inGroup, isCue, isWord, say, type Token } from '../words/token';
 
-const TREATMENTS = [
-    'pedicure',
-    'manicure',
-    'trim',
-    'rescue',
-    'revival',
-    'removal',
-    'treatment',
-    'correction',
-    'lamination',
-    'organization',
-    'organisation',
-    'reset',
-    'rescape',
-    'rebound',
-    'chaos',
-    'disaster',
-];
-
 const GARDENS = ['garden', 'patch', 'meadow', 'orchard', 'oasis', 'border'];
 const SEWN = ['quilt', 'cushion', 'pillow', 'bear', 'plushie', 'plush', 'blanket', 'apron'];
 
 function namesWork(token: Token): boolean {
     const isVerbal = inGroup(token, 'changes') || token.meaning === 'fixes';
     const isObject = token.sense?.isListed && !['service', 'abstract'].includes(token.sense.kind);
-    return (
-        isCue(token, 'change') ||
-        isWord(token, ...TREATMENTS) ||
-        (isVerbal && !isObject && !token.isPlural)
-    );
+    return isCue(token, 'change', 'treatment') || (isVerbal && !isObject && !token.isPlural);
 }
 
 /** "Torn tent repair" is about the tent. */
-function withoutJobName({ lex }: Idea, draft: Draft): Draft | null {
+function withoutJobName({ lex, main }: Idea, draft: Draft): Draft | null {
     const { thing } = draft;
-    if (!thing || thing.core.length < 2 || !namesWork(thing.head)) return null;
-    const words = lex(say(thing.tokens.slice(0, thing.tokens.indexOf(thing.head))));
+    if (!thing || thing.core.length < 2) return null;
+    const { head, tokens } = thing;
+    // "Cover up" and "clear out" are jobs too.
+    const isPhrasal =
+        !draft.task?.length &&
+        head.verb?.form === 'base' &&
+        at(main, main.indexOf(head) + 1).tag === 'particle';
+    if (!namesWork(head) && !isPhrasal && !(thing.kind === 'service' && head.nounLength > 1))
+        return null;
+    const words = lex(
+        say(
+            tokens.slice(
+                0,
+                tokens.indexOf(head) +
+                    1 -
+                    (thing.core.length > head.nounLength ? head.nounLength : 1),
+            ),
+        ),
+    );
     const object = nounPhraseAt(words);
     return object?.end === words.length
-        ? { ...draft, thing: object, meaning: draft.meaning ?? thing.head.meaning }
+        ? { ...draft, thing: object, meaning: draft.meaning ?? head.meaning }
         : null;
 }
 
-/** "Bench from an old bed" names the result first. */
+/** "Bench from an old bed" and "making a bag out of jeans" name the result first. */
 function fromMaterial({ main, lex }: Idea, draft: Draft): Draft | null {
-    const result = nounPhraseAt(main);
-    if (!result || draft.slots?.goal || draft.task?.length) return null;
-    const link = result.end + Number(isWord(at(main, result.end), 'made', 'built'));
-    if (!isWord(at(main, link), 'from', 'out')) return null;
-    const source = nounPhraseAt(main, link + (at(main, link + 1).low === 'of' ? 2 : 1));
-    const isMaterial =
-        source?.end === main.length &&
-        !hasWord(source.determiner, 'the') &&
-        !isWord(source.head, 'skip', 'dumpster', 'bin', 'barn', 'attic', 'loft', 'garage') &&
-        isOneOf(source, HANDHELD_KINDS, FIXED_KINDS);
-    if (!isMaterial) return null;
+    const { task = [] } = draft;
+    const words = task.length > 0 ? task.slice(1) : main;
+    const result = nounPhraseAt(words);
+    if (!result || draft.slots?.goal || (task.length > 0 && first(task).meaning !== 'makes'))
+        return null;
+    const link = result.end + Number(isWord(at(words, result.end), 'made', 'built'));
+    if (!isWord(at(words, link), 'from', 'out')) return null;
+    const source = nounPhraseAt(words, link + (at(words, link + 1).low === 'of' ? 2 : 1));
+    const isOrigin =
+        at(words, link).low === 'from' &&
+        (source?.end !== words.length ||
+            hasWord(source.determiner, 'the') ||
+            isWord(source.head, 'skip', 'dumpster', 'bin', 'barn', 'attic', 'loft', 'garage') ||
+            !isOneOf(source, HANDHELD_KINDS, FIXED_KINDS));
+    if (!source || isOrigin) return null;
     const goal = lacksArticle(result) ? withArticle(say(result.tokens)) : say(result.tokens);
     const sides = { ...clauseSlots('a', source.tokens), ...clauseSlots('b', lex(goal)) };
     return { ...draft, thing: source, slots: { ...draft.slots, goal, ...sides } };

@@ -20,9 +20,14 @@ function isShouted(token: Token): boolean {
 function isTitleCase(tokens: Phrase): boolean {
     const words = tokens.filter((token) => token.classes !== '');
     const capitals = words.filter(hasCapital).length;
+    // Only a title gives capitals to small words such as "With" and "Me".
+    const small = tokens.filter(
+        (token, index) => token.closed && hasCapital(token) && !opensSentence(tokens, index),
+    );
     return (
+        small.length > 2 ||
         capitals >=
-        words.length * (capitals > MOST_NAME_WORDS ? LONG_TITLE_SHARE : TITLE_CASE_SHARE)
+            words.length * (capitals > MOST_NAME_WORDS ? LONG_TITLE_SHARE : TITLE_CASE_SHARE)
     );
 }
 
@@ -51,7 +56,8 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
     if (isWord(token, 'mount', 'lake', 'saint')) return goesOn && !isKnown(next);
     if (inTitle)
         return (
-            (before.text === 'at' && goesOn) || (followsName && at(tokens, index - 2).text === 'at')
+            (before.text === 'at' && goesOn && !next.sense?.cast && !token.sense?.cast) ||
+            (followsName && at(tokens, index - 2).text === 'at')
         );
     if (!isInSentence)
         return (
@@ -65,6 +71,7 @@ function isPartOfName(tokens: Phrase, index: number, inTitle: boolean): boolean 
         goesOn ||
         followsName ||
         before.closed === 'prep' ||
+        (before.low === 'the' && at(tokens, index - 2).closed === 'prep') ||
         (before.closed === 'to' &&
             (!token.verb || ['go', 'answer'].includes(at(tokens, index - 2).verb?.base ?? ''))) ||
         isWord(after, "'s") ||
@@ -82,10 +89,12 @@ export function settleCase(tokens: Phrase, acronyms: Set<string>): void {
     tokens.forEach((token, index) => {
         if (!hasCapital(token)) return;
         if (token.tag === 'num' || token.tag === 'price') {
-            if (inCapitals || /[ap]m$/.test(token.low)) token.text = token.low;
+            if (inCapitals || /[ap]m$| /.test(token.low)) token.text = token.low;
         } else if (isKnown(token)) {
             token.isName =
-                (!inCapitals && acronyms.has(token.text)) || isPartOfName(tokens, index, inTitle);
+                (!inCapitals && acronyms.has(token.text)) ||
+                (isShouted(token) && at(tokens, index - 1).low === 'code' && !token.closed) ||
+                isPartOfName(tokens, index, inTitle);
             if (!token.isName) token.text = token.low;
         } else {
             token.isName = true;

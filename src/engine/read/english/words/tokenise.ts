@@ -9,7 +9,13 @@ const ABBREVIATION = /(?:mrs?|ms|dr|st|ft|approx|ie|eg)\.|(?:[a-z]\.){2,4}|(?<= 
 /** Takes in "$4.50", "9:30am", "$19/hr", "carry-on" and "shop.com". */
 const WORD =
     /(?:[#@]|~(?!\p{L}))?\p{Sc}?[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}%°_\p{Sc}]|[-'/&@](?=[\p{L}\p{N}\p{Sc}])|[.,:–](?<=\d.)(?=\d)|\.(?=(?:com|co|uk|org|net|io)\b))*(?:[+#]+(?!\p{L})|(?<=s)['’](?= ))?/u;
-const PIECE = new RegExp(`${QUOTATION.source}|${ABBREVIATION.source}|${WORD.source}|\\S`, 'giu');
+/** In "a $9 a month app", the rate is one word. */
+const RATE =
+    /(?<=\b(?:an?|the|this|my|our) )\p{Sc}[\d.,]+ (?:an?|per) (?:hour|night|day|week|month|year)(?= \p{L})/u;
+const PIECE = new RegExp(
+    `${QUOTATION.source}|${RATE.source}|${ABBREVIATION.source}|${WORD.source}|\\S`,
+    'giu',
+);
 const CONTRACTION = /^(?!let's)(.+)('(?:s|m|re|ve|ll|d)|(?<=s)')$/i;
 
 /** A hyphenated word that is not listed is a describing word, if its parts are known. */

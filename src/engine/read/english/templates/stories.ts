@@ -1,13 +1,30 @@
 import type { Form } from '../../../brief';
 import { standingAlone } from '../facts';
-import type { Draft } from '../forms/draft';
+import { OFFER_FORMS, type Draft } from '../forms/draft';
 import { splitTurn } from '../forms/situation';
+import { readPlot } from '../forms/story';
 import type { Idea } from '../idea';
-import { happeningsOf } from '../leftovers';
+import { happeningsOf } from '../items';
 import { clauseSlots } from '../slots/clauses';
-import { findThing } from '../slots/thing';
+import { findThing } from '../slots/findThing';
 import { readClause } from '../syntax/clause';
-import { hasCue } from '../words/token';
+import { first, hasCue, isVerb, isWord } from '../words/token';
+
+const KEPT: Form[] = ['plot', 'whatif', 'question', 'howto', 'list', 'comparison', 'notice'];
+
+/** Anything that happens to someone in particular is a plot. An opinion or a real grief is not. */
+export function asDrama(idea: Idea, draft: Draft): Draft | null {
+    const { clause, opening, twist, hint } = idea;
+    if (!clause || KEPT.includes(draft.form) || draft.traits?.includes('owner')) return null;
+    const isGeneral =
+        isWord(first(clause.subject), 'you', 'your', 'it') ||
+        isVerb(first(clause.subject), 'ing') ||
+        (clause.actor?.determiner.length === 0 && clause.finite.tag !== 'verb');
+    const isTrue = draft.form === 'event' && (hint === 'event' || hasCue(opening, 'sensitive'));
+    const isReport = [...OFFER_FORMS, 'change', 'experiment'].includes(draft.form);
+    if (isTrue || (twist.length === 0 && (isGeneral || isReport))) return null;
+    return readPlot({ ...idea, hint: 'plot' });
+}
 
 const FEWEST_SETUP_WORDS = 5;
 const TOLD: Form[] = ['statement', 'event', 'plot', 'experiment', 'change'];

@@ -1,0 +1,118 @@
+import type { Lex } from './idea';
+import { isPast, readClause } from './syntax/clause';
+import { isAnimate, nounPhraseAt, type NounPhrase } from './syntax/nounPhrase';
+import {
+    at,
+    first,
+    hasCue,
+    hasTag,
+    isTag,
+    isVerb,
+    isWord,
+    last,
+    say,
+    skip,
+    trim,
+    type Phrase,
+} from './words/token';
+
+export interface Told {
+    opening: Phrase;
+    /** A whole clause, or empty. */
+    twist: Phrase;
+}
+
+export function definite({ determiner, core, head }: NounPhrase, lex: Lex): Phrase {
+    const needsThe =
+        isWord(first(determiner), 'a', 'an') || (determiner.length === 0 && !head.isName);
+    return [...(needsThe ? lex('the') : determiner), ...core];
+}
+
+/** Makes a clause of a character whose only verb went to the twist. */
+function introduce(subject: Phrase, actor: NounPhrase, lex: Lex): Phrase {
+    const relative = skip(subject.slice(actor.end), (token) => token.tag === 'wh');
+    if (first(skip(relative, (token) => token.tag === 'adv')).isFinite)
+        return [...actor.tokens, ...relative];
+
+    return [...subject, ...lex(actor.head.isPlural ? 'have a secret' : 'has a secret')];
+}
+
+function wasSoAllAlong(predicate: Phrase): boolean {
+    const words = trim(predicate);
+    return (
+        hasTag(words.slice(0, 2), 'be') &&
+        !hasTag(words, 'mark', 'conj') &&
+        !hasTag(words.slice(1), 'verb') &&
+        words.some((token) => token.sense?.cast) &&
+        /(?:all along|(?:the|this) (?:whole|entire) time)$/.test(say(words))
+    );
+}
+
+/** "The cleaner is actually the owner", or "turns out to be". */
+export function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
+    const clause = readClause(tokens);
+    if (!clause?.actor || clause.subject.some((token) => token.tag === 'mark')) return null;
+    const { actor, subject, predicate, finite } = clause;
+    const turnsOut = finite.cues.twist !== undefined && isWord(at(predicate, 3), 'be');
+    const isUnmasked =
+        finite.tag === 'be' &&
+        isWord(at(predicate, 1), 'actually', 'secretly', 'really') &&
+        isAnimate(actor);
+    const truth = predicate.slice(turnsOut ? 4 : 2);
+    if (!turnsOut && wasSoAllAlong(predicate))
+        return {
+            opening: introduce(subject, actor, lex),
+            twist: [...definite(actor, lex), ...predicate],
+        };
+    if (!turnsOut && !(isUnmasked && isTag(first(truth), 'det', 'poss', 'num'))) return null;
+    const [present, past] = actor.head.isPlural ? ['are', 'were'] : ['is', 'was'];
+    const be = lex(isPast(clause) ? past : present);
+    return {
+        opening: introduce(subject, actor, lex),
+        twist: [...definite(actor, lex), ...be, ...truth],
+    };
+}
+
+/** "A first date where the waiter is secretly her ex". */
+export function splitSetting(tokens: Phrase, lex: Lex): Told | null {
+    const index = tokens.findLastIndex(
+        (token) => isWord(token, 'where', 'but', '.') && token !== last(tokens),
+    );
+    const told = index > 1 ? splitIdentity(tokens.slice(index + 1), lex) : null;
+    return told && { opening: trim(tokens.slice(0, index)), twist: told.twist };
+}
+
+/** In a drama, "the new lodger is her lost son" gives away who someone is. */
+export function splitRelation(tokens: Phrase, lex: Lex): Told | null {
+    const clause = readClause(trim(tokens));
+    if (clause?.actor?.kind !== 'person' || clause.finite.tag !== 'be') return null;
+    const { actor, subject, predicate } = clause;
+    const isSomeone =
+        (nounPhraseAt(predicate, 1)?.kind === 'person' ||
+            (at(predicate, 2).low === 'one' && predicate.length > 3)) &&
+        isWord(at(predicate, 1), 'the', 'his', 'her', 'my', 'their') &&
+        !hasCue(predicate, 'superlative');
+    return isSomeone
+        ? {
+              opening: introduce(subject, actor, lex),
+              twist: [...definite(actor, lex), ...predicate],
+          }
+        : null;
+}
+
+/** In a drama, "the porter who never smiles has been paying my rent" says what is really going on. */
+export function splitSecretDeed(tokens: Phrase, lex: Lex): Told | null {
+    const words = trim(tokens);
+    const actor = nounPhraseAt(words);
+    if (!actor || at(words, actor.end).low !== 'who') return null;
+    const start = words.findLastIndex(
+        (token, index) =>
+            (token.low === 'is' && isVerb(at(words, index + 1), 'ing')) ||
+            (token.low === 'has' && at(words, index + 1).low === 'been'),
+    );
+    if (start < actor.end + 3) return null;
+    return {
+        opening: introduce(words.slice(0, start), actor, lex),
+        twist: [...definite(actor, lex), ...words.slice(start)],
+    };
+}

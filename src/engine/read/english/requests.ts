@@ -1,0 +1,86 @@
+import { anyOf, wordsOf, type Lexicon } from './lexicon';
+
+const LONGEST_REQUEST = 24;
+const WANT = String.raw`(?:(?:i|we) )?(?:just |really |kinda |kind of |basically )?(?:want to|wanted to|wanna|would like to|(?:i|we)'?d (?:like|love) to)`;
+
+/** What is said to the app before the idea starts. */
+const PREAMBLES = [
+    /^(?:i'?m |i have )?(?:not sure|idk|dunno|no idea|i don'?t know) (?:(?:if|whether) (?:this|it)\b[^.,]{1,40}?|how to \w+ (?:this|it)(?: \w+)?),? but /i,
+    /^(?:i'?m )?(?:not (?:really )?sure|idk|dunno) what (?:i want|to \w+),? (?:but )?(?:maybe )?(?:just )?/i,
+    /^(?:this (?:might|may) (?:be|sound) \w+|sorry if [^.,]{1,30}?|(?:random|weird|silly) (?:idea|one)),? but /i,
+    /^(?:my|the) (?:video )?(?:idea|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,
+    /^(?:(?:i'?m |i was )?thinking of(?= an? )|(?:soft|hard) sell for|let'?s talk about) /i,
+    new RegExp(
+        `^(?:${WANT}|(?:can|could) (?:you|u|we)|please|let's|(?:it )?(?:[cw]ould|might) be \\w+ to)? ?(?:do|make|write)(?: me)? (?:an? \\w+ )?one (?:about|on|where|for) (?:how (?=nobody|every|my))?`,
+        'i',
+    ),
+    new RegExp(
+        `^${WANT} (?:(?:talk|rant|vent|chat|moan) about|(?:tell|remind) (?:people|everyone|customers)(?: that| about|(?= (?:we|i|my|our|how|why)\\b))) `,
+        'i',
+    ),
+    new RegExp(
+        `^(?:${WANT}|i need to) (?:film|vlog|show|document|record|share|explain) (?=(?:my|our|an?|the|how|what|why)\\b)`,
+        'i',
+    ),
+];
+
+/** What is said to the app after it, with no mark to set it apart. */
+const AFTERWORDS = [
+    /(?<=\b(?:something|video|post|script|ad|content)) for (?:(?:my|our) )?(?:insta(?:gram)?|tiktok|youtube|facebook|socials)\b/i,
+    /,? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise|show a \w+ day))\b[^.,]*/i,
+    /,? (?:and|but) (?:i (?:honestly |really )?(?:don'?t (?:really )?(?:do much|know (?:what to (?:say|film|post)|how to (?:film|make it|start)))|feel like there'?s a video)|idk (?:what|how))\b[^.,]*/i,
+    /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to (?:sound|come across)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
+    /,? (?:but )?(?:without (?:it )?(?:sounding|coming across)|(?:or )?something (?:like that|along those lines)|if that makes sense|(?<=but )in an? \w+ way$)\b[^.,]*/i,
+    /(?<!\bsays?|\bsaying),? please[.!]*$|(?<=[,.?!]) thank(?:s| you)[.!]*$/i,
+];
+/** After "a video where…", these say only that the video is about what follows. */
+const TELLING =
+    /^(?:(?:i|we) )?(?:just )?(?:(?:talk|rant|chat)s? about|(?:explain|show|share|promote)s?(?= (?:how|why|what|my|our)\b)) /i;
+const OBSERVATION =
+    /^how (?=(?:everyone|everybody|nobody|people|my|every|i (?:always|never|still|can'?t|go|end up|say|forget|feel|keep \w+ing))\b)/i;
+
+/** Sets aside the words that ask for a video, and leaves what it is to be about. */
+export function createRequestStripper(labels: Lexicon['labels']): (text: string) => string {
+    const request = new Set(wordsOf(`${labels.request} ${labels.tones}`));
+    const media = new Set(wordsOf(labels.media));
+    const tones = new Set(wordsOf(labels.tones));
+    const about = new Set(wordsOf(labels.about));
+    const openers = new RegExp(
+        `^(?:${anyOf(labels.openers)}(?:[,!] | (?=(?:i|my|we|our|the|an?|this|so|basically|guys|hear)\\b))){1,6}`,
+        'i',
+    );
+    const pitch = new RegExp(
+        `^(?:(?:i|we) (?:want|need) to |help me |please )?${anyOf(labels.pitch)} (?:that |about )?(?=(?:my|our|the|how|why|what|we)\\b)`,
+        'i',
+    );
+
+    /** "Can you make a quick video about…" names a medium, and then turns to its subject. */
+    function afterMedium(text: string): string {
+        const words = text.split(' ');
+        let namesMedium = false;
+        let start = 0;
+        for (const [index, word] of words.slice(0, LONGEST_REQUEST).entries()) {
+            const low = word.toLowerCase().replace(/[,:]$/, '');
+            if (namesMedium && about.has(low))
+                start = index + (low.endsWith('ing') && /^(?:review|compar)/.test(low) ? 0 : 1);
+            else if (!request.has(low) && !media.has(low) && !/^\d+(?:s|-second)?$/.test(low))
+                break;
+            namesMedium = media.has(low) || (namesMedium && tones.has(low));
+            if (namesMedium && word.endsWith(':')) start = index + 1;
+        }
+        // The question mark was the request's. A question of the idea's own shows in its word order.
+        const subject = words.slice(start).join(' ').replace('?', '.');
+        return start > 0 ? subject.replace(TELLING, '').replace(OBSERVATION, '') : text;
+    }
+
+    const without = (patterns: RegExp[], text: string): string =>
+        patterns.reduce((kept, pattern) => kept.replace(pattern, ''), text);
+
+    return (typed) => {
+        const text = without([...AFTERWORDS, openers, ...PREAMBLES], typed).replace(
+            / and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i,
+            '.',
+        );
+        return without([openers, pitch], afterMedium(text));
+    };
+}
