@@ -1,9 +1,12 @@
 import { I18n } from 'i18n-js';
-import * as pluralRules from 'make-plural';
 
 import type { Language } from '@/domain/languages';
 import { LOCALES } from '@/locales';
 import type { Translate } from '@/locales/keys';
+
+// As i18n-js loads it. An import would put the package's other build in the bundle too.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const pluralRules = require('make-plural');
 
 const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
 // In one pass, so that a title which itself holds "{{title}}" stays text.
@@ -25,7 +28,7 @@ export interface Translation {
 
 function load(language: Language): void {
     i18n.store({ [language]: LOCALES[language]?.() ?? {} });
-    const rule = Object(pluralRules)[language.replace(/-.*/, '')] as (count: number) => string;
+    const rule = pluralRules[language.replace(/-.*/, '')] as (count: number) => string;
     i18n.pluralization.register(language, (_, count) => [rule(count), 'other']);
 }
 
