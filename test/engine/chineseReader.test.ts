@@ -244,12 +244,112 @@ describe('kinds of idea that are easily misread', () => {
         '我爸学会了做饭，不知道咋写',
         '想要个温馨点的，我爸学会了做饭',
         '我爸学会了做饭，想给他拍一条但是别太严肃',
+        '能不能写个我爸学会了做饭的段子',
+        '就是想拍那种我爸学会了做饭的感觉',
+        '想做一个视频大概就是我爸学会了做饭',
+        '要一条搞笑视频，我爸学会了做饭，越离谱越好',
+        '我爸学会了做饭，60秒以内，配个欢快的音乐',
+        '我爸学会了做饭，语气别太凶，讲得慢一点',
+        '家人们谁懂啊，我爸学会了做饭',
     ])('the note to the app in %s is dropped', (idea) => {
         expect(read(idea)).toEqual(read('我爸学会了做饭'));
     });
 
     test('a long topic gives its most telling word as the subject', () => {
         expect(read('为什么明明很累还是会失眠').subject).toBe('失眠');
+    });
+});
+
+describe('a doubtful reading is left out', () => {
+    const has = (...values) => expect.arrayContaining(values);
+    const said = (...texts) => texts.map((text) => ({ said: text }));
+
+    test.each([
+        [null, '给我的花店拍个宣传片', { slots: { premise: '我的花店' }, traits: has('owner') }],
+        [
+            'store-review',
+            '我妈开的馄饨店，小碗12',
+            { form: 'thing', traits: has('owner'), facts: [{ kind: 'price' }] },
+        ],
+        ['product-seeding', '我是做上门保洁的', { form: 'service', traits: has('owner') }],
+        ['product-seeding', '海南芒果现摘现发，5斤32', { slots: { thing: '海南芒果' } }],
+        ['product-seeding', '旧沙发翻新，300元起', { form: 'service' }],
+        ['product-seeding', '这个台灯救了我的书桌', { slots: { thing: '台灯' } }],
+        [null, '我弟藏零食，最后可以是被狗叼走', { slots: { ending: '被狗叼走' }, facts: [] }],
+        [
+            'tutorial',
+            '冷萃：磨豆，加水，最后让它泡一晚',
+            { items: said('磨豆', '加水', '让它泡一晚') },
+        ],
+        [
+            'day-in-life',
+            '七点开门，理货，收银，盘点',
+            { items: said('七点开门', '理货', '收银', '盘点') },
+        ],
+        ['day-in-life', '放学后，打球，写作业', { items: said('打球', '写作业') }],
+        ['day-in-life', '傍晚六点，陪奶奶散步', { slots: { title: '傍晚六点，陪奶奶散步' } }],
+        [
+            'twist-drama',
+            '同桌总抢我的橡皮，转学那天才知道她想留个纪念',
+            { slots: { premise: '同桌总抢我的橡皮', twist: '她想留个纪念' } },
+        ],
+        [
+            'twist-drama',
+            '来修水管的师傅是我的小学老师',
+            { form: 'plot', slots: { twist: '是我的小学老师' } },
+        ],
+        [
+            'twist-drama',
+            '保安拦下一个老头，经理跑来叫了他一声爸',
+            { slots: { title: '保安拦下一个老头' } },
+        ],
+        ['twist-drama', '天天帮我的大爷，背地里替我交了房租', { slots: { cast: '大爷' } }],
+        [
+            'store-review',
+            '山脚的客栈，风景绝了，空调不太行',
+            { slots: { feature: '风景绝了', flaw: '空调不太行' } },
+        ],
+        [
+            'store-review',
+            '街角的面馆，卤肉饭15块',
+            { facts: [{ kind: 'price', text: '卤肉饭15块' }] },
+        ],
+        [null, '便利店招早班兼职，20元一小时', { form: 'notice', slots: { role: '早班兼职' } }],
+        [null, '本店中秋正常营业', { form: 'notice' }],
+        [null, '乒乓球局缺一个人', { traits: has('notice:event') }],
+        [null, '领养前问清楚三件事', { form: 'list', count: 3 }],
+        [null, '买电脑必看四点', { slots: { topic: '买电脑' } }],
+        ['before-after', '练琴第一天vs第五年', { form: 'comparison', slots: { b: '第五年' } }],
+        ['before-after', '领养的小狗，刚到家vs两年后', { slots: { a: '刚到家' } }],
+        ['tutorial', 'Excel一键排版', { slots: { task: '用Excel一键排版' } }],
+        ['tutorial', '自制豆浆', { slots: { task: '自制豆浆' } }],
+        [null, '50岁学游泳一点都不晚', { slots: { topic: '50岁学游泳' } }],
+        [null, '我哥又迷路了', { keywords: has('哥哥') }],
+    ])('%s: %s', (template, idea, brief) => {
+        expect(read(idea, template)).toMatchObject(brief);
+    });
+
+    test.each([
+        ['twist-drama', '阁楼锁了十年，夜里却有脚步声', 'twist'],
+        ['twist-drama', '门口多了一双鞋。是谁放的？', 'twist'],
+        ['store-review', '新开的茶馆，茶像白开水', 'feature'],
+        ['store-review', '巷口的烤鸭，好吃到不行', 'flaw'],
+        ['tutorial', '不用剪刀拆开包装', 'object'],
+        ['day-in-life', '下雪的周日，扫雪，炖汤', 'task'],
+        ['before-after', '夜市买回来的绿萝，半年后爬满了墙', 'location'],
+        [null, '当社恐遇到热情的司机', 'topic'],
+        [null, '为什么我不再熬夜', 'sentence'],
+        ['twist-drama', '信箱里多了一张没见过的照片', 'spark'],
+    ])('%s: %s has no %s', (template, idea, slot) => {
+        expect(read(idea, template).slots[slot]).toBeUndefined();
+    });
+
+    test.each(['准备写一本小说', '拍一条视频需要多久'])('%s is no request', (idea) => {
+        expect(read(idea).slots.title).toBe(idea);
+    });
+
+    test('a hashtag is never part of a word', () => {
+        expect(read('去气象局参观').keywords).not.toContain('气象');
     });
 });
 

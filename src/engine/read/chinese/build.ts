@@ -1,6 +1,6 @@
 import { FIXED_KINDS, HANDHELD_KINDS, type Build, type Item, type ObjectKind } from '../../brief';
 import type { AddedWords } from './lexicon';
-import { thingsIn, type Thing } from './nounPhrase';
+import { thingsIn } from './nounPhrase';
 import { toYou } from './person';
 import type { Phrase } from './phrase';
 import type { Reading } from './reading';
@@ -11,21 +11,9 @@ const VISIBLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS];
 const LOOKED_AT = /(?:看|查|认准|注意)的/;
 const INGREDIENTS: (ObjectKind | undefined)[] = ['produce', 'snack', 'dish'];
 
-/** In 没有烤箱 there is no oven to film. */
-export function isPresent({ name }: Thing, within: Phrase): boolean {
-    const start = within.words.findIndex((word) => word === name.words[0]);
-    return (
-        !/b[vpo]?$/.test(within.tags.slice(0, Math.max(start, 0))) &&
-        !/^[像比免]$/.test(within.words[start - 1]?.key ?? '')
-    );
-}
-
 export function objectIn(phrase: Phrase): string | undefined {
     return thingsIn(phrase).find(
-        (thing) =>
-            VISIBLE.includes(thing.kind) &&
-            thing.name.words.at(-1)?.thing &&
-            isPresent(thing, phrase),
+        (thing) => VISIBLE.includes(thing.kind) && thing.name.words.at(-1)?.thing,
     )?.name.text;
 }
 

@@ -23,7 +23,7 @@ function deedSlots(after: Phrase, added: AddedWords): BriefSlots {
     const base = dropStart(afterTags(dropStart(deed, WHEN_OR_HOW_OFTEN), /^t+/), WHEN_OR_HOW_OFTEN);
     const acts =
         /^(?:[dts]|mq)*(?:[vw]|[pj].*[vw])/.test(base.tags) &&
-        !/[io]|^[^vw]*[vw]+l?u|u$/.test(base.tags) &&
+        !/[io]|^[^vw]*[vw]+l?u|^[^p]*fu|u$/.test(base.tags) &&
         !/(?:现场|对比|日常|瞬间|合集|方式|方法|[^小]时|[前后])$/.test(base.key);
     if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
     return {
@@ -38,7 +38,9 @@ function deedSlots(after: Phrase, added: AddedWords): BriefSlots {
 function isCharacter(phrase: Phrase, index: number): boolean {
     const { words, tags } = phrase;
     const trait = words[index]?.cast?.trait;
-    if (/^(?:.?是|当|成为?)$/.test(words[index - 1]?.key ?? '') && index > 1) return false;
+    if (/^(?:.?是|[当做]|成为?)$/.test(words[index - 1]?.key ?? '') && index > 1) return false;
+    // 给流浪猫喂食的大妈 is about the woman.
+    if (/^[dt]*[pv]h[vw]+ua?h/.test(tags) && index === tags.indexOf('h')) return false;
     if (/[成像][了个只]?$/.test(slice(phrase, 0, index).key)) return false;
     const namesGoods = trait === 'cast:pet' || trait === 'cast:child';
     const compound = namesGoods ? /^(?:h|a*[nx]+(?:$|[.udogi]))/ : /^(?:h|[nx]+(?:$|[.u]))/;
@@ -55,7 +57,8 @@ export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
     if (!entry) return undefined;
     const before = phrase.tags.slice(0, at);
     const nameStart = at - (/h*$/.exec(before)?.[0].length ?? 0);
-    const owner = /ru?$/.exec(before.slice(0, nameStart));
+    // In 天天骂我的师父, 我 is the one who is scolded.
+    const owner = /(?<!^[dt]*vl?)ru?$/.exec(before.slice(0, nameStart));
     const isMine = owner && /^[我咱]/.test(phrase.words[owner.index]?.key ?? '');
     const end = phrase.words[at + 1]?.key === '们' ? at + 2 : at + 1;
     // 妈 or 哥 cannot stand without an owner.

@@ -23,7 +23,7 @@ function isCommaSpace(before?: Word, after?: Word, following?: Word): boolean {
         return (
             HAN.test(after.key) &&
             after.tag !== 'q' &&
-            (after.key.length > 1 || 'mv'.includes(after.tag))
+            (after.key.length > 1 || 'mvobd'.includes(after.tag))
         );
     if (/^[¥$]/.test(after.key)) return true;
     if (!HAN.test(before.key)) return false;
@@ -64,6 +64,7 @@ export function splitClauses({ words }: Phrase): Clause[] {
         if (
             before?.thing &&
             word.tag === 'm' &&
+            !clauses.some((clause) => clause.words.some(({ thing }) => thing)) &&
             TRAILING_PRICE.test(phraseOf(words.slice(index, index + 8)).key)
         )
             close(',');

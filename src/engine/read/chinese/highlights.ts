@@ -6,7 +6,7 @@ import {
     type OwnProp,
 } from '../../brief';
 import { shortForms } from '../shortForms';
-import { isPresent, objectIn } from './build';
+import { objectIn } from './build';
 import { splitClauses } from './clauses';
 import { sumOf } from './facts';
 import type { Dictionary } from './lexicon';
@@ -23,7 +23,11 @@ const SHORTEST_GIST = 4;
 const LONGEST_GIST = 13;
 const SHORTEST_FEATURE = 3;
 /** About the speaker, the viewer or the video, and not about the thing. */
-const NO_FEATURE = /[我你:]|推荐|分享|探店|看过来|好物|必[看备]|[用买]了|真的|^就|^因为|[^不只]要/;
+const NO_FEATURE =
+    /[我你:]|推荐|分享|探店|看过来|好物|必[看备]|[用买]了|真的|^(?:[就想]|因为|但|可是|不过)|[^不只]要|^\d+到\d+岁/;
+/** Anything else that a review says may be a complaint. */
+const PRAISE =
+    /^[^不没太却像]*(?:现[^场在金]|好[吃喝看用玩]|新鲜|[很挺超巨][新大香脆嫩软好顶棒]|量.?[足大]|免费|管够|随便吃|绝了|无敌|耐心|热情|安静|干净|下饭|入味|手工|[熬炖]了|出片)[^不没]*$/;
 const FILMABLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS].filter(
     (kind) => kind !== 'room' && kind !== 'body',
 );
@@ -86,8 +90,8 @@ function featureInName({ reading: { thing } }: Outline): string | undefined {
 
 function objectOf({ told, reading }: Outline): string | undefined {
     const listed = thingsIn(told).filter(({ name }) => name.words.at(-1)?.thing);
-    return [...(reading.thing ? [reading.thing] : []), ...listed].find(
-        (thing) => FILMABLE.includes(thing.kind) && isPresent(thing, told),
+    return [...(reading.thing ? [reading.thing] : []), ...listed].find((thing) =>
+        FILMABLE.includes(thing.kind),
     )?.name.text;
 }
 
@@ -97,18 +101,20 @@ export function highlightsOf(
     props: OwnProp[],
     { added, fold }: Dictionary,
 ): BriefSlots {
+    const { form, thing } = outline.reading;
     const short = shortForms(outline.facts, props, {
         isFeature: ({ text }) =>
             text.length >= SHORTEST_FEATURE &&
             text.length <= HOOK_LENGTH &&
-            !NO_FEATURE.test(fold(text)),
+            !NO_FEATURE.test(fold(text)) &&
+            (form !== 'review' || PRAISE.test(fold(text))),
         sumOf: (price) => sumOf(price, fold),
         named: (word) => word,
         comma: '、',
         and: '和',
     });
     const [object, spark] = [objectOf(outline), sparkOf(outline)];
-    const isOffered = FOR_SALE.includes(outline.reading.form) && outline.reading.form !== 'notice';
+    const isOffered = FOR_SALE.includes(form) && form !== 'notice' && thing?.kind !== 'abstract';
     const found: BriefSlots = {
         ...short,
         feature: isOffered ? (featureInName(outline) ?? short.feature) : undefined,

@@ -3,7 +3,7 @@ import { factKind } from './facts';
 import { dropStart, phraseOf, type Phrase, type Word } from './phrase';
 
 const ORDINAL = /^(?:\d\.|\d、|[①-⑩]|第[一二三四五六七八九\d][步招点个条]?是?)$/;
-const SEQUENCE = /^(?:首先|先|再|然后|接着|其次|最后)$/;
+const SEQUENCE = /^(?:首先|先|再|然后|接着|其次|最后|每天就是)$/;
 const TAKINGS = /^(?:今天|一共|总共)?(?:收入|营业额|流水|净赚|[赚挣卖]了)\d/;
 const DIGITS = '零一二三四五六七八九';
 

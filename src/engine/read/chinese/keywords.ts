@@ -1,7 +1,7 @@
 import { chooseKit, type KitIndex } from '../chooseKit';
-import { findRuns, slice, type Phrase } from './phrase';
+import { SHORT_KIN } from './person';
+import { findRuns, isAbsent, mayBePartial, slice, type Phrase } from './phrase';
 
-const LEAST_KEYWORDS = 2;
 const MOST_KEYWORDS = 4;
 const SUBJECT_WEIGHT = 3;
 const ASIDE_WEIGHT = 0.5;
@@ -16,31 +16,23 @@ export function keywordsOf(
 ): string[] {
     const isTag = (phrase?: Phrase): phrase is Phrase =>
         Boolean(phrase && /^[nwxhvast]{1,3}$/.test(phrase.tags));
-    const words = idea.words.filter(
-        (word, index) => !word.isGuess && !/b[vpo]?$/.test(idea.tags.slice(0, index)),
-    );
+    const words = idea.words.filter((_, at) => !mayBePartial(idea, at) && !isAbsent(idea, at));
     const candidates = [
         ...subjects.filter(isTag),
         ...words.filter(
             (word) =>
                 word.thing && word.thing.kind !== 'abstract' && word.cast?.trait !== 'cast:unseen',
         ),
-        ...findRuns(idea, kits).map(({ start, end }) => slice(idea, start, end)),
+        ...findRuns(idea, kits)
+            .filter(({ start }) => !isAbsent(idea, start))
+            .map(({ start, end }) => slice(idea, start, end))
+            .filter(({ tags }) => tags !== 'nv'),
         ...words.filter(
             (word) => 'nwxh'.includes(word.tag) && word.cost >= TELLING_COST && !word.thing,
         ),
-    ].map(({ text }) => text);
-    if (new Set(candidates).size < LEAST_KEYWORDS) {
-        const plain = words.filter((word) => 'nwhvzt'.includes(word.tag) && word.key.length > 1);
-        candidates.push(
-            ...plain
-                .sort((a, b) => b.cost - a.cost)
-                .slice(0, LEAST_KEYWORDS)
-                .map(({ text }) => text),
-        );
-    }
+    ].map(({ key, text }) => (SHORT_KIN.test(key) ? text + text : text));
     return [...new Set(candidates)]
-        .filter((text) => text.length > 1 && !/^(?:我.|人均)$/.test(text))
+        .filter((text) => text.length > 1 && !/^(?:我.+|人均|本店)$/.test(text))
         .slice(0, MOST_KEYWORDS);
 }
 

@@ -35,14 +35,16 @@ const LATER_FORMS = MARKED_FORMS.filter((read) => read !== readSituation && read
 
 const SENTENCE_LENGTH = 26;
 const NEEDS_NEXT =
-    /^(?:如果|虽然|因为|只要你|自从|为了|与其|明明|在)[^,]*$|^(?:如何|怎么)用[^,]{1,5}$|(?:[^前最0]后|的时候|[那当][天年晚]|[^小]时|说)$/;
+    /^(?:如果|虽然|因为|只要你|自从|为了|与其|明明|在(?!.*(?:的第|拍|做)))[^,]*$|^(?:如何|怎么)用[^,]{1,5}$|(?:[^前最0]后|的时候|[那当][天年晚]|[^小]时|说)$/;
 const NEEDS_LAST =
     /^(?:却|而是?|才|就(?!是)|也|都(?!是)|还是|所以|到底|究竟|值不值|值得.*吗|哪个|怎么选|.{0,4}怎么办|是|坚持了?[\d一二两三半]|会怎|真.*吗|.{1,4}还.{1,3}吗$)/;
 
 function belongTogether(first: Clause, second: Clause, opensIdea: boolean): boolean {
     if (first.key.length + second.key.length >= SENTENCE_LENGTH || /[?!。]/.test(first.mark))
         return false;
-    const setsScene = /^[tsdc]+w?$/.test(first.tags) || /^\d+岁$/.test(first.key);
+    if (/vs/.test(first.key + second.key)) return false;
+    if (first.mark === ':' && first.key.endsWith('前')) return true;
+    const setsScene = /^[tsdc]+w?$|^t+mqm?$/.test(first.tags) || /^\d+岁$/.test(first.key);
     const isSubject = first.tags.endsWith('h') && /^[dt]*[vpo]/.test(second.tags) && toThing(first);
     const isSpeaker = /^r?h$|^r$/.test(first.tags);
     if (
@@ -118,16 +120,11 @@ export function readMainClause(
     const isFeature =
         isProduct && marked?.lead !== first && (isOffer || /^mq/.test(marked?.lead.tags ?? ''));
     // Two sides make no sense without the clause that says what they are sides of.
-    if (marked?.reading.form === 'comparison' && isProduct && marked.lead !== first) {
+    if (marked?.reading.form === 'comparison' && marked.lead !== first) {
         const premise = joinClauses([first, marked.lead]);
         return { ...marked, reading: { ...marked.reading, premise, thing: named?.reading.thing } };
     }
     if (marked && !isFeature) return marked;
-    // 神器 and 好物 only announce the thing.
-    const announced = /(?:神器|好物)(?:推荐|分享)?$/.test(first.key)
-        ? firstReading(later.slice(0, 1), [readOffer], context)
-        : undefined;
-    if (announced && isObject(announced.reading.thing)) return announced;
     if (named) return named;
     const isBrief =
         first.key.length < (factKind(first) === 'detail' ? 5 : 8) && !first.key.startsWith('先');

@@ -2,7 +2,7 @@ import type { BriefSlots, ObjectKind } from '../../brief';
 import { MONEY } from './amounts';
 import { PERSON, type Dictionary, type ThingEntry } from './lexicon';
 import { toYou } from './person';
-import { afterTags, concat, dropEnd, dropStart, slice, type Phrase } from './phrase';
+import { afterTags, concat, dropEnd, dropStart, isAbsent, slice, type Phrase } from './phrase';
 
 export interface Thing {
     whole: Phrase;
@@ -30,7 +30,7 @@ const PUFF = /^(?:新品|新款|全新|超级?|本店|小店|店里|自家|那�
 const COMPOUND = /^"?(?:[nwxhsta]|mq)[nwxhstafmqv_"]*$/;
 const NOUN_END = /(?:[nwxh]|ns|[xn]_?m)"?$/;
 /** Verbs that are too plain to be part of a product's name. */
-const PLAIN_VERB = /^(?:[吃喝买卖去来看送做变偷用到说想让教带找成]|.[到成出好完掉])$/;
+const PLAIN_VERB = /^(?:[吃喝买卖去来看送做变偷用到说想让教带找成招]|.[到成出好完掉])$/;
 
 /** With a room or a fitting after it, this is something to do. */
 const CHORE = /^(?:深度)?(?:清洁|清洗|打扫|收拾|整理)../;
@@ -50,7 +50,7 @@ function isCompound(phrase: Phrase, isExpected: boolean): boolean {
     const isObject = kind !== undefined && !NOT_OBJECTS.includes(kind);
     const isOffered = kind === 'service' || kind === 'class' || (isExpected && isObject);
     if (isOffered) return !/[rlioycpk.]|h[dtb]|[nx][db]+v/.test(tags);
-    if (!COMPOUND.test(tags)) return false;
+    if (!COMPOUND.test(tags) || /[ft]a+mq|^mq.*[xw]an$/.test(tags)) return false;
     if (!verbs.length) return !/[hts]w$|h.*w/.test(tags) || isObject || kind === 'skill';
     return (
         (isObject || kind === 'abstract') && verbs.length === 1 && !/[hsf].*v|v.*[mq]/.test(tags)
@@ -65,7 +65,7 @@ function isModifier({ key, tags, words }: Phrase): boolean {
     }
     if (/^一[家款个间]/.test(key) && /^mq[^nhx]/.test(tags)) return true;
     if (/[vw]l?(?:mq+)?$/.test(tags)) return !/[vol][mk]q[^q]/.test(tags);
-    return !/[vo]l?(?:r|[mk]?q.|h$)|^[tk]*[rh].*[vop]|^[nxw].*[ol]/.test(tags);
+    return !/[vo]l?(?:r|[mk]?q.|h$)|^[tk]*[rh].*[vop]|^(?:kq)?[nxw].*[ol]/.test(tags);
 }
 
 function entryOf({ words, tags }: Phrase): ThingEntry | undefined {
@@ -77,6 +77,7 @@ function entryOf({ words, tags }: Phrase): ThingEntry | undefined {
     const sold = /^[店铺馆]$/.test(last?.key ?? '') ? words[end - 2]?.thing?.kind : undefined;
     const venue = sold && SERVED_AT[sold];
     if (venue) return { kind: venue, measure: '家' };
+    if (words[0]?.key === '上门' && tags[1] === 'v') return { kind: 'service', measure: '个' };
     const bundled = last?.key === '套餐' ? words[end - 2]?.thing : undefined;
     if (bundled?.kind === 'service') return bundled;
     return last?.thing ?? (last?.tag === 'h' ? PERSON : last?.likeThing);
@@ -84,8 +85,10 @@ function entryOf({ words, tags }: Phrase): ThingEntry | undefined {
 
 function headOf(name: Phrase): Phrase {
     if (/[x_m"]$/.test(name.tags) && !name.words.at(-1)?.likeThing) return name;
-    if ((name.words.at(-1)?.key.length ?? 0) > 1) return slice(name, -1);
-    return name.key.length <= 4 ? name : slice(name, -2);
+    const [last, before] = [name.words.at(-1), name.words.at(-2)];
+    if (last && last.key.length > 1 && !last.isGuess) return slice(name, -1);
+    const isWhole = before && before.key.length > 1 && !last?.isGuess;
+    return name.key.length > 4 && isWhole ? slice(name, -2) : name;
 }
 
 /** Drops a long compound's opening words, but never leaves a stray character at its start. */
@@ -112,7 +115,7 @@ export function toThing(typed: Phrase, isExpected = false): Thing | undefined {
     const of = whole.tags.lastIndexOf('u');
     if (of === 0 || (of > 0 && !isModifier(slice(whole, 0, of)))) return undefined;
     const priceless = dropEnd(dropStart(slice(whole, of + 1), PRICE), PRICE);
-    const counted = afterTags(priceless, /^(?:[rnsfx]*km?q?|r(?=.))/);
+    const counted = afterTags(priceless, /^(?:[rnsfx]*km?q?|r(?=[^h]))/);
     const bare = dropStart(
         dropStart(counted, /^一[个款家碗杯件只条双台把份瓶支本张套间盒]$/),
         PUFF,
@@ -131,7 +134,8 @@ export function toThing(typed: Phrase, isExpected = false): Thing | undefined {
     )
         return undefined;
     // 友情的代价 is not about 代价: an abstract noun needs what it belongs to.
-    const needsWhole = of > 0 && (kind === 'abstract' || (bare.key.length === 1 && !entry));
+    const needsWhole =
+        of > 0 && (kind === 'abstract' || (bare.key.length === 1 && (!entry || bare.key === '人')));
     const name = needsWhole ? afterTags(whole, /^ru/) : shortened(bare);
     if (spokenLength(name) > TOPIC_LENGTH) return undefined;
     return { whole, name, head: headOf(bare), kind, measure: entry?.measure };
@@ -151,14 +155,15 @@ export function thingsIn(phrase: Phrase): Thing[] {
             !/^a?[nxh]/.test(phrase.tags.slice(index + 1, index + 3)) ||
             after.thing?.kind === 'abstract' ||
             (entry?.kind === 'stay' && after.thing?.kind === 'paper');
-        if (!entry || NOT_OBJECTS.includes(entry.kind) || !isHead) return [];
+        if (!entry || NOT_OBJECTS.includes(entry.kind) || !isHead || isAbsent(phrase, index))
+            return [];
         const isWord =
             before &&
             before.key.length > 1 &&
             (word.key.length > 1 ? /[nx]/ : /[nxw]/).test(before.tag);
         const isDescribed = isWord || /^[旧新白黑]$/.test(before?.key ?? '');
         const name = slice(phrase, isDescribed ? index - 1 : index, index + 1);
-        if (!word.thing && (name.key.length < 2 || /^[条家个间]/.test(name.key))) return [];
+        if (!word.thing && (name.key.length < 2 || /^[条家个间顿颗]/.test(name.key))) return [];
         return [{ whole: name, name, head: headOf(name), ...entry }];
     });
 }

@@ -6,6 +6,8 @@ import type { Outline } from './outline';
 const LONGEST_SENTENCE = 28;
 const TOLD: Form[] = ['statement', 'event', 'plot'];
 const OWN_DOING: Form[] = ['change', 'experiment', 'event'];
+/** Only describes someone or something: 带了我三年的师傅. */
+const NAMING = /^(?![rhsn]+u?[nf]*[dtbpoj]|[^u]*[fs]al|r|vmq)[^.o]*u(?:mq?|a)*[nhx]+$|^vn$/;
 
 // The words added here are written alike in both scripts.
 function asWholeSentence({ lead, reading }: Outline, added: AddedWords): string | undefined {
@@ -16,11 +18,17 @@ function asWholeSentence({ lead, reading }: Outline, added: AddedWords): string 
         if (isWhole) return `我把${thing.whole.text}改成了${goal.text}`;
     }
     const lacksSpeaker = /^d*[pjv]/.test(tags) && !/^[^pj]*u/.test(tags) && !key.includes('我');
-    if (OWN_DOING.includes(form) && lacksSpeaker && /[了过]/.test(key)) return `我${text}`;
+    if (OWN_DOING.includes(form) && lacksSpeaker && /l[^u]*$/.test(tags)) return `我${text}`;
     if (form === 'howto' && task?.key === key.replace(/^(?:如何|怎么|怎样)/, ''))
         return `教${added.you}${task.text}`;
-    if (form === 'routine' && /的(?:[^,]{0,4}[天常末晨日午夜]|生活|日子)$/.test(key))
+    if (
+        form === 'routine' &&
+        !/^[jv]/.test(tags) &&
+        /的(?:[^,]{0,4}[天常末晨日午夜]|生活|日子)$/.test(key)
+    )
         return `${added.these[0]?.charAt(0)}是${text}`;
+    if (key.startsWith('为什么') || (NAMING.test(tags) && !reading.traits?.includes('advice')))
+        return undefined;
     return (TOLD.includes(form) && reading.claim) ||
         (form === 'change' && hasSubject(premise) && tags.includes('l'))
         ? text

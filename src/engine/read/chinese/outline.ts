@@ -13,6 +13,7 @@ import type { Context, Reading } from './reading';
 import { assignRoles, FOR_SALE, THEN } from './roles';
 import { isVenue } from './setting';
 import { REREADINGS } from './templates';
+import { speaksAsOwner } from './traits';
 
 /** An idea with each of its clauses given a role. */
 export interface Outline {
@@ -21,16 +22,19 @@ export interface Outline {
     lead: Clause;
     labels: string;
     isFiction: boolean;
+    isOwner: boolean;
     reading: Reading;
     ending?: Phrase;
     items: Phrase[];
     facts: Fact[];
 }
 
+/** Too weak a sign to make an owner of anyone, but enough to rule out a review. */
+const OURS = /我们(?![去吃点住等排俩两三四一这]|小区|学校|公司[楼附旁])|本店|自家/;
 const RESOLVE = /说好|每[次天晚]都?说|发誓|本来?想|^我?(?:决定|打算|计划)/;
 
 /** A price makes a sentence about an object an offer. A drawback or a visit makes an offer a review. */
-function inLightOfFacts(reading: Reading, told: Phrase, facts: Fact[]): Reading {
+function inLightOfFacts(reading: Reading, told: Phrase, facts: Fact[], isOwner: boolean): Reading {
     const { form, thing } = reading;
     const isSentence =
         (form === 'statement' || form === 'event') && !reading.traits?.includes('advice');
@@ -40,9 +44,7 @@ function inLightOfFacts(reading: Reading, told: Phrase, facts: Fact[]): Reading 
     const isVisit =
         /人均/.test(told.key) ||
         (isSentence && /[吃去住试买]|[这那]家/.test(reading.claim?.key ?? ''));
-    const isReview =
-        (isVisit || facts.some(({ kind }) => kind === 'drawback')) &&
-        !/我们|本店|自家/.test(told.key);
+    const isReview = (isVisit || facts.some(({ kind }) => kind === 'drawback')) && !isOwner;
     const topic = isSentence ? thing.name : reading.topic;
     return {
         ...reading,
@@ -65,6 +67,8 @@ export function outlineOf(
     const clauses = joinDependent(untwisted);
     const [first, ...rest] = clauses;
     if (!first) return undefined;
+    const isOwner = speaksAsOwner(idea);
+    const context = { labels, added, isOwner: isOwner || OURS.test(idea.key) };
     const hasOutcome = rest.some(({ key }) => key.startsWith('结果'));
     const hasCast = first.words.some((word) => word.cast);
     const isStory =
@@ -77,11 +81,9 @@ export function outlineOf(
     const read =
         hasOutcome && RESOLVE.test(first.key)
             ? { lead: first, reading: readResolve(first) }
-            : readMainClause([first, ...rest], { labels, added }, isStory);
+            : readMainClause([first, ...rest], context, isStory);
     const chosen = isDrama ? 'twist-drama' : template;
-    const settled = chosen
-        ? REREADINGS[chosen]?.(read, [first, ...rest], { labels, added })
-        : undefined;
+    const settled = chosen ? REREADINGS[chosen]?.(read, [first, ...rest], context) : undefined;
     const main = settled ?? read;
     const at = clauses.indexOf(main.lead);
     const before = settled ? [] : clauses.slice(0, at);
@@ -111,9 +113,10 @@ export function outlineOf(
         told,
         lead: main.lead,
         labels,
+        isOwner,
         isFiction: isDrama && reading.form === 'plot',
         reading: {
-            ...inLightOfFacts(reading, told, facts),
+            ...inLightOfFacts(reading, told, facts, context.isOwner),
             premise: speaker ? joinClauses([speaker, { ...premise, mark: '' }]) : premise,
             twist,
         },

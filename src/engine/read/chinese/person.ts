@@ -1,7 +1,7 @@
 import type { AddedWords } from './lexicon';
 import type { Phrase } from './phrase';
 
-const SHORT_KIN = /^[妈爸哥姐弟妹奶爷姥]$/;
+export const SHORT_KIN = /^[妈爸哥姐弟妹奶爷姥]$/;
 
 /** The same words said to the creator. 我妈 becomes 你妈妈, since the bare 你妈 is an insult. */
 export function toYou({ words }: Phrase, added: AddedWords): string {

@@ -110,6 +110,21 @@ export function afterTags(phrase: Phrase, pattern: RegExp): Phrase {
     return slice(phrase, pattern.exec(phrase.tags)?.[0].length ?? 0);
 }
 
+/** In 没有烤箱 there is no oven to film. */
+export function isAbsent({ words, tags }: Phrase, at: number): boolean {
+    return (
+        /b[vpo]?$/.test(tags.slice(Math.max(at - 2, 0), Math.max(at, 0))) ||
+        /^(?:[像比免]|不用)$/.test(words[at - 1]?.key ?? '')
+    );
+}
+
+/** Whether a stray character beside a word may belong with it: the 单元 of 单元格. */
+export function mayBePartial({ words }: Phrase, at: number): boolean {
+    const isStray = ({ key, tag, thing, isGuess }: Word): boolean =>
+        !thing && (Boolean(isGuess) || (key.length === 1 && 'nx'.includes(tag)));
+    return !words[at]?.thing && words.slice(Math.max(at - 1, 0), at + 2).some(isStray);
+}
+
 export interface Found<Value> {
     value: Value;
     key: string;

@@ -41,6 +41,8 @@ export interface Reading extends Partial<Record<PhraseSlot, Phrase>> {
 export interface Context {
     /** The idea's labels, folded, such as 探店. */
     labels: string;
+    /** The speaker may run what the idea names, so it is not reviewed. */
+    isOwner: boolean;
     /** Words that a slot may need although the idea lacks them. */
     added: Record<'make' | 'must' | 'of', Phrase>;
 }

@@ -7,7 +7,7 @@ import type { MainClause } from './mainClause';
 import { concat, cut, dropStart, type Phrase } from './phrase';
 import type { Reading } from './reading';
 import { isVenue } from './setting';
-import { hasPredicate, toDeliberateTask } from './verbPhrase';
+import { hasPredicate } from './verbPhrase';
 
 interface Roles {
     reading: Reading;
@@ -26,6 +26,10 @@ const TEACHES = /^(?:只[要需])?[两三四五六\d]步|教你|教程|做法|�
 const TOOK = new RegExp(`^(历时|耗时|只?用了|花了)(${DURATION})$`);
 const LATER = new RegExp(`^(${DURATION})([之以]?后.*)$`);
 const WITH_ONLY = /^(只用了?|全靠)(.+)$/;
+const CLOCK = /^(?:每天|周.)?[\d一两二三四五六七八九十]{1,2}点|^(?:早上|上午|清晨|凌晨)/;
+/** Said about a day, and no part of it. */
+const REMARK =
+    /^(?:但|虽然|就是|感觉|真的|[很太好超挺])|[月时日][薪入]|工资|(?:累|充实|开心|治愈)了?$|^\d+岁$/;
 export const PREMISE_LENGTH = 24;
 
 function withTrait(reading: Reading, trait: Trait): Reading {
@@ -86,6 +90,21 @@ function withAsides(reading: Reading, after: Clause[], make: Phrase): Reading {
     return asLesson({ ...reading, count }, make);
 }
 
+/** What follows a day's heading is its parts. A heading such as 六点起床 is the first of them. */
+function listDay({ lead, reading }: MainClause, after: Clause[]): Roles | undefined {
+    const parts = after.filter(
+        (clause) => factKind(clause, false) === 'detail' && !REMARK.test(clause.key),
+    );
+    const { items, others } = takeItems({ ...lead, mark: ':' }, parts, null);
+    if (!items.length) return undefined;
+    const isPart = CLOCK.test(lead.key) && /[vw]/.test(lead.tags) && !lead.tags.includes('u');
+    return {
+        reading: withTrait({ ...reading, form: 'routine' }, 'steps'),
+        items: isPart ? [lead, ...items] : items,
+        others: after.filter((clause) => others.includes(clause) || !parts.includes(clause)),
+    };
+}
+
 /** Gives the clauses after the main one their roles. */
 export function assignRoles(main: MainClause, after: Clause[], make: Phrase): Roles {
     const { lead } = main;
@@ -96,6 +115,9 @@ export function assignRoles(main: MainClause, after: Clause[], make: Phrase): Ro
         if (steps.items.length)
             return { ...steps, reading: { form: 'statement', premise, traits: ['steps'] } };
     }
+    const isTimetable = reading.form === 'statement' && reading.task && CLOCK.test(lead.key);
+    const day = (reading.form === 'routine' || isTimetable) && listDay({ lead, reading }, after);
+    if (day) return day;
     const listed = takeItems(lead, after, reading.count ?? null);
     const isAnnounced = lead.mark === ':' && !FOR_SALE.includes(reading.form);
     const areActions =
@@ -112,28 +134,6 @@ export function assignRoles(main: MainClause, after: Clause[], make: Phrase): Ro
         return {
             ...listed,
             reading: areSteps ? withTrait(asLesson(reading, make), 'steps') : reading,
-        };
-    }
-    const activities = after.filter(
-        (clause) => factKind(clause) === 'detail' && toDeliberateTask(clause),
-    );
-    if (reading.form === 'routine' && activities.length > 1) {
-        const others = after.filter((clause) => !activities.includes(clause));
-        return { reading: withTrait(reading, 'steps'), items: activities, others };
-    }
-    const isTimetable =
-        /^(?:t|mq)/.test(lead.tags) && /^(?:早|清晨|凌晨|周末|上午|.{1,2}点)/.test(lead.key);
-    if (
-        reading.form === 'statement' &&
-        reading.task &&
-        isTimetable &&
-        after.length > 1 &&
-        after.every(hasPredicate)
-    ) {
-        return {
-            reading: withTrait({ ...reading, form: 'routine' }, 'steps'),
-            items: [lead, ...after],
-            others: [],
         };
     }
     return NARRATIVE.includes(reading.form)

@@ -7,7 +7,8 @@ import {
 } from '../../brief';
 import type { AddedWords } from './lexicon';
 import { thingsIn, type Thing } from './nounPhrase';
-import { cut, phraseOf, type Phrase } from './phrase';
+import { cut, isAbsent, phraseOf, type Phrase } from './phrase';
+import type { Reading } from './reading';
 
 const MOST_PROPS = 6;
 const AUDIENCE =
@@ -24,14 +25,16 @@ export function isVenue(thing?: Thing): boolean {
 }
 
 /** Where it happens. Only listed places count, since anyone can film in those. */
-export function placeSlots(lead: Phrase, thing: Thing | undefined, added: AddedWords): BriefSlots {
+export function placeSlots(lead: Phrase, { thing, form }: Reading, added: AddedWords): BriefSlots {
     const places = [
         ...(thing ? [thing] : []),
         ...thingsIn(phraseOf(lead.words.filter((word) => word.tag !== 'h'))),
     ];
-    const venue = places.find(isVenue);
+    // A makeover is not filmed where its thing came from.
+    const venue = (form === 'change' ? [thing] : places).find(isVenue);
     const place = venue ?? places.find(({ kind }) => kind === 'room');
     if (!place || place.name.key.length < 2) return {};
+    if (/^(?:楼下|旁|附近|对面|后门)/.test(lead.key.split(place.name.key)[1] ?? '')) return {};
     // 火锅 and 烧烤 name the meal as well as the place that serves it.
     const isMeal =
         /^(?:eatery|cafe)$/.test(place.kind) &&
@@ -56,8 +59,12 @@ export function propsIn(text: Phrase, thing?: Thing): OwnProp[] {
         if (!isAmong(HANDHELD_KINDS, word.thing?.kind) || props.length >= MOST_PROPS) return;
         const next = text.words[index + 1];
         const isModifier = next?.tag === 'n' && Boolean(next.thing ?? next.likeThing);
-        const isAbsent = /b[vpo]?$/.test(text.tags.slice(Math.max(index - 2, 0), index));
-        if (isModifier || isAbsent || props.some(({ name }) => name.includes(word.text))) return;
+        if (
+            isModifier ||
+            isAbsent(text, index) ||
+            props.some(({ name }) => name.includes(word.text))
+        )
+            return;
         props.push({ name: word.text, word: word.text });
     });
     return props;

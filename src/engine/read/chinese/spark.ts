@@ -1,16 +1,17 @@
 import { splitClauses } from './clauses';
 import { spokenLength } from './nounPhrase';
 import type { Outline } from './outline';
-import { dropEnd, dropStart, slice, type Phrase } from './phrase';
+import { dropEnd, dropStart, mayBePartial, slice, type Phrase } from './phrase';
 
 const SHORTEST = 3;
 const LONGEST = 9;
 /** A verb with its amount: 亏了三万, 断成两截. */
-const AMOUNT = /(?<![vb])v{1,2}l?(?:mq+|m(?=$|\.))+(?![nxhaum])/g;
+const AMOUNT = /(?<![vb])v{1,2}l?(?:mq+|m(?=$|\.))+(?![nxhaumq])/g;
 /** Something missing or never done: 没有烤箱, 五年没洗. */
 const LACK = /(?:mq+(?=bv)|d)?b(?:[vwo]+a?[nxh]*|a?[nxh]+v?)(?=$|[.uif])/g;
 
-const UNTELLING = /[前后的]$|^(?:怎么样|.什么$|[都也]|过了|想说|[这那]么|一[张个只]..$)/;
+const UNTELLING =
+    /[前后的]$|^(?:怎么样|.什么$|[都也]|过了|想说|[这那]么|一[张个只把桌件条]|去了|想|是什么|在.什么|..了$)/;
 
 function fits(phrase: Phrase): boolean {
     const length = spokenLength(phrase);
@@ -26,16 +27,20 @@ function runsOf(phrase: Phrase, pattern: RegExp): Phrase[] {
 /** What is said of the subject, from its longest form to its shortest. */
 function comments(clause: Phrase, isQuestion = false): Phrase[] {
     return [...clause.tags.matchAll(/(?<=[nxhwrsft.])[dobivgp]/g)]
+        .filter(
+            ({ index }) =>
+                !mayBePartial(clause, index - 1) && !/^[^u]*b/.test(clause.tags.slice(0, index)),
+        )
         .filter(({ index }) => !/[pj][^vw]*$/.test(clause.tags.slice(0, index)))
         .filter(({ index }) => isQuestion || !/vl[^.uf]*$/.test(clause.tags.slice(0, index)))
-        .map(({ index }) => dropStart(slice(clause, index), /^[都也就却才还]$/))
+        .map(({ index }) => dropStart(slice(clause, index), /^[都也就却才]$/))
         .filter(({ tags }) => !/^[^loip]*u|^o[tmq]+$/.test(tags));
 }
 
 /** What sets a named thing apart: the 只卖一种馅 of 只卖一种馅的包子铺. */
 export function modifierOf(named: Phrase): Phrase | undefined {
     const modifier = slice(named, 0, Math.max(named.tags.lastIndexOf('u'), 0));
-    return /[vwob]/.test(modifier.tags) && fits(modifier) ? modifier : undefined;
+    return /^(?!mq[ob]).*[vwob]/.test(modifier.tags) && fits(modifier) ? modifier : undefined;
 }
 
 /** The idea's most striking few words, able to stand alone before a question mark. */

@@ -1,18 +1,18 @@
 import { bestFirst } from '../../random';
 import type { KitIndex } from '../chooseKit';
 import { spokenLength } from './nounPhrase';
-import type { Phrase, Word } from './phrase';
+import { isAbsent, mayBePartial, type Phrase, type Word } from './phrase';
 
 const LONGEST_SUBJECT = 5;
 const PER_COST = 0.1;
 
 /** Listed words say most about an idea, then nouns, then rare words. */
-function weightOf({ key, tag, cost, thing, cast, isGuess }: Word, kits: KitIndex): number {
+function weightOf({ key, tag, cost, thing, cast }: Word, kits: KitIndex): number {
     const isListed = thing && thing.kind !== 'abstract' && cast?.trait !== 'cast:unseen';
     return (
         Number(kits.has(key)) +
         Number(Boolean(isListed) && !cast) +
-        Number('nwxh'.includes(tag) && !isGuess) -
+        Number('nwxh'.includes(tag)) -
         Number((thing?.kind === 'abstract' && tag === 'n') || /^\d/.test(key)) +
         cost * PER_COST
     );
@@ -23,7 +23,11 @@ export function coreOf(phrase: Phrase, kits: KitIndex): string | undefined {
     const isName = /^(?:[nwxhvast]{0,2}[nwxh]|[vast])$/.test(phrase.tags) && phrase.key !== '人';
     if (isName && spokenLength(phrase) <= LONGEST_SUBJECT) return phrase.text;
     const words = phrase.words.filter(
-        ({ key, tag, cast }) => 'nwxhvzt'.includes(tag) && (key.length > 1 || cast),
+        ({ key, tag, cast }, at) =>
+            'nwxhvzt'.includes(tag) &&
+            (key.length > 1 || cast) &&
+            !mayBePartial(phrase, at) &&
+            !isAbsent(phrase, at),
     );
     // A compound's head comes last, so later words win ties.
     return bestFirst(words.reverse(), (word) => weightOf(word, kits))[0]?.text;

@@ -41,7 +41,10 @@ function castOf(
     const cast = (setup && findCast(setup, added)) ?? findCast(premise, added);
     // Advice about 同事 in general has nobody to film.
     const isGeneral =
-        (traits.includes('advice') || traits.includes('why')) && !cast?.traits.includes('cast:pet');
+        (traits.includes('advice') ||
+            traits.includes('why') ||
+            (form === 'question' && !cast?.slots.deed)) &&
+        !cast?.traits.includes('cast:pet');
     return isGeneral && !cast?.slots.cast?.startsWith('我') ? undefined : cast;
 }
 
@@ -52,7 +55,7 @@ function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionar
         if (value) slots[slot] = value;
     };
     if (reading.form !== 'comparison' && reading.form !== 'list')
-        Object.assign(slots, placeSlots(lead, reading.thing, added));
+        Object.assign(slots, placeSlots(lead, reading, added));
     for (const slot of PLAIN_SLOTS) put(slot, reading[slot]?.text);
     for (const slot of ADDRESSED_SLOTS) {
         const phrase = reading[slot];
@@ -103,6 +106,7 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
         cast?.traits ?? [],
         labelled,
         traitsOf(told, lead, form, dictionary),
+        outline.isOwner && !outline.isFiction ? ['owner' as const] : [],
         isGrave ? ['sensitive' as const] : [],
     ].flat();
     return {

@@ -6,9 +6,6 @@ import { toDeliberateTask } from './verbPhrase';
 export const ADVICE =
     /^(.*?(?:千万别|千万不要|不要再?|(?<![特区分告级性类识差个离])别再?|不建议你?|一定要|建议你?|劝你|应该|没必要))([^别不].*?)(了?)$/;
 
-/** A word that costs no more than this is too common to be a topic. */
-const COMMON_COST = 8;
-
 export function isShortTopic(topic?: Phrase): topic is Phrase {
     return topic !== undefined && topic.key.length > 1 && spokenLength(topic) <= TOPIC_LENGTH;
 }
@@ -20,22 +17,22 @@ function subjectOf(clause: Phrase): Phrase | undefined {
     if (named) return named;
     const end = Math.max(clause.tags.search(/(?<=[^d])[odgbi]|(?<=^[nw]+)p/), 0);
     const subject = slice(clause, 0, end);
-    if (/^[rhtkmqd]*$|^r[^u]|[l."]|[hpr]$/.test(subject.tags)) return undefined;
+    if (/^[rhtkmqd]*$|^r[^u]|[l."]|[hpr]$|^h[ktq]/.test(subject.tags)) return undefined;
     const thing = toThing(subject);
     const isDefined =
         /^(?:.?是|不?等于|不如)$/.test(clause.words[end]?.key ?? '') &&
-        !/[uc]$|^c/.test(subject.tags);
+        !/[uc]$|^c|^hv/.test(subject.tags);
     return thing ? topicOf(thing) : isDefined ? subject : toDeliberateTask(subject);
 }
 
-/** Only whole words count, and only where no stray character may belong with them. */
+/** A short noun says too little of the sentence that it stands in. */
 function longestNoun(clause: Phrase): Phrase | undefined {
-    return [...clause.tags.matchAll(/a?[nx]+/g)]
+    return [...clause.tags.matchAll(/[nx]+/g)]
         .map((run) => slice(clause, run.index, run.index + run[0].length))
-        .filter(({ words }) =>
-            words.every(({ key, tag, isGuess }) => !isGuess && (key.length > 1 || tag === 'a')),
+        .filter(
+            ({ key, words }) =>
+                key.length > 2 && words.every((word) => !word.isGuess && word.key.length > 1),
         )
-        .filter(({ words }) => words.length > 1 || words.some(({ cost }) => cost > COMMON_COST))
         .sort((a, b) => b.key.length - a.key.length)[0];
 }
 

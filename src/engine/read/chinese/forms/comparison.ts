@@ -43,7 +43,7 @@ export const readComparison: FormReader = (clause) => {
     const b = dropStart(dropEnd(parts[2], VERDICT), /^(?:选|该)$/);
     // What both sides share is said only before the first: 毕业后租房还是买房.
     const shared =
-        b.tags === 't' ? /^.+(?=t$)/ : /[fh]/.test(b.tags) ? /^/ : /^(?:.*f|t*h|t)(?=[vw])/;
+        b.tags === 't' ? /^.+(?=t$)/ : /[fh]|^r/.test(b.tags) ? /^/ : /^(?:.*f|t*h|t)(?=[vw])/;
     const a = afterTags(left, shared);
     const fits = [a, b].every((side) => side.key && spokenLength(side) <= TOPIC_LENGTH);
     if (!fits || (!versus && !(isOption(a) && isOption(b)))) return undefined;

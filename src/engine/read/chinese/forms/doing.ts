@@ -90,7 +90,8 @@ export const readExperiment: FormReader = (clause, { labels }) => {
     }
     const [front, span, back] = parts;
     const isBare =
-        (!front.key && /^[vw][^h]*$/.test(back.tags)) || (!back.key && /^[vw]n?$/.test(front.tags));
+        (!front.key && /^[vw][^h]*$/.test(back.tags)) ||
+        (!back.key && /^a?[vw][nw]?$/.test(front.tags));
     const isRegimen =
         (isBare || /每天|[不戒]|只(?![卖剩有限])|变化|效果|会怎|前后|对比/.test(clause.key)) &&
         /[天周月年期]/.test(span.key);
@@ -102,7 +103,7 @@ export const readExperiment: FormReader = (clause, { labels }) => {
     const isParted = before.tags === 'v' && /^a?n+$/.test(after.tags);
     const part = isParted ? concat(before, after) : before.key ? before : after;
     // In 挑战50元活三天 the duration is the verb's object.
-    const task = toTask(/qv$/.test(part.tags) ? dropStart(clause, RESOLVE) : part);
+    const task = toTask(/q(?:p.)?v$/.test(part.tags) ? dropStart(clause, RESOLVE) : part);
     return task && { form: 'experiment', task, topic: task, span, thing: thingsIn(task).at(-1) };
 };
 
@@ -130,6 +131,9 @@ export const readRoutine: FormReader = (clause, { labels }) => {
         form: 'routine',
         role,
         topic,
-        task: role || /[fpt]/.test(who.tags.slice(1)) ? undefined : toDeliberateTask(who),
+        task:
+            role || /.[fptm]/.test(who.tags) || /[雨雪]/.test(who.key)
+                ? undefined
+                : toDeliberateTask(who),
     };
 };

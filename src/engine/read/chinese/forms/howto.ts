@@ -20,8 +20,10 @@ const TEACH = /^(.{0,8}?)(教(?:会?你们?|大家)(?:如何|怎么|怎样)?)(.+
 const STEPS = new RegExp(`^(.*?)(${NUMBER})(个?(?:步骤|步|招)(?:教你|学会)?)(.+)$`);
 const TIMED = new RegExp(`^(${NUMBER}(?:分钟|秒钟?))(学会)?(.+)$`);
 export const LESSON =
-    /^(?:的|保姆级|详细|入门|新手|操作|小)?(?:教程|教程来[了啦]|入门|教学|全流程|做法|步骤|方法|画法|叠法|系法)$/;
-export const LEARNER = new RegExp(`^(?:新手|小白|[零0]基础|手残党|手把手|保姆级|${DURATION}学会)$`);
+    /^(?:的|保姆级|详细|入门|新手|操作|小)?(?:教程|教程来[了啦]|入门|教学|全[流过]程|看过来|做法|步骤|方法|画法|叠法|系法)$/;
+export const LEARNER = new RegExp(
+    `^(?:新手|小白|[零0]基础|手残党|不会|[也都]能学?会的|零失败的?|手把手|保姆级|${DURATION}学会)$`,
+);
 const DISH_METHOD = /^(.+?)(的?(?:家常)?)([做画叠系]法)$/;
 
 function howto(task: Phrase | undefined, more: Partial<Reading> = {}): Reading | undefined {
@@ -48,15 +50,17 @@ const readHow: FormReader = (clause) => {
         return undefined;
     const about = afterTags(dropStart(front, LEARNER), /^a?[rh]+(?![un])/);
     const action = dropEnd(rest, /^[呢啊呀]$/);
-    if (!about.key) return howto(toTask(action));
+    if (!about.key) return howto(toTask(cut(action, /^(.{3,}?)([它他她]?才.+)$/)?.[0] ?? action));
     const isBareVerb =
         /^[vw](?:$|[dgb]|a$)/.test(action.tags) ||
         (/^[vw]/.test(action.tags) && action.words[1]?.key.startsWith('不'));
     const [object] = thingsIn(about);
     if (isBareVerb) {
         const whole = toThing(about)?.whole;
-        const target =
-            whole ?? (/^[nxw][nxwva]*$/.test(about.tags) && !object ? about : object?.name);
+        const isName = /^[nxw][nxwva]*$/.test(about.tags)
+            ? !object
+            : /[sf]u[^l]+$/.test(about.tags);
+        const target = whole ?? (isName ? about : object?.name);
         const task = target && concat(slice(action, 0, 1), target);
         return howto(task, { topic: whole && action.words.length === 1 ? task : clause });
     }

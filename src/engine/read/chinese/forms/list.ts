@@ -11,14 +11,14 @@ const UNITS: [Trait, RegExp][] = [
     ['list:reasons', /(?:原因|理由|好处|坏处|信号|迹象|表现|真相|征兆|特征)$/],
     [
         'list:tips',
-        /(?:方法|技巧|妙招|建议|窍门|秘诀|习惯|办法|经验|心得|要点|原则|细节|道理|知识|事项|动作|姿势|步骤|公式)$/,
+        /(?:方法|技巧|妙招|建议|窍门|秘诀|习惯|办法|经验|心得|要点|原则|细节|道理|知识|事项|动作|姿势|步骤|公式|提醒|忠告|心机)$/,
     ],
     ['list:types', /(?:类型|种人)$/],
 ];
-const COUNTERS = /^[个种条款件家本部大点类道句样招位首双支座处]$/;
+const COUNTERS = /^[个种条款件家本部大点类道句样招位首双支座处笔]$/;
 const INTRO = /^(?:盘点|分享|推荐|精选|安利|总结|教你|给大家|开箱|测评|这|那些)$/;
 const POINTS =
-    /^([^,]{2,}?)((?:一定|[只就先])?要?)(看|记住|牢记|注意|认准|做到|检查)([2-9两三四五六七八])([点处])$/;
+    /^([^,]{2,}?)((?:一定|[只就先必])?要?)(看|记住|牢记|注意|认准|做到|检查)([2-9两三四五六七八])([点处])$/;
 const PLACES = phraseOf([{ text: '地方', key: '地方', tag: 'n', cost: 0 }]);
 
 function topicOfList(list: Phrase): Phrase | undefined {
@@ -93,7 +93,9 @@ export const readList: FormReader = (clause, { added }) => {
         clause.key,
     );
     // 别犯这3个错 lists 别犯的错.
-    const isObject = clause.words[at - 1]?.key === '这' && /^[^r.]*[vwo]$/.test(before.tags);
+    const isObject =
+        (clause.words[at - 1]?.key === '这' && /^[^r.]*[vwo]$/.test(before.tags)) ||
+        /[想问搞弄](?:清楚|明白)$/.test(before.key);
     const isHeading =
         !before.key || before.tags.endsWith('u') || (known && !/[rl]/.test(before.tags));
     if (at < 0 ? !isPlural || /[oi]/.test(after.tags) : !isHeading && !isObject) return undefined;

@@ -11,8 +11,8 @@ const WHEN =
 const IF = /^(假如|如果|要是|假设)(.+?)(会怎么?样|会发生什么|的话|)$/;
 /** These name a subject and claim nothing, whatever verbs they have in them. */
 const TITLE =
-    /(?:想说的话?|记录|实录|瞬间|现场|现状|合集|的一生|的(?:真实)?(?:收入|感受|经历|故事|心得|压力|看法|内幕|真相))$/;
-const ASKS = /[吗呢]$|(.)[不没]\1|怎么办/;
+    /(?:想说的话?|记录|实录|瞬间|现场|现状|合集|大赏|名场面|的状态|面孔|的事|理解的.+|的一生|的(?:真实)?(?:收入|感受|经历|故事|心得|压力|看法|内幕|真相))$/;
+const ASKS = /[吗呢]$|([^得动时])[不没]\1|怎么办/;
 const PAST =
     /昨[天晚]|上周|去年|那天|那年|小时候|上次|当年|曾经|第一次|差点|终于|^我?本?以为|^我.*(?:发现|捡到|遇到|收到)/;
 
@@ -80,7 +80,9 @@ export const readQuestion: FormReader = (clause) => {
     }
     const hasQuestionWord =
         clause.tags.includes('i') &&
-        !/(?:(?<!为)(?:什么|啥)|谁|哪|怎么).{0,3}[都也]|知道|告诉|问|这就是/.test(clause.key);
+        !/(?:(?<!为)(?:什么|啥)|谁|哪|怎么).{0,3}[都也]|知道|告诉|问|这就是|懂|讨论|商量|纠结/.test(
+            clause.key,
+        );
     if (!hasQuestionWord && !ASKS.test(clause.key) && !clause.mark.includes('?')) return undefined;
     const traits: Trait[] = /为什么|为啥|为何/.test(clause.key) ? ['why'] : [];
     const { thing, topic } = mentions(afterTags(clause, /^i/));
@@ -109,7 +111,7 @@ function adviceTraits(clause: Phrase): Trait[] {
 export const readAdvice: FormReader = (clause) => {
     const traits = adviceTraits(clause);
     const isReported = /^r?h.*[v"]/.test(clause.tags) && /[说叫让劝]/.test(clause.key);
-    if (!traits.length || isReported || /[i"]/.test(clause.tags) || ASKS.test(clause.key))
+    if (!traits.length || isReported || /[i"]|vlb/.test(clause.tags) || ASKS.test(clause.key))
         return undefined;
     return toThing(clause)
         ? undefined

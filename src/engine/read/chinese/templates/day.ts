@@ -32,7 +32,8 @@ export const asDay: Rereading = ({ reading }, clauses, context) => {
         reading.form === 'thing' && HANDHELD_KINDS.some((kind) => kind === reading.thing?.kind);
     const isRemark = /^r?h+[dgb]/.test(first.tags) && /总|老是|又|很|太|不/.test(first.key);
     const isAsked = reading.form === 'question' && HOW_SPENT.test(first.key);
-    if (!(isOpen(reading, first) || isAsked) || isProduct || (isRemark && !isAsked))
+    const isListed = reading.form === 'experiment' && clauses.length > 2;
+    if (!(isOpen(reading, first) || isAsked || isListed) || isProduct || (isRemark && !isAsked))
         return undefined;
     for (const lead of clauses) {
         const routine = readRoutine(lead, context);
@@ -40,13 +41,13 @@ export const asDay: Rereading = ({ reading }, clauses, context) => {
     }
     const role = roleIn(first);
     const [opening, ...tail] = splitClauses(first);
-    if (opening && opening.key === role?.key) {
-        const rest = [...tail, ...clauses.slice(1)];
-        return { lead: opening, reading: { form: 'routine', role, topic: role }, rest };
-    }
-    const topic = [first, role].find(isShortTopic);
+    const rest = [...tail, ...clauses.slice(1)];
+    if (opening && (opening.key === role?.key || (tail.length && rest.length > 1)))
+        return { lead: opening, reading: { form: 'routine', role, topic: opening }, rest };
+    const topic = [first, role, tail.at(-1)].find(isShortTopic);
     if (!topic || (!role && first.tags.includes('l'))) return undefined;
-    const task = role ? undefined : toDeliberateTask(first);
+    const namesDay = first.tags.includes('u') || /(?:[日天]|生活)$|vlog/.test(first.key);
+    const task = role || namesDay ? undefined : toDeliberateTask(first);
     return {
         lead: first,
         reading: {

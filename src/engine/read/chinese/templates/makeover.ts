@@ -11,7 +11,7 @@ import { isOpen, type Rereading } from './rereading';
 
 const RANGE = /^((?:.*从)?)([^,]{2,8}?)([瘦减养练长涨胖]?到|变成?|改成?)([^,了]{2,8})(,.*|)$/;
 const SO_FAR = new RegExp(`^(.+?)(的?第${DURATION}|(?:现在|如今|后来)的样子)$`);
-const TOOK = new RegExp(`^(.*(?:[花用]了?|历时|耗时))(${DURATION}(?:零${DURATION})?)(.*)$`);
+const TOOK = new RegExp(`^(.*(?:[花用]了?|历时|耗时))(${DURATION}(?:零${DURATION})?)([^的]*)$`);
 const OUTCOME = new RegExp(
     `^(?:现在|如今|终于|结果)..|^.{0,3}(?:瘦|轻|减|掉)了${NUMBER}|两个人$|判若两人|焕然一新|像新的|跟新的`,
 );
@@ -34,7 +34,10 @@ function readLead(lead: Clause, { form, thing: named }: Reading): Reading | unde
         return { form: 'change', thing, goal, topic: isShortTopic(whole) ? whole : thing.name };
     }
     const isNamed =
-        form === 'thing' && named?.kind !== 'abstract' && !named?.name.tags.includes('v');
+        form === 'thing' &&
+        named?.kind !== 'abstract' &&
+        !(named?.kind === 'unknown' && changing(lead)) &&
+        !named?.name.tags.includes('v');
     const thing = isNamed ? named : changing(lead);
     const task = isNamed ? undefined : toDeliberateTask(lead);
     return thing && { form: 'change', thing, task, topic: [task].find(isShortTopic) ?? thing.name };
@@ -54,6 +57,7 @@ function readProgress(lead: Clause): Reading | undefined {
 /** Whatever is named changes, and what it comes to is kept for the end. */
 export const asMakeover: Rereading = (main, clauses) => {
     const { lead } = main;
+    if (main.reading.form === 'comparison') return undefined;
     const isOffer = main.reading.form === 'service';
     const reading =
         (isOpen(main.reading, lead) && !isOffer && readLead(lead, main.reading)) ||

@@ -1,14 +1,15 @@
 import type { ObjectKind } from '../../../brief';
 import type { Clause } from '../clauses';
+import { factKind } from '../facts';
 import { spokenLength, thingsIn, topicOf, toThing, type Thing } from '../nounPhrase';
 import { afterTags, cut, type Phrase } from '../phrase';
 import type { Reading } from '../reading';
 import { isVenue } from '../setting';
+import { TRADE } from '../traits';
 import { isOpen, type Rereading } from './rereading';
 
 const NOT_SOLD: ObjectKind[] = ['body', 'room'];
 const NAME_LENGTH = 6;
-const OWN = /我们|本店|自家|我的店|我开的/;
 
 /** A few plain words are a name, even if no list has them. */
 function bareName(whole: Phrase): Thing | undefined {
@@ -25,18 +26,18 @@ function bareName(whole: Phrase): Thing | undefined {
 
 function subjectIn(clause: Clause, isVisit: boolean): Thing | undefined {
     // In 能装下雨伞的挎包, the umbrella only describes the bag.
-    const things = [afterTags(clause, /^.*u/), clause]
+    const things = [afterTags(clause, /^(?!kqn+[dv]).*u/), clause]
         .flatMap(thingsIn)
         .filter(({ kind }) => !NOT_SOLD.includes(kind));
-    const tried = cut(clause, /^(.*去(?:做|体验|玩))(.+)$/)?.[1];
+    const tried = (cut(clause, /^(.*去(?:做|体验|玩))(.+)$/) ?? cut(clause, TRADE))?.[1];
     return (
         things.find((thing) => isVenue(thing) === isVisit) ?? things[0] ?? bareName(tried ?? clause)
     );
 }
 
 function offer(isVisit: boolean): Rereading {
-    return ({ lead, reading }, clauses) => {
-        const isReview = isVisit && !clauses.some(({ key }) => OWN.test(key));
+    return ({ lead, reading }, clauses, { isOwner }) => {
+        const isReview = isVisit && !isOwner;
         const [first] = clauses;
         // What follows a product's name is a selling point, even if it reads like a lesson.
         const named = reading.form === 'howto' && lead !== first ? toThing(first, true) : undefined;
@@ -58,6 +59,12 @@ function offer(isVisit: boolean): Rereading {
                 lead,
                 reading: { form: 'review', question: lead, thing: tried, topic: topicOf(tried) },
             };
+        // With a price, 墙面翻新 is a service on offer.
+        const isPriced = clauses.slice(1).some((next) => factKind(next) === 'price');
+        if (reading.form === 'change' && isPriced && /^[anx]+v$/.test(lead.tags)) {
+            const thing: Thing = { whole: lead, name: lead, head: lead, kind: 'service' };
+            return { lead, reading: { form: 'service', thing, topic: lead } };
+        }
         if (!isOpen(reading, lead)) return undefined;
         if (reading.form === 'thing' || reading.form === 'service')
             return isReview && reading.thing?.kind !== 'skill' && reading.thing?.kind !== 'abstract'

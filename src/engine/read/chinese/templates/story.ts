@@ -13,7 +13,8 @@ export const asDrama: Rereading = ({ lead, reading }, [first]) => {
     )
         return undefined;
     const happens = reading.form === 'event' || /[hrl]|^[^og]*v[^og]*$/.test(first.tags);
-    if (!happens || (lead === first && reading.form === 'thing')) return undefined;
+    const isNoun = lead === first && reading.form === 'thing' && reading.thing?.kind !== 'person';
+    if (!happens || isNoun) return undefined;
     return {
         lead: first,
         reading: { form: 'plot', claim: first, setup: first, ...mentions(first) },
@@ -28,7 +29,7 @@ export const asSketch: Rereading = ({ lead, reading }, [first, ...after]) => {
     const describesThing = /^k?q?n+d*[og]/.test(first.tags) && !/[rh]/.test(first.tags + last.tags);
     if (describesThing) return undefined;
     const turn = dropStart(dropStart(last, THEN), TURN);
-    if (!hasPredicate(turn) || turn.key.includes('、')) return undefined;
+    if (!hasPredicate(turn) || /、|^关于/.test(turn.key)) return undefined;
     const whole = joinClauses([first, ...after]);
     const setup = (lead === first && reading.setup) || first;
     const premise = after.length === 1 && whole.key.length <= PREMISE_LENGTH ? whole : first;

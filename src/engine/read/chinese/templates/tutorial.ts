@@ -24,8 +24,10 @@ function taught(topic: Phrase, kind: ObjectKind = 'unknown'): Phrase {
     const [trouble, remedy] = cut(topic, /^(.{2,})(处理|清理|清洗|修复|去除|保养|整理)$/) ?? [];
     if (trouble && remedy) return concat(remedy, trouble);
     const isTrouble = TROUBLE.test(topic.key);
-    if (/[vw]/.test(topic.tags) && !isTrouble) return topic;
-    const text = (!isTrouble && LEARNT[kind]) || '搞定';
+    const isTool = topic.words[0]?.thing?.kind === 'software' && /^.(?:d*v|d+w)/.test(topic.tags);
+    const isAction = /[vw](?!l?u)|^mq/.test(topic.tags) || topic.key.startsWith('自制');
+    if (isAction && !isTrouble && !isTool) return topic;
+    const text = (!isTrouble && LEARNT[isTool ? 'software' : kind]) || '搞定';
     return phraseOf([{ text, key: text, tag: 'v', cost: 0 }, ...dropEnd(topic, /^了$/).words]);
 }
 
@@ -37,14 +39,14 @@ export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => 
     const whole = toThing(topic);
     // A verb is part of a dish's name, but not of a plant's or a hairstyle's.
     const named =
-        whole && (COOKED.includes(whole.kind) || !topic.tags.includes('v')) ? whole : undefined;
+        whole && (COOKED.includes(whole.kind) || !/v|^mq/.test(topic.tags)) ? whole : undefined;
     const isDish = named && COOKED.includes(named.kind) && !topic.key.startsWith('自制');
     // Who is taught, or where it is done, comes before the action.
     const action = afterTags(
         topic,
         topic.key.startsWith('教') ? /^vr?h+/ : /^(?:mq)?[nsh](?=v.*n$)/,
     );
-    const isBare = /^[^rio.y]+$/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
+    const isBare = /^[^riol.y]+l?$/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
     const task = isDish
         ? concat(added.make, named.name)
         : (toDeliberateTask(action) ?? (isBare ? taught(topic, named?.kind) : undefined));
