@@ -5,16 +5,23 @@ import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
-import reveals from './reveals.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
 
+/** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
+const fantasies = {
+    ...gags,
+    id: 'fantasies',
+    when: 'form:whatif',
+    rows: gags.rows.filter(([, , , tags]) => tags?.includes('脑洞')),
+};
+
 /** In the order in which they are tried. */
 export const niches = [
+    fantasies,
     gags,
     plots,
-    reveals,
     venues,
     goods,
     perks,

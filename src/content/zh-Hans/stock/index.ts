@@ -1,8 +1,9 @@
 import announcing from './announcing.json';
-import asking from './asking.json';
 import changing from './changing.json';
 import grammar from './grammar.json';
+import handling from './handling.json';
 import living from './living.json';
+import outlining from './outlining.json';
 import plotting from './plotting.json';
 import progressing from './progressing.json';
 import reviewing from './reviewing.json';
@@ -11,14 +12,16 @@ import serving from './serving.json';
 import sketching from './sketching.json';
 import talking from './talking.json';
 import teaching from './teaching.json';
+import trades from './trades.json';
 import unscripted from './unscripted.json';
 
 export const stocks = {
     announcing,
-    asking,
     changing,
     grammar,
+    handling,
     living,
+    outlining,
     plotting,
     progressing,
     reviewing,
@@ -27,5 +30,6 @@ export const stocks = {
     sketching,
     talking,
     teaching,
+    trades,
     unscripted,
 };

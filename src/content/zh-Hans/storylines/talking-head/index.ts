@@ -2,9 +2,10 @@ import explainer from './explainer.json';
 import gently from './gently.json';
 import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
+import myReason from './my-reason.json';
 import straightAnswer from './straight-answer.json';
 import theList from './the-list.json';
-import theRealReason from './the-real-reason.json';
+import theSubject from './the-subject.json';
 import thisOrThat from './this-or-that.json';
 
 export default [
@@ -12,8 +13,9 @@ export default [
     gently,
     honestAnswers,
     hotTake,
+    myReason,
     straightAnswer,
     theList,
-    theRealReason,
+    theSubject,
     thisOrThat,
 ];

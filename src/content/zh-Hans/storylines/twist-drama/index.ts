@@ -1,8 +1,6 @@
-import inOnIt from './in-on-it.json';
-import oldPromise from './old-promise.json';
+import lastWords from './last-words.json';
+import noAccident from './no-accident.json';
 import ownTwist from './own-twist.json';
 import plainSight from './plain-sight.json';
-import stakeout from './stakeout.json';
-import wrongAboutYou from './wrong-about-you.json';
 
-export default [inOnIt, oldPromise, ownTwist, plainSight, stakeout, wrongAboutYou];
+export default [lastWords, noAccident, ownTwist, plainSight];
