@@ -1,6 +1,6 @@
 import type { Script } from '@/domain/script';
 import { regenerate, type Pack } from '@/engine';
-import { shareChanged, wordsOf } from '@/engine/overlap';
+import { shareChanged } from '@/engine/overlap';
 import { wordsOfSection } from '@/engine/regenerate';
 
 export const VARIED_KINDS = ['hook', 'scenes', 'shots', 'caption'] as const;
@@ -20,18 +20,9 @@ export function countVersions(
     pack: Pack,
     changed: number,
 ): number {
-    const own = new Set(wordsOf(first.request.idea.toLowerCase()));
+    const { idea } = first.request;
     const engineWords = (script: Script): string =>
-        (kind === 'hook' ? script.hook.line : wordsOfSection(kind, script))
-            .replace(/\[.*?\]/g, '')
-            .split('\n')
-            .map(
-                (line) =>
-                    wordsOf(line.toLowerCase())
-                        .filter((word) => !own.has(word))
-                        .join(' ') || 'own',
-            )
-            .join('\n');
+        (kind === 'hook' ? script.hook.line : wordsOfSection(kind, script)).replace(/\[.*?\]/g, '');
 
     const versions: string[] = [];
     let script = first;
@@ -43,8 +34,8 @@ export function countVersions(
         const replaced = engineWords(script);
         script = regenerate(kind, script, counter, pack);
         const words = engineWords(script);
-        const isNew = versions.every((version) => shareChanged(words, version) >= APART);
-        if (isNew && shareChanged(words, replaced) >= changed) versions.push(words);
+        const isNew = versions.every((version) => shareChanged(words, version, idea) >= APART);
+        if (isNew && shareChanged(words, replaced, idea) >= changed) versions.push(words);
     }
     return versions.length;
 }

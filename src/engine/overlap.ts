@@ -30,17 +30,21 @@ export function comesAcross(headline: string, told: string): boolean {
     return !lostName && missing.length <= words.length / 3;
 }
 
-function wordPairs(text: string): string[] {
-    return text
-        .split('\n')
-        .flatMap((line) =>
-            wordsOf(line.toLowerCase()).map((word, at, words) => `${words[at - 1] ?? ''} ${word}`),
-        );
+function wordPairs(text: string, ignored: ReadonlySet<string>): string[] {
+    return text.split('\n').flatMap((line) =>
+        wordsOf(line.toLowerCase())
+            .filter((word) => !ignored.has(word))
+            .map((word, at, words) => `${words[at - 1] ?? ''} ${word}`),
+    );
 }
 
-/** How much of `text` is new beside `previous`, from 0 to 1, by pairs of neighbouring words. */
-export function shareChanged(text: string, previous: string): number {
-    const known = new Set(wordPairs(previous));
-    const pairs = wordPairs(text);
+/**
+ * How much of `text` is new beside `previous`, from 0 to 1, by pairs of neighbouring words. Those
+ * of the `idea` have to stay, so they do not count.
+ */
+export function shareChanged(text: string, previous: string, idea: string): number {
+    const own = new Set(wordsOf(idea.toLowerCase()));
+    const known = new Set(wordPairs(previous, own));
+    const pairs = wordPairs(text, own);
     return pairs.filter((pair) => !known.has(pair)).length / Math.max(1, pairs.length);
 }

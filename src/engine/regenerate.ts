@@ -74,7 +74,7 @@ export function regenerate(kind: SectionKind, script: Script, counter: number, p
     const novelty = (next: Script): number => {
         const words = wordsOfSection(kind, next);
         if (words === replaces) return -1;
-        return WRITTEN_KINDS.includes(kind) ? shareChanged(words, replaces) : 1;
+        return WRITTEN_KINDS.includes(kind) ? shareChanged(words, replaces, draft.idea.text) : 1;
     };
     const tries: Script[] = [];
     while (tries.length < TRIES) {

@@ -27,7 +27,7 @@ export function deriveCaption(
     const fits = (text: string): boolean => captionFits(text, platform, tags);
     const quality = ({ text }: Rendered): number =>
         Number(mentionsSubject(text, brief.subject)) * 0.4 +
-        Math.min(0.6, shareChanged(text, version.replaces));
+        Math.min(0.6, shareChanged(text, version.replaces, draft.idea.text));
 
     const title = phrase('{title}', scope, pen) ?? '';
     // The later tries cut a long title down, to leave room for words around it.
@@ -42,7 +42,7 @@ export function deriveCaption(
     ) {
         const caption = write(pack.common.captions, tried < TRIES ? scope : withCutTitle, {
             ...pen,
-            seed: pen.seed + tried,
+            seed: pen.seed + version.counter * TRIES * 2 + tried,
         });
         if (caption && fits(caption.text) && postable(caption.text) !== version.replaces)
             written.push(caption);

@@ -1,4 +1,5 @@
 import type { Language } from '@/domain/languages';
+import type { Style } from '@/domain/options';
 import type { Blank } from '@/domain/script';
 
 import type { BlankTable } from '../pack';
@@ -18,8 +19,8 @@ export interface Pen {
     asked: readonly Blank[];
     /** The idea as typed, whose own brackets must not be taken for blanks. */
     idea: string;
-    /** It writes spoken lines. */
-    speaks?: boolean;
+    /** For new spoken lines: another style whose lines it may use. */
+    borrows?: Style;
     /** The hook's line, which no other may repeat. */
     hook?: string;
     /** The wordings already in this section. */

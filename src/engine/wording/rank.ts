@@ -14,7 +14,7 @@ const ONLY_SPARE = -12;
 const PER_CONDITION = 0.9;
 const HANDLING = 1.2;
 const NICHE = 3.8;
-const STYLED_LINES_KEPT = 0.25;
+const STYLED_LINES_KEPT = 0.35;
 const ALREADY_USED = -6;
 /** Wordings this close to the best take turns when a section is regenerated. */
 const NEARLY_AS_GOOD = 4;
@@ -118,16 +118,17 @@ export function newsIn(
     return { carries: worth === CONTENT[0], repeats: worth <= PREMISE[1] };
 }
 
-function worthOfCondition({ negated, onStyle, names: [name = ''] }: Condition): number {
+function worthOfCondition({ negated, onStyle, names }: Condition, { flags }: Scope): number {
     if (negated) return 0;
-    if (onStyle) return IN_STYLE;
+    if (onStyle) return names.some((style) => flags.has(style)) ? IN_STYLE : 0;
+    const [name = ''] = names;
     if (name === SPARE) return ONLY_SPARE;
     return name.startsWith('type:') ? OF_TYPE : PER_CONDITION;
 }
 
 export function merit(wording: ParsedWording, scope: Scope, pen: Pen): number {
     let score = slotWorth(wording, scope, pen.said) + (pen.used.has(wording) ? ALREADY_USED : 0);
-    for (const condition of wording.conditions) score += worthOfCondition(condition);
+    for (const condition of wording.conditions) score += worthOfCondition(condition, scope);
     return score;
 }
 
@@ -137,7 +138,7 @@ export function luck(wording: ParsedWording, pen: Pen, round = 0): number {
 
 /** Most moments have one line for each style, so replacing every one would lose the style. */
 function keepsVoice(wording: ParsedWording | undefined, pen: Pen): boolean {
-    if (!pen.speaks || !wording?.conditions.some(({ onStyle, negated }) => onStyle && !negated))
+    if (!pen.borrows || !wording?.conditions.some(({ onStyle, negated }) => onStyle && !negated))
         return false;
     return luck(wording, pen, pen.counter) < CHANCE * STYLED_LINES_KEPT;
 }

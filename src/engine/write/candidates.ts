@@ -2,7 +2,7 @@ import { sum } from '@/domain/pacing';
 import { speechSeconds } from '@/domain/speech';
 
 import type { Moment } from '../pack';
-import { neededSlots, type ParsedWording, type Part } from '../wording/parse';
+import { neededSlots, wordingsInStyle, type ParsedWording, type Part } from '../wording/parse';
 import type { Pen } from '../wording/pen';
 import { newsIn, ranked } from '../wording/rank';
 import { render, type Rendered } from '../wording/render';
@@ -76,10 +76,19 @@ function wasSaid(line: Line, said: string, { hook }: Pen): boolean {
     return line.text === hook || said.includes(`\n${line.text.toLowerCase()}\n`);
 }
 
+/** A moment has one line for each style, so a regenerate also borrows the nearest style's. */
+function linesOf({ lines }: Moment, scope: Scope, { borrows }: Pen): ParsedWording[] {
+    const own = usable(lines, scope);
+    if (!borrows) return own;
+    return [
+        ...new Set([...own, ...usable(lines, { ...scope, inStyle: wordingsInStyle(borrows) })]),
+    ];
+}
+
 /** A moment's lines, best first. Each is written out only when it is asked for. */
 export function* candidates(moment: Moment, scope: Scope, voice: Pen): Generator<Line> {
     const { said } = voice;
-    for (const wording of ranked(usable(moment.lines, scope), scope, voice)) {
+    for (const wording of ranked(linesOf(moment, scope, voice), scope, voice)) {
         const line = spoken(
             { moment, wording, scope, ...newsIn(wording, scope, said) },
             wording.parts,

@@ -16,6 +16,15 @@ export const CAMERAWORK: Record<VideoType, Camerawork> = {
     vlog: { face: 0.5, framings: ['pov', 'close'] },
 };
 
+/** A plain style whose lines do not jar among each style's own. */
+export const NEAREST_STYLE: Record<Style, Style> = {
+    funny: 'informative',
+    emotional: 'calm',
+    informative: 'calm',
+    suspense: 'informative',
+    calm: 'informative',
+};
+
 /** How each style shares out the time among the opening, the middle and the last two scenes. */
 const RHYTHMS: Record<Style, [opening: number, middle: number, nextToLast: number, last: number]> =
     {

@@ -3,9 +3,10 @@ import type { Take } from '@/domain/script';
 import { mentions } from '../overlap';
 import type { Wording } from '../pack';
 import { generalBeat, type Draft } from '../plan/draft';
+import { bestFirst } from '../random';
 import type { ParsedWording } from '../wording/parse';
 import type { Pen } from '../wording/pen';
-import { ranked } from '../wording/rank';
+import { luck, ranked } from '../wording/rank';
 import { capitalised, keep, phrase, render, write } from '../wording/render';
 import {
     unusedWordings,
@@ -32,12 +33,11 @@ export interface PictureOrder {
     line: string;
 }
 
-/** Another way to film a shot, which neither this version nor the last has used. */
+/** Another way to film a shot, which this version has not used yet. */
 function newRetake(scope: Scope, pen: Pen): string | undefined {
-    const fresh = ranked(unusedWordings('retake', scope, pen.used) ?? [], scope, pen)
-        .map((wording) => render(wording, scope, pen))
-        .find(({ text }) => !pen.replaces.includes(text));
-    return fresh && keep(fresh, pen).text;
+    const unused = unusedWordings('retake', scope, pen.used) ?? [];
+    const [wording] = bestFirst(unused, (option) => luck(option, pen, pen.counter));
+    return wording && keep(render(wording, scope, pen), pen).text;
 }
 
 export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pen: Pen): Picture {
@@ -63,8 +63,9 @@ export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pe
     const staged = order.leads || againstType ? write(stagings, stage(), pen) : undefined;
 
     const isNiches = seen.slots.some((slot) => slot.startsWith('own.'));
-    // Where there is only one thing to film, a new version films it another way.
-    const retake = pen.replaces.includes(seen.text) ? newRetake(stage(), pen) : undefined;
+    // Where there is only one thing to film or say, a new version films it another way.
+    const isRetake = [seen.text, order.line].some((text) => pen.replaces.includes(text));
+    const retake = isRetake ? newRetake(stage(), pen) : undefined;
     const { action } = withNote({ action: (staged ?? seen).text }, retake, draft);
 
     const ownProps = draft.brief.props.filter(({ word }) =>

@@ -9,7 +9,7 @@ import { bestFirst } from '../random';
 import type { Pen } from '../wording/pen';
 import { secondsOpen, withTimeToAnswer } from './answers';
 import { asSaid, candidates, firstWhere, secondsOf, type Line } from './candidates';
-import { mostSpeech, requiredSpeech } from './manner';
+import { mostSpeech, NEAREST_STYLE, requiredSpeech } from './manner';
 import { SceneLines, WAYS_TO_SAY_MORE } from './sceneLines';
 
 export interface StagedScene extends Setting {
@@ -30,7 +30,7 @@ export function voiceFor(
     const { premise = '' } = draft.brief.slots;
     return {
         ...penFor(draft, 'lines', version),
-        speaks: true,
+        borrows: version.counter > 0 ? NEAREST_STYLE[draft.request.style] : undefined,
         hook: hook.line,
         said: `${mentions(hook.line, premise) ? premise.toLowerCase() : ''}\n`,
         asked: blanks,

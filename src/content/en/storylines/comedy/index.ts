@@ -2,6 +2,7 @@ import caseAgainst from './case-against.json';
 import emergencyCall from './emergency-call.json';
 import inTheWild from './in-the-wild.json';
 import storytime from './storytime.json';
+import theExpert from './the-expert.json';
 import theMatch from './the-match.json';
 import theStages from './the-stages.json';
 import underControl from './under-control.json';
@@ -12,6 +13,7 @@ export default [
     emergencyCall,
     inTheWild,
     storytime,
+    theExpert,
     theMatch,
     theStages,
     underControl,
