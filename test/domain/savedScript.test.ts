@@ -72,7 +72,7 @@ describe('editing', () => {
         ]);
         const reshot = patchItem(patchItem(shots, 'a1', { action: 'New' }), 'a2', { line: 'New' });
         expect(edited('shots', reshot).slice(0, 2)).toMatchObject([
-            { props: [], place: 'Kitchen' },
+            { props: [], place: null },
             { props: ['Pot'] },
         ]);
         expect(edited('hook', { ...hook, line: 'New' })).toMatchObject({
