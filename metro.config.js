@@ -14,4 +14,6 @@ config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
     transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
+config.transformerPath = require.resolve('./metro.transformer');
+
 module.exports = config;

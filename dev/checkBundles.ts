@@ -1,9 +1,10 @@
-// Prints each exported phone bundle's size, and fails on code from outside the app and its libraries.
+// Fails on an exported phone bundle that is too large, or has code from outside the app and its libraries.
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const EXPORT = 'dist/phones';
+const MOST_MEGABYTES = 12;
 /** Metro's own virtual modules have no leading slash. */
 const SHIPPED = /^(\/src\/|\/node_modules\/|[^/])/;
 
@@ -18,6 +19,7 @@ for (const platform of ['ios', 'android'] as const) {
     const megabytes = statSync(join(EXPORT, bundle)).size / 1e6;
     console.log(`${platform}: ${megabytes.toFixed(2)} MB`);
 
+    assert.ok(megabytes < MOST_MEGABYTES || !bundle.endsWith('.hbc'), 'The bytecode is too large.');
     assert.ok(sources.includes('/src/app/_layout.tsx'), 'The source map does not list the app.');
     assert.deepEqual(
         sources.filter((source) => !SHIPPED.test(source)),
