@@ -63,3 +63,63 @@ test('a mixed verdict is one remark', () => {
 test('what an owner does without is a feature', () => {
     expect(facts('lakeside yurt, no wifi, $80 a night', 'product-seeding')[0].kind).toBe('detail');
 });
+
+describe('facts and items', () => {
+    test("a shop's brief keeps every value and qualifier", () => {
+        const brief = pack.read(
+            'new cheese scone at Mill House, from £2.80, baked at 7am, Fridays only',
+        );
+        expect(brief.facts).toMatchObject([
+            { kind: 'price', text: 'from £2.80' },
+            { kind: 'detail', text: 'baked at 7am', said: "it's baked at 7am" },
+            { kind: 'terms', text: 'Fridays only' },
+        ]);
+        expect(brief.slots).toMatchObject({
+            thing: 'cheese scone',
+            venue: 'Mill House',
+            'place.at': 'at Mill House',
+        });
+        expect(brief.traits).toEqual(expect.arrayContaining(['new', 'owner']));
+        expect(brief.keywords).toEqual(['cheese scone', 'Mill House', 'scone']);
+    });
+
+    test('a drawback stays a drawback', () => {
+        expect(pack.read('rooftop cafe, great view but no shade').facts).toMatchObject([
+            { kind: 'detail', text: 'great view', said: 'the view is great' },
+            { kind: 'drawback', text: 'no shade', said: "there's no shade" },
+        ]);
+    });
+
+    test('a price in the main phrase is a fact, and money saved is not', () => {
+        expect(pack.read('hallway makeover for under $80').facts).toMatchObject([
+            { kind: 'price', text: 'under $80' },
+        ]);
+        expect(pack.read('how to save $500').facts).toEqual([]);
+    });
+
+    test('steps keep their order, and a list inside a step stays in it', () => {
+        const brief = pack.read('flapjacks: melt butter, sugar and syrup, stir in oats, then bake');
+        expect(brief.items.map((item) => item.said)).toEqual([
+            'melt butter, sugar and syrup',
+            'stir in oats',
+            'bake',
+        ]);
+        expect(brief.traits).toContain('steps');
+    });
+
+    test('steps with no heading start with the first of them', () => {
+        expect(
+            pack
+                .read('1. soak the beans 2. drain them 3. boil for an hour')
+                .items.map((item) => item.said),
+        ).toEqual(['soak the beans', 'drain them', 'boil for an hour']);
+    });
+
+    test('the happenings of a story are whole clauses', () => {
+        expect(
+            pack
+                .read('I missed my train, hired a bike, rode into a hedge')
+                .items.map((item) => item.shown),
+        ).toEqual(['you missed your train', 'you hired a bike', 'you rode into a hedge']);
+    });
+});

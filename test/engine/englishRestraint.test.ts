@@ -12,6 +12,11 @@ test.each([
     ],
     ['ok hear me out, a video where my shoes gossip', 'my shoes gossip'],
     ['need something for instagram about our soup, keep it simple', 'our soup'],
+    ['hi there so i need a video about my bees', 'my bees'],
+    ['video about my shed but make it look epic', 'my shed'],
+    ['Why I Left The Choir | Honest Talk', 'why I left the choir'],
+    ['So... We Bought A Barge', 'we bought a barge'],
+    ['Did the mud mask do anything?', 'did the mud mask do anything?'],
     ['trams vs buses, honestly', 'trams vs buses'],
     ["I Sold My Boat (Here's Why)", 'I sold my boat'],
     ['[Homemade] Leek Pie', 'leek pie'],
@@ -70,6 +75,10 @@ test.each([
         { slots: { thing: 'old sheets', goal: 'a skirt' } },
     ],
     ['hiring vs buying a suit', 'talking-head', { slots: { a: 'hiring a suit' } }],
+    ['cheap vs expensive paint', null, { slots: { a: 'cheap paint' } }],
+    ['my app plans walks from your door', 'product-seeding', { slots: { thing: 'app' } }],
+    ['The Odd Story Of The Stapler', null, { slots: { topic: 'the stapler' } }],
+    ['camera case with a spare lid', 'product-seeding', { slots: { thing: 'camera case' } }],
     ['$2 vs $40 pizza', null, { slots: { a: 'the $2 pizza' } }],
     ['my first bowl vs bowl 80', 'before-after', { slots: { b: 'bowl 80' } }],
     ['my uncle vs the voice assistant', 'comedy', { slots: { cast: 'my uncle' } }],
@@ -98,4 +107,28 @@ test.each([
     ['Why I never lend tools to neighbours anymore', 'talking-head', 'spark'],
 ])('"%s" under %s has no %s', (idea, template, slot) => {
     expect(pack.read(idea, template).slots[slot]).toBeUndefined();
+});
+
+describe('what frames an idea', () => {
+    test.each([
+        ['could you make a short video about our candle workshop?', 'Our candle workshop'],
+        ['POV: the kettle is slower than you lol', 'The kettle is slower than you'],
+        ['TIFU by microwaving a fork', 'I messed up by microwaving a fork'],
+        ['hwo to clean a matress', 'How to clean a mattress'],
+        ['my ipad survived lisbon', 'My iPad survived Lisbon'],
+        ['I carried ten litres of paint', 'I carried ten litres of paint'],
+    ])('%s', (idea, title) => {
+        expect(pack.read(idea).slots.title).toBe(title);
+    });
+
+    test('a direction is kept apart from what is said', () => {
+        const { slots, facts } = pack.read(
+            'my uncle gives terrible directions, and end with me in a field',
+        );
+        expect(slots).toMatchObject({
+            premise: 'my uncle gives terrible directions',
+            ending: 'you in a field',
+        });
+        expect(facts).toEqual([]);
+    });
 });

@@ -16,7 +16,7 @@ import { at, first, isCue, isNegative, isTag, isVerb, isWord, type Phrase } from
 const EDIBLE_KINDS: ObjectKind[] = ['dish', 'produce', 'snack', 'drink', 'bread', 'cake'];
 const STAPLES = 'oil salt flour sugar vinegar soap soda yeast ice'.split(' ');
 const AMOUNT =
-    /^(?:splash|pinch|dash|squeeze|drizzle|dab|drop|knob|handful|shot|scoop|slice|clove|sprig|bunch|piece|bowl|cup|litre|liter|glass|tin|can|(?:tea|table)?spoon(?:ful)?) of \w+(?: \w+)?$/;
+    /^(?:splash|pinch|dash|squeeze|drizzle|dab|drop|knob|handful|shot|scoop|glug|slice|clove|sprig|bunch|piece|bowl|cup|litre|liter|glass|tin|can|(?:tea|table)?spoon(?:ful)?) of \w+(?: \w+)?$/;
 /** "Simmer 10 min" leaves out its "for". */
 const TIMED =
     /^(?:(?:air|pan|deep|tumble).)?(?:fry|dry|bake|boil|simmer|roast|steam|grill|microwave|chill|freeze|soak|steep|rest|leave|knead|blend|cook|marinate)(?= [\d-]+ ?(?:sec|min|hour|hr))/;
@@ -88,11 +88,11 @@ function asInstruction(item: Item, place: StepPlace, lex: Lex): Item {
             shape: 'command',
         };
     // "Lime" and "squeeze" are verbs too.
+    const isEdible = EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind);
     const isIngredient =
         AMOUNT.test(item.said) ||
-        (words.length === 1 &&
-            (EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind) ||
-                isWord(opener, ...STAPLES)));
+        STAPLES.includes(item.said) ||
+        (words.length === 1 && isEdible && !isWord(opener, 'roll', 'wrap', 'toast', 'roast'));
     if (item.shape && !isIngredient) return item;
     const isAction =
         !isIngredient &&

@@ -21,11 +21,14 @@ export function asPartOfDay(entry: Phrase): string {
     if (words === 'school run' || isWord(last(entry), ...FIXTURES)) return `the ${words}`;
     if (isWord(last(entry), ...OUTINGS)) return withArticle(words);
     const noun = nounPhraseAt(entry);
-    if (noun?.end !== entry.length || noun.head.isPlural || /^(?:church|school)$/.test(words))
+    if (noun?.end !== entry.length || noun.head.isPlural || /^(?:church|school|home)$/.test(words))
         return words;
     if (isOneOf(noun, VENUE_KINDS, ['room'])) return `the ${words}`;
     const isCounted =
-        noun.head.sense?.isListed && lacksArticle(noun) && (entry.length > 1 || !noun.head.verb);
+        noun.head.sense?.isListed &&
+        noun.kind !== 'furniture' &&
+        lacksArticle(noun) &&
+        (entry.length > 1 || !noun.head.verb);
     const isStretch = first(entry).tag === 'adj' && isCue(noun.head, 'stint');
     return isCounted || isStretch ? withArticle(words) : words;
 }

@@ -90,6 +90,7 @@ function isDrawback(phrase: Phrase): boolean {
     const index = phrase.findIndex(
         (token) =>
             (token.cues.drawback || token.cues.mishap) &&
+            !(token.low === 'too' && token === last(phrase)) &&
             !(token.low === 'slow' && phrase.some((word) => word.verb?.form === 'past')),
     );
     return (

@@ -57,6 +57,7 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
     const verb = first(words);
     // "Slept in a yurt" is told, and "made in a yurt" describes.
     if (isVerb(verb, 'past') && inGroup(verb, 'visits')) verb.isFinite = true;
+    if (verb.low === 'did' && hasWord(words, '?')) return tokens;
     const isDiary =
         (isVerb(verb, 'past') &&
             verb.isFinite &&
@@ -67,7 +68,7 @@ function withSpeaker(tokens: Phrase, lex: Lex): Phrase {
         (verb.low === 'was' &&
             (isTag(at(words, 1), 'verb', 'adv') ||
                 (at(words, 1).tag === 'adj' && isTag(at(words, 2), 'prep', 'to')))) ||
-        (isWord(verb, "couldn't", 'could') && isTag(at(words, 1), 'verb', 'adv')) ||
+        (isWord(verb, "couldn't", 'could', "didn't") && isTag(at(words, 1), 'verb', 'adv')) ||
         (verb.low === 'used' && at(words, 1).tag === 'to');
     return isDiary ? [...lex('I'), ...tokens] : tokens;
 }
@@ -110,7 +111,8 @@ function withoutHeading(parts: Part[]): Part[] {
         (isWord(first(told), 'how', 'why') && !hasWord(told, 'it', 'them', 'they', 'one')) ||
         (hasCue(heading, 'change') && isVerb(first(told), 'ing')) ||
         (last(heading).low === 'update' && hasWord(told, 'i', 'my'));
-    return isHeaded && isWhole && told.length > 2 ? parts.slice(1) : parts;
+    const isAside = hasCue(heading.slice(0, 1), 'aside') && heading.length <= 3;
+    return (isAside || (isHeaded && isWhole)) && told.length > 2 ? parts.slice(1) : parts;
 }
 
 export function takeApart(tokens: Phrase, context: Context): Idea {

@@ -40,7 +40,8 @@ export function listEntries(parts: Part[], count: number | undefined): Phrase[] 
         splitAt(tokens, (index) => at(tokens, index).low === 'then'),
     );
     const final = entries.at(-1) ?? [];
-    if (entries.length === count || first(final).tag === 'conj') return entries;
+    const isSubtitle = parts.length === 1 && '|(-'.includes(parts[0]?.opener.low ?? '');
+    if (entries.length === count || first(final).tag === 'conj' || isSubtitle) return entries;
     const isOneDish = (index: number): boolean =>
         [index - 1, index + 1].every((near) => at(final, near).sense?.kind === 'dish');
     const isAlike = (index: number): boolean =>
@@ -143,7 +144,7 @@ function pickSteps(entries: Phrase[]): Phrase[] {
 
 export function pickItems(entries: Phrase[], parts: Part[], idea: Idea, draft: Draft): Phrase[] {
     const { listing, form } = draft;
-    const isIntroduced = isWord(parts[0]?.opener ?? last([]), ':', '=');
+    const isIntroduced = (parts.length > 2 ? /[:=–-]/ : /[:=]/).test(parts[0]?.opener.low ?? '');
     const candidates = entries.filter(
         (entry) =>
             kindOfFact(entry, false) !== 'price' ||

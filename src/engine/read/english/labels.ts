@@ -58,7 +58,7 @@ const EXPANSIONS: [RegExp, string][] = [
         "'s",
     ],
     [
-        /^(?:[\w ]{1,16} (?:alert|reacts|explains)|restock(?:ed)?|back in stock|big news|it'?s here)[:!]+ /i,
+        /^(?:[\w ]{1,16} (?:alert|reacts|explains)|restock(?:ed)?|you asked, we \w+|we heard you|back in stock|big news|it'?s here)[:!]+ /i,
         '',
     ],
     [/(?<=^my first [a-z ]{2,24} )(?:next to|compared to|beside)(?= my )/i, 'vs'],

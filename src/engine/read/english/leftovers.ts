@@ -1,4 +1,4 @@
-import type { Fact, FactKind, Item, Trait } from '../../brief';
+import type { Fact, FactKind, Form, Item, Trait } from '../../brief';
 import { buildOf } from './build';
 import { kindOfFact, praises, standingAlone } from './facts';
 import { OFFER_FORMS, type Draft } from './forms/draft';
@@ -17,7 +17,9 @@ import {
     hasCue,
     hasTag,
     hasWord,
+    isCue,
     isNegative,
+    isTag,
     say,
     skip,
     type Phrase,
@@ -63,7 +65,14 @@ function continuesRemark({ tokens, opener }: Part, earlier: Part): boolean {
 }
 
 /** "Budget makeover" and "full guide" have settled the form, and have nothing left to say. */
-function namesGenre({ tokens, opener, closer }: Part): boolean {
+function namesGenre({ tokens, opener, closer }: Part, form: Form, isOffer: boolean): boolean {
+    const isSeries =
+        opener.low === '|' && tokens.every((token) => isTag(token, 'noun', 'adj', 'prep'));
+    if (isSeries && ['statement', 'event', 'list', 'question'].includes(form))
+        return closer.low !== ',';
+    // "Silly but sweet" is a tone, unless it is said of something on offer.
+    if (tokens.every((token) => isCue(token, 'tone') || isTag(token, 'conj', 'adv')))
+        return !isOffer && hasCue(tokens, 'tone');
     const isLabel =
         tokens.length <= 4 &&
         !hasTag(tokens.slice(0, -1), 'num', 'pron') &&
@@ -83,7 +92,10 @@ function catchIn(remarks: Phrase[], { main, hint, rest }: Idea): Phrase | undefi
         (remark) => !['price', 'terms'].includes(kindOfFact(remark, true)),
     );
     const final = views.pop() ?? [];
-    const isMixed = views.length > 0 && views.every(praises) && !praises(final);
+    const isMixed =
+        views.length > 0 &&
+        views.every((view) => praises(view) || hasWord(view, 'huge', 'big')) &&
+        !praises(final);
     const isVerdict =
         hasWord(final, 'would', 'again', 'back', 'included', 'free') ||
         final.some((token) => /\d\/\d/.test(token.low));
@@ -122,8 +134,10 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
                           !isNegative(first(tokens)) &&
                           (first(tokens).tag === 'wh' || at(tokens, 1).tag === 'pron')),
               );
-    const parts = later.filter((part) => !asked.includes(part) && !namesGenre(part));
     const isOffer = OFFER_FORMS.includes(draft.form) || draft.traits?.includes('owner') === true;
+    const parts = later.filter(
+        (part) => !asked.includes(part) && !namesGenre(part, draft.form, isOffer),
+    );
     const entries =
         draft.listing === 'story' ? happeningsOf(parts, idea) : listEntries(parts, draft.count);
     const picked = pickItems(entries, parts, idea, draft);

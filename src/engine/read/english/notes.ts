@@ -35,7 +35,7 @@ const ENDING_LEADS =
     "it we i the video could should can would will might 'd 'll want like to".split(' ');
 /** What a title adds to be clicked on. */
 const TEASER =
-    /^(?:and |but )?(?:here'?s (?:what|why|how|the)\b|(?:this is )?what (?:happened|i learn(?:ed|t))$|this is (?:why|how)$|what happens next|start here$|20\d\d$|let's (?:talk|discuss)(?: about it)?$|how to fix it|what to do instead|(?:do|say|try|use) this(?: instead)?$|the secret (?:you|they|nobody)|you're doing it wrong|you won't believe|(?:don't \w+ |watch this )before|must (?:see|watch)|wait for|watch (?:till|until|to) the end|it (?:actually )?work(?:s|ed)$|not what you think|gone (?:wrong|right)|step-by-step|(?:honestly|seriously|literally|obviously|basically|apparently|really|anyway|finally|sorry|help|thoughts|yes|yeah)$)/i;
+    /^(?:and |but )?(?:here'?s (?:what|why|how|the)\b|(?:this is )?what (?:happened|i learn(?:ed|t))$|this is (?:why|how)$|what happens next|start here$|ranked |20\d\d$|let's (?:talk|discuss)(?: about it)?$|how to fix it|what to do instead|(?:do|say|try|use) this(?: instead)?$|the secret (?:you|they|nobody)|you're doing it wrong|you won't believe|(?:don't \w+ |watch this )before|must (?:see|watch)|wait for|watch (?:till|until|to) the end|it (?:actually )?work(?:s|ed)$|not what you think|gone (?:wrong|right)|step-by-step|(?:explained|ranked|rated|kind of|honestly|seriously|literally|obviously|basically|apparently|really|anyway|finally|sorry|help|thoughts|yes|yeah)$)/i;
 
 /** "…and maybe it could end with me asleep" is for the camera, not the script. */
 function splitEnding(tokens: Phrase): Directed {
@@ -110,7 +110,7 @@ export function splitDirections(tokens: Phrase): Directed {
 /** "Keep it light" and "the honest version" ask for what the style option already decides. */
 function isToneNote(phrase: Phrase): boolean {
     if (hasCue(phrase.slice(0, 3), 'aside')) return true;
-    if (first(phrase).low === 'not' && hasWord(phrase, 'vibe', 'vibes')) return true;
+    if (/^not .* vibes?\b|^nothing too /.test(say(phrase))) return true;
     if (
         /^(?:but )?(?:not(?:hing)? too|(?:don't )?(?:make|keep) it|(?:it )?should (?:feel|sound)) /.test(
             say(phrase),
@@ -138,6 +138,7 @@ function isClutter({ tokens, opener, closer }: Part): boolean {
         words.length === tokens.length;
     return (
         opener.low === '[' ||
+        (isSubtitle && isWord(last(words), 'challenge', 'update')) ||
         hasCue(words, 'channel') ||
         (isSubtitle && !tokens.some(isNegative) && hasCue(words.slice(-1), ...GENRES)) ||
         tokens.every((token) => isTag(token, 'sub', 'conj')) ||

@@ -5,17 +5,17 @@ const WANT = String.raw`(?:(?:i|we) )?(?:just |really |kinda |kind of |basically
 
 /** What is said to the app before the idea starts. */
 const PREAMBLES = [
-    /^(?:i'?m |i have )?(?:not sure|idk|dunno|no idea|i don'?t know) (?:(?:if|whether) (?:this|it)\b[^.,]{1,40}?|how to \w+ (?:this|it)(?: \w+)?),? but /i,
+    /^(?:i'?m |i have )?(?:not sure|idk|dunno|no idea|(?:i )?don'?t know) (?:(?:if|whether) (?:this|it)\b[^.,]{1,40}?|how to \w+ (?:this|it)(?: \w+)?),? but /i,
     /^(?:i'?m )?(?:not (?:really )?sure|idk|dunno) what (?:i want|to \w+),? (?:but )?(?:maybe )?(?:just )?/i,
     /^(?:this (?:might|may) (?:be|sound) \w+|sorry if [^.,]{1,30}?|(?:random|weird|silly) (?:idea|one)),? but /i,
-    /^(?:my|the) (?:video )?(?:idea|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,
-    /^(?:(?:i'?m |i was )?thinking of(?= an? )|(?:soft|hard) sell for|let'?s talk about) /i,
+    /^(?:my|the) (?:video )?(?:idea|plan|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,
+    /^(?:(?:i'?m |i was )?thinking(?:(?: of)?(?= an? )| (?:i|we) could (?:do|film|show))|(?:what|how) about|(?:soft|hard) sell for|let'?s talk about) /i,
     new RegExp(
-        `^(?:${WANT}|(?:can|could) (?:you|u|we)|please|let's|(?:it )?(?:[cw]ould|might) be \\w+ to)? ?(?:do|make|write)(?: me)? (?:an? \\w+ )?one (?:about|on|where|for) (?:how (?=nobody|every|my))?`,
+        `^(?:${WANT}|(?:can|could) (?:you|u|we)(?: maybe| please| just)?|please|let's|(?:it )?(?:[cw]ould|might) be \\w+ to)? ?(?:do|make|write|try)(?: me)? (?:an? \\w+ )?one (?:about|on|where|for) (?:how (?=nobody|every|my))?`,
         'i',
     ),
     new RegExp(
-        `^${WANT} (?:(?:talk|rant|vent|chat|moan) about|(?:tell|remind) (?:people|everyone|customers)(?: that| about|(?= (?:we|i|my|our|how|why)\\b))) `,
+        `^${WANT} (?:say(?= thank)|(?:talk|rant|vent|chat|moan) about|(?:tell|remind) (?:people|everyone|customers)(?: that| about|(?= (?:we|i|my|our|how|why)\\b))) `,
         'i',
     ),
     new RegExp(
@@ -27,12 +27,18 @@ const PREAMBLES = [
 /** What is said to the app after it, with no mark to set it apart. */
 const AFTERWORDS = [
     /(?<=\b(?:something|video|post|script|ad|content)) for (?:(?:my|our) )?(?:insta(?:gram)?|tiktok|youtube|facebook|socials)\b/i,
-    /,? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise|show a \w+ day))\b[^.,]*/i,
+    /(?<=\S \S+ \S+),? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise|show a \w+ day))\b[^.,]*/i,
     /,? (?:and|but) (?:i (?:honestly |really )?(?:don'?t (?:really )?(?:do much|know (?:what to (?:say|film|post)|how to (?:film|make it|start)))|feel like there'?s a video)|idk (?:what|how))\b[^.,]*/i,
     /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to (?:sound|come across)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
-    /,? (?:but )?(?:without (?:it )?(?:sounding|coming across)|(?:or )?something (?:like that|along those lines)|if that makes sense|(?<=but )in an? \w+ way$)\b[^.,]*/i,
+    /,? (?:but )?(?:without (?:it )?(?:sounding|coming across|bragging|showing off)|(?<=but )make it|keep it (?:under|to) \d+ ?s(?:ec\w*)?|(?:or )?something (?:like that|along those lines)|if that makes sense|(?<=but )in an? \w+ way$)\b[^.,]*/i,
+    /, (?:in )?(?:simple|plain|easy) (?:words|language)\b[^.,]*/i,
     /(?<!\bsays?|\bsaying),? please[.!]*$|(?<=[,.?!]) thank(?:s| you)[.!]*$/i,
 ];
+/** In "I'm a vet and I want to explain why…", the idea comes second. */
+const INTRODUCED = new RegExp(
+    `^((?:i'?m|i am|we'?re|we are) an? [^.,]{1,40}?)(?: and|,) ${WANT} (?:explain|show|share|talk about) ((?:how|why|what) (?!it)[^.,]+)`,
+    'i',
+);
 /** After "a video where…", these say only that the video is about what follows. */
 const TELLING =
     /^(?:(?:i|we) )?(?:just )?(?:(?:talk|rant|chat)s? about|(?:explain|show|share|promote)s?(?= (?:how|why|what|my|our)\b)) /i;
@@ -46,7 +52,7 @@ export function createRequestStripper(labels: Lexicon['labels']): (text: string)
     const tones = new Set(wordsOf(labels.tones));
     const about = new Set(wordsOf(labels.about));
     const openers = new RegExp(
-        `^(?:${anyOf(labels.openers)}(?:[,!] | (?=(?:i|my|we|our|the|an?|this|so|basically|guys|hear)\\b))){1,6}`,
+        `^(?:${anyOf(labels.openers)}(?:[,!.…]+ | (?=(?:i|my|we|our|the|an?|this|so|basically|guys|hear|can|could)\\b))){1,6}`,
         'i',
     );
     const pitch = new RegExp(
@@ -77,10 +83,12 @@ export function createRequestStripper(labels: Lexicon['labels']): (text: string)
         patterns.reduce((kept, pattern) => kept.replace(pattern, ''), text);
 
     return (typed) => {
-        const text = without([...AFTERWORDS, openers, ...PREAMBLES], typed).replace(
-            / and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i,
-            '.',
-        );
+        const text = without([openers, ...PREAMBLES, ...AFTERWORDS], typed)
+            .replace(INTRODUCED, '$2. $1')
+            .replace(
+                / and (?:i )?(?:want to|wanna) (?:show|film|share)(?= (?:the|my|how|what)\b)/i,
+                '.',
+            );
         return without([openers, pitch], afterMedium(text));
     };
 }

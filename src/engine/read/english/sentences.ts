@@ -57,7 +57,7 @@ const ON_OFFER: Lead[] = [
     [/^(?:sold out|right next to|next to|(?:way |far )?too (?!many|much|few))/, "it's"],
     [/^ages \d/, "it's for"],
     [/^bit \w+$/, "it's a"],
-    [/^with /, 'it comes'],
+    [/^with (?!more|less|fewer)/, 'it comes'],
 ];
 
 const REVIEWER_DID = /^(?:waited|queued|paid|ordered|tried|got|spent|saw|bought|went|ate|slept) /;
@@ -151,7 +151,7 @@ function leadFor(words: Phrase, { form, thing }: Draft): string | undefined {
     if (form === 'change')
         return isDuration && last(words).singular !== 'year' ? 'it took' : undefined;
     if (form === 'howto') {
-        if (isWord(first(words), 'with', 'without')) return 'you can do it';
+        if (/^with(?:out| no) /.test(say(words))) return 'you can do it';
         return isDuration ? 'it takes' : first(words).low === 'for' ? "it's" : undefined;
     }
     if (!thing || isAnimate(thing) || !OFFER_FORMS.includes(form) || form === 'notice')

@@ -70,8 +70,8 @@ function shortTopic({ topic, task = [], thing, slots, form }: Draft): string | u
     if (slots?.topic) return slots.topic.startsWith('when ') ? undefined : slots.topic;
     if (topic) return thing && first(topic).tag === 'wh' ? topicOf(thing) : undefined;
     // "Stopping snoring" is no topic.
-    if (form === 'howto' && /^(?:stop|avoid) \w+ing\b/.test(say(task)))
-        return `how to ${say(shortAction(task))}`;
+    const habit = /^(?:stop|avoid)\w* (\w+ing\b.*)/.exec(say(shortAction(task)))?.[1];
+    if (habit) return form === 'howto' || form === 'experiment' ? `not ${habit}` : habit;
     const action = shortAction(task);
     if (say(action).length <= LONGEST_TOPIC) return undefined;
     const core = coreOf(action);
@@ -91,12 +91,8 @@ export function withPlainSubject(idea: Idea, draft: Draft): Draft {
             : draft.thing;
     const topic =
         first(draft.topic ?? []).tag === 'wh' && draft.form !== 'routine' ? undefined : draft.topic;
-    return {
-        ...draft,
-        thing,
-        topic,
-        slots: { ...draft.slots, topic: shortTopic({ ...draft, thing }) },
-    };
+    const slots = { ...draft.slots, topic: shortTopic({ ...draft, thing }) };
+    return { ...draft, thing, topic, slots };
 }
 
 /** The word or two of the title that the video is about, and that its slots will speak. */

@@ -11,6 +11,7 @@ import {
     hasTag,
     hasWord,
     inGroup,
+    isCue,
     isVerb,
     isWord,
     last,
@@ -85,7 +86,11 @@ function fromAction(idea: Idea): Draft | null {
     if ((!isDone && (clause || !isVerb(verb, 'ing'))) || hasWord(main, 'accidentally')) return null;
     // "Clearing ten years of junk" is about the junk.
     const amount = at(task, 3).low === 'of' ? durationAt(task, 1) : null;
-    const thing = nounPhraseAt(task, amount ? 4 : isWord(at(task, 1), 'out', 'up') ? 2 : 1);
+    const isPart = isCue(at(task, 2), 'vague') && at(task, 3).low === 'of';
+    const thing = nounPhraseAt(
+        task,
+        amount || isPart ? 4 : isWord(at(task, 1), 'out', 'up') ? 2 : 1,
+    );
     if (!thing || !isSubstantial(thing)) return null;
     if (thing.kind === 'person' && verb.verb?.base !== 'give') return null;
     const later = task.findIndex(
@@ -169,13 +174,8 @@ function fromLabel(idea: Idea): Draft | null {
         isOneOf(thing, ['body', 'room', 'plant', 'pet', 'skill', 'fixture']) &&
         findSpan(main, 'after') !== undefined;
     if (!source && !label && !hasGrown && !isLabelled(idea)) return null;
-    const goal = source && goalAt(source, thing.end);
-    return {
-        form: 'change',
-        thing,
-        listing: 'steps',
-        slots: { goal: goal ? say(goal.tokens) : undefined },
-    };
+    const goal = say((source && goalAt(source, thing.end))?.tokens ?? []);
+    return { form: 'change', thing, listing: 'steps', slots: { goal } };
 }
 
 export function readChange(idea: Idea): Draft | null {

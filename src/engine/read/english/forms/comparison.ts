@@ -12,7 +12,6 @@ import {
     hasCue,
     hasTag,
     hasWord,
-    inGroup,
     isCue,
     isTag,
     isWord,
@@ -23,6 +22,7 @@ import {
     trim,
     until,
     type Phrase,
+    type Token,
 } from '../words/token';
 import type { Draft } from './draft';
 
@@ -44,7 +44,9 @@ function asChange(before: Phrase, after: Phrase, isMakeover: boolean): Draft | n
     const thing = nounPhraseAt(before);
     const isLater =
         isMoment(after) ||
-        (isMakeover && hasCue(after, 'unit', 'day') && !nounPhrasesIn(after).some(isSubstantial));
+        (isMakeover &&
+            (hasCue(after, 'unit', 'day') || /^\d{4}$/.test(say(after))) &&
+            !nounPhrasesIn(after).some(isSubstantial));
     if (!thing || isCue(thing.head, 'unit') || !isLater) return null;
     const span = isWord(last(after), 'later') ? say(after.slice(0, -1)) : undefined;
     return { form: 'change', thing, cast: isAnimate(thing) ? thing : null, slots: { span } };
@@ -55,10 +57,11 @@ function withShared(a: Phrase, b: Phrase): Phrase {
     const areActs =
         [a, b].every((side) => first(side).verb?.form === 'ing') &&
         isWord(at(b, 1), 'a', 'an') &&
-        !inGroup(first(b), 'needsPlace') &&
+        !isWord(first(b), 'taking', 'getting', 'having', 'making') &&
         first(a).sense?.kind !== 'skill';
-    const arePrices = [a, b].every((side) => first(side).tag === 'price');
-    return a.length === 1 && (areActs || arePrices)
+    const isSort = ({ tag, classes }: Token): boolean => tag === 'price' || /^v?a/.test(classes);
+    const areSorts = isSort(first(a)) && (isSort(first(b)) || first(b).classes.includes('a'));
+    return a.length === 1 && (areActs || areSorts)
         ? [{ ...first(a), tag: first(b).tag }, ...b.slice(1)]
         : a;
 }
@@ -102,7 +105,7 @@ export function readComparison({ main, clause, isAsked, rest, lex, template }: I
     const isChoice =
         !clause &&
         !isTag(first(words), 'wh', 'be', 'modal') &&
-        !first(words).isFinite &&
+        (!first(words).isFinite || (at(words, 1).low === 'or' && !!first(words).sense?.isListed)) &&
         !hasTag(words, 'mark') &&
         (isAsked || words.length <= 5);
     const versus = words.findIndex((token) => isWord(token, 'vs', 'versus', 'v'));
@@ -140,8 +143,13 @@ export function readComparison({ main, clause, isAsked, rest, lex, template }: I
         if (first(side).verb?.form === 'base' && first(side).classes === 'v')
             return inflect(side, 'ing');
         const noun = nounPhraseAt(side);
-        if (!noun || areKinds || !lacksArticle(noun) || at(side, noun.end).tag === 'num')
-            return side;
+        const isCounted =
+            noun &&
+            (lacksArticle(noun) ||
+                (first(side).tag === 'adj' &&
+                    isCue(noun.head, 'celebration') &&
+                    !noun.head.isPlural));
+        if (!isCounted || areKinds || at(side, noun.end).tag === 'num') return side;
         return [...lex(versus < 0 ? articleFor(say(side)) : 'the'), ...side];
     };
     const [left, right] = [nounPhraseAt(a), nounPhraseAt(b)];

@@ -5,6 +5,8 @@ import type { NounPhrase } from '../syntax/nounPhrase';
 import type { Part } from '../syntax/parts';
 import type { Phrase } from '../words/token';
 
+/** No word in the idea marks these, so a template may read it otherwise. */
+export const PLAIN_FORMS: Form[] = ['thing', 'statement', 'event', 'unknown'];
 export const OFFER_FORMS: Form[] = ['thing', 'service', 'review', 'notice'];
 
 /** What a form's rule found. Slots with several wordings are made from the phrases here. */

@@ -45,7 +45,7 @@ function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | nu
         return { task: [...lex('to go without').slice(1), ...subject.slice(1)], span };
     if (isVerb(first(subject), 'ing')) return { task: subject, span };
     const isTried = duration
-        ? subject !== words
+        ? subject !== words && last(duration).low !== 'years'
         : at(words, nounPhraseAt(words)?.end ?? -1).low === 'for' || hasWord(words, 'every');
     const tried = nounPhraseAt(subject);
     return isTried && tried && !isAnimate(tried) && !hasWord(subject, 'life')
@@ -61,6 +61,7 @@ function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string
     const verb = first(action);
     const span =
         verb.meaning === 'learns' ? findSpan(action, 'for', 'in') : findSpan(action, 'for');
+    const only = clause?.predicate.slice(0, 1).find((token) => token.low === 'only');
     const isTrial =
         verb.verb?.base === 'try' &&
         (isVerb(at(action, 1), 'ing') || at(action, 1).sense?.kind === 'skill');
@@ -74,13 +75,15 @@ function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string
     return span ||
         isTrial ||
         rest.some(({ tokens }) => isThenAndNow(tokens) && verb.meaning === 'learns')
-        ? { task: innerAction(action), span }
+        ? { task: innerAction(only ? [verb, only, ...action.slice(1)] : action), span }
         : null;
 }
 
 /** Something that the speaker tried, usually for a set time. */
 export function readExperiment(idea: Idea): Draft | null {
-    const trial = fromClause(idea) ?? (idea.clause ? null : fromFragment(idea));
+    const trial =
+        fromClause(idea) ??
+        (idea.clause || idea.template === 'day-in-life' ? null : fromFragment(idea));
     if (!trial || shortAction(trial.task).length === 0 || idea.twist.length > 0) return null;
     return {
         form: 'experiment',

@@ -31,9 +31,10 @@ import { countOf } from './list';
 /** "Not burn garlic" is taught as "avoid burning garlic". */
 export function asAvoidance(words: Phrase, lex: Lex): Phrase | null {
     const action = skip(words, (token) => isNegative(token) || token.tag === 'to');
+    const deed = action.filter((token) => token.low !== 'again');
     const isDenied = words.slice(0, words.length - action.length).some(isNegative);
     return isDenied && isVerb(first(action), 'base')
-        ? [...lex('to avoid').slice(1), ...inflect(action, 'ing')]
+        ? [...lex('to avoid').slice(1), ...inflect(deed, 'ing')]
         : null;
 }
 
@@ -158,8 +159,8 @@ function fromResult(idea: Idea): Phrase | null {
     const isLook =
         isOneOf(result, ['cosmetic', 'body', 'skill'], hasWord(main, 'home') ? ['service'] : []) &&
         !isWord(first(main), 'diy', 'homemade');
-    const isMade =
-        isOneOf(result, HANDHELD_KINDS, ['furniture']) && result.kind !== 'gadget' && !isLook;
+    const isSolid = isOneOf(result, HANDHELD_KINDS, ['furniture']) && result.kind !== 'gadget';
+    const isMade = (isSolid || hasCue(result.core, 'crafted')) && !isLook;
     if (!isMade && !isLook && !isLesson && !isWord(first(main), 'diy')) return null;
     const verb =
         isMade ||

@@ -40,12 +40,17 @@ export function besideLabel(
     phrase: Phrase,
     label: { start: number; end: number },
 ): NounPhrase | null {
-    if (isWord(at(phrase, label.end), 'of')) return nounPhraseAt(phrase, label.end + 1);
+    if (
+        /^(?:\w+ of|(?:opinion|take|thoughts|verdict) on)$/.test(
+            say(phrase.slice(label.end - 1, label.end + 1)),
+        )
+    )
+        return nounPhraseAt(phrase, label.end + 1);
     const before = nounPhraseAt(
         phrase.slice(0, label.start).filter((token) => !isCue(token, 'opinion')),
     );
     const after = nounPhraseAt(
-        skip(phrase.slice(label.end), (token) => isWord(token, 'on', 'for', 'at')),
+        skip(phrase.slice(label.end), (token) => isWord(token, 'on', 'for', 'at', 'with')),
     );
     return before && isSubstantial(before) ? before : after;
 }
@@ -73,7 +78,8 @@ function labelled({ main, clause, hint, rest }: Idea): NounPhrase | null {
     if (
         clause ||
         isTag(first(main), 'wh', 'verb') ||
-        (label && at(main, label.start).nounLength > 1)
+        (label &&
+            (at(main, label.start).nounLength > 1 || at(main, label.start - 1).tag === 'prep'))
     )
         return null;
     if (label)
@@ -85,7 +91,7 @@ function labelled({ main, clause, hint, rest }: Idea): NounPhrase | null {
     return isJudged ? nounPhraseAt(main) : null;
 }
 
-function tried({ main, clause }: Idea): NounPhrase | null {
+function tried({ main, clause, template }: Idea): NounPhrase | null {
     const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
     const verb = first(action);
     const place = nounPhraseAt(action, 2);
@@ -96,7 +102,7 @@ function tried({ main, clause }: Idea): NounPhrase | null {
             : ['eat', 'stay', 'sleep', 'dine'].includes(verb.verb?.base ?? '') &&
               isWord(at(action, 1), 'at', 'in') &&
               place !== null &&
-              isOneOf(place, VENUE_KINDS, ['unknown'], hasWord(action, 'hotel') ? ['room'] : []);
+              isOneOf(place, VENUE_KINDS, ['unknown'], template === 'store-review' ? ['room'] : []);
     if (
         verb.tag !== 'verb' ||
         !(
@@ -142,8 +148,7 @@ function visitedOrUsed(idea: Idea): NounPhrase | null {
             !hasCue(thing.core, 'praise') &&
             !hasWord(thing.core, 'local'));
     const isCriticised =
-        template !== 'tutorial' &&
-        template !== 'day-in-life' &&
+        (template ?? 'store-review') === 'store-review' &&
         rest.some(({ tokens }) => kindOfFact(tokens, true) === 'drawback');
     const isRanked =
         /^(?:best|worst|cheapest|top-rated)/.test(first(thing.core).low) &&
@@ -157,7 +162,8 @@ export function reviewedIn(noun: NounPhrase): NounPhrase {
     const place = isOfPlace ? nounPhraseAt(noun.tokens.slice(0, -1)) : null;
     if (place && isOneOf(place, VENUE_KINDS)) return place;
     const sellsFood =
-        isWord(noun.head, 'stand', 'stall', 'cart', 'window', 'hatch') && noun.core.some(isFood);
+        isWord(noun.head, 'stand', 'stall', 'cart', 'kiosk', 'window', 'hatch') &&
+        noun.core.some(isFood);
     if (sellsFood || ['takeaway', 'takeout'].includes(noun.head.singular))
         return { ...noun, kind: 'eatery' };
     if (
@@ -166,6 +172,7 @@ export function reviewedIn(noun: NounPhrase): NounPhrase {
     )
         return { ...noun, kind: 'outing' };
     if (isWord(noun.head, 'haul', 'sale')) return { ...noun, kind: 'shop' };
+    if (noun.kind === 'body' && first(noun.core).isName) return { ...noun, kind: 'unknown' };
     if (noun.head.low === 'tasting') return { ...noun, kind: 'outing' };
     if (noun.kind !== 'person') return noun;
     return {

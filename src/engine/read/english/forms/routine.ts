@@ -21,10 +21,12 @@ import {
     skip,
     until,
     type Phrase,
+    type Token,
 } from '../words/token';
 import type { Draft } from './draft';
 
 const LONGEST_TOPIC = 44;
+const JOINTS = 'as of for with while when that at on'.split(' ');
 const FIRST_THINGS = 'gym coffee breakfast run swim walk yoga lie-in'.split(' ');
 
 /** Gives a headline its missing determiner: "my night routine", "a slow Sunday". */
@@ -37,16 +39,9 @@ function stintOf(idea: Idea): string {
             index === 0 || token.low !== 'vlog' || !isCue(at(idea.main, index - 1), 'stint'),
     );
     const noun = nounPhraseAt(main);
-    const words: Phrase =
-        say(main).length > LONGEST_TOPIC
-            ? until(
-                  main,
-                  (token, index) =>
-                      index > 2 &&
-                      at(main, index - 1).low !== 'life' &&
-                      isWord(token, 'as', 'of', 'for', 'with', 'while', 'when', 'that', 'at', 'on'),
-              )
-            : main;
+    const isJoint = (token: Token, index: number): boolean =>
+        index > 2 && at(main, index - 1).low !== 'life' && isWord(token, ...JOINTS);
+    const words = say(main).length > LONGEST_TOPIC ? until(main, isJoint) : main;
     if (
         !noun ||
         noun.determiner.length > 0 ||
@@ -58,7 +53,7 @@ function stintOf(idea: Idea): string {
     return isCue(noun.head, 'routine') ||
         isWord(noun.head, 'life') ||
         hasCue(noun.core, 'superlative', 'beginning', 'celebration')
-        ? `${hasTag(words, 'poss') ? 'the' : 'my'} ${say(words)}`
+        ? `${hasTag(words, 'poss') || / of an? /.test(say(words)) ? 'the' : 'my'} ${say(words)}`
         : withArticle(say(words));
 }
 
@@ -73,11 +68,9 @@ function sharedAction({ main, lex }: Idea): Phrase {
             ...skip(main.slice(ready), (token) => token.low !== 'for'),
         ];
     // "Meal prep with me" opens with a verb of two words.
-    const joined =
-        at(main, 2).cues.routine === 2
-            ? lex(`to ${first(main).low}-${at(main, 1).low}`).slice(1)
-            : [];
-    if (first(joined).tag === 'verb') return [...joined, ...main.slice(2)];
+    const joined = lex(`to ${first(main).low}-${at(main, 1).low}`).slice(1);
+    if (at(main, 2).cues.routine === 2 && first(joined).tag === 'verb')
+        return [...joined, ...main.slice(2)];
     const words = main.slice(at(main, 1).cues.routine === 2 ? 3 : 1);
     if (!isWord(first(main), 'come') || words.length === 0) return main;
     if (first(words).tag === 'to' && at(words, 1).tag === 'verb') return words.slice(1);
@@ -132,7 +125,7 @@ export function isAgenda({ main, rest, template }: Idea): boolean {
 /** "The night the dam broke" and "the school week" are subjects, and nobody's own day. */
 function isTalkedAbout({ main, template }: Idea): boolean {
     if (first(main).low !== 'the' || template === 'day-in-life') return false;
-    return template === 'talking-head' || isVerb(last(main), 'past');
+    return template === 'talking-head' || isVerb(last(main), 'past') || at(main, 3).low === 'of';
 }
 
 /** "A day as a vet", "close the cafe with me", "my night routine". */

@@ -8,7 +8,6 @@ import {
     at,
     first,
     hasCue,
-    hasTag,
     hasWord,
     isCue,
     isNegative,
@@ -117,9 +116,8 @@ function fromHeading({ main, template }: Idea): Draft | null {
         isPoint ||
         (about > 0 &&
             noun !== null &&
-            ((noun.kind === 'abstract' && template !== 'product-seeding') ||
-                isEssay ||
-                isCue(noun.head, 'angle')));
+            template !== 'product-seeding' &&
+            (noun.kind === 'abstract' || isEssay || isCue(noun.head, 'angle')));
     if (!isHeading || main.length < 2) return null;
     const subject = about > 0 ? main.slice(about + 1) : main;
     return {
@@ -163,15 +161,14 @@ function fromLabel({ main }: Idea): Draft | null {
 }
 
 /** "Learning to swim at 40". */
-function fromActivity({ main, lex }: Idea): Draft | null {
-    const isJourney = first(main).low === 'from' && hasTag(main, 'to');
-    const action = isJourney ? [...lex('I am going').slice(2), ...main] : actionOf(main);
+function fromActivity({ main }: Idea): Draft | null {
+    const action = actionOf(main);
     if (!isVerb(first(action), 'ing')) return null;
     return {
         form: 'statement',
         task: first(action).low === 'trying' ? innerAction(action) : action,
         meaning: first(action).meaning === 'struggles' ? 'struggles' : undefined,
-        thing: isJourney ? null : findThing(until(action, (token) => token.low === 'that')),
+        thing: findThing(until(action, (token) => token.low === 'that')),
         traits: ['me'],
         listing: 'points',
     };

@@ -30,15 +30,11 @@ export function activityOf(predicate: Phrase): string | undefined {
 }
 
 export function topicOfClause({ subject, actor, predicate }: Clause): string | undefined {
-    if (first(subject).low === 'being') return say(subject);
+    if (first(subject).low === 'being' || /^\w+ and (?!I)\w+$/.test(say(subject)))
+        return say(subject);
     if (isVerb(first(subject), 'ing')) return taskSlots(shortAction(subject))['task.ing'];
-    if (actor)
-        return isAnimate(actor) &&
-            actor.determiner.length === 0 &&
-            actor.head.isPlural &&
-            isSubstantial(actor)
-            ? say(actor.tokens)
-            : undefined;
+    const isKind = actor?.determiner.length === 0 && actor.head.isPlural && isSubstantial(actor);
+    if (actor) return isKind && isAnimate(actor) ? say(actor.tokens) : undefined;
     const about = predicate.findIndex((token) => token.low === 'about');
     if (about > 0 && at(predicate, about + 1).tag !== 'to')
         return findSpan(predicate, 'in')

@@ -4,7 +4,13 @@ import { clauseSlots } from '../slots/clauses';
 import { findThing } from '../slots/findThing';
 import { articleFor } from '../slots/thing';
 import { actionOf, innerAction, isPast, isSpeakers, type Clause } from '../syntax/clause';
-import { isAnimate, isOneOf, isSubstantial, nounPhrasesIn } from '../syntax/nounPhrase';
+import {
+    isAnimate,
+    isOneOf,
+    isSubstantial,
+    nounPhrasesIn,
+    type NounPhrase,
+} from '../syntax/nounPhrase';
 import { at, first, hasWord, inGroup, isCue, isWord, say, type Phrase } from '../words/token';
 import type { Draft } from './draft';
 
@@ -57,9 +63,9 @@ function isInvented({ actor, subject, finite }: Clause, main: Phrase): boolean {
 }
 
 /** A story about made-up people. */
-export function readPlot({ main, clause, hint, twist, lex }: Idea): Draft | null {
+export function readPlot({ main, clause, hint, twist, template, lex }: Idea): Draft | null {
     if (!clause || !(hint === 'plot' || twist.length > 0 || isInvented(clause, main))) return null;
-    if (hint === 'fact') return null;
+    if (hint === 'fact' || (template === 'talking-head' && twist.length === 0)) return null;
     const { actor } = clause;
     const isHeadline =
         actor !== null &&
@@ -71,12 +77,9 @@ export function readPlot({ main, clause, hint, twist, lex }: Idea): Draft | null
     const told = isHeadline ? [...lex(articleFor(first(main).text)), ...main] : main;
     // A story is about its people and what they handle, not an abstraction in passing.
     const thing = findThing(main);
-    const tangible =
-        thing && thing.kind !== 'abstract'
-            ? thing
-            : nounPhrasesIn(main).find(
-                  (noun) => isSubstantial(noun) && isOneOf(noun, HANDHELD_KINDS),
-              );
+    const isHeld = (noun: NounPhrase): boolean => isOneOf(noun, HANDHELD_KINDS);
+    const held = nounPhrasesIn(main).filter(isSubstantial).find(isHeld);
+    const tangible = thing && thing.kind !== 'abstract' ? thing : held;
     return {
         form: 'plot',
         premise: told,

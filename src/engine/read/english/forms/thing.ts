@@ -158,7 +158,7 @@ export function readThing(idea: Idea): Draft | null {
           : Number(first(idea.main).low === 'inside');
     const noun = nounPhraseAt(idea.main, start);
     if (!noun || idea.clause || first(idea.main).low === 'dear') return null;
-    if (!isSubstantial(noun) && idea.main.length > 1) return null;
+    if (idea.hint === 'fact' || (!isSubstantial(noun) && idea.main.length > 1)) return null;
     // In "Nova, our new desk lamp", the second part says what the name is.
     const apposition =
         noun.head.isName && noun.kind === 'unknown'

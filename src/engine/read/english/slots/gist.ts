@@ -68,6 +68,7 @@ function endsThought(words: Phrase, index: number): boolean {
     if (isWord(joint, 'because', 'while', 'so', 'during', 'without')) return true;
     return (
         isWord(joint, 'in', 'at', 'on', 'for', 'with', 'from', 'after', 'before', 'every') &&
+        !hasTag(object.core, 'num') &&
         isTag(at(kept, object.start - 1), 'verb', 'particle') &&
         !inGroup(verb, 'needsPlace') &&
         !inGroup(verb, 'states') &&
@@ -90,7 +91,10 @@ function gistOf(premise: Phrase, form: Form, mark: string): string | undefined {
     const words = (
         isClause && first(premise).tag !== 'sub' ? withoutLeadIn(premise) : premise
     ).filter(
-        (token, index, all) => !isCue(token, 'padding') || all.slice(0, index).some(isNegative),
+        (token, index, all) =>
+            !isCue(token, 'padding') ||
+            at(all, index + 1).tag === 'prep' ||
+            all.slice(0, index).some(isNegative),
     );
     const cuts =
         mark || UNCUT.includes(form)

@@ -63,7 +63,7 @@ export function findStat(details: Phrase[], main: Phrase): string | undefined {
     const spans = main.flatMap((token, index) =>
         isWord(token, 'for', 'in', 'after') ? [durationAt(main, index + 1) ?? []] : [],
     );
-    const [stat] = [...counts, ...(main.some(isNegative) ? [] : spans)]
+    const [stat] = [...counts, ...(main.some(isNegative) ? [] : spans.reverse())]
         .filter(
             (words) =>
                 first(words).tag === 'num' &&

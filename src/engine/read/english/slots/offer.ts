@@ -34,7 +34,7 @@ const MADE_BY_SPEAKER =
 /** More letters than this leave a 15-second opening no room for a lead-in. */
 const LONGEST_NAME = 33;
 /** Parts of a meal, which nobody orders by that name. */
-const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce chutney'.split(' ');
+const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce gravy'.split(' ');
 
 /** The first thought after the thing's own name. */
 function afterThing({ main }: Idea, { form, thing }: Draft): Phrase {
@@ -71,8 +71,9 @@ function orderIn({ opening }: Idea, { thing }: Draft): string | undefined {
         (noun) =>
             noun.head !== thing?.head &&
             at(opening, noun.start - 1).tag !== 'price' &&
+            at(opening, noun.end).low !== 'included' &&
             !NOT_ORDERS.includes(noun.head.singular) &&
-            !noun.tokens.some(isNegative) &&
+            !noun.tokens.some((token) => isNegative(token) || token.low === 'free') &&
             isOneOf(noun, ['dish', 'bread', 'cake', 'snack', 'drink']),
     );
     if (!dish || !thing || !isOneOf(thing, ['eatery', 'cafe'])) return undefined;
@@ -102,7 +103,7 @@ function fullName(idea: Idea, draft: Draft, after: Phrase, facts: Fact[]): strin
         !isTag(first(tail), 'noun', 'mark') &&
         !isWord(first(tail), 'ranked', 'rated', 'reviewed', 'tested');
     const words = say([...thing.tokens, ...(isLinked ? tail : [])]);
-    if (thing.determiner.length > 0) return words;
+    if (thing.determiner.length > 0 || hasWord(thing.core, "'s")) return words;
     if (hasWord(tail, 'i', 'my', 'our') && !thing.head.isName && first(tail).low !== 'for')
         return `the ${words}`;
     if (findTraits(idea, draft, facts).includes('owner') && !thing.head.isName)
@@ -149,7 +150,7 @@ export function readOffer(
         asked.length > 0;
     const [feat, angle] = isQuestion ? [[], []] : [featIn(after, draft), angleIn(after)];
     const isOwnWork = MADE_BY_SPEAKER.test(say(after)) || pitchesOwn(idea, draft);
-    const sight = isWord(first(feat), 'has', 'have') ? featureIn(feat.slice(1)) : sightIn(angle);
+    const sight = isWord(first(after), 'has', 'have') ? featureIn(after.slice(1)) : sightIn(angle);
     const pronoun = isWord(first(main), 'are', 'do', 'were') ? 'they' : 'it';
     return {
         slots: {

@@ -33,7 +33,7 @@ export function findRole(phrase: Phrase, isRoutine: boolean): NounPhrase | undef
             return false;
         if (
             isRoutine &&
-            (lead.low === 'as' || (lead.low === 'of' && isWord(before, 'life', 'day')))
+            (lead.low === 'as' || (lead.low === 'of' && isWord(before, 'life', 'day', 'routine')))
         )
             return (
                 kind === 'person' ||

@@ -7,10 +7,13 @@ import {
     hasCue,
     hasTag,
     hasWord,
+    inGroup,
     isCue,
     isNegative,
     isTag,
+    isVerb,
     isWord,
+    last,
     say,
     skip,
     type Phrase,
@@ -27,12 +30,10 @@ export function featIn(after: Phrase, { form }: Draft): Phrase {
     const verb = first(skip(words, (token) => token.tag === 'adv'));
     if (verb.tag === 'be' || STATES.includes(verb.verb?.base ?? '')) return [];
     if (verb.verb?.base === 'have' && at(words, 1).tag === 'num') return [];
+    if (isVerb(last(words), 'past') && inGroup(last(words), 'launches')) return [];
     // What a place is or has is nothing that a camera can catch it doing.
-    if (
-        form === 'review' &&
-        (verb.tag === 'modal' || isNegative(verb) || verb.verb?.base === 'have')
-    )
-        return [];
+    const isState = verb.tag === 'modal' || isNegative(verb) || verb.verb?.base === 'have';
+    if (form === 'review' && isState) return [];
     return verb.isFinite && !verb.isGlued ? words : [];
 }
 
@@ -60,7 +61,7 @@ export function featureIn(words: Phrase): string | undefined {
     const isSolid =
         isCue(noun.head, 'feature') ||
         isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, VENUE_KINDS, ['pet']);
-    const isWhole = !isWord(at(words, noun.end), 'of', 'and');
+    const isWhole = !isWord(at(words, noun.end), 'of', 'and', 'than');
     return isSolid && isWhole && !isWord(noun.head, ...UNSEEN)
         ? `the ${say(noun.core)}`
         : undefined;

@@ -53,7 +53,7 @@ function asWholeSentence(premise: Phrase, idea: Idea, draft: Draft): string | un
         return form === 'howto' && opener.tag === 'verb' ? `here's how to ${words}` : words;
     const isDone =
         DONE_ON_CAMERA.includes(form) || isWord(opener, 'reacting', 'answering', 'replying');
-    if (isVerb(opener, 'ing') && !isCue(last(premise), 'subtitle', 'channel'))
+    if (isVerb(opener, 'ing') && !isWord(last(premise), 'diaries', 'vlog'))
         return `${isDone ? "I'm" : "let's talk about"} ${words}`;
     return presented(premise, idea, draft);
 }

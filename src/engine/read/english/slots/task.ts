@@ -89,6 +89,7 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
     if (
         before.tag !== 'noun' ||
         isCue(before, 'vague') ||
+        durationAt(action, index - 2) ||
         (inGroup(first(action), 'wantsTo') && hasTag(action.slice(index), 'to'))
     )
         return false;
@@ -106,7 +107,7 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
         first(own).verb?.base !== 'make';
     return (
         token.tag === 'prep' &&
-        !isWord(token, 'of', 'than', 'as', 'into', 'about') &&
+        !isWord(token, 'of', 'than', 'as', 'into', 'about', 'past') &&
         !isNeeded &&
         !hasTag(action.slice(0, index), 'wh')
     );
@@ -138,9 +139,7 @@ export function shortAction(phrase: Phrase): Phrase {
     if (isCutShort) words = until(action, (token) => token.tag === 'mark');
     const isVague =
         isWord(at(words, 1), 'this', 'it', 'that', 'them') &&
-        (words.length <= 3
-            ? last(words).tag !== 'noun'
-            : at(words, 1).low === 'this' && at(words, 1).tag === 'pron');
+        (at(words, 1).tag === 'pron' || (words.length <= 3 && last(words).tag !== 'noun'));
     const isReport =
         inGroup(first(words), 'reports') &&
         !hasTag(words, 'wh') &&

@@ -142,14 +142,8 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
         isIdea ||
         isProperName(noun, isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS) || head.low === 'airbnb')
     ) {
-        return {
-            thing,
-            'thing.the': thing,
-            'thing.this': thing,
-            'thing.a': thing,
-            'thing.short': thing,
-            'thing.you': thing,
-        };
+        const forms = ['', '.the', '.this', '.a', '.short', '.you'];
+        return Object.fromEntries(forms.map((form) => [`thing${form}`, thing]));
     }
     const isOwned =
         last(determiner).tag === 'poss' && !isWord(last(determiner), 'his', 'her', 'their', 'its');
@@ -195,10 +189,8 @@ export function lacksArticle(noun: NounPhrase): boolean {
 /** The thing as something to talk about: "my sofa", "linen aprons", "the night market". */
 export function topicOf(noun: NounPhrase): string {
     const slots = thingSlots(noun);
-    const isGeneral = noun.determiner.length === 0 && (noun.head.isPlural || isMass(noun));
-    return (
-        (isGeneral || (hasWord(noun.determiner, 'a', 'an') && !hasTag(noun.determiner, 'poss'))
-            ? slots['thing.a']
-            : slots['thing.the']) ?? ''
-    );
+    const isBare = noun.determiner.every((token) => isWord(token, 'most', 'many', 'some', 'all'));
+    const isGeneral = isBare && (noun.head.isPlural || isMass(noun));
+    const isAny = hasWord(noun.determiner, 'a', 'an') && !hasTag(noun.determiner, 'poss');
+    return slots[isGeneral || isAny ? 'thing.a' : 'thing.the'] ?? '';
 }

@@ -1,5 +1,15 @@
 import type { ObjectKind } from '../../../brief';
-import { at, first, isCue, isTag, isWord, last, type Phrase, type Token } from '../words/token';
+import {
+    at,
+    first,
+    hasTag,
+    isCue,
+    isTag,
+    isWord,
+    last,
+    type Phrase,
+    type Token,
+} from '../words/token';
 import { isFood, kindOfNoun } from './nounKind';
 
 export interface NounPhrase {
@@ -30,7 +40,9 @@ function isComplement(phrase: Phrase, index: number, start: number): boolean {
         token.nounLength === 1 &&
         (!token.sense?.cast || isCue(token, 'kin')) &&
         at(phrase, start).tag === 'poss' &&
-        ['call', 'give', 'teach', 'send', 'feed', 'tell', 'owe'].includes(verb.verb?.base ?? '')
+        ['call', 'charge', 'give', 'teach', 'send', 'feed', 'tell', 'owe'].includes(
+            verb.verb?.base ?? '',
+        )
     );
 }
 
@@ -67,8 +79,9 @@ function continuesPhrase(phrase: Phrase, index: number, start: number): boolean 
             if (followsNoun && isComplement(phrase, index, start)) return false;
             return !(
                 followsNoun &&
-                isCue(token, 'day', 'unit') &&
-                (token.isName || next.tag === 'num') &&
+                (isCue(token, 'day', 'unit')
+                    ? token.isName || next.tag === 'num'
+                    : /^(?:March|May)$/.test(token.text)) &&
                 !before.isName
             );
         case 'adj':
@@ -104,8 +117,8 @@ function joinsModifiers(phrase: Phrase, index: number): boolean {
     const [before, next] = [at(phrase, index - 1), at(phrase, index + 1)];
     if (before.tag === 'adj') return next.tag === 'adj';
     if (before.isName) return next.isName && at(phrase, index).low === '&';
-    if (isFood(before) && isCue(at(phrase, index + 2), 'venueHead')) return next.tag === 'noun';
-    if (index === 1 && isFood(before) && isFood(next)) return true;
+    const isDish = isFood(next) && !hasTag(phrase.slice(0, index), 'verb', 'prep', 'mark');
+    if (isFood(before) && (isDish || isCue(at(phrase, index + 2), 'venueHead'))) return true;
     return (
         !before.isPlural &&
         next.tag === 'noun' &&
@@ -197,6 +210,7 @@ export function isSubstantial({ head, core, determiner, kind }: NounPhrase): boo
     )
         return false;
     if (['eatery', 'cafe', 'outing'].includes(kind) || head.nounLength > 1) return true;
+    if (head.singular === 'case' && at(core, core.length - 2).sense?.isListed) return true;
     return (
         !(
             isCue(head, 'time', 'unit', 'day', 'currency') ||

@@ -55,7 +55,7 @@ function lacksComma(tokens: Phrase, index: number): boolean {
     // "Cookie boxes 4 for $10 pickup only".
     if (token.tag === 'num' && next.low === 'for' && at(tokens, index + 2).tag === 'price')
         return before.isPlural;
-    if (before.tag === 'price' && next.low === 'only') return true;
+    if (before.tag === 'price' && next.low === 'only') return token.cues.terms !== undefined;
     if (token.low === 'available' && isTag(next, 'edge', 'mark')) return false;
     // In ", lifts kinda slow", the lone noun is what is slow.
     if (token.cues.afterthought) return token.tag !== 'adv' || at(tokens, index - 2).tag !== 'mark';

@@ -10,13 +10,14 @@ import {
     type Position,
 } from './position';
 
-function agreesWith(subject: Token, { token, tokens, index }: Position): boolean {
+function agreesWith(subject: Token, { token, tokens, index, next }: Position): boolean {
     if (token.verb?.form === 's') return !subject.isPlural || subject.isName;
     const isPair = tokens.slice(Math.max(0, index - 3), index).some((word) => word.low === 'and');
     return (
         subject.isPlural ||
         subject.low === 'couple' ||
-        (isPair && subject.sense?.cast !== undefined) ||
+        (isPair &&
+            (subject.sense?.cast !== undefined || (isMostlyVerb(token) && next.tag === 'det'))) ||
         token.verb?.mayBePast === true
     );
 }
@@ -50,7 +51,7 @@ export function isPresentAfterNoun(position: Position): boolean {
     const isLetDo = ['help', 'watch', 'let', 'make', 'see'].includes(clauseVerb?.verb?.base ?? '');
     if (
         isLetDo &&
-        before.sense?.cast &&
+        (before.sense?.cast || before.isName) &&
         token.verb?.form === 'base' &&
         (isMostlyVerb(token) || objectFollows(position) || clauseVerb?.verb?.base === 'let')
     )
@@ -64,6 +65,7 @@ export function isPresentAfterNoun(position: Position): boolean {
         (isMostlyVerb(token) ||
             isWord(next, 'me', 'him', 'them', 'us') ||
             (next.low === 'her' && at(position.tokens, position.index + 2).tag === 'det'));
+    if (next.low === 'like' && isWord(token, 'looks', 'feels', 'sounds')) return true;
     if ((clauseVerb && !resumes) || !agreesWith(before, position)) return false;
     if (
         isCue(next, 'passive') &&
@@ -86,21 +88,15 @@ export function isPresentAfterNoun(position: Position): boolean {
     // "A coin rolls" cannot be one plural phrase, and "5 nail designs" must be.
     if (token.isPlural && isWord(opener, 'a', 'an', 'this', 'every', 'one')) return true;
     if (token.isPlural && (opener.tag === 'num' || opener.low === 'free')) return false;
-    const needsVerb = isWord(
-        at(position.tokens, startBefore(position) - 1),
-        'how',
-        'why',
-        'when',
-        'if',
-        'because',
-    );
+    const lead = at(position.tokens, startBefore(position) - 1);
+    const ahead = position.tokens.slice(position.index + 1, position.index + LOOK_AHEAD);
+    const needsVerb = isWord(lead, 'how', 'why', 'when', 'if', 'because');
     if (
         needsVerb &&
         !until(
-            position.tokens.slice(position.index + 1, position.index + LOOK_AHEAD),
+            ahead,
             (word, index) =>
-                word.tag === 'conj' &&
-                at(position.tokens, position.index + index + 2).tag === 'pron',
+                word.low === 'for' || (word.tag === 'conj' && at(ahead, index + 1).tag === 'pron'),
         ).some(
             (word) =>
                 isTag(word, 'be', 'modal') ||
@@ -110,11 +106,7 @@ export function isPresentAfterNoun(position: Position): boolean {
         )
     )
         return true;
-    if (
-        isWord(next, 'more', 'less', 'better', 'most') &&
-        at(position.tokens, position.index + 2).low === 'than'
-    )
-        return true;
+    if (isWord(next, 'more', 'less', 'better', 'most') && at(ahead, 1).low === 'than') return true;
     if (token.verb?.base === 'cost' && !isTag(next, 'edge', 'mark', 'prep')) return true;
     if (
         before.isPlural &&
@@ -126,8 +118,7 @@ export function isPresentAfterNoun(position: Position): boolean {
         return true;
     const isActor = before.sense?.cast !== undefined;
     const isSecondClause =
-        isWord(at(position.tokens, startBefore(position) - 1), 'and', 'but') &&
-        isWord(first(position.tokens), 'when', 'you');
+        isWord(lead, 'and', 'but') && isWord(first(position.tokens), 'when', 'you');
     const isDefinite = isTag(opener, 'det', 'poss') && token.verb?.form === 's';
     if (isDefinite && ((isSecondClause && next.tag === 'edge') || (isActor && isWord(next, 'at'))))
         return true;

@@ -47,7 +47,7 @@ export function withOpeningVerb(tokens: Phrase, form: 'base' | 'ing'): Phrase {
                   (!opener.sense?.isListed ||
                       at(tokens, 1).tag === 'adj' ||
                       ['abstract', 'shop'].includes(opener.sense.kind) ||
-                      (opener.sense.kind === 'produce' && object.kind === 'produce') ||
+                      (/produce|plant/.test(opener.sense.kind) && object.kind === 'produce') ||
                       at(tokens, object.end).low === 'so'));
     if (
         (opener.tag !== 'noun' && opener.low !== 'clean') ||
@@ -69,7 +69,7 @@ export function withTaughtVerb(tokens: Phrase): Phrase {
             return at(tokens, place + 1).low === 'your'
                 ? isPlain
                 : /^back up (?:your|my|an?|the)$/.test(say(tokens.slice(0, 3)));
-        return VERB_LEAD.test(lead) || (lead === 'how I' && token.isInCompound);
+        return VERB_LEAD.test(lead);
     });
     const word = at(tokens, index);
     if (!isTag(word, 'noun', 'adj') && word.low !== 'back') return tokens;

@@ -36,10 +36,11 @@ function withHeadlineVerb(tokens: Phrase): Phrase {
         return (
             token.verb?.form === (subject.head.isPlural ? 'base' : 's') &&
             (subject.kind === 'person' ||
+                (subject.kind === 'software' && subject.determiner.length > 0) ||
                 (subject.determiner.length > 0 &&
                     next.low === 'at' &&
                     isDated(tokens.slice(index + 2, index + 3))) ||
-                (!token.sense?.isListed &&
+                ((!token.sense?.isListed || token.low === 'works') &&
                     (isOneOf(subject, ['pet', 'gadget', 'appliance']) ||
                         subject.determiner.length > 0 ||
                         isTag(next, 'prep', 'adv')))) &&
@@ -130,15 +131,17 @@ function withProductVerb(tokens: Phrase): Phrase {
         !head.isInCompound &&
         at(tokens, end - 2).sense?.isListed &&
         (isWord(at(tokens, end), 'onto', 'into') ||
+            !head.sense ||
             (at(tokens, end).tag === 'prep' && hasWord(tokens, 'so') && !readClause(tokens)));
     if (acts)
         return tokens.map((token) =>
             token === head ? { ...token, tag: 'verb', isFinite: true } : token,
         );
+    const isProgram = at(tokens, 1).sense?.kind === 'software' && !at(tokens, 1).isName;
     const isNamed =
         first(tokens).low === 'my' ||
         (head.isPlural && isWord(at(tokens, end), 'for', 'with', 'from', 'in'));
-    return isNamed ? tokens : withHeadlineVerb(tokens);
+    return isNamed && !isProgram ? tokens : withHeadlineVerb(tokens);
 }
 
 /** "Rowing for beginners, $10" offers an activity, and nobody in it rows. */

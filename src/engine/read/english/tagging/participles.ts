@@ -20,6 +20,7 @@ export function isPastVerb(position: Position): boolean {
     if (objectFollows(position) || isTag(before, 'be', 'modal') || before.verb?.base === 'have')
         return before.tag !== 'verb' || !looksNominal(next) || !token.classes.includes('a');
     if (before.tag === 'adj') return false;
+    if (before.tag === 'edge' && isCue(next, 'number')) return true;
     if (next.low === 'of' && token.classes.includes('a')) return false;
     if (isTag(before, 'pron', 'wh')) return !isWord(before, 'why', 'how', 'when');
     if (before.tag === 'conj' && position.lastVerb?.verb?.mayBePast) return true;

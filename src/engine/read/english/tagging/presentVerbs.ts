@@ -1,4 +1,4 @@
-import { at, inGroup, isCue, isTag, isWord } from '../words/token';
+import { at, inGroup, isCue, isTag, isWord, last, trim } from '../words/token';
 import { isPresentAfterNoun } from './afterNoun';
 import {
     canBeSubject,
@@ -20,6 +20,13 @@ function opensCommand(position: Position): boolean {
     if (objectFollows(position) || isWord(token, 'stop', 'quit') || !/[na]/.test(token.classes))
         return true;
     if (isTag(next, 'be', 'modal') || isWord(next, 'of', 'vs', 'versus')) return false;
+    if (
+        index === 0 &&
+        next.tag === 'particle' &&
+        token.sense?.isListed &&
+        at(tokens, 2).tag === 'mark'
+    )
+        return false;
     if (next.tag === 'particle' || followsAdverb(position) || isWord(position.before, 'then'))
         return true;
     if (!isMostlyVerb(token) && !inGroup(token, 'instructs')) return false;
@@ -82,7 +89,8 @@ function completesQuestion({ before, clauseVerb, token, next, tokens }: Position
         (before.isPlural ||
             before.tag === 'pron' ||
             isMostlyVerb(token) ||
-            !isTag(next, 'noun', 'adv'))
+            !isTag(next, 'noun', 'adv') ||
+            (next.classes.startsWith('a') && next === last(trim(tokens))))
     );
 }
 

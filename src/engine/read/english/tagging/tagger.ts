@@ -99,7 +99,9 @@ function tagOf(position: Position): Tag {
     if (
         token.low === 'home' &&
         before.tag === 'verb' &&
-        (!next.classes.startsWith('n') || isHomeward(position))
+        (!next.classes.startsWith('n') ||
+            /^(?:come|go)$/.test(before.verb?.base ?? '') ||
+            isHomeward(position))
     )
         return 'particle';
     if (isWord(token, 'only', 'upstairs', 'downstairs') && isTag(before, 'det', 'poss'))
@@ -128,7 +130,7 @@ function tagOf(position: Position): Tag {
     if (isWord(token, 'back', 'can', 'will') && isTag(before, 'det', 'poss')) return 'noun';
     if (
         isWord(token, 'may', 'march', 'am') &&
-        (before.tag === 'num' || next.tag === 'num' || before.tag === 'prep') &&
+        (isTag(before, 'num', 'prep') || next.tag === 'num' || next.low === 'vs') &&
         before.tag !== 'pron'
     )
         return 'noun';

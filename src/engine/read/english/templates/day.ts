@@ -1,5 +1,5 @@
 import { HANDHELD_KINDS, type Form } from '../../../brief';
-import { OFFER_FORMS, type Draft } from '../forms/draft';
+import { OFFER_FORMS, PLAIN_FORMS, type Draft } from '../forms/draft';
 import { readRoutine } from '../forms/routine';
 import type { Idea } from '../idea';
 import { withOccasion } from '../slots/occasion';
@@ -20,17 +20,7 @@ import {
     type Phrase,
 } from '../words/token';
 
-const OPEN: Form[] = [
-    'thing',
-    'service',
-    'statement',
-    'event',
-    'situation',
-    'review',
-    'routine',
-    'plot',
-    'unknown',
-];
+const OPEN: Form[] = [...PLAIN_FORMS, 'service', 'situation', 'review', 'routine', 'plot'];
 
 /** The job in "what does a night porter do all day?". */
 export function jobAskedAbout(main: Phrase): Phrase | null {
@@ -80,12 +70,8 @@ function fromJob({ main, clause, lex }: Idea, isAskedAbout = false): Draft | nul
 function rereadAsDay(idea: Idea, draft: Draft): Draft | null {
     const asked = jobAskedAbout(idea.main);
     const answer = asked && fromJob({ ...idea, main: asked, clause: null }, true);
-    if (answer)
-        return {
-            ...answer,
-            isAsked: false,
-            slots: { ...answer.slots, question: draft.slots?.question },
-        };
+    const question = draft.slots?.question;
+    if (answer) return { ...answer, isAsked: false, slots: { ...answer.slots, question } };
     // With no date or price, "sales" are somebody's work.
     const isSalesWork =
         draft.traits?.includes('notice:sale') &&

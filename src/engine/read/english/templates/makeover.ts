@@ -1,7 +1,7 @@
 import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, type Form } from '../../../brief';
 import { kindOfFact } from '../facts';
 import { asWork, readChange } from '../forms/change';
-import type { Draft } from '../forms/draft';
+import { PLAIN_FORMS, type Draft } from '../forms/draft';
 import { isOnSale } from '../forms/thing';
 import type { Idea } from '../idea';
 import { findSpan } from '../slots/span';
@@ -10,17 +10,7 @@ import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import { first, hasCue, hasTag, inGroup, isCue, isTag, isVerb, isWord, last } from '../words/token';
 import { changedIn, fromBecoming, fromOutcome, fromPair } from './outcomes';
 
-const OPEN: Form[] = [
-    'thing',
-    'service',
-    'statement',
-    'event',
-    'plot',
-    'review',
-    'change',
-    'routine',
-    'unknown',
-];
+const OPEN: Form[] = [...PLAIN_FORMS, 'service', 'plot', 'review', 'change', 'routine'];
 
 /** Work on an object or a place is a change. Work on a skill or a habit is an experiment. */
 function isWorkedOn(thing: NounPhrase | null | undefined): boolean {
@@ -114,27 +104,14 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
     )
         return { ...draft, form: 'experiment', listing: undefined };
     const reread = draft.form === 'change' ? null : readChange({ ...idea, hint: 'change' });
-    const canChange =
-        reread?.thing &&
-        isOneOf(
-            reread.thing,
-            FIXED_KINDS,
-            ['pet', 'plant', 'shoes', 'skill'],
-            reread.task ? HANDHELD_KINDS : [],
-        );
+    const small = reread?.task ? HANDHELD_KINDS : (['plant', 'shoes'] as const);
+    const canChange = reread?.thing && isOneOf(reread.thing, FIXED_KINDS, small, ['pet', 'skill']);
     const isWork =
         first(draft.task ?? []).tag === 'verb' &&
         draft.thing &&
         isOneOf(draft.thing, FIXED_KINDS) &&
         (draft.form === 'event' || isVerb(first(idea.main), 'ing'));
-    return (
-        fromOutcome(idea, draft) ??
-        fromBecoming(idea) ??
-        (canChange
-            ? reread
-            : isWork
-              ? { ...draft, form: 'change', listing: 'steps' }
-              : fromObject(idea, draft)) ??
-        fromAnything(idea, draft)
-    );
+    const job: Draft = { ...draft, form: 'change', listing: 'steps' };
+    const work = canChange ? reread : isWork ? job : fromObject(idea, draft);
+    return fromOutcome(idea, draft) ?? fromBecoming(idea) ?? work ?? fromAnything(idea, draft);
 }

@@ -1,10 +1,10 @@
 import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../../brief';
-import type { Draft } from '../forms/draft';
+import { PLAIN_FORMS, type Draft } from '../forms/draft';
 import { withItsArticle } from '../forms/review';
 import { isOnSale, offerOf } from '../forms/thing';
 import type { Idea, Lex } from '../idea';
 import { headOf } from '../slots/thing';
-import { actionOf, isSpeakers } from '../syntax/clause';
+import { actionOf, isPast, isSpeakers } from '../syntax/clause';
 import {
     isAnimate,
     isOneOf,
@@ -26,7 +26,7 @@ import {
     type Phrase,
 } from '../words/token';
 
-export const UNMARKED: Form[] = ['thing', 'statement', 'event', 'question', 'unknown'];
+export const UNMARKED: Form[] = [...PLAIN_FORMS, 'question'];
 export const WARES: ObjectKind[] = [
     ...HANDHELD_KINDS,
     'appliance',
@@ -43,7 +43,10 @@ export function findOffered(
     kinds: readonly ObjectKind[],
 ): NounPhrase | undefined {
     const nouns = nounPhrasesIn(opening).filter(
-        (noun) => isSubstantial(noun) && isOneOf(noun, kinds) && !hasWord(noun.determiner, 'every'),
+        (noun) =>
+            isSubstantial(noun) &&
+            isOneOf(noun, kinds) &&
+            !hasWord(noun.determiner, 'every', 'your'),
     );
     return (
         nouns.find(
@@ -131,7 +134,8 @@ function ownSubject(idea: Idea): NounPhrase | undefined {
     if (!idea.clause || !actor || isAnimate(actor)) return undefined;
     const isOffered =
         inGroup(idea.clause.finite, 'launches') ||
-        (hasWord(actor.determiner, 'my', 'our') && isOnSale(idea));
+        (hasWord(actor.determiner, 'my', 'our') &&
+            (isOnSale(idea) || (!isPast(idea.clause) && isOneOf(actor, ['abstract', 'unknown']))));
     return isOffered ? actor : undefined;
 }
 

@@ -101,12 +101,8 @@ function lessonOn(noun: NounPhrase, idea: Idea): Draft {
 function fromConversion({ main, lex }: Idea): Draft | null {
     const thing = nounPhraseAt(main);
     if (!thing || at(main, thing.end).low !== 'into') return null;
-    return {
-        form: 'howto',
-        task: [...lex('how to turn').slice(2), ...main],
-        thing,
-        listing: 'steps',
-    };
+    const task = [...lex('how to turn').slice(2), ...main];
+    return { form: 'howto', task, thing, listing: 'steps' };
 }
 
 /** "Lay gravel" looks like a noun phrase, but its first word is nearly always a verb. */
@@ -121,13 +117,15 @@ function fromBareCommand(idea: Idea): Draft | null {
 }
 
 function fromNoun(idea: Idea, { thing }: Draft): Draft | null {
+    if (first(idea.main).tag === 'prep') return null;
     const isMethod = (token: Token): boolean =>
         (isCue(token, 'howto') && !token.isInCompound) || token.low === 'lesson';
     // "The trick to flat seams" is about the seams.
     const link = idea.main.findIndex((token, index, words) =>
         token.low === 'to'
             ? isMethod(at(words, index - 1)) || at(words, index - 1).low === 'secret'
-            : token.low === 'for' && at(words, index - 1).low === 'fix',
+            : token.low === 'for' &&
+              /^(?:\w+ fix|(?:one|a|the) (?:trick|hack))$/.test(say(words.slice(0, index))),
     );
     const named = until(
         idea.main,
@@ -152,7 +150,7 @@ function fromSentence(idea: Idea, draft: Draft): Draft | null {
                 hint: isCommand(tokens) ? 'howto' : 'none',
             }),
         )
-        .find((found) => found?.thing);
+        .find((found) => found?.thing && !isWord(first(found.task ?? []), 'use', 'try', 'add'));
     if (lesson) return lesson;
     const { main, lex } = idea;
     const isAbility = isWord(first(main), 'can', "can't") && isTag(at(main, 1), 'pron', 'verb');
@@ -168,7 +166,7 @@ function fromSentence(idea: Idea, draft: Draft): Draft | null {
             listing: 'steps',
         };
     const { thing, isAsked } = draft;
-    return thing?.head.sense?.isListed && (isFaulty(thing, idea) || verbFor(thing))
+    return thing?.head.sense?.isListed && isFaulty(thing, idea)
         ? { ...lessonOn(thing, idea), isAsked }
         : null;
 }

@@ -53,7 +53,7 @@ function asVerdict({ main, rest }: Idea, draft: Draft): Draft | null {
     if (!lead || !isJudged || !['routine', 'service', 'notice', 'thing'].includes(draft.form))
         return null;
     const place = isCue(lead.head, 'stint') ? nounPhraseAt(lead.core.slice(0, -1)) : null;
-    const thing = place ?? draft.thing ?? lead;
+    const thing = place ?? draft.thing ?? nounPhrasesIn(main).find(isSubstantial) ?? lead;
     const isExperience = place ? !isOneOf(place, VENUE_KINDS) : thing.kind === 'abstract';
     return {
         form: 'review',
@@ -86,7 +86,7 @@ export function asVisit(idea: Idea, draft: Draft): Draft | null {
     const kinds: ObjectKind[] =
         isPlaced && !draft.thing?.head.isName ? ['unknown', 'abstract', 'fixture'] : [];
     const named = isLead && draft.thing && isOneOf(draft.thing, WARES, kinds) ? draft.thing : null;
-    if (named && hasCue(idea.opening, 'terms', 'new') && !hasWord(idea.main, 'at', 'from'))
+    if (named && hasCue(idea.opening, 'terms', 'new') && !hasWord(idea.main, 'at', 'from', 'in'))
         return null;
     const thing =
         named ??

@@ -117,7 +117,7 @@ export function createLookUp(
         // A bedsheet is a sheet.
         for (let split = 3; split <= singular.length - 4; split++) {
             const [modifier, head] = [singular.slice(0, split), singular.slice(split)];
-            if (senses.has(head) && classesOf(modifier))
+            if (senses.has(head) && /^[nv]/.test(classesOf(modifier)))
                 return { classes: 'n', singular, isPlural, sense: senses.get(head) };
         }
         return { classes: '', singular, isPlural };

@@ -5,7 +5,7 @@ import { capitalise } from './token';
 /** In shorter words, one slip too often makes another real word. */
 const SHORTEST_MENDED = 5;
 const WORD = /w\/o?(?= )|(?<![\p{L}\d@#./'-])\p{L}+(?![\p{L}\d'-]|\.\p{L})/giu;
-const WORD_PAIR = /\b(to )?([a-z]{3,8}) (?=([a-z]+)( (?:my|the|an?|your|our)\b)?)/gi;
+const WORD_PAIR = /\b(to |i |we )?([a-z]{3,8}) (?=([a-z]+)( (?:my|the|an?|your|our)\b)?)/gi;
 
 /** What a word may have been before two letters swapped, or one was doubled or undoubled. */
 function slipsOf(word: string): string[] {
