@@ -6,7 +6,7 @@ import { neededSlots, wordingsInStyle, type ParsedWording, type Part } from '../
 import type { Pen } from '../wording/pen';
 import { newsIn, ranked } from '../wording/rank';
 import { render, type Rendered } from '../wording/render';
-import { hasSlots, usable, type Scope } from '../wording/scope';
+import { hasSlots, holds, usable, type Scope } from '../wording/scope';
 
 /** A way to say one moment. */
 export interface Line extends Rendered {
@@ -79,7 +79,8 @@ function wasSaid(line: Line, said: string, { hook }: Pen): boolean {
 /** A moment has one line for each style, so a regenerate also borrows the nearest style's. */
 function linesOf({ lines }: Moment, scope: Scope, { borrows }: Pen): ParsedWording[] {
     const own = usable(lines, scope);
-    if (!borrows) return own;
+    // A running joke is planted in the first scene and called back in the last.
+    if (!borrows || holds('funny opens/ends', scope)) return own;
     return [
         ...new Set([...own, ...usable(lines, { ...scope, inStyle: wordingsInStyle(borrows) })]),
     ];
