@@ -28,7 +28,6 @@ const beat = z.strictObject({
             reserve: byLength,
             ask: byLength,
             ofDetails: z.boolean().optional(),
-            closes: z.boolean().optional(),
         })
         .optional(),
     headings: some,
@@ -52,7 +51,6 @@ export const storylineSchema = z.strictObject({
     fit: z.number().min(0).max(5),
     likes: text.optional(),
     fiction: z.boolean().optional(),
-    hidesPrice: z.boolean().optional(),
     sets: z.record(z.array(phrases).min(1)).optional(),
     phrases,
     blanks: blanks.optional(),
@@ -66,13 +64,12 @@ export const storylineSchema = z.strictObject({
 export const kitSchema = z.strictObject({
     id: text,
     words: texts,
-    places: z.array(z.strictObject({ name: text, at: text })).length(3),
+    places: texts.length(3),
     props: texts,
     actions: z.array(
         z.strictObject({
             do: text,
             base: text,
-            ing: text,
             past: text,
             place: z.number().int().min(0).max(2),
         }),

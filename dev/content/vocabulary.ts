@@ -90,7 +90,6 @@ export function flagNames(pack: PackContent): Set<string> {
             'rich',
             'niche',
             'fiction',
-            'hidesPrice',
             'priceInTitle',
             'trimmed',
         ],
@@ -129,7 +128,7 @@ export function slotNames(pack: PackContent, storyline?: Storyline): Set<string>
         ...IDEA_SLOTS,
         ...ITEM_SLOTS,
         ...['lead', 'ask'],
-        ...numbered('place', 3, ['', '.at']),
+        ...numbered('place', 3, ['']),
         ...numbered(
             'prop',
             drawn((kit) => kit.props.length, 3),
@@ -143,7 +142,7 @@ export function slotNames(pack: PackContent, storyline?: Storyline): Set<string>
         ...numbered(
             'act',
             drawn((kit) => kit.actions.length, 4),
-            ['.do', '.base', '.ing', '.past'],
+            ['.do', '.base', '.past'],
         ),
         ...numbered(
             'mishap',

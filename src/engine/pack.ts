@@ -36,8 +36,6 @@ export interface Repetition {
     ask: ByLength;
     /** The idea's details are the items, and blanks make them up to `ask`. */
     ofDetails?: boolean;
-    /** The last item is the last scene. */
-    closes?: boolean;
 }
 
 export interface Beat {
@@ -65,8 +63,6 @@ export interface Storyline {
     likes?: string;
     /** Fiction may invent its plot, and has no blanks. */
     fiction?: boolean;
-    /** The price is the ending, so the caption leaves it out. */
-    hidesPrice?: boolean;
     /** One entry of each set is chosen for the whole script. An entry's `when` limits it. */
     sets?: Record<string, Phrases[]>;
     phrases: Phrases;
@@ -83,10 +79,10 @@ export interface Kit {
     id: string;
     /** Everyday words and phrases that lead here. */
     words: string[];
-    places: { name: string; at: string }[];
+    places: string[];
     props: string[];
     /** In the order in which they would happen. `place` is an index into `places`. */
-    actions: { do: Wording; base: string; ing: string; past: string; place: number }[];
+    actions: { do: Wording; base: string; past: string; place: number }[];
     /** Small, bigger, biggest. */
     mishaps: { do: Wording; say: string }[];
     /** What a visitor can film without taking part. */
@@ -105,7 +101,7 @@ export type NicheRow = [
 ];
 
 /** A table about one of these is matched against its words alone, and adds to the idea's niche. */
-export const IDEA_PARTS = ['premise', 'twist', 'item'] as const;
+export const IDEA_PARTS = ['premise', 'item'] as const;
 export type IdeaPart = (typeof IDEA_PARTS)[number];
 
 /** What can be filmed for narrow subjects of one sort: a row for each job, say, or each product. */

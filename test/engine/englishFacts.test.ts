@@ -77,7 +77,6 @@ describe('facts and items', () => {
         expect(brief.slots).toMatchObject({
             thing: 'cheese scone',
             venue: 'Mill House',
-            'place.at': 'at Mill House',
         });
         expect(brief.traits).toEqual(expect.arrayContaining(['new', 'owner']));
         expect(brief.keywords).toEqual(['cheese scone', 'Mill House', 'scone']);

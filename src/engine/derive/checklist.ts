@@ -19,7 +19,7 @@ export function deriveChecklist(
     const props = [...new Set(takes.flatMap((take) => take.props))];
     const places = new Set(takes.flatMap((take) => take.place ?? []));
     const inKitsWorld =
-        kit.places.some(({ name }) => places.has(name)) || draft.brief.slots.location !== undefined;
+        kit.places.some((place) => places.has(place)) || draft.brief.slots.location !== undefined;
     const blanks = script.blanks.some(({ token }) =>
         takes.some((take) => take.line.includes(token)),
     );

@@ -45,14 +45,10 @@ export function boundScope(
     parent: Scope,
 ): Scope {
     const location = slots.location ?? (niche?.place || undefined);
-    const at = slots['place.at'];
     const values: Record<string, string | undefined> = {};
     const tables: PhraseTables = [['', storyline.phrases]];
 
-    kit.places.forEach((place, index) => {
-        values[`place${index + 1}`] = location ?? place.name;
-        values[`place${index + 1}.at`] = location ? at : place.at;
-    });
+    kit.places.forEach((place, index) => (values[`place${index + 1}`] = location ?? place));
     kit.mishaps.forEach((mishap, index) => tables.push([`mishap${index + 1}.`, mishap]));
     for (const [name, index] of Object.entries(bindings)) {
         const action = /^act\d$/.test(name) && kit.actions[index];

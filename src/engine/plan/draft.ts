@@ -19,7 +19,7 @@ import {
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
-import { findNiche, findPart, type Niche } from './niches';
+import { findNiche, type Niche } from './niches';
 import { outline, singleStep, type Outline, type Step } from './outline';
 
 /** All that is settled before a word is written. */
@@ -101,10 +101,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     const template = pack.templates[templateId ?? chooseTemplate(asRead)];
     const templated = withFlags(asRead, { [`template:${template.id}`]: true });
     const niche = findNiche(brief, templated, pack);
-    const known: PhraseTables = [
-        ['', niche?.phrases],
-        ['', findPart('twist', brief.slots.twist, templated, pack)?.phrases],
-    ];
+    const known: PhraseTables = [['', niche?.phrases]];
     const kit = kitOf(niche?.kit || (brief.kit ?? 'general'), pack);
     const chosen = withPhrases(
         withFlags(templated, { [`kit:${kit.id}`]: true, niche: niche !== undefined }),
@@ -126,8 +123,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
     );
     const cut = outline(storyline, brief, lengthSec, bound);
     const trimmed = cut.count > 0 && cut.count < (brief.count ?? 0);
-    const { fiction, hidesPrice } = storyline;
-    let scope = withValues(withFlags(bound, { trimmed, fiction, hidesPrice }), {
+    let scope = withValues(withFlags(bound, { trimmed, fiction: storyline.fiction }), {
         emoji: idea.emoji,
         count: cut.count > 0 ? String(cut.count) : undefined,
     });
@@ -135,7 +131,7 @@ export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan
         // The idea's own words would promise more items than follow.
         const pen = penFor({ request, pack, storyline, seed }, 'title', FIRST_VERSION);
         const title = phrase('{trimmedTitle}', scope, pen);
-        scope = withValues(scope, { title, gist: title, premise: title, 'premise.you': title });
+        scope = withValues(scope, { title, gist: title, premise: title });
     }
     const steps = toFullLength(cut.steps, { pack, template, request });
     return {

@@ -82,10 +82,10 @@ export function outline(
         (beat) => -beat.priority,
     ).map(singleStep);
     const room = SCENE_COUNTS[lengthSec] - repeated.length;
-    const closing = repeatedBeat?.each?.closes ? repeated.at(-1) : undefined;
     return {
-        steps: bestFirst([...repeated, ...singles.slice(0, room)], (step) =>
-            step === closing ? -beats.length : -beats.indexOf(step.beat),
+        steps: bestFirst(
+            [...repeated, ...singles.slice(0, room)],
+            (step) => -beats.indexOf(step.beat),
         ),
         spare: singles.slice(room),
         count: repeated.flatMap((step) => step.numbers).length,

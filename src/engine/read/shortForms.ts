@@ -1,4 +1,4 @@
-import type { BriefSlots, Fact, FactKind, OwnProp } from '../brief';
+import type { BriefSlots, Fact, OwnProp } from '../brief';
 import { bestFirst } from '../random';
 
 const MOST_OBJECTS = 4;
@@ -19,16 +19,14 @@ function listed(names: string[], { comma, and }: ShortFormRules): string | undef
 
 /** Short forms of an idea's facts and props, for hooks and directions. */
 export function shortForms(facts: Fact[], props: OwnProp[], rules: ShortFormRules): BriefSlots {
-    const firstOf = (kind: FactKind): string | undefined =>
-        facts.find((fact) => fact.kind === kind)?.text;
+    const price = facts.find(({ kind }) => kind === 'price');
     const features = facts
         .filter((fact) => fact.kind === 'detail' && rules.isFeature(fact))
         .map(({ text, label = text }) => label);
     return {
         // "Folds into a pocket" says more than "set of 4".
         feature: bestFirst(features, (feature) => feature.length)[0],
-        flaw: firstOf('drawback'),
-        sum: rules.sumOf(firstOf('price') ?? ''),
+        sum: rules.sumOf(price?.text ?? ''),
         objects: listed(
             props.slice(0, MOST_OBJECTS).map(({ word }) => rules.named(word)),
             rules,

@@ -42,7 +42,6 @@ const CONTENT_SLOTS = [
     'item',
     'item.you',
     'setup',
-    'setup.you',
     'turn',
     'turn.you',
     'twist',
@@ -52,7 +51,6 @@ const PREMISE_SLOTS = [
     'premise',
     'spark',
     'feature',
-    'flaw',
     'claim',
     'gist',
     'stat',
@@ -60,17 +58,13 @@ const PREMISE_SLOTS = [
     'deed',
     'audience',
     'condition',
-    'tool',
     'goal',
 ];
 /** Too long to say more than twice. */
 const LONG_SLOTS = ['topic', 'task', 'task.ing', 'role.a'];
-const PRONOUN_SLOTS = ['cast.him', 'cast.his'];
 
 const WORTH = new Map<string, Worth>([
-    ...BRIEF_SLOTS.filter((slot) => !PRONOUN_SLOTS.includes(slot)).map(
-        (slot) => [slot, SUBJECT] as const,
-    ),
+    ...BRIEF_SLOTS.map((slot) => [slot, SUBJECT] as const),
     ...LONG_SLOTS.map((slot) => [slot, LONG_SUBJECT] as const),
     ...PREMISE_SLOTS.map((slot) => [slot, PREMISE] as const),
     ...CONTENT_SLOTS.map((slot) => [slot, CONTENT] as const),

@@ -11,7 +11,7 @@ const VISIBLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS];
 const LOOKED_AT = /(?:看|查|认准|注意)的/;
 const INGREDIENTS: (ObjectKind | undefined)[] = ['produce', 'snack', 'dish'];
 
-export function objectIn(phrase: Phrase): string | undefined {
+function objectIn(phrase: Phrase): string | undefined {
     return thingsIn(phrase).find(
         (thing) => VISIBLE.includes(thing.kind) && thing.name.words.at(-1)?.thing,
     )?.name.text;

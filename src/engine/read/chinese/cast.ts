@@ -7,7 +7,7 @@ import { afterTags, dropStart, slice, type Phrase } from './phrase';
 export interface Cast {
     /** Without 我 or 我的. */
     name: Phrase;
-    traits: Trait[];
+    trait: Trait;
     slots: BriefSlots;
 }
 
@@ -26,18 +26,13 @@ function deedSlots(after: Phrase, added: AddedWords): BriefSlots {
         !/[io]|^[^vw]*[vw]+l?u|^[^p]*fu|u$/.test(base.tags) &&
         !/(?:现场|对比|日常|瞬间|合集|方式|方法|[^小]时|[前后])$/.test(base.key);
     if (!acts || base.key.length < 2 || spokenLength(deed) > DEED_LENGTH) return {};
-    return {
-        deed: deed.text,
-        'deed.base': base.text,
-        'deed.ing': base.text,
-        'deed.you': toYou(base, added),
-    };
+    return { deed: deed.text, 'deed.ing': base.text, 'deed.you': toYou(base, added) };
 }
 
 /** In 猫粮 or 宝宝辅食, nobody is there. */
 function isCharacter(phrase: Phrase, index: number): boolean {
     const { words, tags } = phrase;
-    const trait = words[index]?.cast?.trait;
+    const trait = words[index]?.cast;
     if (/^(?:.?是|[当做]|成为?)$/.test(words[index - 1]?.key ?? '') && index > 1) return false;
     // 给流浪猫喂食的大妈 is about the woman.
     if (/^[dt]*[pv]h[vw]+ua?h/.test(tags) && index === tags.indexOf('h')) return false;
@@ -53,8 +48,8 @@ function isCharacter(phrase: Phrase, index: number): boolean {
 /** The first character other than the speaker, and what they do if they are the clause's subject. */
 export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
     const at = phrase.words.findIndex((_, index) => isCharacter(phrase, index));
-    const entry = phrase.words[at]?.cast;
-    if (!entry) return undefined;
+    const trait = phrase.words[at]?.cast;
+    if (!trait) return undefined;
     const before = phrase.tags.slice(0, at);
     const nameStart = at - (/h*$/.exec(before)?.[0].length ?? 0);
     // In 天天骂我的师父, 我 is the one who is scolded.
@@ -62,23 +57,19 @@ export function findCast(phrase: Phrase, added: AddedWords): Cast | undefined {
     const isMine = owner && /^[我咱]/.test(phrase.words[owner.index]?.key ?? '');
     const end = phrase.words[at + 1]?.key === '们' ? at + 2 : at + 1;
     // 妈 or 哥 cannot stand without an owner.
-    const needsOwner =
-        entry.trait === 'cast:family' && slice(phrase, nameStart, end).key.length === 1;
+    const needsOwner = trait === 'cast:family' && slice(phrase, nameStart, end).key.length === 1;
     if (needsOwner && !owner) return undefined;
     const cast = slice(phrase, owner && (isMine || needsOwner) ? owner.index : nameStart, end);
-    const isMany = end > at + 1 || entry.pronoun === 'they';
     const isSubject =
         !/[pjvo]/.test(before.replace(/^.*\.|^[adt]*v+u$/, '')) ||
         /f[r]?$/.test(before) ||
         /(?:以为|发现|怀疑|觉得)我?家?的?$/.test(slice(phrase, 0, nameStart).key);
     return {
         name: afterTags(cast, cast.key.length > 2 ? /^ru?/ : /^/),
-        traits: isMany ? [entry.trait, 'casts'] : [entry.trait],
+        trait,
         slots: {
             cast: isMine ? cast.text : toYou(cast, added),
             'cast.you': toYou(cast, added),
-            'cast.him': added[isMany ? 'they' : entry.pronoun],
-            'cast.his': added[isMany ? 'they' : entry.pronoun] + added.of,
             ...(isSubject ? deedSlots(slice(phrase, end), added) : {}),
         },
     };

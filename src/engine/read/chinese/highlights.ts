@@ -6,7 +6,6 @@ import {
     type OwnProp,
 } from '../../brief';
 import { shortForms } from '../shortForms';
-import { objectIn } from './build';
 import { splitClauses } from './clauses';
 import { sumOf } from './facts';
 import type { Dictionary } from './lexicon';
@@ -113,7 +112,7 @@ export function highlightsOf(
         comma: '、',
         and: '和',
     });
-    const [object, spark] = [objectOf(outline), sparkOf(outline)];
+    const object = objectOf(outline);
     const isOffered = FOR_SALE.includes(form) && form !== 'notice' && thing?.kind !== 'abstract';
     const found: BriefSlots = {
         ...short,
@@ -121,8 +120,7 @@ export function highlightsOf(
         gist: gistOf(outline)?.text,
         stat: outline.reading.count ? undefined : statOf(outline)?.text,
         sentence: openingSentence(outline, added),
-        spark: spark?.text,
-        'spark.object': spark && objectIn(spark),
+        spark: sparkOf(outline)?.text,
         object,
         'object.you': object,
     };

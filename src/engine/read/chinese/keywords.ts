@@ -20,8 +20,7 @@ export function keywordsOf(
     const candidates = [
         ...subjects.filter(isTag),
         ...words.filter(
-            (word) =>
-                word.thing && word.thing.kind !== 'abstract' && word.cast?.trait !== 'cast:unseen',
+            (word) => word.thing && word.thing.kind !== 'abstract' && word.cast !== 'cast:unseen',
         ),
         ...findRuns(idea, kits)
             .filter(({ start }) => !isAbsent(idea, start))
@@ -49,7 +48,7 @@ export function kitOf(
               ? 1
               : ASIDE_WEIGHT;
         // What is done says more about the topic than who it is done for.
-        const isRelative = /family|partner|friend/.test(idea.words[start]?.cast?.trait ?? '');
+        const isRelative = /family|partner|friend/.test(idea.words[start]?.cast ?? '');
         return { word: key, start, end, weight: isRelative && weight > 1 ? 1 : weight };
     });
     // A compound that no kit lists may end in a word that one does.

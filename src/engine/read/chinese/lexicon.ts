@@ -6,11 +6,6 @@ type WordList = string;
 /** The only words that the reader puts into slots itself, in the script of the pack. */
 export interface AddedWords {
     you: string;
-    he: string;
-    she: string;
-    it: string;
-    they: string;
-    at: string;
     of: string;
     make: string;
     must: string;
@@ -32,14 +27,12 @@ export interface ChineseLexicon {
     grammar: Record<string, WordList>;
     /** By kind, then by measure word. "-鞋" also stands for any word that ends in 鞋. */
     things: Partial<Record<ObjectKind, Record<string, WordList>>>;
-    /** By the name after `cast:`, then by pronoun. */
-    cast: Record<string, Partial<Record<Pronoun, WordList>>>;
+    /** By the name after `cast:`. */
+    cast: Record<string, WordList>;
     meanings: Partial<Record<Meaning, WordList>>;
     /** Words that set a trait wherever they stand. */
     cues: Partial<Record<Trait, WordList>>;
 }
-
-export type Pronoun = 'he' | 'she' | 'it' | 'they';
 
 export interface ThingEntry {
     kind: ObjectKind;
@@ -50,7 +43,8 @@ export interface Entry {
     tag: string;
     cost: number;
     thing?: ThingEntry;
-    cast?: { trait: Trait; pronoun: Pronoun };
+    /** For a person or a pet, which of the `cast:` traits they have. */
+    cast?: Trait;
 }
 
 export interface Dictionary {
@@ -66,6 +60,7 @@ export interface Dictionary {
 }
 
 export const PERSON: ThingEntry = { kind: 'person', measure: '位' };
+const PET: ThingEntry = { kind: 'pet', measure: '只' };
 
 const CURATED_COST = 9;
 const GRAMMAR_COST = 7;
@@ -134,13 +129,10 @@ export function createDictionary(lexicon: ChineseLexicon): Dictionary {
             else entries.set(word, { tag: 'n', cost: CURATED_COST, thing });
         });
     }
-    for (const [group, lists] of Object.entries(lexicon.cast)) {
-        const thing: ThingEntry = group === 'pet' ? { kind: 'pet', measure: '只' } : PERSON;
-        const trait = `cast:${group}` as Trait;
-        forEachWord(lists, (word, pronoun) =>
-            entries.set(word, { tag: 'h', cost: CURATED_COST, thing, cast: { trait, pronoun } }),
-        );
-    }
+    forEachWord(lexicon.cast, (word, group) => {
+        const thing = group === 'pet' ? PET : PERSON;
+        entries.set(word, { tag: 'h', cost: CURATED_COST, thing, cast: `cast:${group}` as Trait });
+    });
     const meanings = new Map<string, Meaning>();
     forEachWord(lexicon.meanings, (word, meaning) => {
         meanings.set(word, meaning);

@@ -4,29 +4,20 @@ import type { Thing } from './nounPhrase';
 import type { Phrase } from './phrase';
 
 export const PLAIN_SLOTS = [
+    'premise',
+    'setup',
     'claim',
     'question',
     'goal',
     'span',
     'role',
-    'tool',
-    'condition',
     'list',
     'unit',
     'units',
 ] as const;
 
 /** These have a `.you` form. */
-export const ADDRESSED_SLOTS = [
-    'premise',
-    'topic',
-    'task',
-    'setup',
-    'turn',
-    'twist',
-    'a',
-    'b',
-] as const;
+export const ADDRESSED_SLOTS = ['topic', 'task', 'turn', 'twist', 'a', 'b'] as const;
 
 type PhraseSlot = (typeof PLAIN_SLOTS)[number] | (typeof ADDRESSED_SLOTS)[number];
 

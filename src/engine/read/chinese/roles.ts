@@ -25,7 +25,6 @@ export const COOKED: ObjectKind[] = ['bread', 'cake', 'dish', 'snack', 'drink'];
 const TEACHES = /^(?:只[要需])?[两三四五六\d]步|教你|教程|做法|一学就会|零失败/;
 const TOOK = new RegExp(`^(历时|耗时|只?用了|花了)(${DURATION})$`);
 const LATER = new RegExp(`^(${DURATION})([之以]?后.*)$`);
-const WITH_ONLY = /^(只用了?|全靠)(.+)$/;
 const CLOCK = /^(?:每天|周.)?[\d一两二三四五六七八九十]{1,2}点|^(?:早上|上午|清晨|凌晨)/;
 /** Said about a day, and no part of it. */
 const REMARK =
@@ -80,12 +79,7 @@ function withAsides(reading: Reading, after: Clause[], make: Phrase): Reading {
     if (later && reading.form === 'thing' && after.length === 1 && after[0]?.key.endsWith('后'))
         return { ...reading, form: 'change', span: later };
     const promise = after.find(({ key }) => TEACHES.test(key));
-    const tool =
-        reading.tool ??
-        after
-            .map((clause) => cut(clause, WITH_ONLY)?.[1])
-            .find((named) => /^[nx]+$/.test(named?.tags ?? ''));
-    if (!promise) return { ...reading, span, tool };
+    if (!promise) return { ...reading, span };
     const count = reading.count ?? toCount(/(.)步/.exec(promise.key)?.[1] ?? '');
     return asLesson({ ...reading, count }, make);
 }

@@ -40,7 +40,7 @@ export function placeSlots(lead: Phrase, { thing, form }: Reading, added: AddedW
         /^(?:eatery|cafe)$/.test(place.kind) &&
         /(?:火锅|烧烤|烤肉|日料|自助餐?|串串|[菜茶面粉饭鸡鸭鱼粥汤饼炖])$/.test(place.name.key);
     const name = place.name.text + (isMeal ? added.shop : '');
-    return { location: name, 'place.at': added.at + name, ...(venue && { venue: name }) };
+    return { location: name, ...(venue && { venue: name }) };
 }
 
 export function audienceOf(idea: Phrase): string | undefined {

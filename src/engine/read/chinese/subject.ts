@@ -8,7 +8,7 @@ const PER_COST = 0.1;
 
 /** Listed words say most about an idea, then nouns, then rare words. */
 function weightOf({ key, tag, cost, thing, cast }: Word, kits: KitIndex): number {
-    const isListed = thing && thing.kind !== 'abstract' && cast?.trait !== 'cast:unseen';
+    const isListed = thing && thing.kind !== 'abstract' && cast !== 'cast:unseen';
     return (
         Number(kits.has(key)) +
         Number(Boolean(isListed) && !cast) +

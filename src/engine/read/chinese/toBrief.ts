@@ -44,7 +44,7 @@ function castOf(
         (traits.includes('advice') ||
             traits.includes('why') ||
             (form === 'question' && !cast?.slots.deed)) &&
-        !cast?.traits.includes('cast:pet');
+        cast?.trait !== 'cast:pet';
     return isGeneral && !cast?.slots.cast?.startsWith('我') ? undefined : cast;
 }
 
@@ -71,10 +71,8 @@ function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionar
     if (
         reading.question ||
         (reading.form === 'howto' && lead.tags.includes('i') && !lead.key.includes('教'))
-    ) {
+    )
         slots.premise += '？';
-        slots['premise.you'] += '？';
-    }
     return slots;
 }
 
@@ -83,7 +81,7 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
     const { form, thing, premise = lead } = reading;
     const title = toTitle(premise);
     const cast = castOf(reading, premise, dictionary);
-    const seen = cast?.traits.includes('cast:unseen') ? undefined : cast?.name;
+    const seen = cast?.trait === 'cast:unseen' ? undefined : cast?.name;
     const subjects = [
         cast?.slots.deed ? seen : undefined,
         thing?.name,
@@ -103,7 +101,7 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
         reading.twist && traitsOf(reading.twist, lead, form, dictionary).includes('sensitive');
     const traits = [
         reading.traits ?? [],
-        cast?.traits ?? [],
+        cast?.trait ?? [],
         labelled,
         traitsOf(told, lead, form, dictionary),
         outline.isOwner && !outline.isFiction ? ['owner' as const] : [],

@@ -12,7 +12,7 @@ import { angleSlots, comparesTimes } from './slots/angle';
 import { castAs, findCast, type Casting } from './slots/cast';
 import { clauseSlots } from './slots/clauses';
 import { findGist } from './slots/gist';
-import { findStat, highlightSlots, sparkSlots } from './slots/highlights';
+import { findSpark, findStat, highlightSlots } from './slots/highlights';
 import { readOffer } from './slots/offer';
 import { findRole, roleSlots } from './slots/role';
 import { openingSentence } from './slots/sentence';
@@ -78,7 +78,6 @@ export function composeBrief(
     const doing = taskSlots(task);
     const offer = readOffer(idea, draft, facts);
     const slots = mergeSlots(
-        clauseSlots('premise', spoken, mark),
         objectSlots(
             leftovers.items.length > 0 ||
                 ['routine', 'howto', 'plot', 'situation'].includes(draft.form) ||
@@ -87,7 +86,6 @@ export function composeBrief(
                 : main,
             thing,
         ),
-        sparkSlots(draft.headline ?? premise),
         angleSlots(main, opening, draft, task),
         clauseSlots('twist', idea.twist),
         thing
@@ -99,6 +97,8 @@ export function composeBrief(
         roleSlots(role),
         placeSlots(opening, thing),
         {
+            premise: spoken.length > 0 ? say(spoken) + mark : undefined,
+            spark: findSpark(draft.headline ?? premise),
             ending: sayToCreator(idea.ending),
             span:
                 TIMED_FORMS.includes(draft.form) && !hasWord(main, "couldn't", 'could')
@@ -106,7 +106,6 @@ export function composeBrief(
                     : undefined,
             audience: idea.fields.audience ?? findAudience(opening),
             question: leftovers.question,
-            finale: leftovers.items.at(-1)?.said,
             sentence: openingSentence(idea, spoken, mark, draft, facts),
             gist: findGist(idea, draft, spoken, mark),
             condition: draft.form === 'whatif' ? undefined : findCondition(main),

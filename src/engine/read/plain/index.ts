@@ -60,7 +60,6 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
             slots: {
                 title,
                 premise,
-                'premise.you': premise,
                 question: asks ? main : undefined,
                 twist,
                 'twist.you': twist,

@@ -28,14 +28,12 @@ const DISH_METHOD = /^(.+?)(的?(?:家常)?)([做画叠系]法)$/;
 
 function howto(task: Phrase | undefined, more: Partial<Reading> = {}): Reading | undefined {
     if (!task) return undefined;
-    const withTool = /^只?用/.test(task.key)
-        ? /^(d?.)((?:mq)?[nx_]+)[dav]*[vw]/.exec(task.tags)
-        : null;
-    const toolStart = withTool?.[1]?.length ?? 0;
-    const toolEnd = toolStart + (withTool?.[2]?.length ?? 0);
-    const tool = withTool ? slice(task, toolStart, toolEnd) : undefined;
-    const thing = thingsIn(slice(task, toolEnd)).at(-1);
-    return { form: 'howto', task, topic: task, tool, thing, ...more };
+    // In 用微波炉烤红薯, the thing is what is worked on, and not the tool.
+    const work = /^只?用/.test(task.key)
+        ? afterTags(task, /^d?.(?:mq)?[nx_]+(?=[dav]*[vw])/)
+        : task;
+    const thing = thingsIn(work).at(-1);
+    return { form: 'howto', task, topic: task, thing, ...more };
 }
 
 /** 白鞋怎么洗 is 洗白鞋. Where the words cannot be turned round, 怎么 stays in the topic. */
@@ -109,7 +107,7 @@ const readWithTool: FormReader = (clause) => {
     const isTool = /^(?:appliance|kitchenware)$/.test(tool?.thing?.kind ?? '');
     if (!isTool || !/^[做烤煮炖蒸焖炸煎]$/.test(verb?.key ?? '') || !/^nva?n+$/.test(clause.tags))
         return undefined;
-    return howto(slice(clause, 1), { tool: slice(clause, 0, 1), topic: clause });
+    return howto(slice(clause, 1), { topic: clause });
 };
 
 export const readHowto: FormReader = (clause, context) => {

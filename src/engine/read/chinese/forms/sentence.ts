@@ -52,11 +52,9 @@ export const readWhatIf: FormReader = (clause) => {
     if (!claim) return undefined;
     const comma = clause.tags.indexOf('.');
     if (comma > 0 && /^你/.test(claim.key) && !clause.tags.includes('i')) {
-        const condition = slice(clause, 0, comma);
         return {
             form: 'statement',
             claim: clause,
-            condition,
             traits: ['advice'],
             ...mentions(slice(clause, comma + 1)),
         };
@@ -140,8 +138,8 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
         : undefined;
     const isAboutOthers = isStory
         ? (actor ?? /[他她]/.test(clause.key))
-        : actor?.cast?.trait === 'cast:stranger' ||
-          (actor?.cast?.trait !== 'cast:child' && actor && isDone && /h.*v.*h/.test(clause.tags));
+        : actor?.cast === 'cast:stranger' ||
+          (actor?.cast !== 'cast:child' && actor && isDone && /h.*v.*h/.test(clause.tags));
     if (isAboutOthers && !isMine) {
         return { form: 'plot', ...said, setup: claim };
     }

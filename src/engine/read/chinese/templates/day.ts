@@ -10,9 +10,7 @@ import { isOpen, type Rereading } from './rereading';
 const HOW_SPENT = /怎么过的?$|[干忙做](?:嘛|啥|些?什么)$|一天.*多少钱?$/;
 
 function isJob({ tag, cast, key }: Word): boolean {
-    return (
-        tag === 'h' && !/^(?:人|们|\d+后)$/.test(key) && (!cast || /work|stranger/.test(cast.trait))
-    );
+    return tag === 'h' && !/^(?:人|们|\d+后)$/.test(key) && (!cast || /work|stranger/.test(cast));
 }
 
 /** The occupation that opens a clause. In 陪老师买菜 the teacher is someone else. */

@@ -60,13 +60,11 @@ export function occasionOf(after: Phrase): string | undefined {
     return start >= 0 && start < after.length - 1 ? say(after.slice(start)) : undefined;
 }
 
-/** Finer kinds, which decide what is said of each item: a myth is corrected, and a scam is spotted. */
+/** Finer kinds, which decide what is said of each item: a scam is spotted, and a town is visited. */
 export function finerKinds(head: Token, noun: NounPhrase, after: Phrase): Trait[] {
     const isAmong = (...units: string[]): boolean => units.includes(head.singular);
     return traitsThatHold({
-        'list:myths': isAmong('myth', 'lie', 'misconception'),
         'list:warnings': isAmong('flag', 'scam', 'trap', 'sign', 'symptom'),
-        'list:facts': isAmong('fact', 'truth'),
         'list:places':
             isAmong('place', 'spot', 'city', 'town', 'country', 'island', 'hike', 'trip') ||
             isOneOf(noun, VENUE_KINDS) ||

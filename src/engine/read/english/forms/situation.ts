@@ -165,7 +165,7 @@ export function readSituation(idea: Idea): Draft | null {
         slots: {
             topic: moment ? say(moment) : undefined,
             claim: impressionOf(idea, setup),
-            ...clauseSlots('setup', setup),
+            setup: say(setup),
             ...clauseSlots('turn', takesSequel ? sequel : ownTurn),
         },
         premise:

@@ -1,6 +1,5 @@
 import { HANDHELD_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
-import { clauseSlots } from '../slots/clauses';
 import { findThing } from '../slots/findThing';
 import { articleFor } from '../slots/thing';
 import { actionOf, innerAction, isPast, isSpeakers, type Clause } from '../syntax/clause';
@@ -84,7 +83,7 @@ export function readPlot({ main, clause, hint, twist, template, lex }: Idea): Dr
         form: 'plot',
         premise: told,
         traits: hasWord(main, 'i', 'my', 'me', 'we', 'our', 'us') ? ['personal'] : [],
-        slots: { claim: say(told), ...clauseSlots('setup', told) },
+        slots: { claim: say(told), setup: say(told) },
         clause,
         cast:
             actor && isAnimate(actor) && actor.head.isPlural && actor.tokens.length === 1

@@ -21,10 +21,9 @@ import {
 } from '../words/token';
 import { durationAt, findSpan } from './span';
 import { inflect } from './task';
-import { thingSlots } from './thing';
 
 const LONGEST_AIM = 60;
-const AFTER_I = new Map(Object.entries({ are: 'am', "'re": "'m", were: 'was' }));
+const AFTER_YOU = new Map(Object.entries({ are: 'am', "'re": "'m", were: 'was' }));
 const LONG_UNITS = ['week', 'month', 'year'];
 const YEAR = /^(?:19|20)\d\d$/;
 const OWN_PRONOUNS = new Map(Object.entries({ your: 'my', yours: 'mine', yourself: 'myself' }));
@@ -83,7 +82,7 @@ function findProviso(aim: Phrase, aid: string | undefined): string | undefined {
 function asOwn(aim: Phrase): string {
     const words = aim.map((token, index) => {
         const isSubject = token.low === 'you' && isTag(at(aim, index + 1), 'verb', 'be', 'modal');
-        const agreed = at(aim, index - 1).low === 'you' ? AFTER_I.get(token.low) : undefined;
+        const agreed = at(aim, index - 1).low === 'you' ? AFTER_YOU.get(token.low) : undefined;
         const text = isSubject ? 'I' : (OWN_PRONOUNS.get(token.low) ?? agreed);
         return text ? { ...token, text } : token;
     });
@@ -137,17 +136,6 @@ export function comparesTimes(words: Phrase, { form, thing }: Draft): boolean {
     );
 }
 
-/** A makeover's subject with where it came from: "the lamp from the flea market". */
-function withOrigin(main: Phrase, { form, thing }: Draft): string | undefined {
-    if (form !== 'change' || !thing || !main.includes(thing.head)) return undefined;
-    const origin = until(main.slice(main.indexOf(thing.head) + 1), (token) => token.tag === 'mark');
-    const isOrigin =
-        isWord(first(origin), 'from', 'i', 'we') &&
-        origin.length > 1 &&
-        !hasWord(origin, 'to', 'into', 'vs', 'and');
-    return isOrigin ? `${thingSlots(thing)['thing.the']} ${say(origin)}` : undefined;
-}
-
 /** What sets one how-to or makeover apart from others about the same thing. */
 export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Phrase): BriefSlots {
     const source = main.includes(last(task)) ? main : (draft.task ?? []);
@@ -157,22 +145,19 @@ export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Ph
     const isTaught = draft.form === 'howto';
     const aid = isTaught ? findAid(aim) : undefined;
     // The reader supplies a verb for a bare subject, which a hook does better without.
-    const hasOwnVerb = hasWord(main, first(task).low);
-    const typed = hasOwnVerb ? aim : aim.filter((token) => main.includes(token));
+    const isBare =
+        isTaught && isWord(first(task), 'master', 'do') && !hasWord(main, first(task).low);
     return {
         aim: say(aim),
         'aim.you': sayToCreator(aim),
-        lure: isTaught && hasTag(typed, 'noun', 'verb') ? sayToCreator(typed) : undefined,
         'aim.my': asOwn(aim),
         aid,
         proviso: isTaught ? findProviso(aim, aid) : undefined,
-        showpiece:
-            isTaught && isWord(first(task), 'master', 'do') && !hasOwnVerb ? say(typed) : undefined,
+        showpiece: isBare ? say(aim.filter((token) => main.includes(token))) : undefined,
         limit: findLimit(
             until(opening, (token) => token.low === 'first' || token.low.endsWith("n't")),
         ),
         state: main.find((token) => isCue(token, 'neglected', 'faulty'))?.low,
-        find: withOrigin(main, draft),
         span: outset ? undefined : say(longSpanIn(overTime) ?? []),
         outset,
         milestone,

@@ -30,20 +30,13 @@ export interface Casting {
 
 const NOBODY: Casting = { slots: {}, traits: [], noun: null };
 const SOMEONE: Casting = {
-    slots: { cast: 'someone', 'cast.you': 'someone', 'cast.him': 'them', 'cast.his': 'their' },
+    slots: { cast: 'someone', 'cast.you': 'someone' },
     traits: ['cast:unseen', 'secret'],
     noun: null,
 };
 const LONGEST_DEED = 64;
 const WILFUL = /^(?:judges|hides|steals|ignores|demands|haunts|argues|eats|pretends|waits)$/;
 const MINDFUL = /^(?:hate|know|think|refuse|decide|want)$/;
-
-function pronounsFor(noun: NounPhrase): [him: string, his: string] {
-    if (noun.head.isPlural) return ['them', 'their'];
-    if (isCue(noun.head, 'male')) return ['him', 'his'];
-    if (isCue(noun.head, 'female')) return ['her', 'her'];
-    return isAnimate(noun) ? ['them', 'their'] : ['it', 'its'];
-}
 
 function nameOf({ determiner, core, head, tokens }: NounPhrase, speak: typeof say): string {
     if (last(determiner).tag === 'poss') return speak(tokens).replace(/^an? /, 'the ');
@@ -54,14 +47,8 @@ function nameOf({ determiner, core, head, tokens }: NounPhrase, speak: typeof sa
 }
 
 export function castAs(noun: NounPhrase): Casting {
-    const [him, his] = pronounsFor(noun);
     return {
-        slots: {
-            cast: nameOf(noun, say),
-            'cast.you': nameOf(noun, sayToCreator),
-            'cast.him': him,
-            'cast.his': his,
-        },
+        slots: { cast: nameOf(noun, say), 'cast.you': nameOf(noun, sayToCreator) },
         traits: [
             `cast:${noun.head.sense?.cast ?? 'object'}`,
             ...(noun.head.isPlural ? (['casts'] as const) : []),
@@ -116,11 +103,11 @@ function deedSlots({ predicate }: Clause): BriefSlots {
     const manner = helpers.flatMap((token) =>
         token.tag === 'adv' ? [token.text] : isNegative(token) ? ['not'] : [],
     );
-    const inForm = (form: 'base' | 'ing'): string =>
+    const doing =
         goesOn && at(action, 1).verb
-            ? say(inflect(action.slice(1), form))
-            : [...manner, say(inflect(action, form))].join(' ');
-    return { deed: say(deed), 'deed.base': inForm('base'), 'deed.ing': inForm('ing') };
+            ? say(inflect(action.slice(1), 'ing'))
+            : [...manner, say(inflect(action, 'ing'))].join(' ');
+    return { deed: say(deed), 'deed.ing': doing };
 }
 
 /** A particular someone, unlike "people" or "every parent". */

@@ -3,14 +3,10 @@ import { sayToCreator } from '../syntax/secondPerson';
 import { first, isCue, isTag, say, type Phrase } from '../words/token';
 
 /** A slot that holds the user's words whole, with its `.you` form. */
-export function clauseSlots(
-    name: 'premise' | 'setup' | 'turn' | 'twist' | 'a' | 'b',
-    phrase: Phrase,
-    mark = '',
-): BriefSlots {
+export function clauseSlots(name: 'turn' | 'twist' | 'a' | 'b', phrase: Phrase): BriefSlots {
     return phrase.length === 0
         ? {}
-        : { [name]: say(phrase) + mark, [`${name}.you`]: sayToCreator(phrase) + mark };
+        : { [name]: say(phrase), [`${name}.you`]: sayToCreator(phrase) };
 }
 
 const LONGEST_TOPIC = 44;

@@ -23,7 +23,7 @@ const LETTERS_IN_A_DIGIT = 4;
 const UNCUT: Form[] = ['service', 'question', 'comparison', 'notice'];
 
 /** With its numbers said in full. */
-export function spokenLetters(phrase: Phrase): number {
+function spokenLetters(phrase: Phrase): number {
     const spoken = say(phrase).replace(/[\d%\p{Sc}]/gu, 'x'.repeat(LETTERS_IN_A_DIGIT));
     return spoken.replace(/\P{L}/gu, '').length;
 }

@@ -1,6 +1,5 @@
 import type { BriefSlots, Fact, OwnProp } from '../../../brief';
 import { shortForms, type ShortFormRules } from '../../shortForms';
-import { buildOf } from '../build';
 import type { Lex } from '../idea';
 import { nounPhraseAt } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
@@ -39,7 +38,7 @@ export function highlightSlots(
 }
 
 /** The closing words that set an idea apart, if they stand alone as an echo: "Without an oven?". */
-export function sparkSlots(premise: Phrase): BriefSlots {
+export function findSpark(premise: Phrase): string | undefined {
     const start = premise.findLastIndex(
         (token, index) =>
             token.low === 'without' ||
@@ -52,7 +51,7 @@ export function sparkSlots(premise: Phrase): BriefSlots {
         tail.length > 1 &&
         fitsHook(tail) &&
         !tail.some((token) => token.isFinite || token.tag === 'mark');
-    return standsAlone ? { spark: say(tail), 'spark.object': buildOf(tail).object } : {};
+    return standsAlone ? say(tail) : undefined;
 }
 
 /** The idea's most telling count, with the words that make sense of it: "9 hours on a ladder". */

@@ -4,7 +4,6 @@ import { OFFER_FORMS, type Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { isCommand, isPast, isSpeakers } from '../syntax/clause';
 import { isOneOf, nounPhrasesIn } from '../syntax/nounPhrase';
-import { sayToCreator } from '../syntax/secondPerson';
 import { findTraits, traitsThatHold } from '../traits';
 import {
     at,
@@ -22,17 +21,14 @@ import {
     trim,
     type Phrase,
 } from '../words/token';
-import { spokenLetters } from './gist';
 import { keepsAngle } from './qualifier';
-import { angleIn, audienceIn, echoOf, featIn, featureIn, sightIn } from './sellingPoint';
+import { angleIn, audienceIn, featIn, featureIn, sightIn } from './sellingPoint';
 import { thingSlots, withArticle } from './thing';
 
 const SAYS_HOW_TO_ORDER =
     /\b(?:dm|link|code|pick[ -]?up|call|text|message|online|whatsapp|email|in store|walk-ins?|etsy|wishlist)\b/i;
 const MADE_BY_SPEAKER =
     /^(?:that )?(?:i|we) (?:hand ?)?(?:make|pour|bake|sew|knit|crochet|paint|carve|grow|roast|design|sell|build|print)\b/i;
-/** More letters than this leave a 15-second opening no room for a lead-in. */
-const LONGEST_NAME = 33;
 /** Parts of a meal, which nobody orders by that name. */
 const NOT_ORDERS = 'food meal lunch dinner side portion plate bowl broth sauce gravy'.split(' ');
 
@@ -159,17 +155,12 @@ export function readOffer(
             proviso: isAboutIt && keepsAngle(idea) ? caseIn(asked) : undefined,
             feat: say(feat),
             angle: say(angle),
-            'angle.you': sayToCreator(angle),
             'angle.object': sight,
-            lure: keepsAngle(idea) ? echoOf(angle, sight) : undefined,
             order: draft.form === 'review' ? orderIn(idea, draft) : undefined,
             'question.short': isAboutIt ? `${first(main).low} ${pronoun} ${say(asked)}` : undefined,
         },
         traits: traitsThatHold({
             yesno: isYesNo,
-            wordy:
-                spokenLetters([...(draft.thing?.tokens ?? []), ...(isQuestion ? [] : after)]) >
-                LONGEST_NAME,
             owner: isOwnWork,
             personal:
                 /^(?:i|i'\w+|my)$/.test(first(after).low) ||

@@ -6,7 +6,6 @@ import {
     first,
     hasCue,
     hasTag,
-    hasWord,
     inGroup,
     isCue,
     isNegative,
@@ -65,14 +64,6 @@ export function featureIn(words: Phrase): string | undefined {
     return isSolid && isWhole && !isWord(noun.head, ...UNSEEN)
         ? `the ${say(noun.core)}`
         : undefined;
-}
-
-/** The angle as an echo that stands alone: "Free refills?", "Inside a windmill?". */
-export function echoOf(angle: Phrase, sight: string | undefined): string | undefined {
-    if (isWord(first(angle), 'with', 'where'))
-        return hasWord(angle, 'my', 'our', 'so') ? undefined : say(angle.slice(1));
-    if (at(angle, 1).tag === 'be') return say(angle.slice(2));
-    return sight && say(angle);
 }
 
 /** What there is to film of an angle: "in a lighthouse" gives "the lighthouse". */

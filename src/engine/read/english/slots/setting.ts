@@ -113,14 +113,9 @@ export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots
         const isInside =
             isWord(lead, 'at', 'in', 'inside') ||
             (lead.low === 'on' && /balcony|porch|patio|beach|terrace|farm/.test(noun.head.low));
-        if (
-            !(isBusiness || isSomewhere) ||
-            !(isInside || isWord(lead, 'behind', 'near', 'outside'))
-        )
-            continue;
-        slots['place.at'] ??= say([lead, ...noun.tokens]);
-        if (isInside && !isCue(noun.head, 'dwelling')) slots.location ??= locationOf(noun);
-        if (isInside && hasWord(noun.determiner, 'our') && noun.kind !== 'room')
+        if (!isInside || !(isBusiness || isSomewhere)) continue;
+        if (!isCue(noun.head, 'dwelling')) slots.location ??= locationOf(noun);
+        if (hasWord(noun.determiner, 'our') && noun.kind !== 'room')
             slots.venue ??= say(noun.tokens);
     }
     slots.location ??= impliedLocation(

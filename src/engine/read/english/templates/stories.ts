@@ -8,7 +8,7 @@ import { happeningsOf } from '../items';
 import { clauseSlots } from '../slots/clauses';
 import { findThing } from '../slots/findThing';
 import { readClause } from '../syntax/clause';
-import { first, hasCue, isVerb, isWord } from '../words/token';
+import { first, hasCue, isVerb, isWord, say } from '../words/token';
 
 const KEPT: Form[] = ['plot', 'whatif', 'question', 'howto', 'list', 'comparison', 'notice'];
 
@@ -43,7 +43,7 @@ function withPunchline(idea: Idea, draft: Draft): Draft | null {
     return {
         form: 'situation',
         premise: hasSequel || setup.length >= FEWEST_SETUP_WORDS ? setup : told,
-        slots: { ...clauseSlots('setup', setup), ...clauseSlots('turn', turn) },
+        slots: { setup: say(setup), ...clauseSlots('turn', turn) },
         rest: hasSequel ? rest.slice(0, -1) : rest,
         clause: readClause(setup),
         task: draft.task,
