@@ -32,7 +32,7 @@ export interface Surroundings extends Survey {
     fiction: boolean;
 }
 
-export function everyPart(parts: readonly Part[]): Part[] {
+function everyPart(parts: readonly Part[]): Part[] {
     return parts.flatMap((part) => {
         if (part.type === 'choice') return [part, ...everyPart([...part.then, ...part.otherwise])];
         return 'parts' in part ? [part, ...everyPart(part.parts)] : [part];

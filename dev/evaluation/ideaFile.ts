@@ -15,7 +15,7 @@ const rowSchema = z.object({
     template: z.enum(TEMPLATE_IDS).nullable().default(null),
 });
 
-export type IdeaRow = z.infer<typeof rowSchema>;
+type IdeaRow = z.infer<typeof rowSchema>;
 
 /** An idea a line: plain text, or JSON with `idea` and optional `language` and `template`. */
 export function readIdeaFile(path: string, language: Language): IdeaRow[] {

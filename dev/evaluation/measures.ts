@@ -1,6 +1,6 @@
 import type { Script, SectionKind } from '@/domain/script';
 import type { Pack } from '@/engine';
-import { mentions, wordsOf } from '@/engine/overlap';
+import { headWord, mentions, wordsOf } from '@/engine/overlap';
 import { tidyIdea } from '@/engine/read/tidyIdea';
 import { wordsOfSection } from '@/engine/regenerate';
 
@@ -10,12 +10,8 @@ const ABOUT_THE_IDEA: readonly SectionKind[] = ['hook', 'scenes', 'shots', 'capt
 
 /** The sections that lack the head word of the subject that the reader found. */
 export function sectionsWithoutSubject(script: Script, pack: Pack): SectionKind[] {
-    const subject = wordsOf(
-        pack
-            .read(tidyIdea(script.request.idea).text, script.request.templateId)
-            .subject.split(' ')
-            .at(-1) ?? '',
-    ).join('');
+    const { idea, templateId } = script.request;
+    const subject = wordsOf(headWord(pack.read(tidyIdea(idea).text, templateId).subject)).join('');
     // Tags have no spaces or punctuation, so none is compared.
     return ABOUT_THE_IDEA.filter(
         (kind) => !mentions(wordsOf(wordsOfSection(kind, script)).join(''), subject),

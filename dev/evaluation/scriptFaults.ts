@@ -26,7 +26,7 @@ function blanksIn(takes: readonly Take[], script: Script): Blank[] {
     );
 }
 
-export function spokenSeconds(script: Script): number {
+function spokenSeconds(script: Script): number {
     const hook = hookFit(script.hook.line, script.request.language).spoken;
     return hook + sum(script.scenes.map((scene) => sceneFit(scene, script).spoken));
 }

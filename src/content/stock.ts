@@ -4,14 +4,14 @@ import type { Beat, BlankTable, Moment, Phrases, Storyline } from '@/engine/pack
 type BeatEntry = Omit<Beat, 'moments'> & { moments: (Moment | string)[] };
 
 /** What several storylines share. */
-export interface Stock {
+interface Stock {
     phrases: Phrases;
     blanks: BlankTable;
     moments: Record<string, Moment>;
     beats: Record<string, Partial<BeatEntry>>;
 }
 
-export interface StorylineFile extends Omit<Storyline, 'beats'> {
+interface StorylineFile extends Omit<Storyline, 'beats'> {
     /** The stocks that it draws on. A later one stands in front, and its own entries before all. */
     stocks: string[];
     /** A beat takes whatever it leaves out from the stock beat of the same id. */

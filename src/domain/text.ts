@@ -44,6 +44,17 @@ export function looksEmpty(text: string): boolean {
     return !/[^\s\p{Cc}\p{Cf}\p{Cs}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u.test(text);
 }
 
+// A phone bundle spells out each `\p{L}` in about 5 kB, so the plain tests share this one.
+const LETTER = /\p{L}/u;
+
+export function hasLetter(text: string): boolean {
+    return LETTER.test(text);
+}
+
+export function hasLetterOrDigit(text: string): boolean {
+    return /\d/.test(text) || hasLetter(text);
+}
+
 /** For comparing without case or width. The round trip through capitals also equates ß with ss. */
 export function foldCase(text: string): string {
     return text.normalize('NFKC').replace(/İ/g, 'I').toUpperCase().toLowerCase();

@@ -95,10 +95,10 @@ export const FIXED_KINDS = [
     'room',
     'body',
 ] as const;
+export const PHYSICAL_KINDS = [...HANDHELD_KINDS, ...FIXED_KINDS] as const;
 export const VENUE_KINDS = ['eatery', 'cafe', 'shop', 'salon', 'stay', 'outing'] as const;
 export const OBJECT_KINDS = [
-    ...HANDHELD_KINDS,
-    ...FIXED_KINDS,
+    ...PHYSICAL_KINDS,
     ...VENUE_KINDS,
     'software',
     'service',
@@ -273,6 +273,10 @@ export type Trait = (typeof TRAITS)[number];
 export type BriefSlot = (typeof BRIEF_SLOTS)[number];
 export type FactKind = (typeof FACT_KINDS)[number];
 export type BriefSlots = Partial<Record<BriefSlot, string>>;
+
+export function isAmong(kinds: readonly ObjectKind[], kind: ObjectKind | undefined): boolean {
+    return kind !== undefined && kinds.includes(kind);
+}
 
 /** What decides how some of the user's words can be said and filmed. */
 export interface Build {

@@ -26,7 +26,7 @@ export interface Moment {
 }
 
 /** One number for each of the four lengths. */
-export type ByLength = [number, number, number, number];
+type ByLength = [number, number, number, number];
 
 /** How a beat repeats for each item. */
 export interface Repetition {

@@ -8,7 +8,7 @@ import { readIdeaFile } from '../../dev/evaluation/ideaFile';
 
 export const SAMPLE_IDEAS = readIdeaFile('dev/evaluation/ideas.jsonl', 'en');
 
-export const AWKWARD_IDEAS = [
+const AWKWARD_IDEAS = [
     '🙃',
     '👨‍👩‍👧‍👦'.repeat(280),
     'a'.repeat(280),

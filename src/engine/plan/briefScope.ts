@@ -13,7 +13,7 @@ import type { Pack } from '../pack';
 import { SPARE } from '../wording/rank';
 import { scopeOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 
-export function factsOf(brief: Brief, kind: FactKind): string[] {
+function factsOf(brief: Brief, kind: FactKind): string[] {
     return brief.facts.filter((fact) => fact.kind === kind).map((fact) => fact.text);
 }
 

@@ -1,4 +1,5 @@
 import type { Kit } from '../pack';
+import { longestMatches } from './longestMatches';
 
 /** The ids of the kits that each word or phrase leads to. */
 export type KitIndex = Map<string, string[]>;
@@ -27,16 +28,10 @@ export function indexKits(kits: Kit[], toKey = (word: string): string => word): 
     return index;
 }
 
-function liesInside(inner: KitMatch, outer: KitMatch): boolean {
-    const isLonger = outer.end - outer.start > inner.end - inner.start;
-    return isLonger && outer.start <= inner.start && inner.end <= outer.end;
-}
-
 /** The kit with most weight, or null when unsure. The longest match wins; a tie goes to the first. */
 export function chooseKit(index: KitIndex, matches: KitMatch[]): string | null {
     const scores = new Map<string, number>();
-    for (const match of matches) {
-        if (matches.some((other) => liesInside(match, other))) continue;
+    for (const match of longestMatches(matches)) {
         const ids = index.get(match.word) ?? [];
         for (const id of ids) scores.set(id, (scores.get(id) ?? 0) + match.weight / ids.length);
     }

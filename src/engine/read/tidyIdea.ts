@@ -1,4 +1,4 @@
-import { toAsciiDigits, toSingleLine } from '@/domain/text';
+import { hasLetter, hasLetterOrDigit, toAsciiDigits, toSingleLine } from '@/domain/text';
 
 export interface TidyIdea {
     /** The words to read. An idea with none is kept as it was typed. */
@@ -34,9 +34,9 @@ export function tidyIdea(idea: string): TidyIdea {
     const withoutTags = words.replace(HASHTAG, (run, offset: number) => {
         // A tag in mid-sentence ("my #sourdough failed") is one of the sentence's words.
         const around = [words.slice(0, offset), words.slice(offset + run.length)];
-        const inSentence = around.every((side) => /\p{L}/u.test(side.replace(HASHTAG, '')));
+        const inSentence = around.every((side) => hasLetter(side.replace(HASHTAG, '')));
         return inSentence ? run.replace(/#/g, ' ') : ' ';
     });
-    const text = [withoutTags, tags.join(' ')].find((candidate) => /[\p{L}\d]/u.test(candidate));
+    const text = [withoutTags, tags.join(' ')].find((candidate) => hasLetterOrDigit(candidate));
     return { text: toSingleLine(text ?? typed), tags, emoji: typed.match(EMOJI)?.[0] ?? '' };
 }

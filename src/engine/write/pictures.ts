@@ -22,9 +22,9 @@ const FAVOURED_FRAMING = 0.7;
 /** A type that cares this much about the speaker's face explains every shot that goes against it. */
 const STRONG_PREFERENCE = 3;
 
-export type Picture = Omit<Take, 'line'>;
+type Picture = Omit<Take, 'line'>;
 
-export interface PictureOrder {
+interface PictureOrder {
     options: Wording | readonly Wording[];
     place: Wording | undefined;
     /** The first shot of a scene says how this type of video is filmed. */

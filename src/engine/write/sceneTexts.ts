@@ -8,7 +8,7 @@ import { ranked } from '../wording/rank';
 import { phrase, render } from '../wording/render';
 import { usable, withValues, type Scope } from '../wording/scope';
 
-export type SceneText = Pick<Scene, 'heading' | 'summary' | 'beat'>;
+type SceneText = Pick<Scene, 'heading' | 'summary' | 'beat'>;
 
 export function writeSceneTexts(
     settings: readonly Setting[],

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type Build, type Item, type ObjectKind } from '../../brief';
+import { isAmong, PHYSICAL_KINDS, type Build, type Item, type ObjectKind } from '../../brief';
 import type { AddedWords } from './lexicon';
 import { thingsIn } from './nounPhrase';
 import { toYou } from './person';
@@ -6,14 +6,13 @@ import type { Phrase } from './phrase';
 import type { Reading } from './reading';
 import { toTask } from './verbPhrase';
 
-const VISIBLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS];
 /** A list of things to check names them, even where a name could be read as an action. */
 const LOOKED_AT = /(?:看|查|认准|注意)的/;
 const INGREDIENTS: (ObjectKind | undefined)[] = ['produce', 'snack', 'dish'];
 
 function objectIn(phrase: Phrase): string | undefined {
     return thingsIn(phrase).find(
-        (thing) => VISIBLE.includes(thing.kind) && thing.name.words.at(-1)?.thing,
+        (thing) => isAmong(PHYSICAL_KINDS, thing.kind) && thing.name.words.at(-1)?.thing,
     )?.name.text;
 }
 

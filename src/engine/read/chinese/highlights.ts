@@ -1,10 +1,4 @@
-import {
-    FIXED_KINDS,
-    HANDHELD_KINDS,
-    type BriefSlots,
-    type ObjectKind,
-    type OwnProp,
-} from '../../brief';
+import { PHYSICAL_KINDS, type BriefSlots, type ObjectKind, type OwnProp } from '../../brief';
 import { shortForms } from '../shortForms';
 import { splitClauses } from './clauses';
 import { sumOf } from './facts';
@@ -27,9 +21,7 @@ const NO_FEATURE =
 /** Anything else that a review says may be a complaint. */
 const PRAISE =
     /^[^不没太却像]*(?:现[^场在金]|好[吃喝看用玩]|新鲜|[很挺超巨][新大香脆嫩软好顶棒]|量.?[足大]|免费|管够|随便吃|绝了|无敌|耐心|热情|安静|干净|下饭|入味|手工|[熬炖]了|出片)[^不没]*$/;
-const FILMABLE: ObjectKind[] = [...HANDHELD_KINDS, ...FIXED_KINDS].filter(
-    (kind) => kind !== 'room' && kind !== 'body',
-);
+const FILMABLE: ObjectKind[] = PHYSICAL_KINDS.filter((kind) => kind !== 'room' && kind !== 'body');
 /** Words that only add stress. */
 const STRESS =
     /^(?:真的|其实|到底|究竟|竟然|居然|突然|终于|已经|正在|非常|特别|超级|今天|最近|全程|保姆级|手把手|沉浸式|vlog)$/;

@@ -1,6 +1,7 @@
-import type { Brief, Reader } from '../../brief';
+import type { Reader } from '../../brief';
 import type { Kit } from '../../pack';
 import { indexKits } from '../chooseKit';
+import { unreadBrief } from '../unreadBrief';
 import { createDictionary, type ChineseLexicon } from './lexicon';
 import { outlineOf } from './outline';
 import { slice, type Phrase } from './phrase';
@@ -9,7 +10,7 @@ import { propsIn } from './setting';
 import { clashesWith } from './templates';
 import { toBrief } from './toBrief';
 
-export type { AddedWords, ChineseLexicon } from './lexicon';
+export type { ChineseLexicon } from './lexicon';
 
 /** More than any idea has. A longer text is a scene summary, of which only the props matter. */
 const MOST_WORDS = 300;
@@ -19,23 +20,6 @@ function isChinese({ words, key }: Phrase): boolean {
     const known = words.filter((word) => word.tag !== 'x' && /[\u3400-\u9fff]/.test(word.key));
     const unknown = words.filter((word) => word.tag === 'x');
     return known.length > 0 && known.length * 3 >= unknown.length && !OTHER_SCRIPT.test(key);
-}
-
-function unread(title: string): Brief {
-    return {
-        form: 'unknown',
-        meaning: null,
-        traits: [],
-        slots: { title },
-        subject: title,
-        kind: 'unknown',
-        kit: null,
-        facts: [],
-        items: [],
-        count: null,
-        props: [],
-        keywords: [],
-    };
 }
 
 /** Reads Simplified and Traditional ideas alike. Slots keep the characters that were typed. */
@@ -56,7 +40,7 @@ export function createChineseReader(lexicon: ChineseLexicon, kits: Kit[]): Reade
                   template && clashesWith(whole, template, dictionary) ? null : template,
               )
             : undefined;
-        if (!outline) return unread(text);
+        if (!outline) return unreadBrief(text);
         const brief = toBrief(outline, dictionary, kitIndex);
         return whole.words.length > MOST_WORDS ? { ...brief, props: propsIn(whole) } : brief;
     };

@@ -1,6 +1,6 @@
 import type { Clause } from './clauses';
 import { factKind } from './facts';
-import { dropStart, phraseOf, type Phrase, type Word } from './phrase';
+import { dropStart, opensWith, phraseOf, type Phrase, type Word } from './phrase';
 
 const ORDINAL = /^(?:\d\.|\d、|[①-⑩]|第[一二三四五六七八九\d][步招点个条]?是?)$/;
 const SEQUENCE = /^(?:首先|先|再|然后|接着|其次|最后|每天就是)$/;
@@ -38,7 +38,7 @@ export function sellingPoints(clause: Phrase): Phrase[] {
     return isOne ? [clause] : parts;
 }
 
-export interface Listed {
+interface Listed {
     items: Phrase[];
     /** The clauses that are not items. */
     others: Clause[];
@@ -47,8 +47,8 @@ export interface Listed {
 
 /** The steps or points among the clauses that follow `lead`. */
 export function takeItems(lead: Clause, after: Clause[], count: number | null): Listed {
-    const isNumbered = (clause: Clause): boolean => dropStart(clause, ORDINAL) !== clause;
-    const isStep = (clause: Clause): boolean => dropStart(clause, SEQUENCE) !== clause;
+    const isNumbered = (clause: Clause): boolean => opensWith(clause, ORDINAL);
+    const isStep = (clause: Clause): boolean => opensWith(clause, SEQUENCE);
     const colon = after.findIndex((clause) => clause.mark.includes(':') && !isNumbered(clause));
     const isAnnounced = colon >= 0 || lead.mark.includes(':');
     const open = after

@@ -8,7 +8,7 @@ import { sellingPoints } from './items';
 import { setLabelsAside, takeSpeaker } from './labels';
 import { joinDependent, readMainClause } from './mainClause';
 import { takeEnding, takeTwist } from './payoff';
-import { dropStart, type Phrase } from './phrase';
+import { opensWith, type Phrase } from './phrase';
 import type { Context, Reading } from './reading';
 import { assignRoles, FOR_SALE, THEN } from './roles';
 import { isVenue } from './setting';
@@ -74,10 +74,7 @@ export function outlineOf(
     const isStory =
         Boolean(twist) ||
         (hasCast &&
-            rest.some(
-                (clause) =>
-                    dropStart(clause, THEN) !== clause || /^(?:有一?天|直到)/.test(clause.key),
-            ));
+            rest.some((clause) => opensWith(clause, THEN) || /^(?:有一?天|直到)/.test(clause.key)));
     const read =
         hasOutcome && RESOLVE.test(first.key)
             ? { lead: first, reading: readResolve(first) }

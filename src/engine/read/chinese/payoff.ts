@@ -1,5 +1,5 @@
 import { joinClauses, type Clause } from './clauses';
-import { cut, dropEnd, dropStart, phraseOf, type Phrase } from './phrase';
+import { cut, dropEnd, dropStart, opensWith, phraseOf, type Phrase } from './phrase';
 
 const ENDING_FIRST =
     /^((?:我?希望|我?想)?(?:结尾|片尾|最后一个镜头|最后一幕|最后镜头)(?:可以|最好|我?想要?|希望|要|就)?[是用]?|我?希望(?:结局|最后)是?|(?:最后|结局)(?:可以是|(?:最好|我?希望|我?想要)是?)|最后(?=拍|定格|特写|让(?![我人它其])|[给来]个.*(?:特写|镜头)))(.*)()$/;
@@ -22,10 +22,6 @@ const UNMASKED = /^(.{3,}的.{0,5}?[^不还总老都也])((?:竟然?|居然|原�
 const SURPRISE = /^(?:竟然?|居然|其实|原来)$/;
 const IDENTITY = /(?:竟然?|居然|其实|原来).|才发现|才知道/;
 const OUTCOME = /^(?:结果|最后|直到|发现|看[到见]|但是?|可是?)$/;
-
-function opensWith(clause: Phrase, pattern: RegExp): boolean {
-    return dropStart(clause, pattern) !== clause;
-}
 
 function isTwist(clause: Clause, before: Clause[]): boolean {
     if (/我也不(?:知道|明白|懂)/.test(clause.key)) return false;

@@ -91,6 +91,10 @@ export function dropStart(phrase: Phrase, pattern: RegExp): Phrase {
     return found ? dropStart(slice(phrase, found), pattern) : phrase;
 }
 
+export function opensWith(phrase: Phrase, pattern: RegExp): boolean {
+    return dropStart(phrase, pattern) !== phrase;
+}
+
 /** As `dropStart`, from the end. */
 export function dropEnd(phrase: Phrase, pattern: RegExp): Phrase {
     let run = '';
@@ -125,7 +129,7 @@ export function mayBePartial({ words }: Phrase, at: number): boolean {
     return !words[at]?.thing && words.slice(Math.max(at - 1, 0), at + 2).some(isStray);
 }
 
-export interface Found<Value> {
+interface Found<Value> {
     value: Value;
     key: string;
     /** In words. `end` is exclusive. */

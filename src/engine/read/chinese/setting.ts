@@ -1,10 +1,4 @@
-import {
-    HANDHELD_KINDS,
-    VENUE_KINDS,
-    type BriefSlots,
-    type ObjectKind,
-    type OwnProp,
-} from '../../brief';
+import { HANDHELD_KINDS, isAmong, VENUE_KINDS, type BriefSlots, type OwnProp } from '../../brief';
 import type { AddedWords } from './lexicon';
 import { thingsIn, type Thing } from './nounPhrase';
 import { cut, isAbsent, phraseOf, type Phrase } from './phrase';
@@ -15,10 +9,6 @@ const AUDIENCE =
     /^(.*?(?:适合|专为|送给|人群:|受众:))([^,的]{2,10}?)((?:设计|用|喝|吃|穿)?(?:[的,].*)?)$/;
 const AUDIENCE_FIRST =
     /^(.*,|)([^,的]{2,6}?)((?:(?<=[党族皮肌])(?:..用)?的(?!.{0,2}(?:一天|日常|周末|生活))|必备|必看|必入|专用|友好|福音|首选|也能).*)$/;
-
-function isAmong(kinds: readonly ObjectKind[], kind?: ObjectKind): boolean {
-    return kind !== undefined && kinds.includes(kind);
-}
 
 export function isVenue(thing?: Thing): boolean {
     return isAmong(VENUE_KINDS, thing?.kind);

@@ -1,17 +1,19 @@
-import {
-    FIXED_KINDS,
-    HANDHELD_KINDS,
-    VENUE_KINDS,
-    type Build,
-    type Item,
-    type ObjectKind,
-} from '../../brief';
-import type { Lex } from './idea';
+import { PHYSICAL_KINDS, VENUE_KINDS, type Build, type Item, type ObjectKind } from '../../brief';
 import { durationAt } from './slots/span';
 import { lacksArticle, thingSlots, withArticle } from './slots/thing';
 import { isCommand, readClause } from './syntax/clause';
 import { isOneOf, isSubstantial, nounPhraseAt, nounPhrasesIn } from './syntax/nounPhrase';
-import { at, first, isCue, isNegative, isTag, isVerb, isWord, type Phrase } from './words/token';
+import {
+    at,
+    first,
+    isCue,
+    isNegative,
+    isTag,
+    isVerb,
+    isWord,
+    type Lex,
+    type Phrase,
+} from './words/token';
 
 const EDIBLE_KINDS: ObjectKind[] = ['dish', 'produce', 'snack', 'drink', 'bread', 'cake'];
 const STAPLES = 'oil salt flour sugar vinegar soap soda yeast ice'.split(' ');
@@ -35,8 +37,7 @@ function objectIn(words: Phrase): string | undefined {
             // In "folds flat", the lone word after the verb is no noun.
             (found.tokens.length > 1 || found.head.classes.startsWith('n')) &&
             (isCue(found.head, 'feature') ||
-                (found.head.sense?.isListed &&
-                    isOneOf(found, HANDHELD_KINDS, FIXED_KINDS, VENUE_KINDS))) &&
+                (found.head.sense?.isListed && isOneOf(found, PHYSICAL_KINDS, VENUE_KINDS))) &&
             !isWord(at(words, found.start - 1), 'like', 'than', 'per') &&
             !words.slice(0, found.start).some((word) => isNegative(word) || word.low === 'without'),
     );

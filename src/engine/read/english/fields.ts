@@ -1,3 +1,5 @@
+import { hasLetter } from '@/domain/text';
+
 import type { Fact } from '../../brief';
 import { anyOf, entriesOf, type FieldRole, type Lexicon } from './lexicon';
 
@@ -25,7 +27,7 @@ export function createFieldReader(fields: Lexicon['labels']['fields']): (text: s
                 const role = roles.get(pieces[index - 1]?.toLowerCase().replace(/ /g, '-') ?? '');
                 return index % 2 === 1 && value !== '' && role && wanted.includes(role);
             });
-        const subject = [...valuesOf('subject'), lead].filter((value) => /\p{L}/u.test(value));
+        const subject = [...valuesOf('subject'), lead].filter((value) => hasLetter(value));
         // One label in mid-sentence is only a noun: "my favourite product: clay".
         const isProse = pieces.length === 2 && lead !== '' && text.charAt(lead.length) !== '.';
         if (pieces.length === 0 || subject.length === 0 || isProse) return { text, facts: [] };

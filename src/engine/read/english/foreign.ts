@@ -1,4 +1,3 @@
-import type { Brief } from '../../brief';
 import { first, hasWord, isTag, type Phrase } from './words/token';
 
 /** A lone word that can be pronounced is a subject, even if no list has it. */
@@ -34,22 +33,4 @@ export function isEnglish(tokens: Phrase): boolean {
                 : Math.max(1, token.low.length / 2);
     }
     return known > 0 && known >= unknown && (tokens.length > 1 || !first(tokens).closed);
-}
-
-/** Another language, or no language: shown as typed, and never spoken. */
-export function foreignBrief(text: string): Brief {
-    return {
-        form: 'unknown',
-        meaning: null,
-        traits: [],
-        slots: { title: text },
-        subject: text.split(' ').slice(0, 2).join(' '),
-        kind: 'unknown',
-        kit: null,
-        facts: [],
-        items: [],
-        count: null,
-        props: [],
-        keywords: [],
-    };
 }

@@ -24,11 +24,9 @@ import {
     say,
     skip,
     trim,
+    type Lex,
     type Phrase,
 } from './words/token';
-
-/** Reads a few words of the reader's own, to put among the user's. */
-export type Lex = (text: string) => Phrase;
 
 /** What is known of an idea besides its words. */
 interface Context {

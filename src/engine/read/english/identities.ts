@@ -1,4 +1,3 @@
-import type { Lex } from './idea';
 import { isPast, readClause } from './syntax/clause';
 import { isAnimate, nounPhraseAt, type NounPhrase } from './syntax/nounPhrase';
 import {
@@ -13,6 +12,7 @@ import {
     say,
     skip,
     trim,
+    type Lex,
     type Phrase,
 } from './words/token';
 

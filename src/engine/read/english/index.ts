@@ -1,16 +1,18 @@
 import type { Reader } from '../../brief';
 import type { Kit } from '../../pack';
+import { unreadBrief } from '../unreadBrief';
 import { composeBrief } from './compose';
 import { createFieldReader } from './fields';
-import { foreignBrief, isEnglish } from './foreign';
+import { isEnglish } from './foreign';
 import { readForm } from './forms';
-import { takeApart, type Lex } from './idea';
+import { takeApart } from './idea';
 import { createKitFinder } from './kit';
 import { createLabelStripper } from './labels';
 import type { Lexicon } from './lexicon';
 import { withPlainSubject } from './subject';
 import { settleByTemplate } from './templates';
 import { createDictionary } from './words/dictionary';
+import type { Lex } from './words/token';
 import { tokenise } from './words/tokenise';
 import { createSpeller } from './words/typos';
 
@@ -26,7 +28,7 @@ export function createEnglishReader(lexicon: Lexicon, kits: Kit[]): Reader {
         const fields = readFields(typed);
         const { text, hint } = stripLabels(fields.text);
         const tokens = lex(spell(text));
-        if (!isEnglish(tokens)) return foreignBrief(typed);
+        if (!isEnglish(tokens)) return unreadBrief(typed, typed.split(' ', 2).join(' '));
         const idea = takeApart(tokens, { hint, template, fields, lex });
         const draft = settleByTemplate(idea, readForm(idea));
         return composeBrief(idea, withPlainSubject(idea, draft), findKit);

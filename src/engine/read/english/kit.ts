@@ -1,4 +1,11 @@
-import { HANDHELD_KINDS, VENUE_KINDS, type Form, type Meaning, type ObjectKind } from '../../brief';
+import {
+    HANDHELD_KINDS,
+    isAmong,
+    VENUE_KINDS,
+    type Form,
+    type Meaning,
+    type ObjectKind,
+} from '../../brief';
 import type { Kit } from '../../pack';
 import { chooseKit, indexKits, type KitMatch } from '../chooseKit';
 import { isOneOf, nounPhrasesIn } from './syntax/nounPhrase';
@@ -56,8 +63,7 @@ const EVERYDAY: ObjectKind[] = ['bread', 'kitchenware', 'furniture', 'fixture', 
 
 /** A loaf or a cupboard in a story does not make it one about baking or storage. */
 function isIncidental(kind: ObjectKind, form: Form): boolean {
-    const isProp =
-        form === 'plot' && kind !== 'gadget' && HANDHELD_KINDS.some((held) => held === kind);
+    const isProp = form === 'plot' && kind !== 'gadget' && isAmong(HANDHELD_KINDS, kind);
     return isProp || (TALK.includes(form) && EVERYDAY.includes(kind));
 }
 
@@ -166,7 +172,7 @@ function isTelling(run: Phrase, next: Token, emphasis: Emphasis): boolean {
         (TALK.includes(form) && (run.length > 1 || head.place !== undefined));
     const isNamed =
         cast.length > 0 ||
-        (form === 'notice' && HANDHELD_KINDS.some((held) => held === kind)) ||
+        (form === 'notice' && isAmong(HANDHELD_KINDS, kind)) ||
         hasTag(subject, 'noun');
     const isInUse =
         form === 'routine' ||

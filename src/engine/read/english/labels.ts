@@ -1,7 +1,9 @@
+import { hasLetterOrDigit } from '@/domain/text';
+
 import { anyOf, entriesOf, type Hint, type Lexicon } from './lexicon';
 import { createRequestStripper } from './requests';
 
-export interface Unlabelled {
+interface Unlabelled {
     text: string;
     hint: Hint;
 }
@@ -142,6 +144,6 @@ export function createLabelStripper(labels: Lexicon['labels']): (text: string) =
             if (hint === 'none') hint = found ?? 'none';
         }
         text = withoutRequest(withoutSpeakers(text)).replace(noise, '').replace(fillers, '');
-        return { text: /[\p{L}\d]/u.test(text) ? text : idea, hint };
+        return { text: hasLetterOrDigit(text) ? text : idea, hint };
     };
 }

@@ -26,7 +26,7 @@ import {
 } from './words/token';
 
 /** Everything that an idea says after its first thought. */
-export interface Leftovers {
+interface Leftovers {
     facts: Fact[];
     items: Item[];
     traits: Trait[];

@@ -22,7 +22,7 @@ import {
 } from './words/token';
 
 /** An idea without what its writer says to the app. */
-export interface Directed {
+interface Directed {
     told: Phrase;
     /** What the last shot should show, or empty. */
     ending: Phrase;

@@ -1,6 +1,6 @@
 import {
-    FIXED_KINDS,
     HANDHELD_KINDS,
+    PHYSICAL_KINDS,
     type BriefSlots,
     type ObjectKind,
     type OwnProp,
@@ -94,7 +94,7 @@ function isProp(noun: NounPhrase, phrase: Phrase): boolean {
 /** The objects that a text names and that a shoot would need. */
 export function findProps(phrase: Phrase, thing: NounPhrase | null, isOffer: boolean): OwnProp[] {
     const props = new Map<string, OwnProp>();
-    const isProduct = isOffer && thing !== null && isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS);
+    const isProduct = isOffer && thing !== null && isOneOf(thing, PHYSICAL_KINDS);
     for (const noun of objectsIn(phrase, thing)) {
         const word = say(headOf(noun));
         // A product's parts and ingredients come with it.

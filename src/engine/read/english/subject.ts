@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type Brief, type Form } from '../../brief';
+import { PHYSICAL_KINDS, type Brief, type Form } from '../../brief';
 import type { Draft } from './forms/draft';
 import { isOnSale } from './forms/thing';
 import type { Idea } from './idea';
@@ -143,7 +143,7 @@ export function topicOfThing(
     const isTold =
         form === 'statement'
             ? clause || traits?.includes('you')
-            : form === 'situation' && !isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS);
+            : form === 'situation' && !isOneOf(thing, PHYSICAL_KINDS);
     const isMentioned =
         form === 'question' ? meaning !== 'explains' : isTold && clause?.actor?.head !== thing.head;
     return isMentioned && !namesSubject(thing) ? undefined : topicOf(thing);

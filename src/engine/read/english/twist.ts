@@ -1,6 +1,5 @@
 import type { TemplateId } from '@/domain/options';
 
-import type { Lex } from './idea';
 import {
     splitIdentity,
     splitRelation,
@@ -24,6 +23,7 @@ import {
     skip,
     trim,
     until,
+    type Lex,
     type Phrase,
 } from './words/token';
 

@@ -1,5 +1,7 @@
 import { foldCase } from '@/domain/text';
 
+import { longestMatches } from '../longestMatches';
+
 export const CUE_KINDS = [
     // "Make a video about", at either end of the idea. It is dropped.
     'label',
@@ -150,13 +152,6 @@ export function cueFinder({ cues, cuesMatchInsideWords }: PlainLexicon): CueFind
             .flat()
             .flatMap((kind) => lists.get(kind) ?? [])
             .flatMap((cue) => matchesOf(cue, text, haystack, cuesMatchInsideWords));
-        const liesInside = (inner: Found): boolean =>
-            found.some(
-                (outer) =>
-                    outer.text.length > inner.text.length &&
-                    outer.start <= inner.start &&
-                    inner.end <= outer.end,
-            );
-        return found.filter((match) => !liesInside(match)).sort((a, b) => a.start - b.start);
+        return longestMatches(found).sort((a, b) => a.start - b.start);
     };
 }

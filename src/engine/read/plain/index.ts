@@ -1,4 +1,5 @@
 import { shortenToFit } from '@/domain/caption';
+import { hasLetter } from '@/domain/text';
 
 import type { Brief, BriefSlots, Form, Reader, Trait } from '../../brief';
 import { mentions } from '../../overlap';
@@ -48,7 +49,7 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
         if (namesPrice(text, find)) traits.push('priced');
 
         const title = shortenToFit(main, ({ length }) => length <= LONGEST_TITLE);
-        const premise = /\p{L}/u.test(main) ? main : undefined;
+        const premise = hasLetter(main) ? main : undefined;
         const { keywords, places, props } = nounsIn(main);
         const otherProps = [...items, ...facts.map((fact) => fact.text)].flatMap(
             (part) => nounsIn(part).props,

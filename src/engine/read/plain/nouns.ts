@@ -6,7 +6,7 @@ const MOST_KEYWORDS = 3;
 
 type Noun = Pick<Found, 'text' | 'name'>;
 
-export interface Nouns {
+interface Nouns {
     props: Noun[];
     places: Noun[];
     /** The known nouns, then at most one word that only looks like a noun. */

@@ -13,7 +13,7 @@ import { promisedCount } from './count';
 import type { CueFinder, PlainLexicon } from './cues';
 
 /** An idea taken apart, every piece in the user's own words. */
-export interface Parts {
+interface Parts {
     main: string;
     twist: string | undefined;
     facts: Fact[];

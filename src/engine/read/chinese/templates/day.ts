@@ -1,4 +1,4 @@
-import { HANDHELD_KINDS } from '../../../brief';
+import { HANDHELD_KINDS, isAmong } from '../../../brief';
 import { splitClauses } from '../clauses';
 import { readRoutine } from '../forms/doing';
 import { thingsIn } from '../nounPhrase';
@@ -26,8 +26,7 @@ function roleIn(clause: Phrase): Phrase | undefined {
 /** A bare occupation is the role, and anything else that fills a day is its topic. */
 export const asDay: Rereading = ({ reading }, clauses, context) => {
     const [first] = clauses;
-    const isProduct =
-        reading.form === 'thing' && HANDHELD_KINDS.some((kind) => kind === reading.thing?.kind);
+    const isProduct = reading.form === 'thing' && isAmong(HANDHELD_KINDS, reading.thing?.kind);
     const isRemark = /^r?h+[dgb]/.test(first.tags) && /总|老是|又|很|太|不/.test(first.key);
     const isAsked = reading.form === 'question' && HOW_SPENT.test(first.key);
     const isListed = reading.form === 'experiment' && clauses.length > 2;

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import { FIXED_KINDS, PHYSICAL_KINDS, VENUE_KINDS } from '../../../brief';
 import type { Idea } from '../idea';
 import { durationAt, findSpan } from '../slots/span';
 import { actionOf, isCommand, isPast, isSpeakers } from '../syntax/clause';
@@ -60,7 +60,7 @@ function leavesChanged(verb: Token, thing: NounPhrase): boolean {
             isOneOf(thing, ['body', 'furniture', 'room']) &&
             !/finger|hand|foot|leg|knee/.test(thing.head.low)
         );
-    return isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS, ['unknown']);
+    return isOneOf(thing, PHYSICAL_KINDS, ['unknown']);
 }
 
 /** Having, finding or buying a thing comes before the work on it. */

@@ -1,5 +1,5 @@
-import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
-import type { Idea, Lex } from '../idea';
+import { HANDHELD_KINDS, PHYSICAL_KINDS } from '../../../brief';
+import type { Idea } from '../idea';
 import { findThing } from '../slots/findThing';
 import { findSpan } from '../slots/span';
 import { inflect, shortAction } from '../slots/task';
@@ -23,6 +23,7 @@ import {
     say,
     skip,
     until,
+    type Lex,
     type Phrase,
 } from '../words/token';
 import type { Draft } from './draft';
@@ -101,7 +102,7 @@ function asInstruction(idea: Idea): Phrase | null {
           object !== null &&
           (verb.low === 'remove' ||
               (verb.low === 'get' && hasWord(main, 'off', 'out', 'rid')) ||
-              isOneOf(object, HANDHELD_KINDS, FIXED_KINDS) ||
+              isOneOf(object, PHYSICAL_KINDS) ||
               nounPhrasesIn(main).some((noun) => noun.kind === 'software'));
     const isPrevention =
         verb.low === 'stop' &&
@@ -192,7 +193,7 @@ export function readHowTo(idea: Idea): Draft | null {
               (noun) =>
                   isWord(at(task, noun.start - 1), 'of', 'off', 'from') &&
                   at(task, noun.start - 2).low !== 'rid' &&
-                  isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS),
+                  isOneOf(noun, PHYSICAL_KINDS),
           )
         : undefined;
     return {

@@ -62,11 +62,11 @@ export function occasionOf(after: Phrase): string | undefined {
 
 /** Finer kinds, which decide what is said of each item: a scam is spotted, and a town is visited. */
 export function finerKinds(head: Token, noun: NounPhrase, after: Phrase): Trait[] {
-    const isAmong = (...units: string[]): boolean => units.includes(head.singular);
+    const counts = (...units: string[]): boolean => units.includes(head.singular);
     return traitsThatHold({
-        'list:warnings': isAmong('flag', 'scam', 'trap', 'sign', 'symptom'),
+        'list:warnings': counts('flag', 'scam', 'trap', 'sign', 'symptom'),
         'list:places':
-            isAmong('place', 'spot', 'city', 'town', 'country', 'island', 'hike', 'trip') ||
+            counts('place', 'spot', 'city', 'town', 'country', 'island', 'hike', 'trip') ||
             isOneOf(noun, VENUE_KINDS) ||
             /^to (?:do|see) (?:in|near|around) [A-Z]/.test(say(after)),
     });

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import { PHYSICAL_KINDS, VENUE_KINDS } from '../../../brief';
 import { kindOfFact } from '../facts';
 import type { Idea } from '../idea';
 import { isCompany } from '../slots/qualifier';
@@ -134,7 +134,7 @@ function visitedOrUsed(idea: Idea): NounPhrase | null {
     const thing = clause && !isPointedOut ? null : nounPhraseAt(main, visit);
     if (!thing || isAgenda(idea) || at(main, thing.end).cues.routine === 2) return null;
     if (
-        isOneOf(thing, HANDHELD_KINDS, FIXED_KINDS) &&
+        isOneOf(thing, PHYSICAL_KINDS) &&
         !isOneOf(thing, ['body', 'room', 'plant']) &&
         findSpan(main, 'after')
     )

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots } from '../../../brief';
+import { PHYSICAL_KINDS, type BriefSlots } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import { readClause } from '../syntax/clause';
 import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
@@ -123,7 +123,7 @@ function followsEffort(words: Phrase): boolean {
 /** Two moments are compared, so the first exists only as an old picture. */
 export function comparesTimes(words: Phrase, { form, thing }: Draft): boolean {
     if (form !== 'change' && form !== 'comparison') return false;
-    const isObject = thing && thing.kind !== 'body' && isOneOf(thing, FIXED_KINDS, HANDHELD_KINDS);
+    const isObject = thing && thing.kind !== 'body' && isOneOf(thing, PHYSICAL_KINDS);
     const isPaired = hasWord(words, 'vs', 'versus', 'and', 'to');
     return (
         milestonesIn(words).length > 0 ||

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots, type Trait } from '../../../brief';
+import { PHYSICAL_KINDS, type BriefSlots, type Trait } from '../../../brief';
 import { actionOf, fromMainVerb, isSpeakers, type Clause } from '../syntax/clause';
 import { isAnimate, isOneOf, nounPhrasesIn, type NounPhrase } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
@@ -126,7 +126,7 @@ function isActingObject({ actor, predicate }: Clause): boolean {
     return (
         actor !== null &&
         actor.determiner.length > 0 &&
-        isOneOf(actor, HANDHELD_KINDS, FIXED_KINDS, ['software']) &&
+        isOneOf(actor, PHYSICAL_KINDS, ['software']) &&
         isWilful
     );
 }

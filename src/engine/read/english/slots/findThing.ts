@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS } from '../../../brief';
+import { FIXED_KINDS, PHYSICAL_KINDS } from '../../../brief';
 import {
     isAnimate,
     isOneOf,
@@ -70,7 +70,7 @@ export function findThing(phrase: Phrase): NounPhrase | null {
         isTag(leadOf(noun), 'prep', 'to') &&
         (!isWord(leadOf(noun), 'about', 'of') || at(phrase, noun.start - 2).low === 'out');
     const isObject = (noun: NounPhrase): boolean =>
-        isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, ['software']) &&
+        isOneOf(noun, PHYSICAL_KINDS, ['software']) &&
         noun.kind !== 'room' &&
         !(
             isOneOf(noun, ['fixture', 'furniture']) &&

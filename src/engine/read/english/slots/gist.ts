@@ -1,3 +1,5 @@
+import { hasLetter } from '@/domain/text';
+
 import type { Form } from '../../../brief';
 import { OFFER_FORMS, type Draft } from '../forms/draft';
 import type { Idea } from '../idea';
@@ -25,7 +27,7 @@ const UNCUT: Form[] = ['service', 'question', 'comparison', 'notice'];
 /** With its numbers said in full. */
 function spokenLetters(phrase: Phrase): number {
     const spoken = say(phrase).replace(/[\d%\p{Sc}]/gu, 'x'.repeat(LETTERS_IN_A_DIGIT));
-    return spoken.replace(/\P{L}/gu, '').length;
+    return [...spoken].filter(hasLetter).length;
 }
 
 export function fitsHook(phrase: Phrase): boolean {

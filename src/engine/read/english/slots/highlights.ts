@@ -1,9 +1,18 @@
 import type { BriefSlots, Fact, OwnProp } from '../../../brief';
 import { shortForms, type ShortFormRules } from '../../shortForms';
-import type { Lex } from '../idea';
 import { nounPhraseAt } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
-import { at, first, isNegative, isTag, isWord, say, trim, type Phrase } from '../words/token';
+import {
+    at,
+    first,
+    isNegative,
+    isTag,
+    isWord,
+    say,
+    trim,
+    type Lex,
+    type Phrase,
+} from '../words/token';
 import { fitsHook } from './gist';
 import { durationAt } from './span';
 

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import { PHYSICAL_KINDS, VENUE_KINDS } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import { isAnimate, isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
@@ -58,8 +58,7 @@ export function featureIn(words: Phrase): string | undefined {
     )
         return undefined;
     const isSolid =
-        isCue(noun.head, 'feature') ||
-        isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS, VENUE_KINDS, ['pet']);
+        isCue(noun.head, 'feature') || isOneOf(noun, PHYSICAL_KINDS, VENUE_KINDS, ['pet']);
     const isWhole = !isWord(at(words, noun.end), 'of', 'and', 'than');
     return isSolid && isWhole && !isWord(noun.head, ...UNSEEN)
         ? `the ${say(noun.core)}`

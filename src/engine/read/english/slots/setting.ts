@@ -64,10 +64,9 @@ function placeImpliedBy(noun: NounPhrase, lead: Token): string | undefined {
 
 /** "On the bus", "reseal a bathtub", "leaving the gym", if the first thought says so. */
 function impliedLocation(phrase: Phrase): string | undefined {
-    const end = until(phrase, (token) => token.tag === 'mark' || token.low === 'that').length;
-    return nounPhrasesIn(phrase)
-        .filter((noun) => noun.end <= end)
-        .map((noun) => placeImpliedBy(noun, at(phrase, noun.start - 1)))
+    const thought = until(phrase, (token) => token.tag === 'mark' || token.low === 'that');
+    return nounPhrasesIn(thought)
+        .map((noun) => placeImpliedBy(noun, at(thought, noun.start - 1)))
         .find(Boolean);
 }
 
@@ -118,9 +117,7 @@ export function placeSlots(phrase: Phrase, thing: NounPhrase | null): BriefSlots
         if (hasWord(noun.determiner, 'our') && noun.kind !== 'room')
             slots.venue ??= say(noun.tokens);
     }
-    slots.location ??= impliedLocation(
-        until(phrase, (token) => token.tag === 'mark' || token.low === 'that'),
-    );
+    slots.location ??= impliedLocation(phrase);
     return slots;
 }
 

@@ -1,6 +1,6 @@
 import indefinite from 'indefinite';
 
-import { FIXED_KINDS, HANDHELD_KINDS, type BriefSlots } from '../../../brief';
+import { PHYSICAL_KINDS, type BriefSlots } from '../../../brief';
 import { isAnimate, isOneOf, type NounPhrase } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import {
@@ -138,10 +138,7 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
             ((isCue(head, 'mass') || head.low.endsWith('ing')) &&
                 !head.isPlural &&
                 isOneOf(noun, ['outing', 'service', 'unknown'])));
-    if (
-        isIdea ||
-        isProperName(noun, isOneOf(noun, HANDHELD_KINDS, FIXED_KINDS) || head.low === 'airbnb')
-    ) {
+    if (isIdea || isProperName(noun, isOneOf(noun, PHYSICAL_KINDS) || head.low === 'airbnb')) {
         const forms = ['', '.the', '.this', '.a', '.short', '.you'];
         return Object.fromEntries(forms.map((form) => [`thing${form}`, thing]));
     }

@@ -1,4 +1,4 @@
-import { HANDHELD_KINDS, type ObjectKind } from '../../../brief';
+import { HANDHELD_KINDS, isAmong, type ObjectKind } from '../../../brief';
 import { at, first, isCue, isWord, type Phrase, type Token } from '../words/token';
 
 export const FOOD_KINDS: ObjectKind[] = ['dish', 'bread', 'cake', 'snack', 'drink'];
@@ -22,7 +22,7 @@ export function kindOfNoun(core: Phrase, head: Token, owner: Token): ObjectKind 
             return 'eatery';
         if (head.low === 'place' && served.sense?.isListed) return 'outing';
     }
-    if (isCue(head, 'assortment') && HANDHELD_KINDS.some((kind) => kind === served.sense?.kind))
+    if (isCue(head, 'assortment') && isAmong(HANDHELD_KINDS, served.sense?.kind))
         return served.sense?.kind ?? 'goods';
     // A paper frog is no pet, and a knitted carrot is not for eating.
     if (

@@ -1,6 +1,6 @@
 import type { TemplateId } from '@/domain/options';
 
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS } from '../../../brief';
+import { PHYSICAL_KINDS, VENUE_KINDS } from '../../../brief';
 import { findPrice, isDated } from '../facts';
 import type { Draft } from '../forms/draft';
 import { isOnSale } from '../forms/thing';
@@ -39,9 +39,7 @@ const awaitsChange: Sign = ({ main }, { form, thing }) => {
         isWord(at(main, thing.end), 'to', 'into') &&
         isTag(goal, 'noun', 'adj') &&
         !goal.isName;
-    return (
-        isOneOf(thing, FIXED_KINDS, HANDHELD_KINDS) && (hasGoal || hasCue(thing.core, 'neglected'))
-    );
+    return isOneOf(thing, PHYSICAL_KINDS) && (hasGoal || hasCue(thing.core, 'neglected'));
 };
 
 /** "Night porter on a Friday", or a job with notes after it. */

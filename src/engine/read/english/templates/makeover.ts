@@ -1,4 +1,11 @@
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, type Form } from '../../../brief';
+import {
+    FIXED_KINDS,
+    HANDHELD_KINDS,
+    isAmong,
+    PHYSICAL_KINDS,
+    VENUE_KINDS,
+    type Form,
+} from '../../../brief';
 import { kindOfFact } from '../facts';
 import { asWork, readChange } from '../forms/change';
 import { PLAIN_FORMS, type Draft } from '../forms/draft';
@@ -16,7 +23,7 @@ const OPEN: Form[] = [...PLAIN_FORMS, 'service', 'plot', 'review', 'change', 'ro
 function isWorkedOn(thing: NounPhrase | null | undefined): boolean {
     return (
         !!thing &&
-        (isOneOf(thing, FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, ['pet', 'software']) ||
+        (isOneOf(thing, PHYSICAL_KINDS, VENUE_KINDS, ['pet', 'software']) ||
             (thing.kind === 'unknown' && thing.determiner.length > 0))
     );
 }
@@ -37,7 +44,7 @@ function fromObject({ main, clause, opening }: Idea, { form }: Draft): Draft | n
     const thing = lead
         .map((_, index) => nounPhraseAt(lead.slice(0, index + 1)))
         .findLast((noun) => noun && isOneOf(noun, FIXED_KINDS, isReworked ? HANDHELD_KINDS : []));
-    const isProduct = !isReworked && HANDHELD_KINDS.some((kind) => kind === last(lead).sense?.kind);
+    const isProduct = !isReworked && isAmong(HANDHELD_KINDS, last(lead).sense?.kind);
     return thing && !isProduct && !isCue(last(lead), 'business', 'venueHead')
         ? { form: 'change', thing, listing: 'steps' }
         : null;
@@ -48,7 +55,7 @@ function mayHaveChanged({ clause, opening }: Idea): boolean {
     if (!clause || hasCue(opening, 'hairdo')) return true;
     const { actor } = clause;
     if (!actor || actor.kind === 'person') return false;
-    return hasCue(actor.core, 'neglected', 'faulty') || isOneOf(actor, FIXED_KINDS, HANDHELD_KINDS);
+    return hasCue(actor.core, 'neglected', 'faulty') || isOneOf(actor, PHYSICAL_KINDS);
 }
 
 /** Whoever chose this template has a change in mind, even if no word says so. */

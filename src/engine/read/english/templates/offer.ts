@@ -2,7 +2,7 @@ import { HANDHELD_KINDS, VENUE_KINDS, type Form, type ObjectKind } from '../../.
 import { PLAIN_FORMS, type Draft } from '../forms/draft';
 import { withItsArticle } from '../forms/review';
 import { isOnSale, offerOf } from '../forms/thing';
-import type { Idea, Lex } from '../idea';
+import type { Idea } from '../idea';
 import { headOf } from '../slots/thing';
 import { actionOf, isPast, isSpeakers } from '../syntax/clause';
 import {
@@ -23,6 +23,7 @@ import {
     isVerb,
     isWord,
     say,
+    type Lex,
     type Phrase,
 } from '../words/token';
 

@@ -1,4 +1,4 @@
-import { FIXED_KINDS, HANDHELD_KINDS, VENUE_KINDS, type Trait } from '../../../brief';
+import { FIXED_KINDS, PHYSICAL_KINDS, VENUE_KINDS, type Trait } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
@@ -58,7 +58,7 @@ function fromMaterial({ main, lex }: Idea, draft: Draft): Draft | null {
         (source?.end !== words.length ||
             hasWord(source.determiner, 'the') ||
             isWord(source.head, 'skip', 'dumpster', 'bin', 'barn', 'attic', 'loft', 'garage') ||
-            !isOneOf(source, HANDHELD_KINDS, FIXED_KINDS));
+            !isOneOf(source, PHYSICAL_KINDS));
     if (!source || isOrigin) return null;
     const goal = lacksArticle(result) ? withArticle(say(result.tokens)) : say(result.tokens);
     const sides = { ...clauseSlots('a', source.tokens), ...clauseSlots('b', lex(goal)) };

@@ -3,7 +3,7 @@ import type { Dictionary } from './dictionary';
 import { at, capitalise, isCue, isWord, type Phrase, type Token } from './token';
 
 /** A run of tokens that might be listed, keyed as typed and with its last word singular. */
-export interface Run {
+interface Run {
     key: string;
     singularKey: string;
     end: number;

@@ -73,6 +73,9 @@ export interface Token extends Word {
 
 export type Phrase = Token[];
 
+/** Reads a few words of the reader's own, to put among the user's. */
+export type Lex = (text: string) => Phrase;
+
 export function makeToken(text: string, tag: Tag, word?: Word): Token {
     const low = text.toLowerCase();
     return {

@@ -1,3 +1,5 @@
+import { hasLetter } from '@/domain/text';
+
 import { tagTokens } from '../tagging/tagger';
 import { settleCase } from './casing';
 import type { Dictionary } from './dictionary';
@@ -36,7 +38,7 @@ function toToken(text: string, dictionary: Dictionary): Token {
         const quoted = /^.[a-z]+.$/.test(text) ? dictionary.lookUp(low.slice(1, -1)) : undefined;
         return quoted?.verb ? makeToken(text, 'noun', quoted) : makeToken(text, 'quote');
     }
-    if (!/[\p{L}\p{N}&+]/u.test(low)) return makeToken(text, 'mark');
+    if (!hasLetter(low) && !/[\p{N}&+]/u.test(low)) return makeToken(text, 'mark');
     if (/\p{Sc}|^\d\d?p$/u.test(low)) return makeToken(text, 'price');
     if (/^[#~]?\d/.test(low) && !/-[a-z]{3}/.test(low)) return makeToken(text, 'num');
     const word = lookUpWhole(low.replace(/['’]$/, ''), dictionary);
