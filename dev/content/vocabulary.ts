@@ -127,6 +127,7 @@ export function slotNames(pack: PackContent, storyline?: Storyline): Set<string>
     return new Set([
         ...IDEA_SLOTS,
         ...ITEM_SLOTS,
+        // A caption may use these, and leave each storyline to define them.
         ...['lead', 'ask'],
         ...numbered('place', 3, ['']),
         ...numbered(

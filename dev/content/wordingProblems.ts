@@ -64,7 +64,7 @@ export function unknownNames(conditions: readonly Condition[], around: Surroundi
 /** Why a wording is malformed. Whether it could ever be chosen goes into the survey. */
 export function wordingProblems(source: string, use: Use, around: Surroundings): string[] {
     const wording = parseWording(source);
-    const parts = everyPart(wording.extended ?? wording.parts);
+    const parts = everyPart(wording.partsWithTail ?? wording.parts);
     const slots = parts.flatMap((part) => (part.type === 'slot' ? part.name : []));
     const blanks = parts.flatMap((part) => (part.type === 'blank' ? part : []));
     const choices = parts.flatMap((part) => (part.type === 'choice' ? part.conditions : []));
@@ -86,7 +86,7 @@ export function wordingProblems(source: string, use: Use, around: Surroundings):
             (use === 'picture') !== (wording.framing !== null),
             'pictures, and only they, start with a framing',
         ],
-        [wording.extended !== null && use !== 'line', 'only a line can have a tail'],
+        [wording.partsWithTail !== null && use !== 'line', 'only a line can have a tail'],
         [wording.picture !== null && use !== 'line', 'only a line can bring a picture'],
         [
             slots.some((slot) => ['detail', 'fact'].includes(slot)) && use !== 'line',

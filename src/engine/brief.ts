@@ -296,6 +296,10 @@ export interface Fact extends Build {
     label?: string;
 }
 
+export function factsOfKind(kind: FactKind, facts: readonly Fact[]): Fact[] {
+    return facts.filter((fact) => fact.kind === kind);
+}
+
 /** A step, point or happening that the idea itself lists. */
 export interface Item extends Build {
     said: string;

@@ -17,13 +17,13 @@ import { writeShots } from './write/shots';
 export function generate(request: ScriptRequest, pack: Pack): Script {
     const draft = makeDraft(request, pack, null);
     const hook = writeHook(draft, FIRST_VERSION, []);
-    const staged = writeScenes(
+    const steps = writeScenes(
         { request, hook, scenes: [], shots: [], blanks: [] },
         draft,
         FIRST_VERSION,
     );
-    const scenes = staged.map(({ scene }) => scene);
-    const { shots, blanks } = writeShots(staged, { hook, blanks: [] }, draft, FIRST_VERSION);
+    const scenes = steps.map(({ scene }) => scene);
+    const { shots, blanks } = writeShots(steps, { hook, blanks: [] }, draft, FIRST_VERSION);
 
     const hashtags = deriveHashtags(null, draft, FIRST_VERSION);
     const posted = deriveCaption(hashtags, draft, FIRST_VERSION);

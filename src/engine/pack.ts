@@ -100,7 +100,7 @@ export type NicheRow = [
     ...cells: Wording[],
 ];
 
-/** A table about one of these is matched against its words alone, and adds to the idea's niche. */
+/** A table about one of these is matched against that part's words alone. */
 export const IDEA_PARTS = ['premise', 'item'] as const;
 export type IdeaPart = (typeof IDEA_PARTS)[number];
 

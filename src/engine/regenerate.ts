@@ -9,7 +9,7 @@ import { deriveProps } from './derive/props';
 import { shareChanged } from './overlap';
 import type { Pack } from './pack';
 import { makeDraft, type Draft, type Version } from './plan/draft';
-import { settingsOfScenes } from './plan/settings';
+import { scopeScenes } from './plan/scopedSteps';
 import { bestFirst } from './random';
 import { writeHook } from './write/hook';
 import { writeScenes } from './write/scenes';
@@ -48,8 +48,8 @@ function rewrite(kind: SectionKind, script: Script, draft: Draft, version: Versi
                 [],
             );
         case 'shots': {
-            const settings = settingsOfScenes(script, draft);
-            const { shots, blanks } = writeShots(settings, script, draft, version);
+            const steps = scopeScenes(script, draft);
+            const { shots, blanks } = writeShots(steps, script, draft, version);
             return replaceSection(script, kind, shots, blanks);
         }
         case 'props':

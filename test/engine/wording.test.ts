@@ -1,5 +1,5 @@
 import { parseWording } from '@/engine/wording/parse';
-import { write } from '@/engine/wording/render';
+import { renderBest } from '@/engine/wording/render';
 import { scopeOf, withValues } from '@/engine/wording/scope';
 
 const pen = (more = {}) => ({
@@ -7,16 +7,16 @@ const pen = (more = {}) => ({
     seed: 1,
     counter: 0,
     idea: '',
-    asked: [],
+    existingBlanks: [],
     used: new Set(),
     said: '',
-    blanks: [{ 'step {n}': ['What is step {n}?', 2] }],
+    blankTables: [{ 'step {n}': ['What is step {n}?', 2] }],
     ...more,
 });
 const scope = (values, ...flags) => withValues(scopeOf('funny', flags), values);
 
 test('a slot gets a capital where it starts a sentence, unless it is a name like iPhone', () => {
-    const text = write(
+    const text = renderBest(
         '{a}, {a}. {a}... {a}! {b}.',
         scope({ a: 'my hat', b: 'iPhone' }),
         pen(),
@@ -26,7 +26,7 @@ test('a slot gets a capital where it starts a sentence, unless it is a name like
 
 test("the user's words are never read as syntax", () => {
     const a = '{b} <knife> [step {n}] $& ~ @@';
-    expect(write('See {a}', scope({ a, b: 'x' }), pen())).toMatchObject({
+    expect(renderBest('See {a}', scope({ a, b: 'x' }), pen())).toMatchObject({
         text: `See ${a}`,
         props: [],
         blanks: [],
@@ -34,7 +34,7 @@ test("the user's words are never read as syntax", () => {
 });
 
 test('a value with its own end mark gets no second one', () => {
-    expect(write('{a}. Yes.', scope({ a: 'is it?' }), pen()).text).toBe('Is it? Yes.');
+    expect(renderBest('{a}. Yes.', scope({ a: 'is it?' }), pen()).text).toBe('Is it? Yes.');
 });
 
 test('a wording is skipped when a slot or a condition fails', () => {
@@ -44,12 +44,12 @@ test('a wording is skipped when a slot or a condition fails', () => {
         '(!funny) Grave',
         '(kind:bread/cake funny) {plural?They|It} rose',
     ];
-    expect(write(wordings, scope({}, 'funny', 'kind:cake'), pen()).text).toBe('It rose');
-    expect(write(wordings, scope({}, 'funny'), pen())).toBeUndefined();
+    expect(renderBest(wordings, scope({}, 'funny', 'kind:cake'), pen()).text).toBe('It rose');
+    expect(renderBest(wordings, scope({}, 'funny'), pen())).toBeUndefined();
 });
 
 test('props and blanks are collected', () => {
-    expect(write('Lift the <big pan>: [step {n}].', scope({ n: '2' }), pen())).toMatchObject({
+    expect(renderBest('Lift the <big pan>: [step {n}].', scope({ n: '2' }), pen())).toMatchObject({
         text: 'Lift the big pan: [step 2].',
         props: ['big pan'],
         blanks: [{ token: '[step 2]', question: 'What is step 2?', seconds: 2 }],
@@ -57,20 +57,20 @@ test('props and blanks are collected', () => {
 });
 
 test('a blank never takes the token of brackets in the idea', () => {
-    const { blanks } = write('[step {n}]', scope({ n: '2' }), pen({ idea: 'my [step 2]' }));
+    const { blanks } = renderBest('[step {n}]', scope({ n: '2' }), pen({ idea: 'my [step 2]' }));
     expect(blanks[0].token).toBe('[step 2…]');
 });
 
 test('a fact wins until it has been said', () => {
     const wordings = ['(funny) Ha.', 'Plain.', '{price}.'];
     const priced = scope({ price: '$4' }, 'funny');
-    expect(write(wordings, priced, pen()).text).toBe('$4.');
-    expect(write(wordings, priced, pen({ said: 'only $4' })).text).not.toBe('$4.');
+    expect(renderBest(wordings, priced, pen()).text).toBe('$4.');
+    expect(renderBest(wordings, priced, pen({ said: 'only $4' })).text).not.toBe('$4.');
 });
 
 test('regenerating deals every wording before any comes back', () => {
     const dealt = [0, 1, 2, 3].map(
-        (counter) => write(['A', 'B', 'C', 'D'], scope({}), pen({ counter })).text,
+        (counter) => renderBest(['A', 'B', 'C', 'D'], scope({}), pen({ counter })).text,
     );
     expect(dealt.sort()).toEqual(['A', 'B', 'C', 'D']);
 });

@@ -1,7 +1,7 @@
 import { toListItems, type ListItem, type Script } from '@/domain/script';
 
 import { penFor, type Draft, type Version } from '../plan/draft';
-import { phrase } from '../wording/render';
+import { bestText } from '../wording/render';
 import { withFlags, withValues } from '../wording/scope';
 
 const FROM_STORYLINE = 2;
@@ -18,7 +18,7 @@ export function deriveChecklist(
     const takes = [script.hook, ...script.shots];
     const props = [...new Set(takes.flatMap((take) => take.props))];
     const places = new Set(takes.flatMap((take) => take.place ?? []));
-    const inKitsWorld =
+    const isFilmedInKitPlace =
         kit.places.some((place) => places.has(place)) || draft.brief.slots.location !== undefined;
     const blanks = script.blanks.some(({ token }) =>
         takes.some((take) => take.line.includes(token)),
@@ -32,9 +32,9 @@ export function deriveChecklist(
     const groups = [
         ...Array.from({ length: FROM_STORYLINE }, () => storyline.checklist),
         '{own.check}',
-        ...(inKitsWorld ? [kit.checklist] : []),
+        ...(isFilmedInKitPlace ? [kit.checklist] : []),
         ...Object.values(pack.common.checklist),
     ];
-    const texts = groups.flatMap((group) => phrase(group, scope, pen) ?? []);
+    const texts = groups.flatMap((group) => bestText(group, scope, pen) ?? []);
     return toListItems('check', [...new Set(texts)]);
 }

@@ -2,20 +2,20 @@ import { CAPTION_LIMITS } from '@/domain/caption';
 import { MAX_WRITTEN_HASHTAGS, MIN_HASHTAGS, toHashtag, writtenHashtags } from '@/domain/hashtags';
 import { toListItems, type ListItem } from '@/domain/script';
 
+import type { Brief } from '../brief';
 import { mentions, mentionsSubject } from '../overlap';
 import type { Wording } from '../pack';
 import { penFor, type Draft, type Version } from '../plan/draft';
 import { bestFirst } from '../random';
-import { ranked } from '../wording/rank';
-import { render } from '../wording/render';
-import { usable } from '../wording/scope';
+import type { Pen } from '../wording/pen';
+import { rankedTexts } from '../wording/render';
 
 const LONGEST_TAG = 30;
 /** On Shorts the tags share 100 characters with the title. */
 const ROOM_ON_SHORTS = 42;
 
 /** The best tags that fit `room`. Short ones make up the minimum when the best leave no space. */
-function within(room: number, most: number, candidates: readonly string[]): string[] {
+function bestWithin(room: number, most: number, candidates: readonly string[]): string[] {
     const best = writtenHashtags(candidates).slice(0, most);
     if (best.join(' ').length < room) return best;
 
@@ -31,51 +31,52 @@ function within(room: number, most: number, candidates: readonly string[]): stri
     return completed(tags);
 }
 
+function asTags(phrases: readonly string[]): string[] {
+    return phrases
+        .flatMap((text) => toHashtag(text) ?? [])
+        .filter((tag) => tag.length <= LONGEST_TAG);
+}
+
+/** The subject's tag comes first. A subject that is only the title over again makes none. */
+function keywordTags({ keywords, subject, slots }: Brief): string[] {
+    const namesSubject = (keyword: string): boolean => mentionsSubject(keyword, subject);
+    const all =
+        keywords.some(namesSubject) || subject === slots.title ? keywords : [subject, ...keywords];
+    return asTags(bestFirst(all, (keyword) => Number(namesSubject(keyword))));
+}
+
+/** The best of each source lead, so that even a few tags cover the idea, its topic and its format. */
+function optionalTags(keywords: readonly string[], draft: Draft, pen: Pen): string[] {
+    const { brief, niche, kit, storyline, pack, scope } = draft;
+    const revealsTwist = (tag: string): boolean => mentions(brief.slots.twist ?? '', tag.slice(1));
+    const tagsFrom = (wordings: readonly Wording[]): string[] =>
+        asTags(rankedTexts(wordings, scope, pen)).filter((tag) => !revealsTwist(tag));
+    const topic = [...asTags(niche?.tags ?? []), ...tagsFrom(kit.tags)];
+    const format = tagsFrom(storyline.tags);
+    const leading = [keywords[0], topic[0], format[0], keywords[1]].flatMap((tag) => tag ?? []);
+    return [...leading, ...topic, ...format, ...tagsFrom(pack.common.tags)];
+}
+
+/** A caption that the user made too long is flagged where it stands, and does not cost the tags. */
+function roomOnShorts(caption: string | null, { replaces }: Version): number {
+    const left = caption === null ? 0 : CAPTION_LIMITS.shorts - caption.length;
+    return left > replaces.length ? left : ROOM_ON_SHORTS;
+}
+
 /** The subject and the user's own tags stay. Those of the topic and the format take turns. */
 export function deriveHashtags(caption: string | null, draft: Draft, version: Version): ListItem[] {
-    const { brief, idea, kit, storyline, pack, scope, request } = draft;
-    const pen = penFor(draft, 'hashtags', version);
-    const asTags = (phrases: readonly string[]): string[] =>
-        phrases.flatMap((text) => toHashtag(text) ?? []).filter((tag) => tag.length <= LONGEST_TAG);
-    const from = (wordings: readonly Wording[]): string[] =>
-        asTags(
-            ranked(usable(wordings, scope), scope, pen).map(
-                (wording) => render(wording, scope, pen).text,
-            ),
-        ).filter((tag) => !mentions(brief.slots.twist ?? '', tag.slice(1)));
-
-    const onShorts = request.platform === 'shorts';
+    const onShorts = draft.request.platform === 'shorts';
     const most = onShorts ? MIN_HASHTAGS : MAX_WRITTEN_HASHTAGS;
-    const named = brief.keywords.some((keyword) => mentionsSubject(keyword, brief.subject));
-    const lacking = named || brief.subject === brief.slots.title ? [] : [brief.subject];
-    const keywords = asTags(
-        bestFirst([...lacking, ...brief.keywords], (keyword) =>
-            Number(mentionsSubject(keyword, brief.subject)),
-        ),
-    );
-    const fixed = writtenHashtags([...keywords.slice(0, 1), ...asTags(idea.tags)]);
-    const [topic, format] = [
-        [...asTags(draft.niche?.tags ?? []), ...from(kit.tags)],
-        from(storyline.tags),
-    ];
-    const turns = [
-        keywords[1],
-        topic[0],
-        format[0],
-        keywords[2],
-        ...topic,
-        ...format,
-        ...from(pack.common.tags),
-    ];
+    const room = onShorts ? roomOnShorts(caption, version) : Infinity;
+
+    const keywords = keywordTags(draft.brief);
+    const fixed = writtenHashtags([...keywords.slice(0, 1), ...asTags(draft.idea.tags)]);
+    // A regenerate needs room for at least one new tag.
+    const kept = fixed.slice(0, version.counter === 0 ? most : most - 1);
     const current = version.replaces.split('\n');
-    const fresh = bestFirst(
-        turns.flatMap((tag) => tag ?? []),
+    const freshFirst = bestFirst(
+        optionalTags(keywords.slice(1), draft, penFor(draft, 'hashtags', version)),
         (tag) => -Number(current.includes(tag)),
     );
-
-    // A caption that the user made too long is flagged where it stands, and does not cost the tags.
-    const left = caption === null ? 0 : CAPTION_LIMITS.shorts - caption.length;
-    const room = !onShorts ? Infinity : left > version.replaces.length ? left : ROOM_ON_SHORTS;
-    const kept = fixed.slice(0, version.counter === 0 ? most : most - 1);
-    return toListItems('tag', within(room, most, [...kept, ...fresh]));
+    return toListItems('tag', bestWithin(room, most, [...kept, ...freshFirst]));
 }

@@ -9,7 +9,7 @@ import {
 } from '@/domain/script';
 
 import { penFor, type Draft, type Version } from '../plan/draft';
-import { phrase } from '../wording/render';
+import { bestText } from '../wording/render';
 import { readOwnWords } from './ownWords';
 
 type Filmed = Pick<Script, 'hook' | 'scenes' | 'shots'>;
@@ -21,7 +21,7 @@ export function deriveLocations(script: Filmed, draft: Draft, version: Version):
         readOwnWords(words, draft.pack)?.slots.location;
     const scenesAt = new Map<string, Set<string>>();
     // A shot that names no place is filmed where the one before it was.
-    let place = phrase('{place1}', draft.scope, pen) ?? '';
+    let place = bestText('{place1}', draft.scope, pen) ?? '';
     const film = (take: Take | undefined, sceneId: string, scenePlace?: string): void => {
         place = scenePlace ?? take?.place ?? placeNamedIn(take?.action ?? '') ?? place;
         scenesAt.set(place, (scenesAt.get(place) ?? new Set<string>()).add(sceneId));
@@ -33,7 +33,7 @@ export function deriveLocations(script: Filmed, draft: Draft, version: Version):
         const shots = shotsOfScene(script.shots, scene.id);
         for (const shot of shots.length > 0 ? shots : [undefined]) film(shot, scene.id, named);
     }
-    const spare = version.counter > 0 ? phrase('{sparePlace}', draft.scope, pen) : undefined;
+    const spare = version.counter > 0 ? bestText('{sparePlace}', draft.scope, pen) : undefined;
     const places = spare ? [...scenesAt.keys(), spare] : [...scenesAt.keys()];
     return toListItems('place', places.slice(-LIST_LIMIT)).map((item) => ({
         ...item,

@@ -24,7 +24,7 @@ function propsNamedIn({ action }: Take, listed: readonly ListItem[], draft: Draf
 }
 
 /** "Spoon" adds nothing beside "Wooden spoon". */
-function distinct(names: readonly string[]): string[] {
+function withoutRepeats(names: readonly string[]): string[] {
     const keys = names.map((name) => name.toLowerCase());
     return names.filter((_, at) => {
         const key = keys[at] ?? '';
@@ -41,7 +41,7 @@ export function deriveProps(script: Filmed, draft: Draft, { counter }: Version):
     const quoted = script.scenes
         .filter(({ beat }) => beat === null)
         .flatMap<Take>(({ id }) => shotsOfScene(script.shots, id));
-    const needed = distinct(
+    const needed = withoutRepeats(
         [script.hook, ...script.shots].flatMap((take) =>
             take.place === null || quoted.includes(take)
                 ? [...take.props, ...propsNamedIn(take, script.props, draft)]

@@ -1,14 +1,12 @@
 import type { StoredPlan } from '@/domain/script';
 
-import type { Brief } from '../brief';
 import type { Kit, Storyline } from '../pack';
 import { bestFirst, shuffled, type Random } from '../random';
 import { holds, withPhrases, withValues, type PhraseTables, type Scope } from '../wording/scope';
-import type { Niche } from './niches';
 
 type Bindings = StoredPlan['bindings'];
 
-const DRAWN = { act: 4, prop: 3, sight: 3 };
+const DRAWN_FROM_KIT = { act: 4, prop: 3, sight: 3 };
 
 /** Chooses, once for the script, which of the kit's things and the storyline's sets it uses. */
 export function chooseBindings(
@@ -18,8 +16,8 @@ export function chooseBindings(
     random: Random,
 ): Bindings {
     const bindings: Bindings = {};
-    const draw = (name: keyof typeof DRAWN, from: readonly unknown[]): void => {
-        const drawn = shuffled([...from.keys()], random).slice(0, DRAWN[name]);
+    const draw = (name: keyof typeof DRAWN_FROM_KIT, from: readonly unknown[]): void => {
+        const drawn = shuffled([...from.keys()], random).slice(0, DRAWN_FROM_KIT[name]);
         // A kit lists its actions in the order that they happen.
         if (name === 'act') drawn.sort((a, b) => a - b);
         drawn.forEach((index, at) => (bindings[`${name}${at + 1}`] = index));
@@ -35,16 +33,14 @@ export function chooseBindings(
     return bindings;
 }
 
-/** The slots that the bindings fill. */
+/** Fills the slots that the bindings chose. A `location` takes the place of all the kit's own. */
 export function boundScope(
     storyline: Storyline,
     kit: Kit,
-    { slots }: Brief,
-    niche: Niche | undefined,
+    location: string | undefined,
     bindings: Bindings,
     parent: Scope,
 ): Scope {
-    const location = slots.location ?? (niche?.place || undefined);
     const values: Record<string, string | undefined> = {};
     const tables: PhraseTables = [['', storyline.phrases]];
 

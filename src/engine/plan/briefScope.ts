@@ -1,33 +1,54 @@
 import type { ScriptRequest } from '@/domain/options';
 
 import {
-    FIXED_KINDS,
+    factsOfKind,
     HANDHELD_KINDS,
+    isAmong,
+    PHYSICAL_KINDS,
     VENUE_KINDS,
     type Brief,
+    type Fact,
     type FactKind,
-    type ObjectKind,
 } from '../brief';
 import { mentions } from '../overlap';
 import type { Pack } from '../pack';
 import { SPARE } from '../wording/rank';
 import { scopeOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 
-function factsOf(brief: Brief, kind: FactKind): string[] {
-    return brief.facts.filter((fact) => fact.kind === kind).map((fact) => fact.text);
+function flagsOf({ kind, items, facts, slots }: Brief): Record<string, boolean> {
+    return {
+        handheld: isAmong(HANDHELD_KINDS, kind),
+        physical: isAmong(PHYSICAL_KINDS, kind),
+        visitable: isAmong(VENUE_KINDS, kind),
+        items: items.length > 0,
+        priceInTitle: factsOfKind('price', facts).some(({ text }) => mentions(slots.title, text)),
+        rich: facts.length > 1,
+    };
 }
 
-/** Everything that wordings can use before a storyline is chosen. */
-export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Scope {
-    const isAmong = (kinds: readonly ObjectKind[]): boolean => kinds.includes(brief.kind);
-    const listed = (texts: string[]): string => texts.join(pack.common.joiners.list);
+function factSlots({ facts, slots }: Brief, joiner: string): Record<string, string> {
+    const asTyped = (listed: readonly Fact[]): string =>
+        listed.map(({ text }) => text).join(joiner);
+    // One "it's" serves a whole run of prices.
     const asSaid = (kind: FactKind): string =>
-        listed(
-            brief.facts
-                .filter((fact) => fact.kind === kind)
-                .map(({ text, said = text }, at) => (at === 0 || kind !== 'price' ? said : text)),
-        );
-    const beyondTitle = brief.facts.filter(({ text }) => !mentions(brief.slots.title, text));
+        factsOfKind(kind, facts)
+            .map(({ text, said = text }, at) => (at === 0 || kind !== 'price' ? said : text))
+            .join(joiner);
+    return {
+        details: asTyped(factsOfKind('detail', facts)),
+        price: asTyped(factsOfKind('price', facts)),
+        terms: asTyped(factsOfKind('terms', facts)),
+        drawback: asTyped(factsOfKind('drawback', facts)),
+        'price.said': asSaid('price'),
+        'terms.said': asSaid('terms'),
+        'drawback.said': asSaid('drawback'),
+        extras: asTyped(facts.filter(({ text }) => !mentions(slots.title, text))),
+        facts: asTyped(facts),
+    };
+}
+
+/** What wordings can use before a template is chosen. */
+export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Scope {
     const options = scopeOf(request.style, [
         `type:${request.videoType}`,
         `on:${request.platform}`,
@@ -38,25 +59,9 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
         ...brief.traits,
         SPARE,
     ]);
-    const flagged = withFlags(options, {
-        handheld: isAmong(HANDHELD_KINDS),
-        physical: isAmong(HANDHELD_KINDS) || isAmong(FIXED_KINDS),
-        visitable: isAmong(VENUE_KINDS),
-        items: brief.items.length > 0,
-        priceInTitle: factsOf(brief, 'price').some((price) => mentions(brief.slots.title, price)),
-        rich: brief.facts.length > 1,
-    });
-    const filled = withValues(flagged, {
+    const filled = withValues(withFlags(options, flagsOf(brief)), {
         ...brief.slots,
-        details: listed(factsOf(brief, 'detail')),
-        price: listed(factsOf(brief, 'price')),
-        terms: listed(factsOf(brief, 'terms')),
-        drawback: listed(factsOf(brief, 'drawback')),
-        'price.said': asSaid('price'),
-        'terms.said': asSaid('terms'),
-        'drawback.said': asSaid('drawback'),
-        extras: listed(beyondTitle.map((fact) => fact.text)),
-        facts: listed(brief.facts.map((fact) => fact.text)),
+        ...factSlots(brief, pack.common.joiners.list),
         total: brief.count?.toString(),
     });
     return withPhrases(filled, [

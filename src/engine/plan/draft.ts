@@ -7,15 +7,8 @@ import type { Beat, Kit, Pack, Storyline } from '../pack';
 import { randomFrom, seedOf } from '../random';
 import { tidyIdea, type TidyIdea } from '../read/tidyIdea';
 import type { Pen } from '../wording/pen';
-import { phrase } from '../wording/render';
-import {
-    holds,
-    withFlags,
-    withPhrases,
-    withValues,
-    type PhraseTables,
-    type Scope,
-} from '../wording/scope';
+import { bestText } from '../wording/render';
+import { holds, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
@@ -43,18 +36,14 @@ export interface Version {
     replaces: string;
 }
 
-export function penFor(
-    draft: Pick<Draft, 'request' | 'pack' | 'storyline' | 'seed'>,
-    purpose: string,
-    { counter, replaces }: Version,
-): Pen {
+export function penFor(draft: Draft, purpose: string, { counter, replaces }: Version): Pen {
     return {
         language: draft.request.language,
         seed: seedOf(purpose, draft.seed),
         counter,
         replaces,
-        blanks: [draft.storyline.blanks ?? {}, draft.pack.common.blanks],
-        asked: [],
+        blankTables: [draft.storyline.blanks ?? {}, draft.pack.common.blanks],
+        existingBlanks: [],
         idea: draft.request.idea,
         used: new Set(),
         said: '',
@@ -64,10 +53,7 @@ export function penFor(
 export const FIRST_VERSION: Version = { counter: 0, replaces: '' };
 
 /** The pack's all-purpose beat for the scene at `position`. */
-export function generalBeat(
-    { pack, template }: Pick<Draft, 'pack' | 'template'>,
-    position: number,
-): Beat {
+export function generalBeat({ pack, template }: Draft, position: number): Beat {
     const id = template.shotPatterns[position % template.shotPatterns.length];
     const beat = pack.common.beats.find((candidate) => candidate.id === id);
     if (!beat) throw new Error(`The pack has no general beat "${id}"`);
@@ -81,72 +67,76 @@ function kitOf(id: string, pack: Pack): Kit {
 }
 
 /** A one-item list can leave a long cut short of beats. General ones go in before the ending. */
-function toFullLength(steps: Step[], draft: Pick<Draft, 'pack' | 'template' | 'request'>): Step[] {
-    const missing = SCENE_COUNTS[draft.request.lengthSec] - steps.length;
+function toFullLength(draft: Draft): Step[] {
+    const { steps, request } = draft;
+    const missing = SCENE_COUNTS[request.lengthSec] - steps.length;
     const added = Array.from({ length: missing }, (_, at) => singleStep(generalBeat(draft, at)));
     return [...steps.slice(0, -1), ...added, ...steps.slice(-1)];
 }
 
-/** Reads and plans. A stored plan is followed as long as its storyline is still in the pack. */
-export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan | null): Draft {
-    const idea = tidyIdea(request.idea);
-    const brief = pack.read(idea.text, request.templateId);
+/** A stored plan is followed as long as its storyline is still in the pack and takes the idea. */
+function choosePlan(
+    stored: StoredPlan | null,
+    { pack, template, kit, seed }: Pick<Draft, 'pack' | 'template' | 'kit' | 'seed'>,
+    scope: Scope,
+): Pick<Draft, 'storyline' | 'plan'> {
+    const kept = pack.storylines.find(
+        ({ id, when }) => id === stored?.storyline && holds(when, scope),
+    );
+    if (kept && stored) return { storyline: kept, plan: stored };
+
+    const random = randomFrom(seed);
+    const storyline = chooseStoryline(pack.storylines, template.id, scope, random);
+    const bindings = chooseBindings(storyline, kit, scope, random);
+    return { storyline, plan: { storyline: storyline.id, bindings } };
+}
+
+/** Where the idea's own words would promise more items than follow, a new title stands in. */
+function withHonestTitle(draft: Draft): Scope {
+    const { brief, count } = draft;
+    if (count === 0 || count >= (brief.count ?? 0)) return draft.scope;
+    const scope = withFlags(draft.scope, { trimmed: true });
+    const title = bestText('{trimmedTitle}', scope, penFor(draft, 'title', FIRST_VERSION));
+    return withValues(scope, { title, gist: title, premise: title });
+}
+
+/** What follows from the request alone, whichever storyline tells it. */
+function readRequest(
+    request: ScriptRequest,
+    pack: Pack,
+): Omit<Draft, keyof Outline | 'storyline' | 'plan'> {
     const { templateId, videoType, lengthSec, platform, style } = request;
+    const idea = tidyIdea(request.idea);
+    const brief = pack.read(idea.text, templateId);
     const seed = seedOf(
         [idea.text.toLowerCase(), templateId, videoType, lengthSec, platform, style].join(),
     );
-    const random = randomFrom(seed);
 
     const asRead = briefScope(brief, request, pack);
     const template = pack.templates[templateId ?? chooseTemplate(asRead)];
-    const templated = withFlags(asRead, { [`template:${template.id}`]: true });
-    const niche = findNiche(brief, templated, pack);
-    const known: PhraseTables = [['', niche?.phrases]];
+    const inTemplate = withFlags(asRead, { [`template:${template.id}`]: true });
+    const niche = findNiche(brief, inTemplate, pack);
     const kit = kitOf(niche?.kit || (brief.kit ?? 'general'), pack);
-    const chosen = withPhrases(
-        withFlags(templated, { [`kit:${kit.id}`]: true, niche: niche !== undefined }),
-        known,
-    );
-    const kept = pack.storylines.find(
-        ({ id, when }) => id === stored?.storyline && holds(when, chosen),
-    );
-    const storyline = kept ?? chooseStoryline(pack.storylines, template.id, chosen, random);
-    const plan =
-        kept && stored
-            ? stored
-            : { storyline: storyline.id, bindings: chooseBindings(storyline, kit, chosen, random) };
+    const inKit = withFlags(inTemplate, { [`kit:${kit.id}`]: true, niche: niche !== undefined });
+    const scope = withPhrases(inKit, [['', niche?.phrases]]);
+    return { request, pack, idea, brief, seed, template, niche, kit, scope };
+}
 
+export function makeDraft(request: ScriptRequest, pack: Pack, stored: StoredPlan | null): Draft {
+    const reading = readRequest(request, pack);
+    const { idea, brief, niche, kit } = reading;
+    const { storyline, plan } = choosePlan(stored, reading, reading.scope);
+
+    const location = brief.slots.location ?? (niche?.place || undefined);
     // What the pack knows of this very subject stands in front of the storyline's stand-ins.
-    const bound = withPhrases(
-        boundScope(storyline, kit, brief, niche, plan.bindings, chosen),
-        known,
-    );
-    const cut = outline(storyline, brief, lengthSec, bound);
-    const trimmed = cut.count > 0 && cut.count < (brief.count ?? 0);
-    let scope = withValues(withFlags(bound, { trimmed, fiction: storyline.fiction }), {
+    const bound = withPhrases(boundScope(storyline, kit, location, plan.bindings, reading.scope), [
+        ['', niche?.phrases],
+    ]);
+    const cut = outline(storyline, brief, request.lengthSec, bound);
+    const scope = withValues(withFlags(bound, { fiction: storyline.fiction }), {
         emoji: idea.emoji,
         count: cut.count > 0 ? String(cut.count) : undefined,
     });
-    if (trimmed) {
-        // The idea's own words would promise more items than follow.
-        const pen = penFor({ request, pack, storyline, seed }, 'title', FIRST_VERSION);
-        const title = phrase('{trimmedTitle}', scope, pen);
-        scope = withValues(scope, { title, gist: title, premise: title });
-    }
-    const steps = toFullLength(cut.steps, { pack, template, request });
-    return {
-        ...cut,
-        steps,
-        request,
-        pack,
-        idea,
-        brief,
-        template,
-        storyline,
-        kit,
-        niche,
-        plan,
-        scope,
-        seed,
-    };
+    const draft = { ...reading, ...cut, storyline, plan, scope };
+    return { ...draft, steps: toFullLength(draft), scope: withHonestTitle(draft) };
 }

@@ -34,13 +34,14 @@ const SHORTEST_TELLING_WORD = 4;
 const rowStems = new WeakMap<NicheRow, Set<string>>();
 
 /** An idea's words in the forms that triggers have them. */
-interface Words {
+interface IdeaStems {
     /** A trigger's words must all be among these. */
     anywhere: ReadonlySet<string>;
     /** What the table is about. One of a trigger's words must be here. */
     central: ReadonlySet<string>;
     /** A trigger of one word must be here too: "the week after Easter" is not about Easter. */
     named: ReadonlySet<string>;
+    /** A phrase's last word says what it is: a "coffee table" is a table. */
     heads: ReadonlySet<string>;
     /** What is done says more than what it is done to. */
     verb?: string;
@@ -48,8 +49,8 @@ interface Words {
     telling: string[][][];
 }
 
-/** How much of the title a row is about, by the words in all its cells, or of the twist if less. */
-function coverOf(row: NicheRow, { telling }: Words, pack: Pack): number {
+/** The share of the title's words that a row has in any cell, or of the twist's if that is less. */
+function coverOf(row: NicheRow, { telling }: IdeaStems, pack: Pack): number {
     if (telling.length === 0) return 1;
     const known = rowStems.get(row) ?? new Set(pack.stemsOf(row.join(' ')));
     rowStems.set(row, known);
@@ -64,8 +65,8 @@ function tellingWords(text: string, pack: Pack): string[][] {
         .filter((forms) => forms.length > 0);
 }
 
-/** The row with the most words in the idea. */
-function bestRow(table: NicheTable, idea: Words, pack: Pack): NicheRow | undefined {
+/** Longer triggers win, then those with the idea's weightier words. */
+function bestRow(table: NicheTable, idea: IdeaStems, pack: Pack): NicheRow | undefined {
     const { anywhere, central, named, heads, verb } = idea;
     const weight = (word: string): number =>
         1 +
@@ -94,37 +95,42 @@ function toNiche({ fields }: NicheTable, [, kit, place, tags, ...cells]: NicheRo
     return { kit, place, tags: tags.split(' '), phrases: Object.fromEntries(filled) };
 }
 
-/** From the first table that applies to the idea and has a row for it. A twist can only rule a row out. */
-export function findNiche(
-    { slots, subject, facts }: Brief,
-    scope: Scope,
-    pack: Pack,
-): Niche | undefined {
+function stemsIn(pack: Pack, ...texts: (string | undefined)[]): Set<string> {
+    return new Set(pack.stemsOf(texts.join(' ')));
+}
+
+/** The twist is only among the telling words, since a row that it led to would give it away. */
+function stemsOfIdea({ slots, subject, facts }: Brief, pack: Pack): Omit<IdeaStems, 'central'> {
     const { title, premise, thing, role, cast, task, twist } = slots;
-    const stems = (...texts: (string | undefined)[]): Set<string> =>
-        new Set(pack.stemsOf(texts.join(' ')));
-    const idea = {
-        anywhere: stems(title, premise, role, ...facts.map(({ text }) => text)),
-        named: stems(subject, thing, role, cast, task),
-        heads: stems(headWord(subject), headWord(cast ?? thing ?? '')),
+    return {
+        anywhere: stemsIn(pack, title, premise, role, ...facts.map(({ text }) => text)),
+        named: stemsIn(pack, subject, thing, role, cast, task),
+        heads: stemsIn(pack, headWord(subject), headWord(cast ?? thing ?? '')),
         verb: task?.split(' ')[0],
         telling: [title, twist ?? '']
             .map((text) => tellingWords(text, pack))
             .filter((words) => words.length > 0),
     };
+}
+
+/** From the first table that applies to the idea and has a row for it. */
+export function findNiche(brief: Brief, scope: Scope, pack: Pack): Niche | undefined {
+    const { slots } = brief;
+    const idea = stemsOfIdea(brief, pack);
     for (const table of pack.niches) {
-        const motif = table.about === 'premise' && findPart('premise', premise, scope, pack);
-        if (motif) return motif;
+        const ofPremise =
+            table.about === 'premise' && nicheOfPart('premise', slots.premise, scope, pack);
+        if (ofPremise) return ofPremise;
         if (typeof table.about === 'string' || !holds(table.when, scope)) continue;
-        const central = stems(table.about.map((slot) => slots[slot]).find(Boolean));
+        const central = stemsIn(pack, table.about.map((slot) => slots[slot]).find(Boolean));
         const row = bestRow(table, { ...idea, central }, pack);
         if (row) return toNiche(table, row);
     }
     return undefined;
 }
 
-/** What the pack knows about one part of the idea: its kind of premise or twist, or an item that it lists. */
-export function findPart(
+/** What the pack knows about one part of the idea: its kind of premise, or an item that it lists. */
+export function nicheOfPart(
     part: IdeaPart,
     text: string | undefined,
     scope: Scope,

@@ -24,6 +24,8 @@ export interface Outline {
     count: number;
 }
 
+const MOST_ITEMS_IN_A_SCENE = 10;
+
 export function singleStep(beat: Beat): Step {
     return { key: beat.id, beat, numbers: [], items: [] };
 }
@@ -39,21 +41,22 @@ function detailsAsItems({ facts }: Brief): Item[] {
         }));
 }
 
-/** Steps, and whatever the user wrote out, are grouped. Only unnamed tips are trimmed. */
+/** A how-to's steps, and whatever the user wrote out, are grouped. Only unnamed tips are trimmed. */
 function countToDeliver(brief: Brief, asked: number, room: number): number {
     if (brief.items.length > 0) return brief.items.length;
     const wanted = brief.count ?? asked;
-    return brief.traits.includes('steps') && wanted <= room * 10 ? wanted : Math.min(wanted, room);
+    const canGroup = brief.traits.includes('steps') && wanted <= room * MOST_ITEMS_IN_A_SCENE;
+    return canGroup ? wanted : Math.min(wanted, room);
 }
 
 function repeatedSteps(beat: Beat, brief: Brief, lengthSec: LengthSec): Step[] {
-    const cut = LENGTHS.indexOf(lengthSec);
-    const room = SCENE_COUNTS[lengthSec] - (beat.each?.reserve[cut] ?? 0);
-    const asked = beat.each?.ask[cut] ?? 0;
-    const items = beat.each?.ofDetails ? detailsAsItems(brief) : brief.items;
-    const count = beat.each?.ofDetails
-        ? Math.max(items.length, asked)
-        : countToDeliver(brief, asked, room);
+    if (!beat.each) return [];
+    const { reserve, ask, ofDetails } = beat.each;
+    const lengthIndex = LENGTHS.indexOf(lengthSec);
+    const room = SCENE_COUNTS[lengthSec] - (reserve[lengthIndex] ?? 0);
+    const asked = ask[lengthIndex] ?? 0;
+    const items = ofDetails ? detailsAsItems(brief) : brief.items;
+    const count = ofDetails ? Math.max(items.length, asked) : countToDeliver(brief, asked, room);
     const scenes = Math.min(count, room);
     return Array.from({ length: scenes }, (_, scene) => {
         const from = Math.ceil((scene * count) / scenes);

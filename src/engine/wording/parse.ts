@@ -24,44 +24,47 @@ export type Part =
 
 export interface ParsedWording {
     conditions: Condition[];
-    /** Those of them that are not on the style. */
+    /** The conditions that are left to check once the style's wordings have been picked out. */
     demands: Condition[];
     parts: Part[];
-    /** `parts` with the optional tail. Null when it has none. */
-    extended: Part[] | null;
+    /** Null when it has no optional tail. */
+    partsWithTail: Part[] | null;
     /** The slots that it cannot do without. */
     slots: string[];
     /** Gives the wording the same luck wherever it stands in its list. */
     seed: number;
     framing: Framing | null;
+    /** The speaker says the line on camera. */
     face: boolean;
     /** The picture that a line brings along. */
     picture: Wording | null;
 }
 
-export const parseConditions = remembered((source: string): Condition[] =>
-    source
-        .split(' ')
-        .filter(Boolean)
-        .map((term) => {
-            // In `kind:bread/cake` the family carries over. `twist/form:plot` names it anew.
-            let family = '';
-            const names = term
-                .replace(/^!/, '')
-                .split('/')
-                .map((name) => {
-                    if (!name.includes(':')) return family + name;
-                    family = name.slice(0, name.indexOf(':') + 1);
-                    return name;
-                });
-            const isStyle = (name: string): boolean => STYLES.some((style) => style === name);
-            return {
-                negated: term.startsWith('!'),
-                names,
-                onlyFlags: names.every((name) => name.includes(':') || isStyle(name)),
-                onStyle: names.every(isStyle),
-            };
-        }),
+function isStyle(name: string): boolean {
+    return STYLES.some((style) => style === name);
+}
+
+function parseCondition(term: string): Condition {
+    // In `kind:bread/cake` the family carries over. `twist/form:plot` names it anew.
+    let family = '';
+    const names = term
+        .replace(/^!/, '')
+        .split('/')
+        .map((name) => {
+            if (!name.includes(':')) return family + name;
+            family = name.slice(0, name.indexOf(':') + 1);
+            return name;
+        });
+    return {
+        negated: term.startsWith('!'),
+        names,
+        onlyFlags: names.every((name) => name.includes(':') || isStyle(name)),
+        onStyle: names.every(isStyle),
+    };
+}
+
+export const parseConditions = remembered((source: string) =>
+    source.split(' ').filter(Boolean).map(parseCondition),
 );
 
 const TOKEN = /(\{[^{}?|]+\?|\{[^{}?|]+\}|[}|<>[\]])/;
@@ -109,19 +112,22 @@ export function neededSlots(parts: readonly Part[]): string[] {
     });
 }
 
+/** What may open a wording: `(conditions) framing face: `. */
 const HEAD = new RegExp(`^(?:\\(([A-Za-z0-9 !:/.-]+)\\) )?(?:(${FRAMINGS.join('|')})( face)?: )?`);
+
+const UNSPACED_PUNCTUATION = /[。！？，；：]/;
 
 export const parseWording = remembered((wording: Wording): ParsedWording => {
     const [own = '', picture = null] = wording.split(' @@ ');
     const [head = '', conditions = '', framing = null, face] = HEAD.exec(own) ?? [];
     const [body = '', tail] = own.slice(head.length).split(' ~ ');
     const parts = parseParts(body);
-    const gap = /[。！？，；：]/.test(own) ? '' : ' ';
+    const gap = UNSPACED_PUNCTUATION.test(own) ? '' : ' ';
     return {
         conditions: parseConditions(conditions),
         demands: parseConditions(conditions).filter(({ onStyle }) => !onStyle),
         parts,
-        extended: tail === undefined ? null : parseParts(body + gap + tail),
+        partsWithTail: tail === undefined ? null : parseParts(body + gap + tail),
         slots: neededSlots(parts),
         seed: seedOf(wording),
         framing: framing as Framing | null,

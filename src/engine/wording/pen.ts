@@ -14,17 +14,21 @@ export interface Pen {
     /** The words of the version that this one takes the place of. */
     replaces: string;
     /** The storyline's table, then the language's. */
-    blanks: BlankTable[];
+    blankTables: BlankTable[];
     /** The blanks that the script already has, which keep their seconds and answers. */
-    asked: readonly Blank[];
+    existingBlanks: readonly Blank[];
     /** The idea as typed, whose own brackets must not be taken for blanks. */
     idea: string;
     /** For new spoken lines: another style whose lines it may use. */
-    borrows?: Style;
-    /** The hook's line, which no other may repeat. */
-    hook?: string;
+    borrowedStyle?: Style;
+    /** No other line may repeat it. */
+    hookLine?: string;
     /** The wordings already in this section. */
     used: Set<ParsedWording>;
     /** What the section says so far, in lower case, a line each. */
     said: string;
+}
+
+export function markSaid(text: string, pen: Pen): void {
+    pen.said += `${text.toLowerCase()}\n`;
 }

@@ -16,6 +16,8 @@ export interface Rendered {
     wordings: ParsedWording[];
 }
 
+type BlankPart = Extract<Part, { type: 'blank' }>;
+
 // An opening quote or an emoji may stand before the first word.
 const SENTENCE_START = /(^|\n|(?<!\.)[.!?]["”]? )[^\p{L}\d[\]]{0,4}$/u;
 const HANDLING = /^kind\.(?:reveal|detail|use|rest|give)$/;
@@ -29,21 +31,27 @@ export function capitalised(text: string, language: Language): string {
     );
 }
 
-function addBlank(
-    { key, question: asked }: Extract<Part, { type: 'blank' }>,
-    label: string,
-    into: Rendered,
-    scope: Scope,
-    pen: Pen,
-): void {
-    const entry = asked
-        ? ([asked, OPEN_ANSWER_SECONDS] as const)
-        : pen.blanks.find((table) => key in table)?.[key];
-    if (!entry) throw new Error(`No question for the blank [${key}]`);
+function labelOf({ parts }: BlankPart, into: Rendered, scope: Scope, pen: Pen): string {
+    // After a bracket, a slot does not start a sentence and so gets no capital.
+    const label = { ...into, text: '[' };
+    addParts(parts, label, scope, pen);
+    return label.text.replace(/[[\]]/g, '');
+}
+
+function addBlank(part: BlankPart, into: Rendered, scope: Scope, pen: Pen): void {
+    const entry = part.question
+        ? ([part.question, OPEN_ANSWER_SECONDS] as const)
+        : pen.blankTables.find((table) => part.key in table)?.[part.key];
+    if (!entry) throw new Error(`No question for the blank [${part.key}]`);
+    const [question, seconds] = entry;
+    const label = labelOf(part, into, scope, pen);
     const token = pen.idea.includes(`[${label}]`) ? `[${label}…]` : `[${label}]`;
-    const question = phrase(entry[0], scope, pen) ?? label;
-    const seconds = pen.asked.find((blank) => blank.token === token)?.seconds ?? entry[1];
-    into.blanks.push({ token, question, seconds, answer: null });
+    into.blanks.push({
+        token,
+        question: bestText(question, scope, pen) ?? label,
+        seconds: pen.existingBlanks.find((blank) => blank.token === token)?.seconds ?? seconds,
+        answer: null,
+    });
     into.text += token;
 }
 
@@ -86,11 +94,7 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
             addParts(part.parts, into, scope, pen);
             into.props.push(into.text.slice(before.length));
         } else {
-            into.text = '[';
-            addParts(part.parts, into, scope, pen);
-            const label = into.text.slice(1).replace(/[[\]]/g, '');
-            into.text = before;
-            addBlank(part, label, into, scope, pen);
+            addBlank(part, into, scope, pen);
         }
     }
 }
@@ -107,25 +111,31 @@ export function render(
 }
 
 /** Notes that a rendering went into the script, so that its wordings are not chosen again. */
-export function keep<T extends Rendered>(rendered: T, pen: Pen): T {
+export function markUsed<T extends Rendered>(rendered: T, pen: Pen): T {
     for (const wording of rendered.wordings) pen.used.add(wording);
     return rendered;
 }
 
-/** The best usable wording, written out. */
-export function write(
+export function renderBest(
     wordings: Wording | readonly Wording[],
     scope: Scope,
     pen: Pen,
 ): Rendered | undefined {
     const [best] = ranked(usable(wordings, scope), scope, pen);
-    return best && keep(render(best, scope, pen), pen);
+    return best && markUsed(render(best, scope, pen), pen);
 }
 
-export function phrase(
+export function bestText(
     wordings: Wording | readonly Wording[],
     scope: Scope,
     pen: Pen,
 ): string | undefined {
-    return write(wordings, scope, pen)?.text;
+    return renderBest(wordings, scope, pen)?.text;
+}
+
+/** Every usable wording, best first. None is marked as used, since the caller chooses among them. */
+export function rankedTexts(wordings: readonly Wording[], scope: Scope, pen: Pen): string[] {
+    return ranked(usable(wordings, scope), scope, pen).map(
+        (wording) => render(wording, scope, pen).text,
+    );
 }

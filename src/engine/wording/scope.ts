@@ -18,7 +18,7 @@ export interface Scope {
 /** A slot's text, or the wordings that can fill it. */
 type Filling = string | ParsedWording[];
 
-function changed(
+function derivedScope(
     scope: Scope,
     { flags = scope.flags, phrases = scope.phrases, values = scope.values }: Partial<Scope>,
 ): Scope {
@@ -40,14 +40,14 @@ export function withFlags(scope: Scope, states: Record<string, boolean | undefin
     if (added.length === 0) return scope;
     const flags = new Set(scope.flags);
     for (const flag of added) flags.add(flag);
-    return changed(scope, { flags });
+    return derivedScope(scope, { flags });
 }
 
 /** An empty value leaves its slot unfilled. */
 export function withValues(scope: Scope, texts: Record<string, string | undefined>): Scope {
     const added = new Map<string, string>();
     for (const name in texts) if (texts[name]) added.set(name, texts[name]);
-    return added.size === 0 ? scope : changed(scope, { values: [added, ...scope.values] });
+    return added.size === 0 ? scope : derivedScope(scope, { values: [added, ...scope.values] });
 }
 
 export type PhraseTables = [prefix: string, table: Phrases | undefined][];
@@ -61,7 +61,7 @@ export function withPhrases(scope: Scope, tables: PhraseTables): Scope {
             phrases.set(name, [wordings, ...(phrases.get(name) ?? [])]);
         }
     }
-    return changed(scope, { phrases });
+    return derivedScope(scope, { phrases });
 }
 
 export function valueOf(name: string, scope: Scope): string | undefined {

@@ -8,35 +8,35 @@ import { secondsOf, type Line } from './candidates';
 const MOST_EXTRA_SECONDS = 3;
 const STEP_SECONDS = 0.5;
 
-/** The time that lines leave to their blanks. */
-export function secondsOpen(lines: readonly Line[]): number {
+export function secondsInBlanks(lines: readonly Line[]): number {
     return sum(lines.map(({ blanks }) => sum(blanks.map(({ seconds }) => seconds))));
 }
 
 /**
  * Spare time goes to the user's own answers before it goes to filler, as far as each scene has room
- * and blanks stay within half of the speech. Those already `asked` keep their seconds.
+ * and blanks stay within half of the speech. The `existing` ones keep their seconds.
  */
 export function withTimeToAnswer(
     scenes: readonly Line[][],
     seconds: readonly number[],
-    asked: readonly Blank[],
+    existing: readonly Blank[],
 ): Line[][] {
     const canGrow = (blank: Blank): boolean =>
-        blank.seconds >= OPEN_ANSWER_SECONDS && !asked.some(({ token }) => token === blank.token);
-    const growing = (lines: readonly Line[]): number =>
+        blank.seconds >= OPEN_ANSWER_SECONDS &&
+        !existing.some(({ token }) => token === blank.token);
+    const countGrowing = (lines: readonly Line[]): number =>
         sum(lines.map(({ blanks }) => blanks.filter(canGrow).length));
     const all = scenes.flat();
-    const fairShare = (secondsOf(all) - 2 * secondsOpen(all)) / growing(all);
+    const fairShare = (secondsOf(all) - 2 * secondsInBlanks(all)) / countGrowing(all);
 
     return scenes.map((lines, at) => {
-        if (growing(lines) === 0) return lines;
-        const room = ((seconds[at] ?? 0) - secondsOf(lines)) / growing(lines);
+        if (countGrowing(lines) === 0) return lines;
+        const room = ((seconds[at] ?? 0) - secondsOf(lines)) / countGrowing(lines);
         const steps = Math.floor(Math.min(MOST_EXTRA_SECONDS, fairShare, room) / STEP_SECONDS);
         const extra = Math.max(0, steps) * STEP_SECONDS;
         return lines.map((line) => ({
             ...line,
-            seconds: line.seconds + extra * growing([line]),
+            seconds: line.seconds + extra * countGrowing([line]),
             blanks: line.blanks.map((blank) =>
                 canGrow(blank) ? { ...blank, seconds: blank.seconds + extra } : blank,
             ),

@@ -4,9 +4,10 @@ import { speechSeconds } from '@/domain/speech';
 import type { Moment } from '../pack';
 import { neededSlots, wordingsInStyle, type ParsedWording, type Part } from '../wording/parse';
 import type { Pen } from '../wording/pen';
-import { newsIn, ranked } from '../wording/rank';
+import { ranked } from '../wording/rank';
 import { render, type Rendered } from '../wording/render';
 import { hasSlots, holds, usable, type Scope } from '../wording/scope';
+import { newsIn } from '../wording/slotWorth';
 
 /** A way to say one moment. */
 export interface Line extends Rendered {
@@ -15,7 +16,7 @@ export interface Line extends Rendered {
     scope: Scope;
     seconds: number;
     /** It says something of the user's that nothing before it has. */
-    carries: boolean;
+    bringsNews: boolean;
     /** It would only say a fact or the premise over again. */
     repeats: boolean;
 }
@@ -35,11 +36,11 @@ const fixedSeconds = new WeakMap<readonly Part[], { language: string; seconds: n
 function secondsToSay(
     { text, blanks }: Rendered,
     parts: readonly Part[],
-    { language, asked }: Pen,
+    { language, existingBlanks }: Pen,
 ): number {
     const known = fixedSeconds.get(parts);
     if (known?.language === language) return known.seconds;
-    const answered = asked.reduce(
+    const answered = existingBlanks.reduce(
         (line, { token, answer }) => line.split(token).join(answer ?? token),
         text,
     );
@@ -48,12 +49,12 @@ function secondsToSay(
     return seconds;
 }
 
-function spoken(
-    line: Pick<Line, 'moment' | 'wording' | 'scope' | 'carries' | 'repeats'>,
+function toLine(
+    line: Pick<Line, 'moment' | 'wording' | 'scope' | 'bringsNews' | 'repeats'>,
     parts: readonly Part[],
     voice: Pen,
 ): Line {
-    const { moment, wording, scope, carries, repeats } = line;
+    const { moment, wording, scope, bringsNews, repeats } = line;
     const rendered = render(wording, scope, voice, parts);
     const { text, props, blanks, slots, wordings } = rendered;
     const seconds = secondsToSay(rendered, parts, voice);
@@ -66,31 +67,35 @@ function spoken(
         moment,
         wording,
         scope,
-        carries,
+        bringsNews,
         repeats,
         seconds,
     };
 }
 
-function wasSaid(line: Line, said: string, { hook }: Pen): boolean {
-    return line.text === hook || said.includes(`\n${line.text.toLowerCase()}\n`);
+function wasSaid(line: Line, said: string, { hookLine }: Pen): boolean {
+    return line.text === hookLine || said.includes(`\n${line.text.toLowerCase()}\n`);
 }
 
 /** A moment has one line for each style, so a regenerate also borrows the nearest style's. */
-function linesOf({ lines }: Moment, scope: Scope, { borrows }: Pen): ParsedWording[] {
+function linesOf({ lines }: Moment, scope: Scope, { borrowedStyle }: Pen): ParsedWording[] {
     const own = usable(lines, scope);
     // A running joke is planted in the first scene and called back in the last.
-    if (!borrows || holds('funny opens/ends', scope)) return own;
+    if (!borrowedStyle || holds('funny opens/ends', scope)) return own;
     return [
-        ...new Set([...own, ...usable(lines, { ...scope, inStyle: wordingsInStyle(borrows) })]),
+        ...new Set([
+            ...own,
+            ...usable(lines, { ...scope, inStyle: wordingsInStyle(borrowedStyle) }),
+        ]),
     ];
 }
 
 /** A moment's lines, best first. Each is written out only when it is asked for. */
 export function* candidates(moment: Moment, scope: Scope, voice: Pen): Generator<Line> {
+    // The caller may settle on other lines between two of these, which changes `voice.said`.
     const { said } = voice;
     for (const wording of ranked(linesOf(moment, scope, voice), scope, voice)) {
-        const line = spoken(
+        const line = toLine(
             { moment, wording, scope, ...newsIn(wording, scope, said) },
             wording.parts,
             voice,
@@ -101,9 +106,9 @@ export function* candidates(moment: Moment, scope: Scope, voice: Pen): Generator
 
 /** The line with its optional tail, if it has one. */
 export function withTail(line: Line, voice: Pen): Line | undefined {
-    const { extended } = line.wording;
-    if (!extended || !hasSlots(neededSlots(extended), line.scope)) return undefined;
-    const longer = spoken(line, extended, voice);
+    const { partsWithTail } = line.wording;
+    if (!partsWithTail || !hasSlots(neededSlots(partsWithTail), line.scope)) return undefined;
+    const longer = toLine(line, partsWithTail, voice);
     return wasSaid(longer, voice.said, voice) ? undefined : longer;
 }
 

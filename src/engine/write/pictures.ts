@@ -7,7 +7,14 @@ import { bestFirst } from '../random';
 import type { ParsedWording } from '../wording/parse';
 import type { Pen } from '../wording/pen';
 import { luck, ranked } from '../wording/rank';
-import { capitalised, keep, phrase, render, write } from '../wording/render';
+import {
+    bestText,
+    capitalised,
+    markUsed,
+    render,
+    renderBest,
+    type Rendered,
+} from '../wording/render';
 import {
     unusedWordings,
     usable,
@@ -17,6 +24,7 @@ import {
     type Scope,
 } from '../wording/scope';
 import { CAMERAWORK } from './manner';
+import { withSentence } from './notes';
 
 const FAVOURED_FRAMING = 0.7;
 /** A type that cares this much about the speaker's face explains every shot that goes against it. */
@@ -24,11 +32,11 @@ const STRONG_PREFERENCE = 3;
 
 type Picture = Omit<Take, 'line'>;
 
-interface PictureOrder {
+interface PictureRequest {
     options: Wording | readonly Wording[];
     place: Wording | undefined;
-    /** The first shot of a scene says how this type of video is filmed. */
-    leads: boolean;
+    /** Whether to say how this type of video is filmed. */
+    explainsType: boolean;
     /** What is said over it. An object of the idea's that it names belongs in the shot. */
     line: string;
 }
@@ -37,64 +45,80 @@ interface PictureOrder {
 function newRetake(scope: Scope, pen: Pen): string | undefined {
     const unused = unusedWordings('retake', scope, pen.used) ?? [];
     const [wording] = bestFirst(unused, (option) => luck(option, pen, pen.counter));
-    return wording && keep(render(wording, scope, pen), pen).text;
+    return wording && markUsed(render(wording, scope, pen), pen).text;
 }
 
-export function writePicture(order: PictureOrder, scope: Scope, draft: Draft, pen: Pen): Picture {
-    const { videoType, language } = draft.request;
-    const { face, framings } = CAMERAWORK[videoType];
+function choosePicture(
+    { options }: PictureRequest,
+    scope: Scope,
+    draft: Draft,
+    pen: Pen,
+): ParsedWording | undefined {
+    const { face, framings } = CAMERAWORK[draft.request.videoType];
+    const favoursFace = face > 0;
     const suitsType = (option: ParsedWording): number =>
-        (option.face === face > 0 ? Math.abs(face) : 0) +
+        (option.face === favoursFace ? Math.abs(face) : 0) +
         (option.framing && framings.includes(option.framing) ? FAVOURED_FRAMING : 0);
-    const own = usable(order.options, scope);
+    const own = usable(options, scope);
     // An odd idea may lack every slot that a moment's pictures need.
     const open =
         own.length > 0 ? own : usable(generalBeat(draft, 0).moments[0]?.pictures ?? '', scope);
-    const [wording] = ranked(open, scope, pen, suitsType);
-    if (!wording?.framing) throw new Error(`No usable picture among: ${String(order.options)}`);
+    return ranked(open, scope, pen, suitsType)[0];
+}
 
-    const seen = keep(render(wording, scope, pen), pen);
-    const againstType = Math.abs(face) >= STRONG_PREFERENCE && face > 0 !== wording.face;
-    const stage = (): Scope =>
-        withValues(withFlags(scope, { [`shot:${wording.framing}`]: true }), {
-            action: seen.text,
-        });
-    const stagings = draft.pack.common.staging[videoType][wording.face ? 'face' : 'away'];
-    const staged = order.leads || againstType ? write(stagings, stage(), pen) : undefined;
+function goesAgainstType(picture: ParsedWording, { request }: Draft): boolean {
+    const { face } = CAMERAWORK[request.videoType];
+    return picture.face ? face <= -STRONG_PREFERENCE : face >= STRONG_PREFERENCE;
+}
 
-    const isNiches = seen.slots.some((slot) => slot.startsWith('own.'));
-    // Where there is only one thing to film or say, a new version films it another way.
-    const isRetake = [seen.text, order.line].some((text) => pen.replaces.includes(text));
-    const retake = isRetake ? newRetake(stage(), pen) : undefined;
-    const { action } = withNote({ action: (staged ?? seen).text }, retake, draft);
+function propsNamedIn(words: string, { brief }: Draft): string[] {
+    return brief.props.filter(({ word }) => mentions(words, word)).map(({ name }) => name);
+}
 
-    const ownProps = draft.brief.props.filter(({ word }) =>
-        mentions(`${seen.text} ${order.line}`, word),
-    );
-    const props = [...ownProps.map(({ name }) => name), ...seen.props, ...(staged?.props ?? [])];
-    // A kit's or a niche's action happens where that says, whatever the beat's own place.
-    const actionPlace = seen.slots.map((slot) => valueOf(`${slot}.place`, scope)).find(Boolean);
-    const place =
-        actionPlace ??
+/** A kit's or a niche's action happens where that says, whatever the beat's own place. */
+function placeOfAction({ slots }: Rendered, scope: Scope, { niche }: Draft): string | undefined {
+    const isAtNichePlace = niche?.place && slots.some((slot) => slot.startsWith('own.'));
+    return (
+        slots.map((slot) => valueOf(`${slot}.place`, scope)).find(Boolean) ??
         valueOf('item.location', scope) ??
-        (isNiches && draft.niche?.place ? valueOf('place1', scope) : undefined) ??
-        (order.place && phrase(order.place, scope, pen)) ??
+        (isAtNichePlace ? valueOf('place1', scope) : undefined)
+    );
+}
+
+export function writePicture(
+    wanted: PictureRequest,
+    scope: Scope,
+    draft: Draft,
+    pen: Pen,
+): Picture {
+    const { videoType, language } = draft.request;
+    const wording = choosePicture(wanted, scope, draft, pen);
+    if (!wording?.framing) throw new Error(`No usable picture among: ${String(wanted.options)}`);
+    const { framing, face } = wording;
+    const action = markUsed(render(wording, scope, pen), pen);
+
+    const shotScope = (): Scope =>
+        withValues(withFlags(scope, { [`shot:${framing}`]: true }), { action: action.text });
+    const stagings = draft.pack.common.staging[videoType][face ? 'face' : 'away'];
+    const needsStaging = wanted.explainsType || goesAgainstType(wording, draft);
+    const staged = needsStaging ? renderBest(stagings, shotScope(), pen) : undefined;
+    // Where there is only one thing to film or say, a new version films it another way.
+    const isRetake = [action.text, wanted.line].some((text) => pen.replaces.includes(text));
+    const retake = isRetake ? newRetake(shotScope(), pen) : undefined;
+
+    const props = [
+        ...propsNamedIn(`${action.text} ${wanted.line}`, draft),
+        ...action.props,
+        ...(staged?.props ?? []),
+    ];
+    const place =
+        placeOfAction(action, scope, draft) ??
+        (wanted.place && bestText(wanted.place, scope, pen)) ??
         valueOf('place1', scope);
     return {
-        framing: wording.framing,
-        action,
+        framing,
+        action: withSentence((staged ?? action).text, retake, draft),
         props: [...new Set(props.map((prop) => capitalised(prop, language)))],
         place: place === undefined ? null : capitalised(place, language),
     };
-}
-
-/** Adds a sentence to a take's action. */
-export function withNote<T extends Pick<Take, 'action'>>(
-    take: T,
-    note: string | undefined,
-    draft: Draft,
-): T {
-    return note
-        ? { ...take, action: take.action + draft.pack.common.joiners.sentence + note }
-        : take;
 }

@@ -2,12 +2,12 @@ import { MAX_SHOTS_PER_SCENE } from '@/domain/script';
 
 import type { Moment } from '../pack';
 import { generalBeat, type Draft } from '../plan/draft';
-import type { Setting } from '../plan/settings';
+import type { ScopedStep } from '../plan/scopedSteps';
 import { bestFirst } from '../random';
 import type { Pen } from '../wording/pen';
-import { keep } from '../wording/render';
+import { markUsed } from '../wording/render';
 import { holds, type Scope } from '../wording/scope';
-import { secondsOpen } from './answers';
+import { secondsInBlanks } from './answers';
 import {
     asSaid,
     candidates,
@@ -26,7 +26,7 @@ const MAX_BLANK_SHARE = 0.6;
 
 function blanksAllow(lines: readonly Line[]): boolean {
     const blanks = lines.flatMap((line) => line.blanks);
-    const share = secondsOpen(lines) / secondsOf(lines);
+    const share = secondsInBlanks(lines) / secondsOf(lines);
     return blanks.length <= MAX_BLANKS_PER_SCENE && share <= MAX_BLANK_SHARE;
 }
 
@@ -42,7 +42,7 @@ export class SceneLines {
     private saidElsewhere: string;
 
     constructor(
-        private readonly setting: Setting,
+        private readonly step: ScopedStep,
         private readonly seconds: number,
         private readonly draft: Draft,
         private readonly voice: Pen,
@@ -55,71 +55,72 @@ export class SceneLines {
         this.addEssentials();
         const roomForMore = this.addOptional(2, most);
         // Rank 3 is for the user's words and the closing line, until the script proves too quiet.
-        if (roomForMore) this.addOptional(3, this.setting.scope.flags.has('ends') ? most : 0);
+        if (roomForMore) this.addOptional(3, this.step.scope.flags.has('ends') ? most : 0);
         this.addTails(most);
         return this.inOrder();
     }
 
+    /** Starts from lines that were written already, in place of `write`. */
     adopt(lines: Line[]): Line[] {
-        this.settle(lines);
+        this.setLines(lines);
         return lines;
     }
 
     /** Says more, in one of the ways that a quiet script tries in turn. */
     sayMore(way: WayToSayMore, saidElsewhere: string): Line[] {
         this.saidElsewhere = saidElsewhere;
-        this.settle(this.lines);
+        this.setLines(this.lines);
         if (way === 'moments') {
             if (this.addOptional(2, 1)) this.addOptional(3, 1);
             this.addTails(1);
         } else if (way === 'longer') this.lengthen();
-        else if (!this.setting.scope.flags.has('ends')) this.addAside();
+        else if (!this.step.scope.flags.has('ends')) this.addAside();
         return this.inOrder();
     }
 
     private inOrder(): Line[] {
-        const order = [...this.setting.beat.moments, ...this.lines.map((line) => line.moment)];
+        const order = [...this.step.beat.moments, ...this.lines.map((line) => line.moment)];
         return bestFirst(this.lines, (line) => -order.indexOf(line.moment));
     }
 
-    private settle(lines: Line[]): void {
-        this.lines = lines.map((line) => keep(line, this.voice));
+    private setLines(lines: Line[]): void {
+        this.lines = lines.map((line) => markUsed(line, this.voice));
         this.voice.said = this.saidElsewhere + asSaid(lines);
     }
 
-    private scope(): Scope {
+    private currentScope(): Scope {
         const { facts } = this.draft.brief;
         const unsaid = facts.filter(({ text, said = text }) =>
             [text, said].every((words) => !this.voice.said.includes(words.toLowerCase())),
         );
         const key = unsaid.map(({ text }) => text).join();
-        const scope = this.scopes.get(key) ?? withNextFacts(this.setting.scope, unsaid, this.draft);
+        const scope = this.scopes.get(key) ?? withNextFacts(this.step.scope, unsaid, this.draft);
         this.scopes.set(key, scope);
         return scope;
     }
 
     private momentsOfRank(rank: number): Moment[] {
-        const scope = this.scope();
-        return this.setting.beat.moments.filter(
+        const scope = this.currentScope();
+        return this.step.beat.moments.filter(
             (moment) => moment.rank === rank && holds(moment.when, scope),
         );
     }
 
     private candidatesFor(moment: Moment): Iterable<Line> {
-        return candidates(moment, this.scope(), this.voice);
+        return candidates(moment, this.currentScope(), this.voice);
     }
 
     private addEssentials(): void {
         for (const moment of this.momentsOfRank(1).slice(0, MAX_SHOTS_PER_SCENE)) {
             const [best] = this.candidatesFor(moment);
-            if (best) this.settle([...this.lines, best]);
+            if (best) this.setLines([...this.lines, best]);
         }
         // Time is first taken from the engine's own words, and from the user's only at the last.
-        this.shorten((line, other) => other.carries === line.carries);
+        this.shorten((line, other) => other.bringsNews === line.bringsNews);
         this.shorten(() => true);
         while (this.lines.length > 1 && secondsOf(this.lines) > this.seconds) {
             // A moment that only some ideas have is never the one that tells the beat.
-            this.settle(
+            this.setLines(
                 bestFirst(this.inOrder(), ({ moment }) => Number(!moment.when)).slice(0, -1),
             );
         }
@@ -129,13 +130,13 @@ export class SceneLines {
         for (const line of bestFirst(this.lines, ({ seconds }) => seconds)) {
             if (secondsOf(this.lines) <= this.seconds) return;
             const others = this.lines.filter((other) => other !== line);
-            this.settle(others);
+            this.setLines(others);
             const room = this.seconds - secondsOf(others);
             const open = [
                 line,
                 ...[...this.candidatesFor(line.moment)].filter((other) => mayReplace(line, other)),
             ];
-            this.settle([
+            this.setLines([
                 ...others,
                 open.find(({ seconds }) => seconds <= room) ?? shortest(open) ?? line,
             ]);
@@ -152,10 +153,10 @@ export class SceneLines {
                 this.candidatesFor(moment),
                 (next) =>
                     !next.repeats &&
-                    taken + next.seconds <= this.seconds * (next.carries ? 1 : share) &&
+                    taken + next.seconds <= this.seconds * (next.bringsNews ? 1 : share) &&
                     (next.blanks.length === 0 || blanksAllow([...this.lines, next])),
             );
-            if (line) this.settle([...this.lines, line]);
+            if (line) this.setLines([...this.lines, line]);
             return line !== undefined;
         });
     }
@@ -170,35 +171,34 @@ export class SceneLines {
                 ({ seconds, wording }) => seconds <= room && !this.voice.used.has(wording),
             );
             if (!line) continue;
-            this.settle([...this.lines, line]);
+            this.setLines([...this.lines, line]);
             return this.addTails(1);
         }
     }
 
-    private swap(line: Line, longer: Line | undefined, share: number): boolean {
+    private swapForLonger(line: Line, longer: Line | undefined, share: number): void {
         if (
             !longer ||
             longer.seconds <= line.seconds ||
             longer.blanks.length !== line.blanks.length
         )
-            return false;
+            return;
         const lines = this.lines.map((other) => (other === line ? longer : other));
-        const fits = secondsOf(lines) <= this.seconds * share;
-        if (fits) this.settle(lines);
-        return fits;
+        if (secondsOf(lines) <= this.seconds * share) this.setLines(lines);
     }
 
     private addTails(share: number): void {
-        for (const line of this.lines) this.swap(line, withTail(line, this.voice), share);
+        for (const line of this.lines) this.swapForLonger(line, withTail(line, this.voice), share);
     }
 
     /** Trades the engine's own lines for their longest wordings. */
     private lengthen(): void {
-        for (const { moment } of this.lines.filter((line) => !line.carries)) {
+        for (const { moment } of this.lines.filter((line) => !line.bringsNews)) {
             for (const other of this.candidatesFor(moment)) {
                 const line = this.lines.find((chosen) => chosen.moment === moment);
                 const repeats = this.voice.used.has(other.wording) || other.repeats;
-                if (line && !repeats) this.swap(line, withTail(other, this.voice) ?? other, 1);
+                if (line && !repeats)
+                    this.swapForLonger(line, withTail(other, this.voice) ?? other, 1);
             }
         }
     }

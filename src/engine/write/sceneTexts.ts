@@ -1,52 +1,55 @@
 import type { Hook, Scene } from '@/domain/script';
 
 import { mentionsSubject } from '../overlap';
-import type { Wording } from '../pack';
 import { penFor, type Draft, type Version } from '../plan/draft';
-import type { Setting } from '../plan/settings';
-import { ranked } from '../wording/rank';
-import { phrase, render } from '../wording/render';
-import { usable, withValues, type Scope } from '../wording/scope';
+import type { ScopedStep } from '../plan/scopedSteps';
+import { markSaid, type Pen } from '../wording/pen';
+import { bestText, rankedTexts } from '../wording/render';
+import { withValues } from '../wording/scope';
+import { withSentence } from './notes';
 
 type SceneText = Pick<Scene, 'heading' | 'summary' | 'beat'>;
 
+function summaryNaming(subject: string, { beat, scope }: ScopedStep, pen: Pen): string | undefined {
+    return rankedTexts(beat.summaries, scope, pen).find(
+        (text) => mentionsSubject(text, subject) && !pen.replaces.includes(text),
+    );
+}
+
+/** Makes up for a subject that no scene names, and for a hook that the storyline did not write. */
+function withNotes(scenes: readonly SceneText[], hook: Hook, draft: Draft, pen: Pen): SceneText[] {
+    const { brief, scope, storyline } = draft;
+    const namesSubject = scenes.some(({ heading, summary }) =>
+        mentionsSubject(`${heading} ${summary}`, brief.subject),
+    );
+    const about = namesSubject ? undefined : bestText('{aboutNote}', scope, pen);
+    const payoff =
+        hook.promise === storyline.id
+            ? undefined
+            : bestText('{payoffNote}', withValues(scope, { text: hook.line.trim() }), pen);
+    return scenes.map((scene, at) => {
+        let { summary } = scene;
+        if (at === 0) summary = withSentence(summary, about, draft);
+        if (at === scenes.length - 1) summary = withSentence(summary, payoff, draft);
+        return { ...scene, summary };
+    });
+}
+
 export function writeSceneTexts(
-    settings: readonly Setting[],
+    steps: readonly ScopedStep[],
     hook: Hook,
     draft: Draft,
     version: Version,
 ): SceneText[] {
     const pen = penFor(draft, 'scenes', version);
-    // The outline should open by saying what it is about.
-    const naming = (summaries: readonly Wording[], scope: Scope): string | undefined =>
-        ranked(usable(summaries, scope), scope, pen)
-            .map((wording) => render(wording, scope, pen).text)
-            .find(
-                (text) =>
-                    mentionsSubject(text, draft.brief.subject) && !version.replaces.includes(text),
-            );
-    const scenes = settings.map(({ key, beat, scope }, position): SceneText => {
-        const heading = phrase(beat.headings, scope, pen) ?? '';
-        const summary =
-            (position === 0 ? naming(beat.summaries, scope) : undefined) ??
-            phrase(beat.summaries, scope, pen) ??
-            '';
-        pen.said += `${summary.toLowerCase()}\n`;
+    const scenes = steps.map((step, position): SceneText => {
+        const { key, beat, scope } = step;
+        const heading = bestText(beat.headings, scope, pen) ?? '';
+        // The outline should open by saying what it is about.
+        const opening = position === 0 ? summaryNaming(draft.brief.subject, step, pen) : undefined;
+        const summary = opening ?? bestText(beat.summaries, scope, pen) ?? '';
+        markSaid(summary, pen);
         return { heading, summary, beat: key };
     });
-    const addTo = (scene: SceneText | undefined, note: string | undefined): void => {
-        if (scene && note) scene.summary += draft.pack.common.joiners.sentence + note;
-    };
-    if (
-        !scenes.some(({ heading, summary }) =>
-            mentionsSubject(`${heading} ${summary}`, draft.brief.subject),
-        )
-    ) {
-        addTo(scenes[0], phrase('{aboutNote}', draft.scope, pen));
-    }
-    if (hook.promise !== draft.storyline.id) {
-        const scope = withValues(draft.scope, { text: hook.line.trim() });
-        addTo(scenes.at(-1), phrase('{payoffNote}', scope, pen));
-    }
-    return scenes;
+    return withNotes(scenes, hook, draft, pen);
 }

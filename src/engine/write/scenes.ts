@@ -3,9 +3,9 @@ import type { Scene, Script } from '@/domain/script';
 
 import { generalBeat, type Draft, type Version } from '../plan/draft';
 import { singleStep, type Step } from '../plan/outline';
-import { settingsOf, stepOf, type Setting } from '../plan/settings';
+import { scopeSteps, stepOf, type ScopedStep } from '../plan/scopedSteps';
 import { writeSceneTexts } from './sceneTexts';
-import { voiceFor, type StagedScene } from './speech';
+import { voiceFor, type TimedStep } from './speech';
 import { timeScenes } from './timing';
 
 /** A scene keeps its beat, so its shots still belong to it. One without takes a beat that is free. */
@@ -24,18 +24,16 @@ export function writeScenes(
     script: Pick<Script, 'request' | 'hook' | 'scenes' | 'shots' | 'blanks'>,
     draft: Draft,
     version: Version,
-): StagedScene[] {
-    const settings = settingsOf(stepsFor(script.scenes, draft), script.hook, draft);
-    const rehearsals = timeScenes(settings, draft, voiceFor(draft, version, script));
-    const scenes = writeSceneTexts(settings, script.hook, draft, version).map(
-        (text, at): Scene => ({
-            id: script.scenes[at]?.id ?? `scene-${at + 1}`,
-            ...text,
-            seconds: rehearsals[at]?.seconds ?? 1,
-        }),
-    );
+): TimedStep[] {
+    const steps = scopeSteps(stepsFor(script.scenes, draft), script.hook, draft);
+    const rehearsals = timeScenes(steps, draft, voiceFor(draft, version, script));
+    const scenes = writeSceneTexts(steps, script.hook, draft, version).map((text, at): Scene => ({
+        id: script.scenes[at]?.id ?? `scene-${at + 1}`,
+        ...text,
+        seconds: rehearsals[at]?.seconds ?? 1,
+    }));
     return fitToLength(scenes, script).map((scene, at) => ({
-        ...(settings[at] as Setting),
+        ...(steps[at] as ScopedStep),
         scene,
         rehearsed: rehearsals[at]?.lines,
     }));

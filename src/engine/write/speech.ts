@@ -4,18 +4,25 @@ import type { Scene, Script } from '@/domain/script';
 import { mentions } from '../overlap';
 import type { Wording } from '../pack';
 import { penFor, type Draft, type Version } from '../plan/draft';
-import type { Setting } from '../plan/settings';
+import type { ScopedStep } from '../plan/scopedSteps';
 import { bestFirst } from '../random';
 import type { Pen } from '../wording/pen';
-import { secondsOpen, withTimeToAnswer } from './answers';
+import { secondsInBlanks, withTimeToAnswer } from './answers';
 import { asSaid, candidates, firstWhere, secondsOf, type Line } from './candidates';
 import { mostSpeech, NEAREST_STYLE, requiredSpeech } from './manner';
 import { SceneLines, WAYS_TO_SAY_MORE } from './sceneLines';
 
-export interface StagedScene extends Setting {
+export interface TimedStep extends ScopedStep {
     scene: Scene;
     /** The lines that it was timed by, if it has only just been written. */
     rehearsed?: Line[];
+}
+
+interface SpokenScene {
+    seconds: number;
+    lines: Line[];
+    /** Absent when the scene has no room to say more. */
+    writer?: SceneLines;
 }
 
 /** Any hook may be regenerated into one of only this many seconds. */
@@ -30,62 +37,71 @@ export function voiceFor(
     const { premise = '' } = draft.brief.slots;
     return {
         ...penFor(draft, 'lines', version),
-        borrows: version.counter > 0 ? NEAREST_STYLE[draft.request.style] : undefined,
-        hook: hook.line,
+        borrowedStyle: version.counter > 0 ? NEAREST_STYLE[draft.request.style] : undefined,
+        hookLine: hook.line,
         said: `${mentions(hook.line, premise) ? premise.toLowerCase() : ''}\n`,
-        asked: blanks,
+        existingBlanks: blanks,
     };
 }
 
 /** A scene that the user made too short for its beat, or one of very many, gets a word or two. */
-function briefLine(setting: Setting, seconds: number, draft: Draft, voice: Pen): Line | undefined {
-    const [moment] = setting.beat.moments;
+function fallbackLine(
+    step: ScopedStep,
+    seconds: number,
+    draft: Draft,
+    voice: Pen,
+): Line | undefined {
+    const [moment] = step.beat.moments;
     if (!moment) return undefined;
-    const brief = { ...moment, lines: draft.pack.common.phrases.briefLine as Wording[] };
+    const fewWords = { ...moment, lines: draft.pack.common.phrases.briefLine as Wording[] };
     const fits = (line: Line): boolean => line.seconds <= seconds;
     return (
-        firstWhere(candidates(brief, setting.scope, voice), fits) ??
-        firstWhere(candidates(brief, setting.scope, { ...voice, said: '' }), fits)
+        firstWhere(candidates(fewWords, step.scope, voice), fits) ??
+        firstWhere(candidates(fewWords, step.scope, { ...voice, said: '' }), fits)
     );
 }
 
-/** Each scene's lines. A script that is too quiet, or mostly blanks, says more, quietest scene first. */
-export function speakScenes(settings: readonly StagedScene[], draft: Draft, voice: Pen): Line[][] {
-    const opening = voice.said;
+function firstLines(steps: readonly TimedStep[], draft: Draft, voice: Pen): SpokenScene[] {
     let isAsRehearsed = true;
-    const scenes = settings.map((setting) => {
-        const { seconds } = setting.scene;
-        const { rehearsed } = setting;
+    return steps.map((step) => {
+        const { seconds } = step.scene;
+        const { rehearsed } = step;
         // What one scene has no time for may fall to a later one.
         isAsRehearsed &&=
             rehearsed !== undefined && secondsOf(rehearsed) <= seconds * mostSpeech(draft.request);
         const { said } = voice;
-        const writer = new SceneLines(setting, seconds, draft, voice);
+        const writer = new SceneLines(step, seconds, draft, voice);
         const lines = rehearsed && isAsRehearsed ? writer.adopt(rehearsed) : writer.write();
         const fits = lines.length > 0 && secondsOf(lines) <= seconds;
-        const brief = fits ? undefined : briefLine(setting, seconds, draft, { ...voice, said });
-        if (!brief) return { seconds, lines, writer };
-        voice.said = said + asSaid([brief]);
-        return { seconds, lines: [brief] };
+        const fallback = fits ? undefined : fallbackLine(step, seconds, draft, { ...voice, said });
+        if (!fallback) return { seconds, lines, writer };
+        voice.said = said + asSaid([fallback]);
+        return { seconds, lines: [fallback] };
     });
+}
 
+function saysEnough(lines: readonly Line[], requiredSeconds: number): boolean {
+    const spoken = secondsOf(lines) + SHORTEST_HOOK;
+    return spoken >= requiredSeconds && secondsInBlanks(lines) <= spoken / 2;
+}
+
+/** Each scene's lines. A script that is too quiet, or mostly blanks, says more, quietest scene first. */
+export function speakScenes(steps: readonly TimedStep[], draft: Draft, voice: Pen): Line[][] {
+    const saidInHook = voice.said;
+    const scenes = firstLines(steps, draft, voice);
     const required = totalSeconds(scenes) * requiredSpeech(draft.request);
     const timed = (): Line[][] =>
         withTimeToAnswer(
             scenes.map(({ lines }) => lines),
             scenes.map(({ seconds }) => seconds),
-            voice.asked,
+            voice.existingBlanks,
         );
-    const isEnough = (lines: Line[]): boolean => {
-        const spoken = secondsOf(lines) + SHORTEST_HOOK;
-        return spoken >= required && secondsOpen(lines) <= spoken / 2;
-    };
     for (const way of WAYS_TO_SAY_MORE) {
         for (const scene of bestFirst(scenes, ({ seconds, lines }) => seconds - secondsOf(lines))) {
             const lines = timed();
-            if (isEnough(lines.flat())) return lines;
+            if (saysEnough(lines.flat(), required)) return lines;
             const elsewhere = scenes.flatMap((other) => (other === scene ? [] : other.lines));
-            scene.lines = scene.writer?.sayMore(way, opening + asSaid(elsewhere)) ?? scene.lines;
+            scene.lines = scene.writer?.sayMore(way, saidInHook + asSaid(elsewhere)) ?? scene.lines;
         }
     }
     return timed();
