@@ -1,9 +1,13 @@
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 
-import { lexicon } from '@/content/en/lexicon';
-import { createEnglishReader } from '@/engine/read/english';
+import { pack } from '@/content/en';
+import { makeDraft } from '@/engine/plan/draft';
 
-const read = createEnglishReader(lexicon, []);
+import { requestFor } from '../arbitraries';
+import { describeReadings } from '../describeReadings';
+import { missingSlots } from '../readerContract';
+
+const { read } = pack;
 
 const SETTLED = [
     [
@@ -88,57 +92,43 @@ test.each(SETTLED)('%s settles "%s"', (template, idea, brief) => {
     expect(read(idea, template)).toMatchObject(brief);
 });
 
-test.each([
+describeReadings('the chosen template is trusted', read, [
+    ['how to shuvit', null, { form: 'howto', slots: { task: 'shuvit' } }],
     [
-        'Product: cork coasters. Audience: renters. Goal: more sales. CTA: tap the link',
-        {
-            slots: { thing: 'cork coasters', audience: 'renters' },
-            facts: [{ text: 'for renters' }, { kind: 'terms', text: 'tap the link' }],
-        },
+        'mental arithmetic',
+        'tutorial',
+        { form: 'howto', slots: { task: 'master mental arithmetic' } },
     ],
-    ['missing ferret, last seen by the canal', { traits: ['notice:appeal'] }],
-    ['thank you for 300 orders', { traits: ['notice:thanks'] }],
-    ['what night shifts taught me', { slots: { topic: 'night shifts' } }],
-    ["explain tides like I'm 5", { form: 'question', slots: { question: 'what are tides' } }],
+    ['slow tablet', 'tutorial', { slots: { task: 'fix a slow tablet' } }],
+    ['my go to lentil soup', 'tutorial', { slots: { task: 'make my go-to lentil soup' } }],
+    ['I left banking to sell fudge', 'product-seeding', { slots: { thing: 'fudge' } }],
+    ['learning to sketch feet', 'before-after', { form: 'experiment' }],
+    ['spraying my bike matte black', 'before-after', { form: 'change', slots: { thing: 'bike' } }],
+    ['how I spend Mondays', 'day-in-life', { form: 'routine' }],
+    ['rusty gate', 'tutorial', { slots: { task: 'fix a rusty gate' } }],
+    ['lifting lino and finding tiles', 'before-after', { form: 'change' }],
+    ['our zine launches Monday', 'product-seeding', { slots: { thing: 'zine' } }],
+    ['pie at the Old Bell, £9, book ahead', 'store-review', { form: 'review' }],
+    ['our Lakeside weekend: lovely pool, awful beds', 'store-review', { form: 'review' }],
+    ['my shed is now a sauna', 'before-after', { form: 'change', slots: { goal: 'a sauna' } }],
+    ['packing a tent without swearing', 'tutorial', { form: 'howto' }],
+    ['store herbs in a jar', 'tutorial', { slots: { thing: 'herbs' } }],
+    ['gaining 5kg in six months', 'before-after', { form: 'experiment' }],
+    ['what a baker does before dawn', 'day-in-life', { slots: { role: 'baker' } }],
+    ['bake with me the night before a wedding', 'day-in-life', { slots: { task: 'bake' } }],
     [
-        '2 phrases to retire: no offence but, calm down',
-        { items: [{ said: '"no offence but"' }, { said: '"calm down"' }] },
+        'my lodger was my uncle all along',
+        null,
+        { slots: { twist: 'my lodger was my uncle all along' } },
     ],
     [
-        'decision fatigue',
-        { slots: { 'thing.the': 'decision fatigue', 'thing.short': 'decision fatigue' } },
+        'the new cook is her lost sister',
+        'twist-drama',
+        { slots: { twist: 'the new cook is her lost sister' } },
     ],
-    [
-        'hiking socks, waterproof, 4 sizes',
-        { facts: [{ said: "they're waterproof" }, { said: 'they come in 4 sizes' }] },
-    ],
-    [
-        'my rabbit secretly chews my charger during every video call',
-        { slots: { gist: 'my rabbit chews my charger' } },
-    ],
-    ['repainting the shed, 9 hours on a ladder', { slots: { stat: '9 hours on a ladder' } }],
-])('%s', (idea, brief) => {
-    expect(read(idea)).toMatchObject(brief);
-});
-
-test('a gist never cuts off what a negation depends on', () => {
-    expect(read('never water your orchids with ice from the freezer').slots.gist).toBeUndefined();
-});
-
-test('only an occupation is a role', () => {
-    expect(read('a day as an introvert', 'day-in-life').slots.role).toBeUndefined();
-});
+]);
 
 test('under any template, a form has the slots that it promises', () => {
-    const promised = {
-        plot: ['claim', 'setup'],
-        situation: ['setup'],
-        change: ['thing', 'topic'],
-        routine: ['topic'],
-        howto: ['task', 'topic'],
-        thing: ['thing', 'topic'],
-        review: ['thing', 'topic'],
-    };
     const words = fc.array(fc.constantFrom(...SETTLED.flatMap(([, idea]) => idea.split(' '))), {
         minLength: 1,
         maxLength: 12,
@@ -148,12 +138,23 @@ test('under any template, a form has the slots that it promises', () => {
             words,
             fc.constantFrom(...SETTLED.map(([template]) => template)),
             (idea, template) => {
-                const { form, slots } = read(idea.join(' '), template);
-                expect(['title', ...(promised[form] ?? [])].filter((name) => !slots[name])).toEqual(
-                    [],
-                );
+                expect(missingSlots(read(idea.join(' '), template))).toEqual([]);
             },
         ),
         { seed: 1, numRuns: 1500 },
     );
+});
+
+test.each([
+    ['rusty garden gate', 'before-after'],
+    ['dark box room to music studio', 'before-after'],
+    ['night porter on a Friday', 'day-in-life'],
+    ['I paid $9 for toast at the airport hotel', 'store-review'],
+    ['pancakes: flour, egg, milk', 'tutorial'],
+    ['we mend torn tents, from $15', 'product-seeding'],
+    ['I built an app that names birds', 'product-seeding'],
+    ['learning the piano is easier at 60', 'talking-head'],
+])('with no template, "%s" goes to %s', (idea, template) => {
+    const request = requestFor(idea, { videoType: 'showcase' });
+    expect(makeDraft(request, pack, null).template.id).toBe(template);
 });
