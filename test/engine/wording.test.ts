@@ -56,6 +56,16 @@ test('props and blanks are collected', () => {
     });
 });
 
+test('a blank may bring its own question, which is not spoken', () => {
+    const wording = 'First, [job {n}: What do you do to {a}: wash or dry?].';
+    expect(renderBest(wording, scope({ n: '1', a: 'the wool' }), pen())).toMatchObject({
+        text: 'First, [job 1].',
+        blanks: [
+            { token: '[job 1]', question: 'What do you do to the wool: wash or dry?', seconds: 2 },
+        ],
+    });
+});
+
 test('a blank never takes the token of brackets in the idea', () => {
     const { blanks } = renderBest('[step {n}]', scope({ n: '2' }), pen({ idea: 'my [step 2]' }));
     expect(blanks[0].token).toBe('[step 2…]');
