@@ -103,13 +103,13 @@ describe('a fact', () => {
 test.each(LENGTHS)(
     'a %i s sketch about a pet that judges an activity films that activity',
     (lengthSec) => {
-        const request = sketchOf('my ferret secretly judges my yoga', {
+        const request = sketchOf('my cat judges my wobbly yoga', {
             style: 'funny',
             videoType: 'story',
             lengthSec,
         });
         const actions = actionsOf(generate(request, pack));
         expect(actions).toMatch(/\bmat\b/);
-        expect(actions).toContain('your ferret');
+        expect(actions).toContain('your cat');
     },
 );
