@@ -1,4 +1,5 @@
 import type { Blank, ListItem, Script, Sections, Take } from './script';
+import { withSequel, withWords } from './sentences';
 import { toSingleLine } from './text';
 
 const BRACKETED = /(\[[^[\]]+\])/;
@@ -61,19 +62,15 @@ export function openBlanks(script: Script): Blank[] {
     return [...found];
 }
 
-const ENDS_SENTENCE = /[.!?。！？؟।]$/;
+/** A link or an email address keeps its case. */
+const ADDRESS = /^\S*[./@]\w/;
 
-function fillText(text: string, blanks: readonly Blank[], answers: Map<string, string>): string {
-    let filled = '';
-    let answerEndedSentence = false;
-    for (const part of splitAtBlanks(text, blanks)) {
+function fillText(text: string, { blanks, request }: Script, answers: Map<string, string>): string {
+    return splitAtBlanks(text, blanks).reduce((filled, part) => {
         const answer = part.blank && answers.get(part.text);
-        // People often end an answer with its own full stop.
-        filled +=
-            answer ?? (answerEndedSentence ? part.text.replace(/^[.。।](?!\.)/, '') : part.text);
-        answerEndedSentence = answer !== undefined && ENDS_SENTENCE.test(answer);
-    }
-    return filled;
+        if (answer === undefined) return withSequel(filled, part.text);
+        return ADDRESS.test(answer) ? filled + answer : withWords(filled, answer, request.language);
+    }, '');
 }
 
 /** Writes each answer, keyed by token, wherever its blank occurs. An empty one leaves it open. */
@@ -86,7 +83,7 @@ export function fillBlanks(script: Script, typed: Readonly<Record<string, string
     if (answers.size === 0) return script;
     return {
         ...script,
-        ...mapText(script, (text) => fillText(text, script.blanks, answers)),
+        ...mapText(script, (text) => fillText(text, script, answers)),
         blanks: script.blanks.map((blank) => ({
             ...blank,
             answer: blank.answer ?? answers.get(blank.token) ?? null,

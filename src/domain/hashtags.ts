@@ -1,4 +1,4 @@
-import { foldCase, toSingleLine } from './text';
+import { foldCase, hasLetter, toSingleLine } from './text';
 
 export const MIN_HASHTAGS = 3;
 const MAX_HASHTAGS = 10;
@@ -32,7 +32,7 @@ export function parseHashtags(
 /** A phrase as a tag that no platform cuts short. Null when it has no letter. */
 export function toHashtag(phrase: string): string | null {
     const body = phrase.replace(/[^\p{L}\p{M}\p{Nd}_]|\ufe0f|\u20e3/gu, '');
-    return /\p{L}/u.test(body) ? `#${body}` : null;
+    return hasLetter(body) ? `#${body}` : null;
 }
 
 /** What an engine may write from its candidates, best first. */

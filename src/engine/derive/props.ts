@@ -6,10 +6,10 @@ import {
     type Script,
     type Take,
 } from '@/domain/script';
+import { capitalised } from '@/domain/sentences';
 
 import { mentions } from '../overlap';
 import type { Draft, Version } from '../plan/draft';
-import { capitalised } from '../wording/render';
 import { readOwnWords } from './ownWords';
 
 type Filmed = Pick<Script, 'hook' | 'scenes' | 'shots' | 'props'>;

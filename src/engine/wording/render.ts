@@ -1,5 +1,5 @@
-import type { Language } from '@/domain/languages';
 import type { Blank } from '@/domain/script';
+import { withSequel, withWords } from '@/domain/sentences';
 
 import { OPEN_ANSWER_SECONDS, type Wording } from '../pack';
 import type { ParsedWording, Part } from './parse';
@@ -18,18 +18,7 @@ export interface Rendered {
 
 type BlankPart = Extract<Part, { type: 'blank' }>;
 
-// An opening quote or an emoji may stand before the first word.
-const SENTENCE_START = /(^|\n|(?<!\.)[.!?]["”]? )[^\p{L}\d[\]]{0,4}$/u;
 const HANDLING = /^kind\.(?:reveal|detail|use|rest|give)$/;
-const END_MARK = /[.!?…。！？؟।]$/;
-const LEADING_STOP = /^[.?。？؟।](?!\.)/;
-
-/** Leaves a name such as iPhone as it is spelled. */
-export function capitalised(text: string, language: Language): string {
-    return text.replace(/^[¿¡"“«]*\p{Ll}(?!\p{Lu})/u, (start) =>
-        (language === 'tr' ? start.replace('i', 'İ') : start).toUpperCase(),
-    );
-}
 
 function labelOf({ parts }: BlankPart, into: Rendered, scope: Scope, pen: Pen): string {
     // After a bracket, a slot does not start a sentence and so gets no capital.
@@ -74,10 +63,7 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
     for (const part of parts) {
         const before = into.text;
         if (part.type === 'text') {
-            // The user's words may bring their own question mark or full stop.
-            const doubled =
-                before !== '' && LEADING_STOP.test(part.text) && END_MARK.test(before.slice(-1));
-            into.text += doubled ? part.text.slice(1) : part.text;
+            into.text = withSequel(before, part.text);
         } else if (part.type === 'choice') {
             addParts(
                 allHold(part.conditions, scope) ? part.then : part.otherwise,
@@ -87,9 +73,7 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
             );
         } else if (part.type === 'slot') {
             addSlot(part.name, into, scope, pen);
-            if (before === '' || SENTENCE_START.test(before.slice(-8))) {
-                into.text = before + capitalised(into.text.slice(before.length), pen.language);
-            }
+            into.text = withWords(before, into.text.slice(before.length), pen.language);
         } else if (part.type === 'prop') {
             addParts(part.parts, into, scope, pen);
             into.props.push(into.text.slice(before.length));

@@ -14,7 +14,8 @@ export function secondsInBlanks(lines: readonly Line[]): number {
 
 /**
  * Spare time goes to the user's own answers before it goes to filler, as far as each scene has room
- * and blanks stay within half of the speech. The `existing` ones keep their seconds.
+ * and blanks stay within half of the speech. Over half, they give a little back. The `existing` ones
+ * keep their seconds.
  */
 export function withTimeToAnswer(
     scenes: readonly Line[][],
@@ -33,7 +34,7 @@ export function withTimeToAnswer(
         if (countGrowing(lines) === 0) return lines;
         const room = ((seconds[at] ?? 0) - secondsOf(lines)) / countGrowing(lines);
         const steps = Math.floor(Math.min(MOST_EXTRA_SECONDS, fairShare, room) / STEP_SECONDS);
-        const extra = Math.max(0, steps) * STEP_SECONDS;
+        const extra = Math.max(-1, steps) * STEP_SECONDS;
         return lines.map((line) => ({
             ...line,
             seconds: line.seconds + extra * countGrowing([line]),

@@ -1,10 +1,11 @@
 import type { Hook, Shot } from '@/domain/script';
+import { capitalised } from '@/domain/sentences';
 
 import { comesAcross, mentions, mentionsSubject } from '../overlap';
 import type { Draft } from '../plan/draft';
 import type { ScopedStep } from '../plan/scopedSteps';
 import type { Pen } from '../wording/pen';
-import { bestText, capitalised } from '../wording/render';
+import { bestText } from '../wording/render';
 import { withValues } from '../wording/scope';
 import { withNote } from './notes';
 

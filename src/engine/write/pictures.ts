@@ -1,4 +1,5 @@
 import type { Take } from '@/domain/script';
+import { capitalised } from '@/domain/sentences';
 
 import { mentions } from '../overlap';
 import type { Wording } from '../pack';
@@ -7,14 +8,7 @@ import { bestFirst } from '../random';
 import type { ParsedWording } from '../wording/parse';
 import type { Pen } from '../wording/pen';
 import { luck, ranked } from '../wording/rank';
-import {
-    bestText,
-    capitalised,
-    markUsed,
-    render,
-    renderBest,
-    type Rendered,
-} from '../wording/render';
+import { bestText, markUsed, render, renderBest, type Rendered } from '../wording/render';
 import {
     unusedWordings,
     usable,
