@@ -48,6 +48,12 @@ test('a wording is skipped when a slot or a condition fails', () => {
     expect(renderBest(wordings, scope({}, 'funny'), pen())).toBeUndefined();
 });
 
+test('a wording is skipped when the side that it would choose lacks a slot', () => {
+    const wording = 'Look{funny? at {a}| closely}.';
+    expect(renderBest(wording, scope({}), pen())).toBeUndefined();
+    expect(renderBest(wording, scope({ a: 'it' }), pen()).text).toBe('Look at it.');
+});
+
 test('props and blanks are collected', () => {
     expect(renderBest('Lift the <big pan>: [step {n}].', scope({ n: '2' }), pen())).toMatchObject({
         text: 'Lift the big pan: [step 2].',

@@ -29,7 +29,7 @@ export interface ParsedWording {
     parts: Part[];
     /** Null when it has no optional tail. */
     partsWithTail: Part[] | null;
-    /** The slots that it cannot do without. */
+    /** Its slots outside any choice. */
     slots: string[];
     /** Gives the wording the same luck wherever it stands in its list. */
     seed: number;
@@ -105,7 +105,7 @@ function parseParts(source: string): Part[] {
     return partsUntil(undefined);
 }
 
-export function neededSlots(parts: readonly Part[]): string[] {
+function neededSlots(parts: readonly Part[]): string[] {
     return parts.flatMap((part) => {
         if (part.type === 'slot') return [part.name];
         return part.type === 'prop' || part.type === 'blank' ? neededSlots(part.parts) : [];

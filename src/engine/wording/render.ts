@@ -5,7 +5,7 @@ import { OPEN_ANSWER_SECONDS, type Wording } from '../pack';
 import type { ParsedWording, Part } from './parse';
 import type { Pen } from './pen';
 import { ranked } from './rank';
-import { allHold, lookUp, unusedWordings, usable, type Scope } from './scope';
+import { chosenSide, lookUp, unusedWordings, usable, type Scope } from './scope';
 
 export interface Rendered {
     text: string;
@@ -65,12 +65,7 @@ function addParts(parts: readonly Part[], into: Rendered, scope: Scope, pen: Pen
         if (part.type === 'text') {
             into.text = withSequel(before, part.text);
         } else if (part.type === 'choice') {
-            addParts(
-                allHold(part.conditions, scope) ? part.then : part.otherwise,
-                into,
-                scope,
-                pen,
-            );
+            addParts(chosenSide(part, scope), into, scope, pen);
         } else if (part.type === 'slot') {
             addSlot(part.name, into, scope, pen);
             into.text = withWords(before, into.text.slice(before.length), pen.language);

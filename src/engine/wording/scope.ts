@@ -1,7 +1,13 @@
 import type { Style } from '@/domain/options';
 
 import type { Phrases, Wording } from '../pack';
-import { parseConditions, wordingsInStyle, type Condition, type ParsedWording } from './parse';
+import {
+    parseConditions,
+    wordingsInStyle,
+    type Condition,
+    type ParsedWording,
+    type Part,
+} from './parse';
 
 /** What wordings can refer to. */
 export interface Scope {
@@ -126,23 +132,30 @@ export function holds(when: string | undefined, scope: Scope): boolean {
     return when === undefined || allHold(parseConditions(when), scope);
 }
 
-export function hasSlots(slots: readonly string[], scope: Scope): boolean {
-    for (let at = 0; at < slots.length; at++)
-        if (!isFilled(slots[at] as string, scope)) return false;
+/** Every slot that would be written here has a value. */
+export function canFill(parts: readonly Part[], scope: Scope): boolean {
+    for (let at = 0; at < parts.length; at++) {
+        const part = parts[at] as Part;
+        if (part.type === 'text') continue;
+        const isOpen =
+            part.type === 'slot'
+                ? !isFilled(part.name, scope)
+                : !canFill(part.type === 'choice' ? chosenSide(part, scope) : part.parts, scope);
+        if (isOpen) return false;
+    }
     return true;
 }
 
-export function isUsable(wording: ParsedWording, scope: Scope): boolean {
-    return allHold(wording.conditions, scope) && hasSlots(wording.slots, scope);
+export function chosenSide(choice: Extract<Part, { type: 'choice' }>, scope: Scope): Part[] {
+    return allHold(choice.conditions, scope) ? choice.then : choice.otherwise;
 }
 
-function meetsDemands({ demands, slots }: ParsedWording, scope: Scope): boolean {
-    return (
-        (demands.length === 0 || allHold(demands, scope)) &&
-        (slots.length === 0 || hasSlots(slots, scope))
-    );
+export function isUsable(wording: ParsedWording, scope: Scope): boolean {
+    return allHold(wording.conditions, scope) && canFill(wording.parts, scope);
 }
 
 export function usable(wordings: Wording | readonly Wording[], scope: Scope): ParsedWording[] {
-    return scope.inStyle(wordings).filter((wording) => meetsDemands(wording, scope));
+    return scope
+        .inStyle(wordings)
+        .filter(({ demands, parts }) => allHold(demands, scope) && canFill(parts, scope));
 }

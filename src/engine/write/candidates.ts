@@ -2,11 +2,11 @@ import { sum } from '@/domain/pacing';
 import { speechSeconds } from '@/domain/speech';
 
 import type { Moment } from '../pack';
-import { neededSlots, wordingsInStyle, type ParsedWording, type Part } from '../wording/parse';
+import { wordingsInStyle, type ParsedWording, type Part } from '../wording/parse';
 import type { Pen } from '../wording/pen';
 import { ranked } from '../wording/rank';
 import { render, type Rendered } from '../wording/render';
-import { hasSlots, holds, usable, type Scope } from '../wording/scope';
+import { canFill, holds, usable, type Scope } from '../wording/scope';
 import { newsIn } from '../wording/slotWorth';
 
 /** A way to say one moment. */
@@ -107,7 +107,7 @@ export function* candidates(moment: Moment, scope: Scope, voice: Pen): Generator
 /** The line with its optional tail, if it has one. */
 export function withTail(line: Line, voice: Pen): Line | undefined {
     const { partsWithTail } = line.wording;
-    if (!partsWithTail || !hasSlots(neededSlots(partsWithTail), line.scope)) return undefined;
+    if (!partsWithTail || !canFill(partsWithTail, line.scope)) return undefined;
     const longer = toLine(line, partsWithTail, voice);
     return wasSaid(longer, voice.said, voice) ? undefined : longer;
 }
