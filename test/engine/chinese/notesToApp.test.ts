@@ -36,3 +36,10 @@ describeReadings('a suggested ending is a direction', read, [
 test.each(['准备写一本小说', '拍一条视频需要多久'])('%s is no request', (idea) => {
     expect(read(idea).slots.title).toBe(idea);
 });
+
+test.each(['给我的花店写一条', '我的花店，能给整个短视频脚本不', '我的花店，谢谢啦'])(
+    '%s is about the shop alone',
+    (idea) => {
+        expect(read(idea)).toMatchObject({ slots: { title: '我的花店' }, facts: [] });
+    },
+);

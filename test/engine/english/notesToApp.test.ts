@@ -83,3 +83,16 @@ test('a direction is kept apart from what is said', () => {
     });
     expect(facts).toEqual([]);
 });
+
+test.each([
+    'can u whip up a reel about my allotment',
+    'would you mind helping me with a post about my allotment?',
+    'my allotment. Turn that into a short for me',
+    'my allotment, and the last shot is a marrow',
+])('"%s" is about the allotment alone', (idea) => {
+    expect(read(idea)).toMatchObject({ slots: { title: 'My allotment' }, facts: [] });
+});
+
+test('"the last shot is" leaves only the picture', () => {
+    expect(read('my allotment, and the last shot is a marrow').slots.ending).toBe('a marrow');
+});

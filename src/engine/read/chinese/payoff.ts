@@ -3,7 +3,7 @@ import { cut, dropEnd, dropStart, opensWith, phraseOf, type Phrase } from './phr
 
 const ENDING_FIRST =
     /^((?:我?希望|我?想)?(?:结尾|片尾|最后一个镜头|最后一幕|最后镜头)(?:可以|最好|我?想要?|希望|要|就)?[是用]?|我?希望(?:结局|最后)是?|(?:最后|结局)(?:可以是|(?:最好|我?希望|我?想要)是?)|最后(?=拍|定格|特写|让(?![我人它其])|[给来]个.*(?:特写|镜头)))(.*)()$/;
-const ENDING_LAST = /^((?:最后)?[以用])(.+)(结尾|收尾|结束)$/;
+const ENDING_LAST = /^((?:最后)?[以用])(.+?)([来做]?(?:结尾|收尾|结束))$/;
 
 /** Takes out a direction about how the video ends. */
 export function takeEnding(clauses: Clause[]): { clauses: Clause[]; ending?: Phrase } {

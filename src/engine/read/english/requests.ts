@@ -11,7 +11,7 @@ const PREAMBLES = [
     /^(?:my|the) (?:video )?(?:idea|plan|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,
     /^(?:(?:i'?m |i was )?thinking(?:(?: of)?(?= an? )| (?:i|we) could (?:do|film|show))|(?:what|how) about|(?:soft|hard) sell for|let'?s talk about) /i,
     new RegExp(
-        `^(?:${WANT}|(?:can|could) (?:you|u|we)(?: maybe| please| just)?|please|let's|(?:it )?(?:[cw]ould|might) be \\w+ to)? ?(?:do|make|write|try)(?: me)? (?:an? \\w+ )?one (?:about|on|where|for) (?:how (?=nobody|every|my))?`,
+        `^(?:${WANT}|(?:can|could) (?:you|u|we)(?: maybe| please| just)?|please|let's|(?:it )?(?:[cw]ould|might) be \\w+ to)? ?(?:do|make|write|try)(?: me)? (?:(?:an? \\w+ )?one|(?:the|that|an?) (?:thing|bit)) (?:about|on|where|for) (?:how (?=nobody|every|my))?`,
         'i',
     ),
     new RegExp(
@@ -26,6 +26,7 @@ const PREAMBLES = [
 
 /** What is said to the app after it, with no mark to set it apart. */
 const AFTERWORDS = [
+    /[,.] (?:(?:can|could) (?:you|u) |please )?(?:turn|make) (?:that|this|it) into an? (?:video|short|reel|tiktok|script|skit)\b[^.,]*/i,
     /(?<=\b(?:something|video|post|script|ad|content)) for (?:(?:my|our) )?(?:insta(?:gram)?|tiktok|youtube|facebook|socials)\b/i,
     /(?<=\S \S+ \S+),? (?:and|but|so) (?:(?:i|we) )?(?:need|want) (?:something that|an? (?:video|ad|reel|script|promo)|more (?:orders|sales|customers|clients|bookings)|to (?:promote|advertise|show a \w+ day))\b[^.,]*/i,
     /,? (?:and|but) (?:i (?:honestly |really )?(?:don'?t (?:really )?(?:do much|know (?:what to (?:say|film|post)|how to (?:film|make it|start)))|feel like there'?s a video)|idk (?:what|how))\b[^.,]*/i,
@@ -52,7 +53,7 @@ export function createRequestStripper(labels: Lexicon['labels']): (text: string)
     const tones = new Set(wordsOf(labels.tones));
     const about = new Set(wordsOf(labels.about));
     const openers = new RegExp(
-        `^(?:${anyOf(labels.openers)}(?:[,!.…]+ | (?=(?:i|my|we|our|the|an?|this|so|basically|guys|hear|can|could)\\b))){1,6}`,
+        `^(?:${anyOf(labels.openers)}(?:[,!.…]+ | (?=(?:i|my|we|our|the|an?|this|so|basically|guys|hear|can|could|do one)\\b))){1,6}`,
         'i',
     );
     const pitch = new RegExp(

@@ -3,8 +3,18 @@ import { foldCase } from '@/domain/text';
 import { longestMatches } from '../longestMatches';
 
 export const CUE_KINDS = [
-    // "Make a video about", at either end of the idea. It is dropped.
+    // "POV" or "video about", at either end of the idea. It is dropped.
     'label',
+    // The parts of a request to the app, which needs a medium and a wish: "so (aside) I want
+    // (wish) a video (medium) for TikTok (filler) about". After `=` stands what one leaves behind.
+    'medium',
+    'wish',
+    'about',
+    'filler',
+    'aside',
+    'please',
+    // "End with". In a request, it brings the last picture.
+    'ending',
     // "Turns out". It is dropped, and what follows is the twist.
     'twist',
     'versus',
@@ -51,6 +61,8 @@ export interface PlainLexicon {
     cuesMatchInsideWords: boolean;
     /** Thai marks the end of a clause with a space. */
     spacesEndClauses: boolean;
+    /** "Make a video" then follows its subject. */
+    verbsComeLast: boolean;
     /** Comma-separated words for two to ten, with `/` between the forms of one. */
     numbers: string;
     /** A regular expression for a whole word that may become a hashtag. */
@@ -60,6 +72,7 @@ export interface PlainLexicon {
 }
 
 export interface Found {
+    kind: CueKind;
     start: number;
     end: number;
     text: string;
@@ -70,6 +83,7 @@ export interface Found {
 export type CueFinder = (kinds: CueKind | CueKind[], text: string) => Found[];
 
 interface Cue {
+    kind: CueKind;
     word: string;
     key: string;
     name: string | undefined;
@@ -99,10 +113,11 @@ function spelledAs(typed: string, cue: string): boolean {
     return lower === foldCase(cue) || lower === folded(cue);
 }
 
-function parseCue(entry: string): Cue {
+function parseCue(entry: string, kind: CueKind): Cue {
     const [source = '', name] = entry.split('=');
     const word = source.replace(/[*^$]/g, '');
     return {
+        kind,
         word,
         key: folded(word),
         name,
@@ -131,7 +146,7 @@ function matchesOf(cue: Cue, text: string, haystack: string, insideWords: boolea
             (cue.trails && LETTER.test(text.slice(end)));
         const typed = text.slice(start, end);
         if (!cutsWord && !misplaced)
-            found.push({ start, end, text: typed, name: cue.name ?? typed });
+            found.push({ kind: cue.kind, start, end, text: typed, name: cue.name ?? typed });
     }
     return found;
 }
@@ -142,7 +157,7 @@ export function cueFinder({ cues, cuesMatchInsideWords }: PlainLexicon): CueFind
             kind,
             cues[kind]
                 .split(/, ?/)
-                .map(parseCue)
+                .map((entry) => parseCue(entry, kind))
                 .filter(({ key }) => key),
         ]),
     );

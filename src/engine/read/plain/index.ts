@@ -8,6 +8,7 @@ import { promisedCount } from './count';
 import { cueFinder, type CueFinder, type CueKind, type PlainLexicon } from './cues';
 import { nounReader } from './nouns';
 import { namesPrice, takeApart } from './parts';
+import { splitDirections } from './requests';
 
 /** A cut title reads as a broken sentence, so only a run-on is cut. */
 const LONGEST_TITLE = 160;
@@ -29,8 +30,13 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
     const nounsIn = nounReader(lexicon, find);
     const has = (kind: CueKind, text: string): boolean => find(kind, text).length > 0;
 
-    return (text, template = null): Brief => {
-        const { main, twist, facts, items } = takeApart(text, template, lexicon, find);
+    return (idea, template = null): Brief => {
+        const { told: text, ending } = splitDirections(idea, lexicon, find);
+        // Whoever has a last picture in mind, and nothing to sell, is planning a sketch.
+        const sells = /\d/.test(text) || find(['owner', 'terms', 'notice'], idea).length > 0;
+        const isSketch = ending !== undefined && !sells;
+        const telling = template ?? (isSketch ? 'comedy' : null);
+        const { main, twist, facts, items } = takeApart(text, telling, lexicon, find);
         const count = promisedCount(main, lexicon, find);
         const sides = sidesOf(main, find);
         const asks = /[?？؟]$/.test(main) || has('question', main);
@@ -42,6 +48,7 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
             ...CUED_FORMS.map((form): [Form, boolean] => [form, has(form, opening)]),
             ['howto', has('step', items[0] ?? '')],
             ['question', asks],
+            ['situation', isSketch],
         ];
         const form = forms.find(([, holds]) => holds)?.[0] ?? 'unknown';
         const traits: Trait[] = CUED_TRAITS.filter((trait) => has(trait, text));
@@ -64,6 +71,7 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
                 question: asks ? main : undefined,
                 twist,
                 'twist.you': twist,
+                ending,
                 topic: props[0]?.name,
                 location: places[0]?.name,
                 ...sides,

@@ -150,7 +150,9 @@ export function nounPhraseAt(phrase: Phrase, start = 0): NounPhrase | null {
         at(phrase, index).tag === 'noun' ||
         (at(phrase, index).tag === 'num' && at(phrase, index - 1).isName && index > coreStart);
     while (end > coreStart && !isHead(end - 1)) end--;
-    if (end === coreStart) return null;
+    // In "America's ‘best’ diner", the owner is not the thing.
+    const isOwner = at(phrase, end).tag === 'poss' && at(phrase, end).low === "'s";
+    if (end === coreStart || (isOwner && /^[‘“"']/.test(at(phrase, end + 1).text))) return null;
     for (let index = coreStart; index < end; index++) {
         // "Mario's Deli" and "a children's book" are whole labels.
         const isInLabel =
