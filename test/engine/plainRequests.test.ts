@@ -17,6 +17,12 @@ test.each([
     ['vi', 'mình muốn làm clip về vườn rau sân thượng nhé', 'vườn rau sân thượng'],
     ['th', 'ช่วยทำคลิปเรื่องร้านซ่อมรองเท้าให้หน่อย', 'ร้านซ่อมรองเท้า'],
     ['tr', 'balkon bahçem için kısa bir video yapar mısın?', 'balkon bahçem'],
+    [
+        'de',
+        'mein Papagei hasst Montage, kannst du mir was schreiben, gern mit Humor',
+        'mein Papagei hasst Montage',
+    ],
+    ['ko', '동네 철물점 영상 만들어 주세요 너무 광고 같지 않게', '동네 철물점'],
     ['es', 'mi loro odia los lunes, sácame un reel de eso', 'mi loro odia los lunes'],
 ])('%s: the request in "%s" is not part of the idea', async (language, idea, title) => {
     expect((await slotsOf(language, idea)).title).toBe(title);
@@ -25,6 +31,7 @@ test.each([
 test.each([
     ['es', 'quiero ser viral pero mi video tiene tres visitas'],
     ['es', 'cómo hacer un video de boda'],
+    ['es', 'lo confieso, quiero dejar tiktok y no puedo'],
     ['pt-BR', 'ela faz vídeo de tudo que come'],
     ['de', 'Oma will TikTok lernen'],
     ['ru', 'хочу снять квартиру у моря'],

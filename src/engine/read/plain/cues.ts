@@ -13,6 +13,8 @@ export const CUE_KINDS = [
     'filler',
     'aside',
     'please',
+    // "Not too salesy". In a request, its clause is dropped.
+    'tone',
     // "End with". In a request, it brings the last picture.
     'ending',
     // "Turns out". It is dropped, and what follows is the twist.

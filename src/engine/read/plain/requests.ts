@@ -11,14 +11,16 @@ interface Directed {
 }
 
 const MARK = '[,،、，;؛:：.。।!！?？؟…]';
-const AFTER_MARK = new RegExp(`(?<=${MARK})(?!\\d)`);
 // In Thai, a space is a mark.
+const AFTER_MARK = new RegExp(`(?<=${MARK}|[\\u0e00-\\u0e7f] )(?!\\d)`);
 const MARK_NEXT = new RegExp(`^\\s*(?:$|${MARK})|^ [\\u0e00-\\u0e7f]`);
 const LAST_CLAUSE = new RegExp(`^(.*${MARK})(.+)$`);
 const SENTENCE_STOP = /[.!?](?:\s|$)|[。।]|$/;
 const REQUEST_WORDS: CueKind[] = ['aside', 'please', 'filler', 'wish', 'medium', 'about'];
-/** A later clause that is only a request may have this many characters that are in no cue. */
-const MOST_UNKNOWN = { spaced: 12, unspaced: 4 };
+const PARTICULARS: CueKind[] = ['prop', 'place', 'topic', 'terms', 'twist'];
+/** Both in characters. */
+const LONGEST_REMARK = { spaced: 45, unspaced: 22 };
+const LONGEST_PRONOUN = 3;
 
 /** What a dropped cue leaves behind, such as the article in "del". */
 function remains({ name, text }: Found): string {
@@ -35,6 +37,16 @@ function withoutAsides(text: string, find: CueFinder, closing: CueKind[] = ['ple
     if (!aside) return words;
     const rest = trimmed(words.slice(0, aside.start)) + words.slice(aside.end);
     return withoutAsides(rest, find, closing);
+}
+
+function isShortRemark(clause: string, { cuesMatchInsideWords }: PlainLexicon): boolean {
+    const longest = LONGEST_REMARK[cuesMatchInsideWords ? 'unspaced' : 'spaced'];
+    return clause.length <= longest && !/\d/.test(clause);
+}
+
+/** "Not too salesy" asks for what the style option already decides. */
+function isToneNote(clause: string, lexicon: PlainLexicon, find: CueFinder): boolean {
+    return isShortRemark(clause, lexicon) && find('tone', clause).length > 0;
 }
 
 /** The unbroken run of cues on one side of `from`, as far as "about". `outward` is nearest first. */
@@ -62,7 +74,8 @@ function withoutLeadIn(text: string, lexicon: PlainLexicon, find: CueFinder): st
         const closesRequest = ({ kind, end }: Found): boolean =>
             MARK_NEXT.test(text.slice(end)) ||
             (kind !== 'wish' && find('about', text).some((about) => about.end === end)) ||
-            find('ending', text.slice(end).trim())[0]?.start === 0;
+            find('ending', text.slice(end).trim())[0]?.start === 0 ||
+            isToneNote(text.slice(end), lexicon, find);
         const first = left.findLast(
             lexicon.verbsComeLast ? ({ kind }) => kind !== 'filler' : opensClause,
         );
@@ -78,17 +91,27 @@ function withoutLeadIn(text: string, lexicon: PlainLexicon, find: CueFinder): st
     return null;
 }
 
-/** "…, can you turn that into a video?" may be put more freely, since the idea came before it. */
+/**
+ * "…, can you turn that into a video? Nothing too heavy." may be put freely, since the idea came
+ * before it. Of what follows, only particulars and an ending are kept.
+ */
 function withoutAfterword(text: string, lexicon: PlainLexicon, find: CueFinder): string | null {
-    const [idea = '', ...clauses] = text.split(AFTER_MARK);
-    const kept = clauses.filter((clause) => {
-        const cues = find(REQUEST_WORDS, clause);
-        const unknown = cues.reduce((rest, cue) => rest.replace(cue.text, ''), clause);
-        const most = MOST_UNKNOWN[lexicon.cuesMatchInsideWords ? 'unspaced' : 'spaced'];
-        const asks = ['wish', 'medium'].every((needed) => cues.some(({ kind }) => kind === needed));
-        return !asks || /\d/.test(unknown) || unknown.replace(/\s/g, '').length > most;
-    });
-    return kept.length < clauses.length ? idea + kept.join('') : null;
+    const clauses = withoutAsides(text, find, []).split(AFTER_MARK);
+    const ownWords = (clause: string): string =>
+        trimmed(
+            find(REQUEST_WORDS, clause).reduce((rest, cue) => rest.replace(cue.text, ''), clause),
+        );
+    const isBare = (clause: string): boolean =>
+        isShortRemark(ownWords(clause), lexicon) &&
+        find(PARTICULARS, ownWords(clause)).length + find('ending', clause).length === 0;
+    // "I want to quit TikTok" has words of its own, and asks nobody.
+    const asks = (clause: string): boolean =>
+        find('wish', clause).length > 0 &&
+        find('medium', clause).length > 0 &&
+        (ownWords(clause).length <= LONGEST_PRONOUN ||
+            (/[?？؟]$/.test(clause) && withoutLeadIn(clause, lexicon, find) === null));
+    const from = clauses.findIndex((clause) => asks(clause) && isBare(clause));
+    return from > 0 ? clauses.filter((clause, at) => at < from || !isBare(clause)).join('') : null;
 }
 
 /** The picture follows "end with" or, where verbs come last, is the clause that it closes. */
@@ -106,9 +129,12 @@ function splitEnding(text: string, find: CueFinder): Directed {
     };
 }
 
-/** Sets aside "so, make me a video about…" and, only then, "…and end with the cat". */
+/** Sets aside "so, make me a video about…" and, only then, "end with the cat" and "keep it light". */
 export function splitDirections(text: string, lexicon: PlainLexicon, find: CueFinder): Directed {
-    const asked = withoutLeadIn(text, lexicon, find) ?? withoutAfterword(text, lexicon, find);
+    const asked = withoutAfterword(text, lexicon, find) ?? withoutLeadIn(text, lexicon, find);
     const { told, ending } = splitEnding(asked ?? '', find);
-    return { told: withoutAsides(told, find) || text, ending };
+    const clauses = told
+        .split(AFTER_MARK)
+        .filter((clause, at) => at === 0 || !isToneNote(clause, lexicon, find));
+    return { told: withoutAsides(clauses.join(''), find) || text, ending };
 }
