@@ -55,6 +55,13 @@ describe('with the Spanish lexicon', () => {
         expect(read(idea)).toMatchObject({ slots: { premise: idea }, facts: [], items: [] });
     });
 
+    test('a notice is titled by its news, not by its label alone', () => {
+        expect(read('Aviso: la piscina abre en mayo')).toMatchObject({
+            form: 'notice',
+            slots: { title: 'Aviso: la piscina abre en mayo' },
+        });
+    });
+
     test('takes the reason for a complaint as a detail', () => {
         expect(read('no recomiendo esta sartén, se pega todo').facts).toEqual([
             { kind: 'detail', text: 'se pega todo' },

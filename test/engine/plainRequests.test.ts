@@ -23,6 +23,8 @@ test.each([
         'mein Papagei hasst Montage',
     ],
     ['ko', '동네 철물점 영상 만들어 주세요 너무 광고 같지 않게', '동네 철물점'],
+    ['vi', 'vườn rau sân thượng, viết giùm mình vài câu thật lòng nha', 'vườn rau sân thượng'],
+    ['es', 'soy ciclista, hazme un video sobre pinchazos', 'soy ciclista, pinchazos'],
     ['es', 'mi loro odia los lunes, sácame un reel de eso', 'mi loro odia los lunes'],
 ])('%s: the request in "%s" is not part of the idea', async (language, idea, title) => {
     expect((await slotsOf(language, idea)).title).toBe(title);

@@ -113,3 +113,19 @@ test.each(LENGTHS)(
         expect(actions).toContain('your cat');
     },
 );
+
+test.each(LENGTHS)('figures that only the two sides hold reach a %i s script', (lengthSec) => {
+    const request = requestFor('My progress. From 96 to 81.', {
+        templateId: 'before-after',
+        lengthSec,
+    });
+    const { hook, shots } = generate(request, pack);
+    const text = [hook, ...shots].map(({ action, line }) => `${action} ${line}`).join(' ');
+    expect(text).toMatch(/96.*81/);
+});
+
+test('a price that only a question holds reaches the script', () => {
+    const request = requestFor('Desk Lamp Review: Good Light for $19?', { lengthSec: 15 });
+    const { hook, shots } = generate(request, pack);
+    expect(JSON.stringify([hook, shots])).toContain('$19');
+});

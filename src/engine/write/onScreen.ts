@@ -32,9 +32,15 @@ function untoldTexts(
     const last = shots.length - 1;
     const spread = (at: number, of: number): number => Math.round(((at + 1) * last) / (of + 1));
 
-    const premise = draft.scope.flags.has('trimmed') ? title : (slots.premise ?? title);
+    const isTrimmed = draft.scope.flags.has('trimmed');
+    const premise = isTrimmed ? title : (slots.premise ?? title);
     for (const headline of [premise, title])
         if (!mentions(told, headline) && !comesAcross(headline, told)) show(headline, 0);
+    // In "My progress. From 205 to 149", the figures are in neither the title nor the facts.
+    for (const part of [slots.question, slots.a, slots.b]) {
+        const isLost = part?.match(/\d+/g)?.some((figure) => !told.includes(figure));
+        if (isLost && !isTrimmed) show(part, part === slots.b ? last : 0);
+    }
     items.forEach((item, at) => {
         const own = shots.findIndex((shot) => stepsByScene.get(shot.sceneId)?.items.includes(item));
         show(item.said, own >= 0 ? own : spread(at, items.length));

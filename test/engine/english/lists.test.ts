@@ -41,3 +41,7 @@ describeReadings('listed sayings are quoted', read, [
         { items: [{ said: '"no offence but"' }, { said: '"calm down"' }] },
     ],
 ]);
+
+test.each(['0 tips', '1 tip for sleep', '500 tips for sleep'])('%s is not counted off', (idea) => {
+    expect(read(idea).slots.list).toBeUndefined();
+});

@@ -13,6 +13,8 @@ export const CUE_KINDS = [
     'filler',
     'aside',
     'please',
+    // "Write me a script", which can only be said to the app. After the idea, it is a request alone.
+    'order',
     // "Not too salesy". In a request, its clause is dropped.
     'tone',
     // "End with". In a request, it brings the last picture.

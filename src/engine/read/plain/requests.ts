@@ -110,7 +110,9 @@ function withoutAfterword(text: string, lexicon: PlainLexicon, find: CueFinder):
         find('medium', clause).length > 0 &&
         (ownWords(clause).length <= LONGEST_PRONOUN ||
             (/[?？؟]$/.test(clause) && withoutLeadIn(clause, lexicon, find) === null));
-    const from = clauses.findIndex((clause) => asks(clause) && isBare(clause));
+    const orders = (clause: string): boolean =>
+        find('order', clause).length > 0 && !withoutLeadIn(clause, lexicon, find);
+    const from = clauses.findIndex((clause) => (asks(clause) || orders(clause)) && isBare(clause));
     return from > 0 ? clauses.filter((clause, at) => at < from || !isBare(clause)).join('') : null;
 }
 

@@ -55,6 +55,8 @@ function fromHeading({ main, clause, rest, opening, template }: Idea): Draft | n
         at(words, 1).low === 'people' &&
         (first(main).low === 'the' || hasWord(words, 'every', 'you'));
     const count = isMeasure && !isCrowd ? undefined : countOf(first(words));
+    // "1 tip" and "500 tips" cannot be counted off.
+    if (!count && !isMeasure && /^\d{1,3}$/.test(first(words).low)) return null;
     const phrase = count ? words.slice(1) : words;
     const noun = nounPhraseAt(phrase);
     const index = noun && noun.determiner.length === 0 ? unitIndexOf(noun) : -1;
