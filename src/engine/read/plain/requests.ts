@@ -64,22 +64,25 @@ function runFrom(text: string, from: Found, outward: Found[]): Found[] {
 /** "Make me a video about…", in known words only, so that none of the idea's own is lost. */
 function withoutLeadIn(text: string, lexicon: PlainLexicon, find: CueFinder): string | null {
     const cues = find(REQUEST_WORDS, text);
+    if (!cues.some(({ kind }) => kind === 'medium')) return null;
+    const aboutEnds = find('about', text).map(({ end }) => end);
+    const closers = cues.filter(
+        ({ kind, end }) =>
+            MARK_NEXT.test(text.slice(end)) ||
+            (kind !== 'wish' && aboutEnds.includes(end)) ||
+            find('ending', text.slice(end).trim())[0]?.start === 0 ||
+            isToneNote(text.slice(end), lexicon, find),
+    );
+    const opensClause = ({ kind, start }: Found): boolean =>
+        kind === 'aside' || !hasLetterOrDigit(text.slice(0, start).split(AFTER_MARK).at(-1) ?? '');
     for (const [at, medium] of cues.entries()) {
         if (medium.kind !== 'medium') continue;
         const left = runFrom(text, medium, cues.slice(0, at).reverse());
         const right = runFrom(text, medium, cues.slice(at + 1));
-        const opensClause = ({ kind, start }: Found): boolean =>
-            kind === 'aside' ||
-            !hasLetterOrDigit(text.slice(0, start).split(AFTER_MARK).at(-1) ?? '');
-        const closesRequest = ({ kind, end }: Found): boolean =>
-            MARK_NEXT.test(text.slice(end)) ||
-            (kind !== 'wish' && find('about', text).some((about) => about.end === end)) ||
-            find('ending', text.slice(end).trim())[0]?.start === 0 ||
-            isToneNote(text.slice(end), lexicon, find);
         const first = left.findLast(
             lexicon.verbsComeLast ? ({ kind }) => kind !== 'filler' : opensClause,
         );
-        const last = right.findLast(closesRequest);
+        const last = right.findLast((cue) => closers.includes(cue));
         if (!first || !last) continue;
         const asked = cues.filter(({ start, end }) => start >= first.start && end <= last.end);
         if (!asked.some(({ kind }) => kind === 'wish')) continue;
