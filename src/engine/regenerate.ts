@@ -1,5 +1,5 @@
 import { replaceSection } from '@/domain/replaceSection';
-import type { Script, SectionKind } from '@/domain/script';
+import { textsOf, type Script, type SectionKind } from '@/domain/script';
 
 import { deriveCaption } from './derive/caption';
 import { deriveChecklist } from './derive/checklist';
@@ -30,7 +30,7 @@ export function wordsOfSection(kind: SectionKind, script: Script): string {
         return script.scenes.flatMap((scene) => [scene.heading, scene.summary]).join('\n');
     if (kind === 'shots')
         return script.shots.flatMap((shot) => [shot.action, shot.line]).join('\n');
-    return script[kind].map((item) => item.text).join('\n');
+    return textsOf(script[kind]).join('\n');
 }
 
 function rewrite(kind: SectionKind, script: Script, draft: Draft, version: Version): Script {

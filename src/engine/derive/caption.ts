@@ -1,6 +1,6 @@
 import { CAPTION_LIMITS, captionFits, captionRoom, shortenToFit } from '@/domain/caption';
 import type { Platform } from '@/domain/options';
-import type { Blank, ListItem } from '@/domain/script';
+import { textsOf, type Blank, type ListItem } from '@/domain/script';
 
 import { mentionsSubject, shareChanged } from '../overlap';
 import { penFor, type Draft, type Version } from '../plan/draft';
@@ -17,7 +17,7 @@ const NEW_ENOUGH = 0.6;
 
 /** Tags that the user has piled up do not squeeze the caption to nothing. */
 function tagsToLeaveRoomFor(hashtags: readonly ListItem[], platform: Platform): string[] {
-    const tags = hashtags.map((tag) => tag.text);
+    const tags = textsOf(hashtags);
     return captionRoom(platform, tags) < CAPTION_LIMITS[platform] / 3 ? [] : tags;
 }
 

@@ -1,6 +1,7 @@
 import {
     LIST_LIMIT,
     shotsOfScene,
+    textsOf,
     toListItems,
     type ListItem,
     type Script,
@@ -16,9 +17,7 @@ type Filmed = Pick<Script, 'hook' | 'scenes' | 'shots' | 'props'>;
 
 /** For an action in someone else's words: the listed ones that it mentions, and objects it names. */
 function propsNamedIn({ action }: Take, listed: readonly ListItem[], draft: Draft): string[] {
-    const kept = listed
-        .map((item) => item.text)
-        .filter((text) => text !== '' && mentions(action, text));
+    const kept = textsOf(listed).filter((text) => text !== '' && mentions(action, text));
     const named = readOwnWords(action, draft.pack)?.props ?? [];
     return [...kept, ...named.map(({ name }) => capitalised(name, draft.request.language))];
 }

@@ -1,7 +1,7 @@
 import { LENGTHS, type LengthSec } from '@/domain/options';
 import { SCENE_COUNTS } from '@/domain/pacing';
 
-import type { Brief, Item } from '../brief';
+import { factsOfKind, type Brief, type Item } from '../brief';
 import type { Beat, Storyline } from '../pack';
 import { bestFirst } from '../random';
 import { holds, type Scope } from '../wording/scope';
@@ -31,14 +31,14 @@ export function singleStep(beat: Beat): Step {
 }
 
 function detailsAsItems({ facts }: Brief): Item[] {
-    return facts
-        .filter(({ kind }) => kind === 'detail')
-        .map(({ text, said = text, label = text, shape, object }) => ({
+    return factsOfKind('detail', facts).map(
+        ({ text, said = text, label = text, shape, object }) => ({
             said,
             shown: label,
             shape,
             object,
-        }));
+        }),
+    );
 }
 
 /** A how-to's steps, and whatever the user wrote out, are grouped. Only unnamed tips are trimmed. */

@@ -1,4 +1,4 @@
-import type { BriefSlots, Fact, OwnProp } from '../brief';
+import { factsOfKind, type BriefSlots, type Fact, type OwnProp } from '../brief';
 import { bestFirst } from '../random';
 
 const MOST_OBJECTS = 4;
@@ -19,7 +19,7 @@ function listed(names: string[], { comma, and }: ShortFormRules): string | undef
 
 /** Short forms of an idea's facts and props, for hooks and directions. */
 export function shortForms(facts: Fact[], props: OwnProp[], rules: ShortFormRules): BriefSlots {
-    const price = facts.find(({ kind }) => kind === 'price');
+    const [price] = factsOfKind('price', facts);
     const features = facts
         .filter((fact) => fact.kind === 'detail' && rules.isFeature(fact))
         .map(({ text, label = text }) => label);

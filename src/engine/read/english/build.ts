@@ -1,4 +1,11 @@
-import { PHYSICAL_KINDS, VENUE_KINDS, type Build, type Item, type ObjectKind } from '../../brief';
+import {
+    isAmong,
+    PHYSICAL_KINDS,
+    VENUE_KINDS,
+    type Build,
+    type Item,
+    type ObjectKind,
+} from '../../brief';
 import { durationAt } from './slots/span';
 import { lacksArticle, thingSlots, withArticle } from './slots/thing';
 import { isCommand, readClause } from './syntax/clause';
@@ -89,7 +96,7 @@ function asInstruction(item: Item, place: StepPlace, lex: Lex): Item {
             shape: 'command',
         };
     // "Lime" and "squeeze" are verbs too.
-    const isEdible = EDIBLE_KINDS.some((kind) => kind === opener.sense?.kind);
+    const isEdible = isAmong(EDIBLE_KINDS, opener.sense?.kind);
     const isIngredient =
         AMOUNT.test(item.said) ||
         STAPLES.includes(item.said) ||

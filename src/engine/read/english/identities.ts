@@ -37,6 +37,14 @@ function introduce(subject: Phrase, actor: NounPhrase, lex: Lex): Phrase {
     return [...subject, ...lex(actor.head.isPlural ? 'have a secret' : 'has a secret')];
 }
 
+/** The character opens the story, and what is said of them is the twist. */
+function unmasked(subject: Phrase, actor: NounPhrase, predicate: Phrase, lex: Lex): Told {
+    return {
+        opening: introduce(subject, actor, lex),
+        twist: [...definite(actor, lex), ...predicate],
+    };
+}
+
 function wasSoAllAlong(predicate: Phrase): boolean {
     const words = trim(predicate);
     return (
@@ -59,18 +67,11 @@ export function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
         isWord(at(predicate, 1), 'actually', 'secretly', 'really') &&
         isAnimate(actor);
     const truth = predicate.slice(turnsOut ? 4 : 2);
-    if (!turnsOut && wasSoAllAlong(predicate))
-        return {
-            opening: introduce(subject, actor, lex),
-            twist: [...definite(actor, lex), ...predicate],
-        };
+    if (!turnsOut && wasSoAllAlong(predicate)) return unmasked(subject, actor, predicate, lex);
     if (!turnsOut && !(isUnmasked && isTag(first(truth), 'det', 'poss', 'num'))) return null;
     const [present, past] = actor.head.isPlural ? ['are', 'were'] : ['is', 'was'];
     const be = lex(isPast(clause) ? past : present);
-    return {
-        opening: introduce(subject, actor, lex),
-        twist: [...definite(actor, lex), ...be, ...truth],
-    };
+    return unmasked(subject, actor, [...be, ...truth], lex);
 }
 
 /** "A first date where the waiter is secretly her ex". */
@@ -92,12 +93,7 @@ export function splitRelation(tokens: Phrase, lex: Lex): Told | null {
             (at(predicate, 2).low === 'one' && predicate.length > 3)) &&
         isWord(at(predicate, 1), 'the', 'his', 'her', 'my', 'their') &&
         !hasCue(predicate, 'superlative');
-    return isSomeone
-        ? {
-              opening: introduce(subject, actor, lex),
-              twist: [...definite(actor, lex), ...predicate],
-          }
-        : null;
+    return isSomeone ? unmasked(subject, actor, predicate, lex) : null;
 }
 
 /** In a drama, "the porter who never smiles has been paying my rent" says what is really going on. */
@@ -111,8 +107,5 @@ export function splitSecretDeed(tokens: Phrase, lex: Lex): Told | null {
             (token.low === 'has' && at(words, index + 1).low === 'been'),
     );
     if (start < actor.end + 3) return null;
-    return {
-        opening: introduce(words.slice(0, start), actor, lex),
-        twist: [...definite(actor, lex), ...words.slice(start)],
-    };
+    return unmasked(words.slice(0, start), actor, words.slice(start), lex);
 }

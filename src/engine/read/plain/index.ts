@@ -33,8 +33,10 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
     return (idea, template = null): Brief => {
         const { told: text, ending } = splitDirections(idea, lexicon, find);
         // Whoever has a last picture in mind, and nothing to sell, is planning a sketch.
-        const sells = /\d/.test(text) || find(['owner', 'terms', 'notice'], idea).length > 0;
-        const isSketch = ending !== undefined && !sells;
+        const isSketch =
+            ending !== undefined &&
+            !/\d/.test(text) &&
+            find(['owner', 'terms', 'notice'], idea).length === 0;
         const telling = template ?? (isSketch ? 'comedy' : null);
         const { main, twist, facts, items } = takeApart(text, telling, lexicon, find);
         const count = promisedCount(main, lexicon, find);

@@ -91,9 +91,10 @@ export function takeApart(
         items: asPromised(items, countIn(main), find),
     });
 
+    const pieces = told.split(LIST_COLON);
     // "Notice" alone would be no title.
-    const isLabelled = find('notice', told)[0]?.text === told.split(LIST_COLON)[0]?.trim();
-    const [head = '', ...tail] = isLabelled ? [told] : told.split(LIST_COLON);
+    const isLabelled = find('notice', told)[0]?.text === pieces[0]?.trim();
+    const [head = '', ...tail] = isLabelled ? [told] : pieces;
     const listed = clausesOf(tail.join(':'), lexicon, find);
     const [main = told, ...rest] = [...clausesOf(head, lexicon, find), ...listed];
     const facts = rest.map((clause) => ({ kind: factKind(clause, find), text: clause }));

@@ -104,9 +104,13 @@ function withoutAfterword(text: string, lexicon: PlainLexicon, find: CueFinder):
         trimmed(
             find(REQUEST_WORDS, clause).reduce((rest, cue) => rest.replace(cue.text, ''), clause),
         );
-    const isBare = (clause: string): boolean =>
-        isShortRemark(ownWords(clause), lexicon) &&
-        find(PARTICULARS, ownWords(clause)).length + find('ending', clause).length === 0;
+    const isBare = (clause: string): boolean => {
+        const own = ownWords(clause);
+        return (
+            isShortRemark(own, lexicon) &&
+            find(PARTICULARS, own).length + find('ending', clause).length === 0
+        );
+    };
     // "I want to quit TikTok" has words of its own, and asks nobody.
     const asks = (clause: string): boolean =>
         find('wish', clause).length > 0 &&
@@ -137,7 +141,8 @@ function splitEnding(text: string, find: CueFinder): Directed {
 /** Sets aside "so, make me a video about…" and, only then, "end with the cat" and "keep it light". */
 export function splitDirections(text: string, lexicon: PlainLexicon, find: CueFinder): Directed {
     const asked = withoutAfterword(text, lexicon, find) ?? withoutLeadIn(text, lexicon, find);
-    const { told, ending } = splitEnding(asked ?? '', find);
+    if (!asked) return { told: text, ending: undefined };
+    const { told, ending } = splitEnding(asked, find);
     const clauses = told
         .split(AFTER_MARK)
         .filter((clause, at) => at === 0 || !isToneNote(clause, lexicon, find));

@@ -1,4 +1,4 @@
-import type { Fact, Form } from '../../../brief';
+import { factsOfKind, type Fact, type Form } from '../../../brief';
 import { mentions } from '../../../overlap';
 import { OFFER_FORMS, type Draft } from '../forms/draft';
 import { isOnSale } from '../forms/thing';
@@ -69,7 +69,7 @@ export function openingSentence(
     if (mark) return say(premise) + mark;
     const whole = asWholeSentence(premise, idea, draft);
     if (!whole || whole.length > LONGEST_SENTENCE) return undefined;
-    const details = facts.filter(({ kind }) => kind === 'detail');
+    const details = factsOfKind('detail', facts);
     if (OFFER_FORMS.includes(draft.form)) {
         // A selling point gets a scene of its own.
         const holdsPoint = details.some(({ text }) => mentions(whole, text));

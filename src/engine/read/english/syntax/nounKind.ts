@@ -4,7 +4,7 @@ import { at, first, isCue, isWord, type Phrase, type Token } from '../words/toke
 export const FOOD_KINDS: ObjectKind[] = ['dish', 'bread', 'cake', 'snack', 'drink'];
 
 export function isFood({ sense }: Token): boolean {
-    return sense !== undefined && FOOD_KINDS.includes(sense.kind);
+    return isAmong(FOOD_KINDS, sense?.kind);
 }
 
 export function kindOfNoun(core: Phrase, head: Token, owner: Token): ObjectKind {

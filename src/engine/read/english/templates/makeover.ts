@@ -79,12 +79,12 @@ function fromAnything(idea: Idea, draft: Draft): Draft | null {
 }
 
 export function asMakeover(idea: Idea, draft: Draft): Draft | null {
+    const job: Draft = { ...draft, form: 'change', listing: 'steps' };
     const isJob =
         draft.form === 'howto'
             ? isVerb(first(idea.main), 'ing')
             : draft.form === 'experiment' && inGroup(first(draft.task ?? []), 'changes');
-    if (isJob && (isWorkedOn(draft.thing) || draft.thing?.head.isName))
-        return { ...draft, form: 'change', listing: 'steps' };
+    if (isJob && (isWorkedOn(draft.thing) || draft.thing?.head.isName)) return job;
     if (!OPEN.includes(draft.form) || (draft.slots?.goal && draft.task) || idea.twist.length > 0)
         return null;
     const pairs = idea.rest
@@ -118,7 +118,6 @@ export function asMakeover(idea: Idea, draft: Draft): Draft | null {
         draft.thing &&
         isOneOf(draft.thing, FIXED_KINDS) &&
         (draft.form === 'event' || isVerb(first(idea.main), 'ing'));
-    const job: Draft = { ...draft, form: 'change', listing: 'steps' };
     const work = canChange ? reread : isWork ? job : fromObject(idea, draft);
     return fromOutcome(idea, draft) ?? fromBecoming(idea) ?? work ?? fromAnything(idea, draft);
 }
