@@ -36,10 +36,10 @@ test('steps with no heading start with the first of them', () => {
 test('steps get the small words that they were typed without', () => {
     const idea = 'Quick broth: bowl of water, half an onion, spoon of miso, simmer 10 min';
     expect(items(idea, 'tutorial')).toEqual([
-        'take a bowl of water',
+        'start with a bowl of water',
         'add half an onion',
         'add a spoon of miso',
-        'simmer for 10 min',
+        'simmer for 10 minutes',
     ]);
 });
 

@@ -1,5 +1,4 @@
 import type { Brief, BriefSlot, BriefSlots, Fact, Form } from '../../brief';
-import { asInstructions } from './build';
 import { findPrice } from './facts';
 import { OFFER_FORMS, type Draft } from './forms/draft';
 import type { Idea } from './idea';
@@ -8,6 +7,8 @@ import type { Emphasis } from './kit';
 import { sortLeftovers } from './leftovers';
 import { priceFact } from './prices';
 import { findProps, objectSlots } from './props';
+import { announcement } from './said/notices';
+import { asInstructions } from './said/steps';
 import { angleSlots, comparesTimes } from './slots/angle';
 import { castAs, findCast, type Casting } from './slots/cast';
 import { clauseSlots } from './slots/clauses';
@@ -106,7 +107,9 @@ export function composeBrief(
                     : undefined,
             audience: idea.fields.audience ?? findAudience(opening),
             question: leftovers.question,
-            sentence: openingSentence(idea, spoken, mark, draft, facts),
+            sentence:
+                (draft.form === 'notice' ? announcement(spoken, draft) : undefined) ??
+                openingSentence(idea, spoken, mark, draft, facts),
             gist: findGist(idea, draft, spoken, mark),
             condition: draft.form === 'whatif' ? undefined : findCondition(main),
             stat: findStat(leftovers.details, draft.form === 'list' ? [] : main),

@@ -1,4 +1,5 @@
 import type { FactKind } from '../../brief';
+import { isOpeningHours } from './said/arrangements';
 import {
     at,
     first,
@@ -64,6 +65,7 @@ function isTerms(phrase: Phrase): boolean {
         !hasWord(phrase, 'wifi', 'parking', 'range', 'from', 'of');
     return (
         isLimited ||
+        isOpeningHours(phrase) ||
         first(phrase).low === 'wishlist' ||
         isFree ||
         (isDated(phrase) && first(phrase).low !== 'with') ||
@@ -71,6 +73,7 @@ function isTerms(phrase: Phrase): boolean {
             (token, index) =>
                 token.cues.terms &&
                 token.low !== 'books' &&
+                (token.low !== 'left' || index > 0) &&
                 !isTag(at(phrase, index - 1), 'det', 'poss') &&
                 (token.low !== 'off' || isTag(at(phrase, index - 1), 'num', 'price')),
         )

@@ -3,6 +3,7 @@ import { buildOf } from './build';
 import { asPartOfDay } from './dayParts';
 import { isDated, kindOfFact, standingAlone } from './facts';
 import { OFFER_FORMS, type Draft } from './forms/draft';
+import { isQuestion } from './forms/question';
 import { isOnSale } from './forms/thing';
 import type { Idea } from './idea';
 import { definite } from './identities';
@@ -166,7 +167,14 @@ export function pickItems(entries: Phrase[], parts: Part[], idea: Idea, draft: D
     return isPlainList && isListed ? candidates : [];
 }
 
-export function toItem(words: Phrase, { form }: Draft): Item {
+export function toItem(words: Phrase, { form, slots }: Draft): Item {
+    // "What it costs" is a point to make, unless the list is of questions.
+    const isAsked =
+        form === 'list' &&
+        isQuestion(words) &&
+        (slots?.unit?.endsWith('question') ||
+            (isTag(first(words), 'be', 'modal') && at(words, 1).tag === 'pron'));
+    if (isAsked) return { said: `${say(words)}?`, shown: `${say(words)}?`, shape: 'sentence' };
     const item = { said: say(words), shown: sayToCreator(words), ...buildOf(words) };
     const said = form === 'routine' ? asPartOfDay(words) : item.said;
     // "A swim" is no command, and nor is "rust" in a list of things to check.

@@ -6,7 +6,8 @@ import { isQuestion } from './forms/question';
 import type { Idea } from './idea';
 import { happeningsOf, listEntries, pickItems, quotedItems, splitAt, toItem } from './items';
 import { priceFact } from './prices';
-import { asSentence } from './sentences';
+import { isCallToAct } from './said/arrangements';
+import { asSentence } from './said/sentences';
 import { findQualifier } from './slots/qualifier';
 import { shortAction } from './slots/task';
 import { isCommand, readClause } from './syntax/clause';
@@ -108,7 +109,8 @@ function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
     if (kind === 'price') return priceFact(words, draft);
     const said = asSentence(words, draft, kind);
     if (kind === 'terms') return { kind, text, ...(said && { said }) };
-    return { kind, text, ...buildOf(words), ...(said && { said, shape: 'sentence' }) };
+    const shape = isCallToAct(words) ? 'command' : 'sentence';
+    return { kind, text, ...buildOf(words), ...(said && { said, shape }) };
 }
 
 /** What is said of the thing in the first thought: "hold a pint" is spoken as "they hold a pint". */
@@ -161,6 +163,9 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const kindOf = (phrase: Phrase): FactKind => {
         if (phrase === qualifier) return 'detail';
         const kind = phrase === snag ? 'drawback' : kindOfFact(phrase, isOffer);
+        // To a reviewer, "free coffee" is part of what the place is like.
+        if (kind === 'terms' && draft.form === 'review' && first(phrase).low === 'free')
+            return 'detail';
         // Whoever sells a cabin with "no wifi" is proud of it.
         const isSelling =
             draft.form !== 'review' &&

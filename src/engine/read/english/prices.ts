@@ -1,7 +1,8 @@
 import { HANDHELD_KINDS, type Fact } from '../../brief';
 import { OFFER_FORMS, type Draft } from './forms/draft';
-import { articleFor } from './slots/thing';
-import { isOneOf, isSubstantial, nounPhraseAt } from './syntax/nounPhrase';
+import { rewrite, withUnitsInFull, type Rewrite } from './said/rewrite';
+import { articleFor, withArticle } from './slots/thing';
+import { isOneOf, nounPhraseAt } from './syntax/nounPhrase';
 import {
     at,
     first,
@@ -17,6 +18,32 @@ import {
 
 const CHARGES = 'reward cover deposit fee charge minimum'.split(' ');
 
+/** Prices typed beside what they are for, which is no dish or ware. */
+const LABELLED: Rewrite[] = [
+    [
+        /^(everything|all \w+[^s]|entry|admission|delivery|shipping|parking) (?=(?:from |under )?[$£€])/,
+        '$1 is ',
+    ],
+    [/^([$£€][\d.]+) (entry|admission|delivery|shipping|parking)$/, '$2 is $1'],
+    [/^([$£€][\d.]+) drop.in$/, "it's $1 to drop in"],
+    [
+        /^([$£€][\d.]+) (box|bag|bowl|plate|slice|pint|ticket|jar|bottle|cup|session|class)$/,
+        "it's $1 a $2",
+    ],
+    [
+        /^(\d+.(?:bed\w*|hour|min\w*|day|week|inch|tier|seater) \w+[^s]) (?:for )?(?=(?:from )?[$£€])/,
+        '{a} $1 is ',
+    ],
+    [/^(all.you.can.eat) (?:for )?(?=[$£€])/, "it's $1 for "],
+    [/^(?:first|second|goal|target|deposit)\b[\w ]*(?:'s| is) /, 'the $&'],
+    [/^((?:first|second) \w+|goal|target|deposit) (?=[$£€])/, 'the $1 is '],
+];
+
+/** "2 bed flat" and "100g bag" are one thing, and "one hour" is counted already. */
+function isOneThing(name: Phrase): boolean {
+    return !isWord(first(name), 'one', '1') || name.length > 2;
+}
+
 /** "Waffles $6" and "two tyres for $90" name what the price buys. */
 function namedPrice(words: Phrase): string | undefined {
     const sum = words.findIndex((token) => token.tag === 'price');
@@ -25,13 +52,13 @@ function namedPrice(words: Phrase): string | undefined {
     const noun = nounPhraseAt(name);
     const isWhole =
         noun?.end === name.length || /^for (?:one|two|\d)$/.test(say(name.slice(noun?.end)));
-    if (!noun || !isWhole || !isSubstantial(noun) || hasTag(words.slice(sum + 1), 'price'))
-        return undefined;
+    if (!noun || !isWhole || hasTag(words.slice(sum + 1), 'price')) return undefined;
     const cost = say(words.slice(at(words, joint).low === 'from' ? joint : sum));
     if (first(name).tag === 'num')
-        return noun.head.isPlural ? `it's ${cost} for ${say(name)}` : undefined;
+        return noun.head.isPlural || !isOneThing(name)
+            ? `it's ${cost} for ${say(name)}`
+            : `${withArticle(say(name))} is ${cost}`;
     if (noun.head.isPlural) return `${say(name)} are ${cost}`;
-    if (!noun.head.sense?.isListed || noun.kind === 'abstract') return undefined;
     return `${noun.determiner.length > 0 ? '' : 'the '}${say(name)} is ${cost}`;
 }
 
@@ -47,10 +74,14 @@ function priceLead(words: Phrase, { form, thing }: Draft): string | undefined {
     if (
         !isTag(next, 'edge', 'det', 'prep', 'conj') &&
         !isCue(next, 'currency') &&
-        next.low !== 'total'
+        !isWord(next, 'total', 'each', 'plus', 'pp', 'all', '/')
     ) {
         const dish = form === 'review' && first(words).tag === 'price' ? nounPhraseAt(words) : null;
-        return dish?.head.isPlural && isOneOf(dish, HANDHELD_KINDS) ? 'they do' : undefined;
+        if (!dish)
+            return OFFER_FORMS.includes(form) && first(sum).tag === 'price' ? "it's" : undefined;
+        if (!dish.head.isPlural)
+            return `there's ${articleFor(first(words).low.replace(/^\D/, ''))}`;
+        return isOneOf(dish, HANDHELD_KINDS) ? 'they do' : 'there are';
     }
     if (form === 'change') return 'it cost';
     if (!OFFER_FORMS.includes(form)) return undefined;
@@ -58,7 +89,8 @@ function priceLead(words: Phrase, { form, thing }: Draft): string | undefined {
 }
 
 function priceSentence(words: Phrase, draft: Draft): string | undefined {
-    if (words.slice(1).some((token) => token.isFinite)) return undefined;
+    const labelled = rewrite(LABELLED, say(words));
+    if (labelled || words.slice(1).some((token) => token.isFinite)) return labelled;
     const named = OFFER_FORMS.includes(draft.form) ? namedPrice(words) : undefined;
     const lead = priceLead(words, draft);
     return named ?? (lead && `${lead} ${say(words)}`);
@@ -66,5 +98,5 @@ function priceSentence(words: Phrase, draft: Draft): string | undefined {
 
 export function priceFact(words: Phrase, draft: Draft): Fact {
     const said = priceSentence(words, draft);
-    return { kind: 'price', text: say(words), ...(said && { said }) };
+    return { kind: 'price', text: say(words), ...(said && { said: withUnitsInFull(said) }) };
 }

@@ -158,9 +158,9 @@ export function readNotice(idea: Idea): Draft | null {
         hasWord(main, 'market', 'festival', 'fair') && !hasWord(opening, 'our', 'we', 'us', 'my');
     const traits: Trait[] = isPublic ? [kind] : [kind, 'owner'];
     if (kind === 'notice:hiring') {
-        const role = nounPhrasesIn(opening).find(
-            (noun) => noun.kind === 'person' && !isWord(noun.head, 'team', 'staff', 'people'),
-        );
+        const role = nounPhrasesIn(
+            hasWord(main.slice(1), 'needed', 'wanted') ? main : opening,
+        ).find((noun) => noun.kind === 'person' && !isWord(noun.head, 'team', 'staff', 'people'));
         return {
             form: 'notice',
             traits,

@@ -1,0 +1,56 @@
+import { pack } from '@/content/en';
+
+const { read } = pack;
+const spoken = (idea, template) => read(idea, template).facts.map(({ text, said = text }) => said);
+
+test.each([
+    ['our cobbler van, heels mended at your door', 'you get heels mended at your door'],
+    ['my payroll service, small charities', "it's for small charities"],
+    ['cotton pads, last about a year', 'they last about a year'],
+    ['cello lessons, Sunday afternoons', "it's on Sunday afternoons"],
+    ['French tutoring, grammar and conversation', 'it covers grammar and conversation'],
+    ['plum jam, ships Friday', 'it ships Friday'],
+    ['oven cleaning, first visit half price', 'the first visit is half price'],
+    ['gutter cleaning, 3 bed house £70', 'a 3 bed house is £70'],
+    ['piano lessons, 30 min sessions', 'you get 30 minute sessions'],
+    ['felt hats, only 4 left', 'there are only 4 left'],
+])('the pitch "%s" says "%s"', (idea, said) => {
+    expect(spoken(idea, 'product-seeding')).toContain(said);
+});
+
+test.each([
+    ['falafel stand, vegan options', 'detail', 'there are vegan options'],
+    ['ferry review: left early', 'detail', 'it left early'],
+    ['tyre shop review: free tea', 'detail', "there's free tea"],
+    ['hostel review: pillow too thin', 'drawback', 'the pillow is too thin'],
+    ['harbour cafe, 8-3 daily', 'terms', "it's open 8-3 daily"],
+])('the review "%s" has the %s "%s"', (idea, kind, said) => {
+    expect(read(idea, 'store-review').facts).toMatchObject([{ kind, said }]);
+});
+
+test.each([
+    ['Closed Friday for stocktaking', "we're closed Friday for stocktaking"],
+    ['pastry chef wanted', 'we need a pastry chef'],
+    ['church fete this Sunday', "there's a church fete this Sunday"],
+    ['missing ferret, last seen by the canal', "we're looking for a missing ferret"],
+])('the notice "%s" is announced as "%s"', (idea, sentence) => {
+    expect(read(idea).slots.sentence).toBe(sentence);
+});
+
+test.each([
+    ['steam 6 mins', 'steam for 6 minutes'],
+    ['20 mins under the grill', 'give it 20 minutes under the grill'],
+    ['lid off', 'take the lid off'],
+    ['2 tbsp honey', 'add 2 tbsp of honey'],
+    ['really hot wok', 'use a really hot wok'],
+    ['freezer overnight', 'leave it in the freezer overnight'],
+    ['parsley last', 'finish with the parsley'],
+])('the step "%s" is said "%s"', (step, said) => {
+    const { items } = read(`Leek soup: wash the leeks, ${step}, serve`, 'tutorial');
+    expect(items[1]).toMatchObject({ said, shape: 'command' });
+});
+
+test('a listed question keeps its mark', () => {
+    const { items } = read('2 questions for a builder: when can you start, what will it cost');
+    expect(items.map(({ said }) => said)).toEqual(['when can you start?', 'what will it cost?']);
+});
