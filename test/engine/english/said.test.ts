@@ -54,3 +54,49 @@ test('a listed question keeps its mark', () => {
     const { items } = read('2 questions for a builder: when can you start, what will it cost');
     expect(items.map(({ said }) => said)).toEqual(['when can you start?', 'what will it cost?']);
 });
+
+test.each([
+    ['my uncle names his tractors and i want to make something about that, might be sweet'],
+    ["no idea where this is going but my uncle names his tractors, he's fine being filmed"],
+    ['my uncle names his tractors, i have some clips of him, need more followers'],
+])('of "%s", nothing said to the app is kept', (idea) => {
+    expect(read(idea)).toMatchObject({
+        slots: { premise: 'my uncle names his tractors' },
+        facts: [],
+    });
+});
+
+test('examples are items, and a planned last shot is the ending', () => {
+    const idea =
+        "a video where i show all my hats, like the beret and the fez, and at the end i'm buying a cap";
+    expect(read(idea)).toMatchObject({
+        slots: { premise: 'all my hats', ending: 'you buying a cap' },
+        items: [{ said: 'the beret' }, { said: 'the fez' }],
+    });
+});
+
+test('a level of skill is the audience', () => {
+    expect(read('how to darn a sock, absolute beginner')).toMatchObject({
+        slots: { audience: 'absolute beginners' },
+        facts: [],
+    });
+});
+
+test.each([
+    ['our flask has a wide lid so you can add ice', 'has a wide lid', 'you can add ice'],
+    ['our rug is reversible, so it lasts longer', 'is reversible', 'it lasts longer'],
+    ['we make coats with big pockets so a book fits', 'have big pockets', 'a book fits'],
+    ['our kettle boils so fast', 'boils so fast', undefined],
+])('"%s" has a feat and its benefit', (idea, feat, benefit) => {
+    const { slots } = read(idea, 'product-seeding');
+    expect([slots.feat, slots.benefit]).toEqual([feat, benefit]);
+});
+
+test.each([
+    ["As a roofer, here's what I'd never do: work wet, skip the harness", true],
+    ["3 shoes I'd never buy", true],
+    ['3 things I never knew about bees', false],
+])('"%s" lists what the speaker would never do: %s', (idea, isVow) => {
+    const { form, traits } = read(idea);
+    expect([form, traits.includes('list:never')]).toEqual(['list', isVow]);
+});

@@ -1,9 +1,10 @@
 import type { TemplateId } from '@/domain/options';
 
+import { splitDirections } from './directions';
 import { withComplaints } from './facts';
 import type { Fields } from './fields';
 import type { Hint } from './lexicon';
-import { isNote, splitDirections } from './notes';
+import { audienceOf, isNote } from './notes';
 import { withArticle } from './slots/thing';
 import { readClause, type Clause } from './syntax/clause';
 import { nounPhraseAt } from './syntax/nounPhrase';
@@ -129,10 +130,14 @@ export function takeApart(tokens: Phrase, context: Context): Idea {
     const { opening, twist } = splitTwist(told, lex, template);
     const [lead, ...others] = withoutHeading(splitParts(opening)).flatMap(splitSeries);
     const main = lead?.tokens ?? tokens;
-    const rest = others.filter((part) => !isNote(part));
+    const audience = context.fields.audience ?? others.map(audienceOf).find(Boolean);
+    const rest = others.filter(
+        (part) => !isNote(part) && !(audienceOf(part) && first(part.tokens).low !== 'for'),
+    );
     const notes = others.flatMap((part) => (rest.includes(part) ? [] : part.tokens));
     return {
         ...context,
+        fields: { ...context.fields, audience },
         main,
         clause: readClause(main),
         isAsked: lead?.closer.low === '?',

@@ -128,6 +128,33 @@ export function quotedItems(parts: Part[], { opening }: Idea): Item[] {
     });
 }
 
+function isRemark(words: Phrase): boolean {
+    return hasTag(words, 'pron', 'be', 'modal');
+}
+
+/** "…all my old hobbies, like the ukulele and the skates" lists some of them. */
+export function examplesIn([part, ...others]: Part[], { main }: Idea): Phrase[] {
+    const words = part?.tokens ?? [];
+    const lead = isWord(first(words), 'like', 'including')
+        ? 1
+        : say(words.slice(0, 2)) === 'such as'
+          ? 2
+          : 0;
+    if (!part || lead === 0 || !main.some((token) => token.tag === 'noun' && token.isPlural))
+        return [];
+    const run = others.findIndex(({ tokens, opener }) => opener.low !== ',' || isRemark(tokens));
+    const parts = [
+        { ...part, tokens: words.slice(lead) },
+        ...others.slice(0, run < 0 ? undefined : run),
+    ];
+    const examples = parts.flatMap(({ tokens }, index) =>
+        index < parts.length - 1
+            ? [tokens]
+            : splitAt(tokens, (place) => at(tokens, place).low === 'and'),
+    );
+    return examples.length > 1 && !examples.some(isRemark) ? examples : [];
+}
+
 /** After a colon, what is sold or reviewed has facts. Any other heading has items. */
 function headsList(idea: Idea, { form, thing, traits }: Draft): boolean {
     if (form !== 'thing') return !OFFER_FORMS.includes(form) && !traits?.includes('owner');

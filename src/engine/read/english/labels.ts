@@ -39,6 +39,7 @@ const EXPANSIONS: [RegExp, string][] = [
         'how to ',
     ],
     [/ (?:lol|lmao|haha) (?=(?:i|he|she|they|we|it|my)\b)/gi, ', '],
+    [/(?<=\b(?:and|but|so) )id(?= (?:love|like|never|rather) )/g, "I'd"],
     [/(?<=^|\b(?:said|thought|things|swore|what|that) )id(?= [a-z])/g, "I'd"],
     [/(?<=\b(?:my|our|your) go) (?=to \w)/gi, '-'],
     [
@@ -66,6 +67,7 @@ const EXPANSIONS: [RegExp, string][] = [
     [/(?<=^my first [a-z ]{2,24} )(?:next to|compared to|beside)(?= my )/i, 'vs'],
     [/ like i'?m (?:\d\d?|five|ten)(?: years old)?[.!?]*$/i, ''],
     [/\beach others\b/gi, "each other's"],
+    [/^(?:help me )?sell my (?=[^,.]*[^s\W]s(?:[,.]|$))/i, 'I sell '],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],

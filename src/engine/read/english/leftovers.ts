@@ -4,7 +4,15 @@ import { kindOfFact, praises, standingAlone } from './facts';
 import { OFFER_FORMS, type Draft } from './forms/draft';
 import { isQuestion } from './forms/question';
 import type { Idea } from './idea';
-import { happeningsOf, listEntries, pickItems, quotedItems, splitAt, toItem } from './items';
+import {
+    examplesIn,
+    happeningsOf,
+    listEntries,
+    pickItems,
+    quotedItems,
+    splitAt,
+    toItem,
+} from './items';
 import { priceFact } from './prices';
 import { isCallToAct } from './said/arrangements';
 import { asSentence } from './said/sentences';
@@ -21,6 +29,7 @@ import {
     isCue,
     isNegative,
     isTag,
+    last,
     say,
     skip,
     type Phrase,
@@ -104,7 +113,9 @@ function catchIn(remarks: Phrase[], { main, hint, rest }: Idea): Phrase | undefi
 }
 
 function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
-    const words = standingAlone(phrase);
+    const isBenefit =
+        draft.form === 'thing' && first(phrase).low === 'so' && readClause(phrase.slice(1));
+    const words = standingAlone(isBenefit ? phrase.slice(1) : phrase);
     const text = say(words);
     if (kind === 'price') return priceFact(words, draft);
     const said = asSentence(words, draft, kind);
@@ -140,13 +151,15 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const parts = later.filter(
         (part) => !asked.includes(part) && !namesGenre(part, draft.form, isOffer),
     );
+    const examples =
+        draft.listing === 'story' || draft.traits?.includes('owner') ? [] : examplesIn(parts, idea);
     const entries =
         draft.listing === 'story' ? happeningsOf(parts, idea) : listEntries(parts, draft.count);
-    const picked = pickItems(entries, parts, idea, draft);
+    const picked = examples.length > 0 ? examples : pickItems(entries, parts, idea, draft);
     const items = picked.length >= 2 ? picked : [];
     const isSorted = items.length > 0 || draft.listing === 'story';
     const remarks = isSorted
-        ? entries.filter((entry) => !items.includes(entry))
+        ? entries.filter((entry) => !items.some((item) => entry.includes(last(item))))
         : remarksOf(parts, isOffer);
     // With no heading before them, the first thought is the first step.
     const opensSteps =

@@ -7,7 +7,9 @@ const WANT = String.raw`(?:(?:i|we) )?(?:just |really |kinda |kind of |basically
 const PREAMBLES = [
     /^(?:i'?m |i have )?(?:not sure|idk|dunno|no idea|(?:i )?don'?t know) (?:(?:if|whether) (?:this|it)\b[^.,]{1,40}?|how to \w+ (?:this|it)(?: \w+)?),? but /i,
     /^(?:i'?m )?(?:not (?:really )?sure|idk|dunno) what (?:i want|to \w+),? (?:but )?(?:maybe )?(?:just )?/i,
+    /^(?:i'?m |i )?(?:not (?:really )?sure|idk|dunno|no idea|don'?t (?:really )?know)(?: really| yet| (?:what|where) (?:this|it) (?:is|would be|could be|is going|goes)(?: yet| exactly)?)?,? but (?:maybe )?/i,
     /^(?:this (?:might|may) (?:be|sound) \w+|sorry if [^.,]{1,30}?|(?:random|weird|silly) (?:idea|one)),? but /i,
+    /^(?:(?:can you |please )?help (?:me |us )?)?sell (?=(?:my|our) )/i,
     /^(?:my|the) (?:video )?(?:idea|plan|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,
     /^(?:(?:i'?m |i was )?thinking(?:(?: of)?(?= an? )| (?:i|we) could (?:do|film|show))|(?:what|how) about|(?:soft|hard) sell for|let'?s talk about) /i,
     new RegExp(
@@ -32,6 +34,8 @@ const AFTERWORDS = [
     /,? (?:and|but) (?:i (?:honestly |really )?(?:don'?t (?:really )?(?:do much|know (?:what to (?:say|film|post)|how to (?:film|make it|start)))|feel like there'?s a video)|idk (?:what|how))\b[^.,]*/i,
     /,? (?:and|but|so) (?:i (?:don'?t )?want (?:it to (?:sound|feel|look|be)|to (?:sound|come across)|to mention (?:that|it)$)|the ending (?:is|should be) (?:really |very |so )?(?:sweet|sad|happy|wholesome|funny))[^.,]*/i,
     /,? (?:but )?(?:without (?:it )?(?:sounding|coming across|bragging|showing off)|(?<=but )make it|keep it (?:under|to) \d+ ?s(?:ec\w*)?|(?:or )?something (?:like that|along those lines)|if that makes sense|(?<=but )in an? \w+ way$)\b[^.,]*/i,
+    /,? (?:and|but|so) (?:(?:i|we) ?)?(?:really |just |kinda )?(?:want(?:ed)? to|wanna|(?:'?d|would) (?:love|like) to|thought (?:i|we) could|could|should) (?:do|make|film|post) (?:something|a (?:video|reel|tiktok|bit|skit)|content)(?: \w+)? (?:with|about|on|for|from|out of|around) (?:that|it|this|him|her|them)\b[^.,]*/i,
+    /,? (?:and|but|so) (?:i (?:feel like|think|reckon|thought) )?(?:there'?s (?:got to be |gotta be )?(?:something (?:there|in (?:that|it))|a video)|(?:it|that|this) (?:[cw]ould|might) (?:make|be) (?:a (?:\w+ )?(?:video|reel|tiktok|skit)|(?:funny|cute|sweet|fun)(?=$|[.,]| or | to film)))[^.,]*/i,
     /, (?:in )?(?:simple|plain|easy) (?:words|language)\b[^.,]*/i,
     /(?<!\bsays?|\bsaying),? please[.!]*$|(?<=[,.?!]) thank(?:s| you)[.!]*$/i,
 ];
@@ -42,7 +46,7 @@ const INTRODUCED = new RegExp(
 );
 /** After "a video where…", these say only that the video is about what follows. */
 const TELLING =
-    /^(?:(?:i|we) )?(?:just )?(?:(?:talk|rant|chat)s? about|(?:explain|show|share|promote)s?(?= (?:how|why|what|my|our)\b)) /i;
+    /^(?:(?:i|we) )?(?:just )?(?:(?:talk|rant|chat)s? about|(?:explain|show|share|promote)s?(?: off)?(?= (?:how|why|what|my|our|all|every|the)\b)) /i;
 const OBSERVATION =
     /^how (?=(?:everyone|everybody|nobody|people|my|every|i (?:always|never|still|can'?t|go|end up|say|forget|feel|keep \w+ing))\b)/i;
 

@@ -20,6 +20,7 @@ import {
 } from '../words/token';
 import type { Draft } from './draft';
 import { aboutOf, finerKinds, kindByPurpose, listKind, occasionOf } from './listKinds';
+import { readNevers } from './never';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
     ' ',
@@ -211,5 +212,11 @@ function fromHiddenUnit({ main }: Idea): Draft | null {
 }
 
 export function readList(idea: Idea): Draft | null {
-    return fromHeading(idea) ?? afterSubject(idea) ?? afterCommand(idea) ?? fromHiddenUnit(idea);
+    return (
+        readNevers(idea) ??
+        fromHeading(idea) ??
+        afterSubject(idea) ??
+        afterCommand(idea) ??
+        fromHiddenUnit(idea)
+    );
 }

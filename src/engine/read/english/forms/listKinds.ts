@@ -24,6 +24,7 @@ import {
     type Token,
 } from '../words/token';
 import type { Draft } from './draft';
+import { findVow } from './never';
 
 export function listKind(unit: Phrase): Trait | null {
     if (isCue(first(unit), 'wording')) return 'list:phrases';
@@ -64,6 +65,7 @@ export function occasionOf(after: Phrase): string | undefined {
 export function finerKinds(head: Token, noun: NounPhrase, after: Phrase): Trait[] {
     const counts = (...units: string[]): boolean => units.includes(head.singular);
     return traitsThatHold({
+        'list:never': findVow(after) === (first(after).low === 'that' ? 1 : 0),
         'list:warnings': counts('flag', 'scam', 'trap', 'sign', 'symptom'),
         'list:places':
             counts('place', 'spot', 'city', 'town', 'country', 'island', 'hike', 'trip') ||

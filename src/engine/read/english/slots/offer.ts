@@ -3,7 +3,7 @@ import { findPrice } from '../facts';
 import { OFFER_FORMS, type Draft } from '../forms/draft';
 import type { Idea } from '../idea';
 import { isCommand, isPast, isSpeakers } from '../syntax/clause';
-import { isOneOf, nounPhrasesIn } from '../syntax/nounPhrase';
+import { isAnimate, isOneOf, nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import { findTraits, traitsThatHold } from '../traits';
 import {
     at,
@@ -11,6 +11,7 @@ import {
     hasCue,
     hasTag,
     hasWord,
+    isCue,
     isNegative,
     isTag,
     isVerb,
@@ -22,7 +23,7 @@ import {
     type Phrase,
 } from '../words/token';
 import { keepsAngle } from './qualifier';
-import { angleIn, audienceIn, featIn, featureIn, sightIn } from './sellingPoint';
+import { angleIn, audienceIn, featIn, partIn, sightIn, splitBenefit } from './sellingPoint';
 import { thingSlots, withArticle } from './thing';
 
 const SAYS_HOW_TO_ORDER =
@@ -128,6 +129,18 @@ function pitchesOwn({ template, clause, main, opening }: Idea, { form }: Draft):
     );
 }
 
+/** "We make bags with deep pockets" says that they have them. */
+function madeWith({ clause, lex }: Idea, { thing }: Draft, after: Phrase): Phrase | undefined {
+    if (!clause || !isSpeakers(clause) || clause.finite.meaning !== 'makes') return undefined;
+    const [has, is] = thing?.head.isPlural ? ['have', 'are'] : ['has', 'is'];
+    const part = first(after).low === 'with' ? nounPhraseAt(after, 1) : null;
+    if (part && (isAnimate(part) || hasTag(part.tokens, 'poss'))) return undefined;
+    if (part && (part.determiner.length > 0 || isCue(part.head, 'feature')))
+        return [...lex(has), ...after.slice(1)];
+    const isMaterial = part || /^(?:from|out of) (?!home|my|our|scratch|[$£€A-Z])/.test(say(after));
+    return isMaterial ? [...lex(`${is} made`), ...after] : undefined;
+}
+
 /** What a pitch or a review says about its thing. */
 export function readOffer(
     idea: Idea,
@@ -135,7 +148,7 @@ export function readOffer(
     facts: Fact[],
 ): { slots: BriefSlots; traits: Trait[] } {
     const { main } = idea;
-    const after = afterThing(idea, draft);
+    const { point: after, benefit } = splitBenefit(afterThing(idea, draft), idea.rest[0]?.tokens);
     const isQuestion = draft.slots?.question !== undefined;
     const isYesNo = isQuestion && first(main).tag !== 'wh' && !hasWord(main, 'or');
     const asked = askedOf(after);
@@ -144,9 +157,11 @@ export function readOffer(
         first(main).tag !== 'wh' &&
         at(main, 1) === first(draft.thing?.tokens ?? []) &&
         asked.length > 0;
-    const [feat, angle] = isQuestion ? [[], []] : [featIn(after, draft), angleIn(after)];
+    const [feat, angle] = isQuestion
+        ? [[], []]
+        : [madeWith(idea, draft, after) ?? featIn(after, draft), angleIn(after)];
     const isOwnWork = MADE_BY_SPEAKER.test(say(after)) || pitchesOwn(idea, draft);
-    const sight = isWord(first(after), 'has', 'have') ? featureIn(after.slice(1)) : sightIn(angle);
+    const sight = partIn(isWord(first(after), 'has', 'have') ? after : feat) ?? sightIn(angle);
     const pronoun = isWord(first(main), 'are', 'do', 'were') ? 'they' : 'it';
     return {
         slots: {
@@ -154,6 +169,7 @@ export function readOffer(
             audience: keepsAngle(idea) ? audienceIn(angle) : undefined,
             proviso: isAboutIt && keepsAngle(idea) ? caseIn(asked) : undefined,
             feat: say(feat),
+            benefit: isQuestion ? undefined : say(benefit),
             angle: say(angle),
             'angle.object': sight,
             order: draft.form === 'review' ? orderIn(idea, draft) : undefined,

@@ -1,5 +1,6 @@
 import { PHYSICAL_KINDS, VENUE_KINDS } from '../../../brief';
 import type { Draft } from '../forms/draft';
+import { readClause } from '../syntax/clause';
 import { isAnimate, isOneOf, isSubstantial, nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
@@ -15,6 +16,7 @@ import {
     last,
     say,
     skip,
+    trim,
     type Phrase,
 } from '../words/token';
 
@@ -23,10 +25,42 @@ const UNSEEN = 'wifi wait scent speed mode setting playlist'.split(' ');
 /** No demonstration can show these. */
 const STATES = ['last', 'smell', 'taste', 'look', 'feel', 'cost'];
 
+/** "Has a lid so it never spills" is a feature, and then what that is good for. */
+export function splitBenefit(after: Phrase, next: Phrase = []): { point: Phrase; benefit: Phrase } {
+    if (after.length > 0 && first(next).low === 'so') return splitBenefit([...after, ...next]);
+    const joint = after.findIndex(
+        (token, index) =>
+            index > 0 &&
+            token.low === 'so' &&
+            at(after, index - 1).tag !== 'be' &&
+            !isTag(at(after, index + 1), 'adj', 'adv') &&
+            !isWord(at(after, index + 1), 'much', 'many'),
+    );
+    const benefit = skip(after.slice(joint + 1), (token) => token.low === 'that');
+    return joint > 0 && readClause(benefit)
+        ? { point: trim(after.slice(0, joint)), benefit }
+        : { point: after, benefit: [] };
+}
+
+/** "Is made from cork" and "is undated" say how it is built. "Is amazing" is only a view. */
+function isBuild(words: Phrase): boolean {
+    const state = skip(words.slice(1), (token) => token.tag === 'adv');
+    return (
+        isWord(first(words), 'is', 'are') &&
+        !hasCue(state, 'praise', 'drawback', 'superlative', 'new', 'terms') &&
+        !hasTag(state, 'price') &&
+        (isCue(first(state), 'passive') ||
+            /^(?:un\w+ed|(?:machine.|dishwasher.)?\w*(?: ?safe|able|ible|proof|less|-free))\b/.test(
+                say(state),
+            ))
+    );
+}
+
 /** What the thing does, as it follows "it" or "that": "stays cold all night". */
 export function featIn(after: Phrase, { form }: Draft): Phrase {
     const words = skip(after, (token) => isWord(token, 'that', 'which', 'who'));
     const verb = first(skip(words, (token) => token.tag === 'adv'));
+    if (form !== 'review' && isBuild(words)) return words;
     if (verb.tag === 'be' || STATES.includes(verb.verb?.base ?? '')) return [];
     if (verb.verb?.base === 'have' && at(words, 1).tag === 'num') return [];
     if (isVerb(last(words), 'past') && inGroup(last(words), 'launches')) return [];
@@ -58,11 +92,26 @@ export function featureIn(words: Phrase): string | undefined {
     )
         return undefined;
     const isSolid =
-        isCue(noun.head, 'feature') || isOneOf(noun, PHYSICAL_KINDS, VENUE_KINDS, ['pet']);
+        isCue(noun.head, 'feature', 'material') ||
+        isOneOf(noun, PHYSICAL_KINDS, VENUE_KINDS, ['pet']);
     const isWhole = !isWord(at(words, noun.end), 'of', 'and', 'than');
     return isSolid && isWhole && !isWord(noun.head, ...UNSEEN)
         ? `the ${say(noun.core)}`
         : undefined;
+}
+
+/** The part that a feat names: "has a wide base", "is made from cork", "folds into a pouch". */
+export function partIn(feat: Phrase): string | undefined {
+    const start = feat.findIndex((token) =>
+        isWord(token, 'has', 'have', 'uses', 'use', 'with', 'from'),
+    );
+    const named = feat.slice(start + 1);
+    const noun = start < 0 ? null : nounPhraseAt(named);
+    if (!noun || (at(feat, start).low === 'from' && !isCue(at(feat, start - 1), 'passive')))
+        return undefined;
+    // In "have grips and don't slip", the "and" starts a second feat.
+    const isAlone = at(named, noun.end).low === 'and' && at(named, noun.end + 1).isFinite;
+    return featureIn(isAlone ? noun.tokens : named);
 }
 
 /** What there is to film of an angle: "in a lighthouse" gives "the lighthouse". */
