@@ -34,6 +34,7 @@ const LABELLED: Rewrite[] = [
         /^(\d+.(?:bed\w*|hour|min\w*|day|week|inch|tier|seater) \w+[^s]) (?:for )?(?=(?:from )?[$£€])/,
         '{a} $1 is ',
     ],
+    [/^([\d.]+ ?(?:g|kg|ml|oz|lb)) (?:for )?([$£€]\S+)$/, "it's $2 for $1"],
     [/^(all.you.can.eat) (?:for )?(?=[$£€])/, "it's $1 for "],
     [/^(?:first|second|goal|target|deposit)\b[\w ]*(?:'s| is) /, 'the $&'],
     [/^((?:first|second) \w+|goal|target|deposit) (?=[$£€])/, 'the $1 is '],

@@ -6,7 +6,7 @@ import { rewrite, type Rewrite } from './rewrite';
 
 /** Verbs that tell the viewer what to do, though most are nouns too. */
 const CALL_TO_ACT =
-    /^(?:(?:please|just) \w|(?:(?:pre-?)?order|book|dm|text|call|apply|comment|sign[ -]up|message|email|visit|come|meet|buy|get|tap|click|subscribe|follow|tag|share|find|take|pick|choose|register|rsvp|ask|join|scan|cancel|pay|enrol+|reserve|donate|drop|pop|shop)(?:$| (?:by|to|for|at|in|on|via|before|through|with|and|or|us|me|an?|the|your|one|two|\d+|now|online|ahead|early|today|home|any ?time|below)\b))/i;
+    /^(?:(?:please|just) \w|(?:(?:pre-?)?order|book|dm|text|call|apply|comment|sign[ -]up|message|email|visit|come|meet|buy|get|tap|click|subscribe|follow|tag|share|find|take|pick|choose|register|rsvp|ask|join|scan|cancel|skip|pause|pay|enrol+|reserve|donate|drop|pop|shop)(?:$| (?:by|to|for|at|in|on|via|before|through|with|and|or|us|me|an?|the|your|one|two|\d+|now|online|ahead|early|today|home|any ?time|below)\b))/i;
 
 /** How to get or join something. "We" is whoever runs it. */
 const ARRANGEMENTS: Rewrite[] = [
@@ -49,10 +49,14 @@ const ARRANGEMENTS: Rewrite[] = [
     [/^(\d+ (?:hours?|days?|weeks?))'? notice$/, "we need $1' notice"],
     [/^(deadline|goal|target|closing date):? (?:is )?/, 'the $1 is '],
     [/^all (?:levels|ages|abilities)$/, "it's for $&"],
-    [/^same (?:hours|prices?|menu|team|staff|number|address|\w+s)$/, "it's the $&"],
+    [/^same (?!day|week|night)/, "it's the $&"],
     [/^(?:halfway|nearly|almost) there\b/, "we're $&"],
     [/^\d+.(?:night|day|hour|person|month|item) minimum$|^restock (?!and)/, "there's {a} $&"],
     [/^walk.ins (?=welcome)/, '$&are '],
+    [/^(\d+ \w+s) max(?:imum)?$/, 'it takes up to $1'],
+    [/^\d\d?\+$/, "it's for ages $&"],
+    [/^while you wait$/, "it's done $&"],
+    [/^[\w-]+(?: \w+)? only$/, "it's $&"],
     [/^while stocks last/, "it's only $&"],
     [/^(?:available|in stock|back in stock|out now|coming)\b/, "it's $&"],
     [/^(?:start|starting) (immediately|asap|now)$/, 'you can start $1'],

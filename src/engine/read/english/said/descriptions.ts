@@ -14,7 +14,7 @@ import {
 } from '../words/token';
 
 export const DESCRIBED =
-    /^(?:\w+[ -](?:washable|safe|friendly|resistant|proof|free)|(?:hand|air|freeze|sun|cold|stone|wood|home|small)[ -]\w+(?:ed|made|sewn|grown|spun|batch)\b.*|(?:light|heavy)weight|all (?:\w+-\w+|vegan|natural|organic|handmade|homemade|recycled|thrifted)|made (?:to|in|by|from|with|of|on|fresh) .+)$/;
+    /^(?:\w+[ -](?:washable|safe|friendly|resistant|proof|free)|(?:gift|hand|air|freeze|sun|cold|stone|wood|home|small)[ -]\w+(?:ed|made|sewn|grown|spun|batch)\b.*|(?:light|heavy)weight|all (?:\w+-\w+|vegan|natural|organic|handmade|homemade|recycled|thrifted)|made (?:to|in|by|from|with|of|on|fresh) .+)$/;
 
 /** "Spotless", "slow but lovely", "baked at 6am", "solid oak". */
 export function isDescription(words: Phrase): boolean {
@@ -28,6 +28,7 @@ export function isDescription(words: Phrase): boolean {
         (isAdjective(last(head)) &&
             head.every((token) => isAdjective(token) || isTag(token, 'adv', 'conj'))) ||
         DESCRIBED.test(say(words)) ||
+        (isCue(first(words), 'passive') && isCue(at(words, 1), 'day')) ||
         (/^(?:very|super|really|quite|fully|always|so|totally)$/.test(first(words).low) &&
             words.length === 2 &&
             last(words).verb?.form !== 's') ||

@@ -1,5 +1,6 @@
+import { VENUE_KINDS } from '../../../brief';
 import type { Draft } from '../forms/draft';
-import { nounPhraseAt } from '../syntax/nounPhrase';
+import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
 import { at, first, hasTag, isTag, isWord, say, skip, type Phrase } from '../words/token';
 import { counted, thereIs } from './nouns';
 import { rewrite, type Rewrite } from './rewrite';
@@ -40,7 +41,9 @@ export function announcement(premise: Phrase, { traits = [] }: Draft): string | 
         if (isWord(first(premise), 'lost', 'missing', 'stolen'))
             return `we're looking for ${counted(named).replace(/^(?:(an?) |(?:my|our|the) )?/, (lead: string, article?: string) => `${article ? 'a ' : lead}${first(premise).low} `)}`;
     }
-    const verb = premise.findIndex((token) => isWord(token, 'needed', 'wanted', ...CALLED_OFF));
+    const verb = premise.findIndex((token) =>
+        isWord(token, 'needed', 'wanted', 'looking', 'hiring', 'seeking', ...CALLED_OFF),
+    );
     if (verb > 0) {
         const [name, tail] = [premise.slice(0, verb), premise.slice(verb + 1)];
         if (name.some((token) => isTag(token, 'verb', 'prep', 'adv'))) return undefined;
@@ -53,6 +56,7 @@ export function announcement(premise: Phrase, { traits = [] }: Draft): string | 
     if (!isOn || premise.some((token) => token.isFinite)) return undefined;
     if (/^(?:\S+ off|half.price|2.for.1)\b/.test(text)) return `it's ${text}`;
     if (!nounPhraseAt(premise)) return undefined;
+    if (/^(?:grand )?(?:re)?opening\b/.test(text)) return `it's our ${text}`;
     return isWord(first(premise), 'our', 'my', 'the') ? `it's ${text}` : thereIs(premise);
 }
 
@@ -61,6 +65,13 @@ export function ofSought(words: Phrase): string | undefined {
     const known = rewrite(SOUGHT, say(words));
     const noun = nounPhraseAt(words);
     if (known || !noun || first(words).low === 'no') return known;
+    if (
+        first(words).isName &&
+        noun.kind !== 'pet' &&
+        words.length > 1 &&
+        isOneOf(noun, VENUE_KINDS)
+    )
+        return `it was around ${say(words)}`;
     const isPart =
         noun.kind !== 'pet' &&
         noun.head.sense !== undefined &&

@@ -1,4 +1,10 @@
-import { PHYSICAL_KINDS, VENUE_KINDS, type FactKind, type ObjectKind } from '../../../brief';
+import {
+    isAmong,
+    PHYSICAL_KINDS,
+    VENUE_KINDS,
+    type FactKind,
+    type ObjectKind,
+} from '../../../brief';
 import type { Draft } from '../forms/draft';
 import { isMass, withArticle } from '../slots/thing';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
@@ -21,7 +27,9 @@ import {
 const UNCOUNTED = new Set(
     `delivery shipping postage entry admission access stock setup pickup collection signal service
     legroom seating shade staff room installation assembly packaging aftercare cover pay experience
-    reception aircon light noise wrap cancellation removal prosecco fizz produce`.split(/\s+/),
+    reception aircon light noise wrap cancellation removal prosecco fizz produce value vinyl`.split(
+        /\s+/,
+    ),
 );
 const FLAVOURED: ObjectKind[] = ['scent', 'cosmetic', 'dish', 'snack', 'drink', 'cake', 'bread'];
 const SOURCED = /^(?:all |100% )?(?:real|organic|local|natural|fresh|recycled|reclaimed|pure|raw) /;
@@ -29,7 +37,7 @@ const CLIENTELE =
     /^(?:[a-z]+ )?(?:beginners|kids|adults|teens|students|seniors|families|couples|businesses|charities|landlords|freelancers|startups|dogs|cats|breeds|puppies)$/;
 /** What a note says of a noun with the "is" left out: "dogs allowed", "first class free". */
 const STATE =
-    /^(.+?) ((?:(?:not|still|always|all|now|also) )?(?:included|provided|supplied|allowed|welcome|needed|required|available|accepted|essential|optional|recommended|guaranteed|encouraged|open|closed|extra|half[ -]price|different|unique)\b.*|(?:way |far |a bit |kinda )?(?:too|still|very|really|kinda|a bit|not|always) (?!many|much|few)\w+)$/;
+    /^(.+?) ((?:(?:not|still|always|all|now|also) )?(?:included|provided|supplied|allowed|welcome|needed|required|available|accepted|essential|optional|recommended|guaranteed|encouraged|open|closed|extra|half[ -]price|different|unique|listed|given|broken|unaffected|covered|refunded)\b.*|(?:way |far |a bit |kinda )?(?:too|still|very|really|kinda|a bit|not|always) (?!many|much|few)\w+)$/;
 
 function isSeveral(name: Phrase): boolean {
     const head = last(until(name, (token) => token.tag === 'prep'));
@@ -48,7 +56,8 @@ export function counted(words: Phrase): string {
         (isMass({ ...noun, head }) && head.low !== 'option') ||
         (UNCOUNTED.has(head.low) && head.nounLength === 1 && at(words, noun.end).low !== 'of') ||
         isWord(first(words), 'one', '1', 'zero', 'more', 'less', 'unlimited', 'plenty') ||
-        at(words, noun.end).low === 'and';
+        hasWord(words.slice(0, noun.end + 1), 'and') ||
+        isCue(head, 'material');
     return isBare ? say(words) : withArticle(say(words));
 }
 
@@ -67,7 +76,9 @@ export function asState(words: Phrase, isReview: boolean): string | undefined {
     const isName = (token: Token): boolean =>
         !isTag(token, 'be', 'modal', 'adv', 'prep', 'to', 'sub', 'wh', 'mark') &&
         (token.tag !== 'verb' || token.classes.includes('n'));
-    if (!named || !name.every(isName) || last(name).classes.startsWith('a')) return undefined;
+    const isOtherwise = /^costs?$/.test(last(name).low) || isCue(last(words), 'material');
+    if (!named || isOtherwise || !name.every(isName) || last(name).classes.startsWith('a'))
+        return undefined;
     if (first(name).low === 'no') return `${thereIs(name)} ${state}`;
     const isJudged = /^(?:way|far|a bit|kinda|too|still (?!open|avail)|very|really)/.test(
         state ?? '',
@@ -88,7 +99,28 @@ function pairLead(words: Phrase, thing: NounPhrase): string | undefined {
     if (!isPair || isOneOf(thing, VENUE_KINDS)) return undefined;
     if (isOneOf(thing, ['service', 'class', 'skill', 'software'])) return 'it covers';
     if (hasWord(words, 'or')) return 'you can have';
-    return isOneOf(thing, FLAVOURED) ? "it's" : undefined;
+    if (isOneOf(thing, FLAVOURED) || isAmong(FLAVOURED, first(words).sense?.kind)) return "it's";
+    return /\b(?:weddings|parties|events|birthdays|kids|adults)\b/.test(say(words))
+        ? "it's for"
+        : undefined;
+}
+
+/** "Free range", "north London" and "ginger lime" say what sort it is, and name no part of it. */
+function isLabel(words: Phrase, noun: NounPhrase): boolean {
+    const { head } = noun;
+    if (head.isPlural || noun.end < words.length || first(words).tag === 'num') return false;
+    return (
+        head.isName ||
+        isCue(head, 'material', 'colour') ||
+        (!head.classes.startsWith('n') &&
+            head.classes !== '' &&
+            head.verb?.form !== 'base' &&
+            head.verb?.form !== 'ing') ||
+        /^(?:free.range|single.origin|small.batch|low \w+|high \w+|\w+ style|\w+ly)$/.test(
+            say(words),
+        ) ||
+        words.every((word) => isAmong(['produce'], word.sense?.kind) || word.low === 'ginger')
+    );
 }
 
 function ofGoods(words: Phrase, noun: NounPhrase, kind: FactKind): string {
@@ -124,7 +156,12 @@ export function asHaving(
     if (opener.low === 'the' || opener.tag === 'poss') return `it's ${text}`;
     if (isWord(noun.head, 'groups', 'pairs', 'batches')) return `it's in ${text}`;
     if (isWord(noun.head, 'recipe', 'business')) return `it's ${counted(words)}`;
-    const isWhere = form === 'notice' && next.tag === 'edge' && opener.isName;
+    if (isCue(opener, 'day') && noun.head.low === 'market') return `it's at the ${text}`;
+    const isWhere =
+        form === 'notice' &&
+        next.tag === 'edge' &&
+        !isCue(opener, 'day') &&
+        /^(?:\d+ )?[A-Z][a-z]/.test(text);
     if (isWhere) return `it's at ${text}`;
     const isThere =
         form === 'review' ||
@@ -137,6 +174,7 @@ export function asHaving(
     const isDone = next.verb?.form === 'past' || next.verb?.form === 'done';
     if (isDone) return form === 'review' || form === 'notice' ? undefined : `you get ${text}`;
     if (isThere) return thereIs(words);
+    if (isLabel(words, noun)) return `it's ${text}`;
     if (CLIENTELE.test(text)) return `it's for ${text}`;
     return thing && isOneOf(thing, PHYSICAL_KINDS) && form === 'thing'
         ? ofGoods(words, noun, kind)

@@ -3,67 +3,13 @@ import { OFFER_FORMS, type Draft } from '../forms/draft';
 import { durationAt } from '../slots/span';
 import { isCommand, readClause } from '../syntax/clause';
 import { isAnimate, isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
-import { at, first, hasTag, last, say, skip, type Phrase } from '../words/token';
+import { at, first, hasTag, isCue, isTag, last, say, skip, type Phrase } from '../words/token';
 import { asArrangement, isCallToAct } from './arrangements';
 import { asJudgement, DESCRIBED, isDescription, isPredicate } from './descriptions';
+import { ANYWHERE, IN_REVIEW, ON_OFFER } from './factNotes';
 import { ofSought } from './notices';
 import { asHaving, asState, thereIs } from './nouns';
-import { rewrite, withUnitsInFull, type Rewrite } from './rewrite';
-
-const ANYWHERE: Rewrite[] = [
-    [/^(?:rained|snowed)\b/, 'it $&'],
-    [/^(?:took|takes) (?:\S+ (?:sec|min|hour|day|week|month|year)|ages|forever)/, 'it $&'],
-    [/^no(?:where|thing) to /, "there's $&"],
-    [/^from (?:some(?:one|body)|an? (?!photo|kit))/, "that's coming $&"],
-    [/^(?:up|awake) since /, "I've been $&"],
-];
-
-const ON_OFFER: Rewrite[] = [
-    [/^(?:holds|fits|lasts|makes|sleeps|seats|serves|feeds|weighs) (?:\d|an? |up to )/, 'it $&'],
-    [/^fits (?:through|in|into|under|over|any|most|all) /, 'it $&'],
-    [
-        /^(?:(?:re)?opens|closes|shuts|starts|ends|launches|ships|drops|runs|arrives|sells out|comes|includes) (?!and\b)/,
-        'it $&',
-    ],
-    [/^last (?:about|for|up to|\d|an? |all )/, 'they $&'],
-    [/^(?:[\d.]+ ?(?:g|kg|oz|ml|cm|l|lb)|A\d|one size)$/, "it's $&"],
-    [
-        /^[\d.]+ ?(?:g|kg|oz|ml|l|lb) (?:jar|bottle|bag|tin|tube?|pouch|can|box)$/,
-        'it comes in {a} $&',
-    ],
-    [/^[\d.]+ ?(?:g|kg|oz|ml|l|lb) (?:jar|bottle|bag|tin|tube?|can)s$|^sizes \d/, 'it comes in $&'],
-    [/^(?:set|pack|box) of \d+$/, 'you get a $&'],
-    [/^(?:lots|loads|plenty) of |^\d+ (?:in an?|per|to an?) /, 'you get $&'],
-    [
-        /^(?:sold out|right next to|next to|worth|not worth|(?:way |far )?too (?!many|much|few))/,
-        "it's $&",
-    ],
-    [/^(?:too many|not enough \w+s$)/, 'there are $&'],
-    [/^(?:too much|not enough|not much) /, "there's $&"],
-    [
-        /^(?:hard|easy|impossible|quick|simple|safe|ready|good|great|perfect|ideal|suitable) (?:to|for|in|with) /,
-        "it's $&",
-    ],
-    [
-        /^\d+ (?:min\w*|miles?|km|hours?|steps|blocks)(?: walk| drive)? (?:from|to|away)\b/,
-        "it's $&",
-    ],
-    [/^ages \d/, "it's for $&"],
-    [/^bit \w+$/, "it's a $&"],
-    [/^with (?!more|less|fewer)/, 'it comes $&'],
-    [/^from (?:your|an?) (?:own )?(?:photo|picture|drawing)/, "it's made $&"],
-];
-
-const IN_REVIEW: Rewrite[] = [
-    [
-        /^(?:waited|queued|paid|ordered|tried|got|spent|saw|bought|went|ate|slept|had|loved|liked|hated|stayed|found|felt|would|wouldn't|won't|couldn't|will|can't) (?!like |busy|cold)/,
-        'I $&',
-    ],
-    [
-        /^(?:left|arrived|landed|departed|ran|came|started|smelled|smelt|tasted|looked|lasted|broke) (?!my |me )/,
-        'it $&',
-    ],
-];
+import { rewrite, withUnitsInFull } from './rewrite';
 
 const SIZE_RANGE = /^(?:\d+|x*s|newborn) to \w+(?: months| years)?$/i;
 
@@ -71,7 +17,7 @@ const SIZE_RANGE = /^(?:\d+|x*s|newborn) to \w+(?: months| years)?$/i;
 function inPlural(said: string, words: Phrase): string {
     const verb = first(words);
     if (said === `it ${say(words)}` && verb.verb?.form === 's')
-        return at(words, 1).tag === 'num'
+        return at(words, 1).tag === 'num' && verb.low !== 'lasts'
             ? `each one ${say(words)}`
             : `they ${verb.verb.base} ${say(words.slice(1))}`;
     return said
@@ -99,6 +45,21 @@ function ofThing(words: Phrase, draft: Draft): string | undefined {
     return isDescription(words) || isPlaced || isDuration ? `it's ${text}` : undefined;
 }
 
+/** Notes leave out the article: "soup was cold", "winner gets a prize". */
+function withItsThe(words: Phrase, { form }: Draft): string | undefined {
+    const { subject = [], finite = first([]) } = readClause(words) ?? {};
+    const isBare = subject.every(
+        (token) => (token.tag === 'noun' && !token.isName) || token.low === 'first',
+    );
+    const isOne =
+        !last(subject).isPlural && !isCue(last(subject), 'mass') && finite.verb?.form !== 'base';
+    const needsThe =
+        form === 'review'
+            ? finite.verb?.form !== 'base' || finite.tag === 'be'
+            : isOne && OFFER_FORMS.includes(form);
+    return isBare && needsThe ? `the ${say(words)}` : undefined;
+}
+
 function onOffer(words: Phrase, draft: Draft, kind: FactKind): string | undefined {
     const { form, thing, traits } = draft;
     const isReview = form === 'review';
@@ -108,11 +69,19 @@ function onOffer(words: Phrase, draft: Draft, kind: FactKind): string | undefine
         (isCallToAct(words) ? say(words) : undefined) ??
         (isReview ? (rewrite(IN_REVIEW, say(words)) ?? asJudgement(words)) : undefined) ??
         asState(words, isReview);
-    if (worded || readClause(words)) return worded;
+    if (worded) return worded;
+    if (readClause(words)) return withItsThe(words, draft);
+    // What a reviewer says was done, the staff did: "missed the wheels".
+    if (
+        isReview &&
+        first(words).verb?.form === 'past' &&
+        isTag(at(words, 1), 'det', 'poss', 'pron')
+    )
+        return `they ${say(words)}`;
     if (
         form === 'notice' &&
         first(words).verb?.form === 'ing' &&
-        at(words, 1).tag !== 'noun' &&
+        !isTag(at(words, 1), 'noun', 'verb') &&
         !isSought
     )
         return `${traits?.includes('owner') ? "we're" : "I'm"} ${say(words)}`;
@@ -147,12 +116,8 @@ function ofUndertaking(words: Phrase, { form }: Draft): string | undefined {
 }
 
 function completed(words: Phrase, draft: Draft, kind: FactKind): string | undefined {
-    const clause = readClause(words);
-    if (clause && (hasTag(words, 'be', 'modal') || first(words).tag === 'pron')) {
-        // A reviewer's notes leave out the article: "soup was cold".
-        const isNote = clause.subject.every((token) => token.tag === 'noun' && !token.isName);
-        return draft.form === 'review' && isNote ? `the ${say(words)}` : undefined;
-    }
+    if (readClause(words) && (hasTag(words, 'be', 'modal') || first(words).tag === 'pron'))
+        return withItsThe(words, draft);
     const isOffer = OFFER_FORMS.includes(draft.form) || kind === 'terms';
     return (
         rewrite(ANYWHERE, say(words)) ??

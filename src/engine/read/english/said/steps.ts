@@ -1,4 +1,4 @@
-import { isAmong, type Item, type ObjectKind } from '../../../brief';
+import { HANDHELD_KINDS, isAmong, type Item, type ObjectKind } from '../../../brief';
 import { durationAt } from '../slots/span';
 import { isOneOf, nounPhraseAt, type NounPhrase } from '../syntax/nounPhrase';
 import {
@@ -14,57 +14,14 @@ import {
     type Phrase,
 } from '../words/token';
 import { counted } from './nouns';
-import { rewrite, withUnitsInFull, type Rewrite } from './rewrite';
+import { rewrite, withUnitsInFull } from './rewrite';
+import { AMOUNTS, SHORTHAND } from './stepNotes';
 
 const EDIBLE_KINDS: ObjectKind[] = ['dish', 'produce', 'snack', 'drink', 'bread', 'cake'];
 const STAPLES = 'oil salt flour sugar vinegar soap soda yeast ice water butter pepper'.split(' ');
 const EQUIPMENT = /^(?:heat|light|pan|pot|wok|tray|brush|cloth|sponge|knife|setting|mode|grind)$/;
 const TAKES_OBJECT =
     'clean empty open chop slice dice peel grate melt drain rinse mash tape trim remove'.split(' ');
-const MEASURES =
-    'splash|pinch|dash|squeeze|drizzle|dab|drop|knob|handful|shot|scoop|glug|slice|clove|sprig|bunch|piece|bowl|cup|litre|liter|glass|tin|can|coat|layer|tbsp|tsp|(?:tea|table)?spoon(?:ful)?';
-
-/** An amount, with the small words that it was typed without. */
-const AMOUNTS: Rewrite[] = [
-    [new RegExp(`^(half|quarter) (?:an? )?(${MEASURES}) (?:of )?`), '$1 a $2 of '],
-    [
-        new RegExp(
-            `^((?:[\\d/.½]+|an?|one|two|three|four) (?:${MEASURES})(?:e?s)?) (?:of )?(?=\\w)`,
-        ),
-        '$1 of ',
-    ],
-    [/^([\d.]+ ?(?:g|kg|ml|oz|lb)) (?:of )?(?=\w)/, '$1 of '],
-    [new RegExp(`^(?:(?:big|small|thin|thick|good) )?(?:${MEASURES}) of `), 'a $&'],
-];
-
-const SHORTHAND: Rewrite[] = [
-    [
-        /^((?:(?:air|pan|deep|tumble|stir).|par)?(?:fry|dry|bake|boil|simmer|roast|steam|grill|microwave|chill|freeze|soak|steep|rest|leave|knead|blend|cook|marinate|sear|toast|whisk|stir|mix|prove|proof|rise|cool|hold|brew|poach|blanch|cure|beat|scrub|massage)(?: it| them)?) (?=[\d-]+ ?(?:sec|min|hour|hr))/,
-        '$1 for ',
-    ],
-    [/^(oven|air fryer|grill|iron|timer) (?:on |to |at )?(?=\d)/, 'set the $1 to '],
-    [/^(?:in(?:to)? the )?(fridge|freezer) (?=overnight|till|until|for )/, 'leave it in the $1 '],
-    [
-        /^(?:in(?:to)? the )?(fridge|freezer|oven|air fryer) (?:for )?(?=\d+ ?(?:min|h))/,
-        'put it in the $1 for ',
-    ],
-    [/^(?:in(?:to)? the )?(fridge|freezer|oven|air fryer)(?=$| for )/, 'put it in the $1'],
-    [/^(?:\w+ side (?:up|down)|face (?:up|down)|upside down)\b/, 'place it $&'],
-    [/^cream (?:the )?(?=butter)/, 'cream the '],
-    [/^room temp(?:erature)?$/, 'bring it to room temperature'],
-    [/^inside out$/, 'turn it $&'],
-    [/^(?:air|drip).dry$/, 'let it $&'],
-    [/^overnight\b/, 'leave it $&'],
-    [
-        /^(?:ice bath|(?:quick|good|final|light|gentle|cold|hot|cool|quarter|half) (?:turn|rinse|wash|stir|wipe|shake|mix|sand|blast|soak))$/,
-        'give it {a} $&',
-    ],
-    [
-        /^(grid|flash|heating|heat|oven|power|water|gas|lights?|\w+ mode|notifications|hdr|wifi) (on|off|up|down)$/i,
-        'turn the $1 $2',
-    ],
-    [/^no (?!more|need)(\w+)$/, 'skip the $1'],
-];
 
 /** Where a step stands in its how-to. */
 interface StepPlace {
@@ -123,7 +80,8 @@ function fromNoun(text: string, place: StepPlace, lex: Lex): string | undefined 
     if (isTool) return `use ${named}`;
     const isAdded =
         place.inRecipe || isIngredient(noun) || isWord(first(words), 'new', 'fresh', 'more');
-    if (!isAdded) return words.length === 1 ? `move on to ${definite(noun)}` : `use ${named}`;
+    if (!isAdded && words.length === 1) return `move on to ${definite(noun)}`;
+    if (!isAdded) return `${isOneOf(noun, HANDHELD_KINDS) ? 'use' : 'go for'} ${named}`;
     return degree || isPair || first(words).low === 'more'
         ? `add ${text}`
         : `add ${definite(noun)}`;
@@ -136,12 +94,25 @@ function opensWithVerb(words: Phrase, { shape }: Item): boolean {
     if (isTag(next, 'det', 'poss', 'pron') || next.low.endsWith('ly') || next.low === 'well')
         return true;
     const isThing =
-        isWord(opener, ...STAPLES, 'wheel', 'lid', 'skin', 'cap', 'foil', 'front', 'back') ||
+        isWord(
+            opener,
+            ...STAPLES,
+            'wheel',
+            'lid',
+            'skin',
+            'cap',
+            'foil',
+            'front',
+            'back',
+            'cuff',
+            'collar',
+        ) ||
         (isWord(opener, 'handle', 'label', 'cream') && next.tag !== 'noun') ||
         (isAmong(EDIBLE_KINDS, opener.sense?.kind) &&
             !isWord(opener, 'roll', 'wrap', 'toast', 'roast', 'fry', 'dip'));
     if (isThing) return false;
-    if (words.length === 1 && isWord(opener, 'rest', 'roll', 'slice', 'season')) return true;
+    if (words.length === 1 && (!opener.sense?.isListed || isWord(opener, 'roll', 'slice')))
+        return true;
     const isLoose = words.length === 2 && isWord(next, 'on', 'off', 'in', 'out');
     if (isLoose && opener.sense?.isListed && !opener.classes.startsWith('v'))
         return isWord(
