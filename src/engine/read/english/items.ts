@@ -16,6 +16,7 @@ import {
     at,
     first,
     hasTag,
+    hasWord,
     inGroup,
     isCue,
     isTag,
@@ -133,15 +134,17 @@ function isRemark(words: Phrase): boolean {
 }
 
 /** "…all my old hobbies, like the ukulele and the skates" lists some of them. */
-export function examplesIn([part, ...others]: Part[], { main }: Idea): Phrase[] {
+export function examplesIn([part, ...others]: Part[], { main, clause }: Idea): Phrase[] {
     const words = part?.tokens ?? [];
     const lead = isWord(first(words), 'like', 'including')
         ? 1
         : say(words.slice(0, 2)) === 'such as'
           ? 2
           : 0;
-    if (!part || lead === 0 || !main.some((token) => token.tag === 'noun' && token.isPlural))
-        return [];
+    const isOfMany =
+        hasWord(main, 'all') ||
+        (clause?.predicate ?? main).some((token) => token.tag === 'noun' && token.isPlural);
+    if (!part || lead === 0 || !isOfMany) return [];
     const run = others.findIndex(({ tokens, opener }) => opener.low !== ',' || isRemark(tokens));
     const parts = [
         { ...part, tokens: words.slice(lead) },

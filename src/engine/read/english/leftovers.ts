@@ -1,6 +1,6 @@
 import type { Fact, FactKind, Form, Item, Trait } from '../../brief';
 import { buildOf } from './build';
-import { kindOfFact, praises, standingAlone } from './facts';
+import { isDated, kindOfFact, praises, standingAlone } from './facts';
 import { OFFER_FORMS, type Draft } from './forms/draft';
 import { isQuestion } from './forms/question';
 import type { Idea } from './idea';
@@ -179,6 +179,13 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
         // To a reviewer, "free coffee" is part of what the place is like.
         if (kind === 'terms' && draft.form === 'review' && first(phrase).low === 'free')
             return 'detail';
+        if (
+            draft.form === 'review' &&
+            phrase.length > 1 &&
+            last(phrase).low === 'closed' &&
+            !isDated(phrase)
+        )
+            return 'drawback';
         // Whoever sells a cabin with "no wifi" is proud of it.
         const isSelling =
             draft.form !== 'review' &&

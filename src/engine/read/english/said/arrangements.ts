@@ -57,6 +57,7 @@ const ARRANGEMENTS: Rewrite[] = [
     [/^\d\d?\+$/, "it's for ages $&"],
     [/^while you wait$/, "it's done $&"],
     [/^[\w-]+(?: \w+)? only$/, "it's $&"],
+    [/^own \w+$/, 'you need your $&'],
     [/^while stocks last/, "it's only $&"],
     [/^(?:available|in stock|back in stock|out now|coming)\b/, "it's $&"],
     [/^(?:start|starting) (immediately|asap|now)$/, 'you can start $1'],
@@ -92,7 +93,8 @@ function asWhen(words: Phrase, { thing, form }: Draft): string | undefined {
     if (HOUR_RANGE.test(text) && isVenue) return `it's open ${text}`;
     const lead = form === 'thing' && !isVenue ? "it's available" : "it's";
     if (isClock) return HOUR_RANGE.test(text) ? `it's ${text}` : `${lead} at ${text}`;
-    if (/^(?:morning|afternoon|evening)s\b/.test(text)) return `it's available ${text}`;
+    if (/^(?:morning|afternoon|evening)s\b/.test(text))
+        return `it's ${form === 'notice' ? '' : 'available '}${text}`;
     const isBare =
         isTag(opener, 'prep', 'det', 'sub') ||
         /ly$/.test(opener.low) ||

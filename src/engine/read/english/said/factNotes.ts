@@ -47,6 +47,7 @@ export const ON_OFFER: Rewrite[] = [
     ],
     [/^(?:line|queue) (?:out|round|around|down) /, "there's a $&"],
     [/^live (?:music|jazz|comedy)\b|^non.toxic \w+$/, "there's $&"],
+    [/^\w+,? not \w+$/, "it's $&"],
     [/^ages \d/, "it's for $&"],
     [/^bit \w+$/, "it's a $&"],
     [/^with (?!more|less|fewer)/, 'it comes $&'],

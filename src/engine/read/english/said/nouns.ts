@@ -37,7 +37,7 @@ const CLIENTELE =
     /^(?:[a-z]+ )?(?:beginners|kids|adults|teens|students|seniors|families|couples|businesses|charities|landlords|freelancers|startups|dogs|cats|breeds|puppies)$/;
 /** What a note says of a noun with the "is" left out: "dogs allowed", "first class free". */
 const STATE =
-    /^(.+?) ((?:(?:not|still|always|all|now|also) )?(?:included|provided|supplied|allowed|welcome|needed|required|available|accepted|essential|optional|recommended|guaranteed|encouraged|open|closed|extra|half[ -]price|different|unique|listed|given|broken|unaffected|covered|refunded)\b.*|(?:way |far |a bit |kinda )?(?:too|still|very|really|kinda|a bit|not|always) (?!many|much|few)\w+)$/;
+    /^(.+?) ((?:(?:not|still|always|all|now|also) )?(?:included|provided|supplied|allowed|welcome|needed|required|available|accepted|essential|optional|recommended|guaranteed|encouraged|open|closed|extra|half[ -]price|different|unique|listed|given|broken|unaffected|covered|refunded)\b.*|(?:way |far |a bit |kinda )?(?:too|still|very|really|kinda|a bit|not(?= (?:great|good|clean|fresh|hot|cheap))|always) (?!many|much|few)\w+)$/;
 
 function isSeveral(name: Phrase): boolean {
     const head = last(until(name, (token) => token.tag === 'prep'));
@@ -76,7 +76,7 @@ export function asState(words: Phrase, isReview: boolean): string | undefined {
     const isName = (token: Token): boolean =>
         !isTag(token, 'be', 'modal', 'adv', 'prep', 'to', 'sub', 'wh', 'mark') &&
         (token.tag !== 'verb' || token.classes.includes('n'));
-    const isOtherwise = /^costs?$/.test(last(name).low) || isCue(last(words), 'material');
+    const isOtherwise = /^costs?$/.test(last(name).low);
     if (!named || isOtherwise || !name.every(isName) || last(name).classes.startsWith('a'))
         return undefined;
     if (first(name).low === 'no') return `${thereIs(name)} ${state}`;
@@ -139,7 +139,7 @@ function ofGoods(words: Phrase, noun: NounPhrase, kind: FactKind): string {
 /** A bare noun phrase about something on offer: a place has it there, and a customer gets it. */
 export function asHaving(
     words: Phrase,
-    { form, thing }: Draft,
+    { form, thing, traits }: Draft,
     kind: FactKind,
 ): string | undefined {
     const text = say(words);
@@ -162,6 +162,8 @@ export function asHaving(
         next.tag === 'edge' &&
         !isCue(opener, 'day') &&
         /^(?:\d+ )?[A-Z][a-z]/.test(text);
+    if (traits?.includes('notice:hiring') && noun.kind === 'person' && next.tag === 'edge')
+        return `we need ${counted(words)}`;
     if (isWhere) return `it's at ${text}`;
     const isThere =
         form === 'review' ||

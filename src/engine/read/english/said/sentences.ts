@@ -3,7 +3,18 @@ import { OFFER_FORMS, type Draft } from '../forms/draft';
 import { durationAt } from '../slots/span';
 import { isCommand, readClause } from '../syntax/clause';
 import { isAnimate, isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
-import { at, first, hasTag, isCue, isTag, last, say, skip, type Phrase } from '../words/token';
+import {
+    at,
+    first,
+    hasTag,
+    isCue,
+    isTag,
+    isVerb,
+    last,
+    say,
+    skip,
+    type Phrase,
+} from '../words/token';
 import { asArrangement, isCallToAct } from './arrangements';
 import { asJudgement, DESCRIBED, isDescription, isPredicate } from './descriptions';
 import { ANYWHERE, IN_REVIEW, ON_OFFER } from './factNotes';
@@ -125,8 +136,21 @@ function completed(words: Phrase, draft: Draft, kind: FactKind): string | undefi
     );
 }
 
+/** In a list of what is on, "tractor rides" is no sentence. */
+function withPluralNoun(words: Phrase): Phrase {
+    const [name, end] = [first(words), last(words)];
+    const isPair = words.length === 2 && name.tag === 'noun' && isVerb(end, 's');
+    return isPair && end.classes.includes('n') && !isCue(end, 'drawback')
+        ? [name, { ...end, tag: 'noun', isFinite: false, isPlural: true }]
+        : words;
+}
+
 /** A note as a sentence. One that is whole already, or has no sure reading, is spoken as typed. */
 export function asSentence(note: Phrase, draft: Draft, kind: FactKind): string | undefined {
-    const said = completed(note, draft, kind);
+    const said = completed(
+        OFFER_FORMS.includes(draft.form) ? withPluralNoun(note) : note,
+        draft,
+        kind,
+    );
     return said && withUnitsInFull(said);
 }

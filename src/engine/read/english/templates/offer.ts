@@ -114,6 +114,7 @@ function productOf(action: Phrase, lex: Lex): NounPhrase | null {
     if (isWord(verb, 'wrote', 'written', 'published', 'self-published'))
         return object.kind === 'software' ? object : { ...object, kind: 'paper' };
     if (!isVerb(verb, 'base')) return null;
+    if (verb.low === 'sell') return object;
     const trade = verb.meaning === 'fixes' ? 'repair' : verb.meaning === 'cleans' ? 'cleaning' : '';
     if (!trade) return verb.meaning === 'makes' ? object : null;
     const served = headOf(object).map((token) =>
