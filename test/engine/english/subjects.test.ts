@@ -71,7 +71,7 @@ test.each([
     ['used bike', 'a used bike'],
     ['oak stool', 'an oak stool'],
     ['wild honey', 'wild honey'],
-    ['the tallest sunflower', 'the tallest sunflower'],
+    ['the tallest sunflower', 'a sunflower'],
 ])('%s takes the right article', (idea, phrase) => {
     expect(read(idea).slots['thing.a']).toBe(phrase);
 });

@@ -62,6 +62,19 @@ export function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
     if (!clause?.actor || clause.subject.some((token) => token.tag === 'mark')) return null;
     const { actor, subject, predicate, finite } = clause;
     const turnsOut = finite.cues.twist !== undefined && isWord(at(predicate, 3), 'be');
+    const deed =
+        finite.cues.twist && !isPast(clause) && at(predicate, 2).tag === 'to'
+            ? at(predicate, 3)
+            : null;
+    if (deed && isWord(deed, 'belong', 'have', 'own', 'know', 'live', 'work')) {
+        const verb = actor.head.isPlural ? deed.low : `${deed.low}s`.replace('haves', 'has');
+        return unmasked(
+            subject,
+            actor,
+            [{ ...deed, text: verb, isFinite: true }, ...predicate.slice(4)],
+            lex,
+        );
+    }
     const isUnmasked =
         finite.tag === 'be' &&
         isWord(at(predicate, 1), 'actually', 'secretly', 'really') &&
@@ -108,4 +121,36 @@ export function splitSecretDeed(tokens: Phrase, lex: Lex): Told | null {
     );
     if (start < actor.end + 3) return null;
     return unmasked(words.slice(0, start), actor, words.slice(start), lex);
+}
+
+/** In a drama, "the notes are coming from his own son" says who or what is behind a mystery. */
+export function splitSource(tokens: Phrase, lex: Lex): Told | null {
+    const clause = readClause(trim(tokens));
+    if (!clause?.actor || isAnimate(clause.actor) || hasTag(clause.predicate, 'mark', 'conj'))
+        return null;
+    const { actor, subject, predicate } = clause;
+    const told = skip(
+        predicate,
+        (token) => isTag(token, 'be', 'adv') || token.verb?.base === 'have',
+    );
+    const link = first(told).tag === 'verb' ? 1 : 0;
+    const comesFrom =
+        at(told, link).low === 'from' && (link === 0 || first(told).verb?.base === 'come');
+    const isDoneBy =
+        (at(told, link).low === 'by' && link > 0) ||
+        (first(told).verb?.base === 'belong' && at(told, link).tag === 'to');
+    const source = nounPhraseAt(told, link + 1);
+    const isSomeone = source !== null && isAnimate(source) && source.determiner.length > 0;
+    // "A parcel comes from a stranger" is how a story starts.
+    const isKnown = isWord(first(subject), 'the', 'my', 'her', 'his', 'our', 'their');
+    if (
+        !isKnown ||
+        !(comesFrom ? isSomeone || first(told).low === 'coming' : isDoneBy && isSomeone)
+    )
+        return null;
+    const [present, past] = actor.head.isPlural ? ['are', 'were'] : ['is', 'was'];
+    return {
+        opening: [...subject, ...lex(`${isPast(clause) ? past : present} a mystery`)],
+        twist: [...subject, ...predicate],
+    };
 }

@@ -9,6 +9,7 @@ import { takeApart } from './idea';
 import { createKitFinder } from './kit';
 import { createLabelStripper } from './labels';
 import type { Lexicon } from './lexicon';
+import { withoutMoments } from './slots/moments';
 import { withPlainSubject } from './subject';
 import { settleByTemplate } from './templates';
 import { createDictionary } from './words/dictionary';
@@ -30,7 +31,7 @@ export function createEnglishReader(lexicon: Lexicon, kits: Kit[]): Reader {
         const tokens = lex(spell(text));
         if (!isEnglish(tokens)) return unreadBrief(typed, typed.split(' ', 2).join(' '));
         const idea = takeApart(tokens, { hint, template, fields, lex });
-        const draft = settleByTemplate(idea, readForm(idea));
+        const draft = withoutMoments(idea, settleByTemplate(idea, readForm(idea)));
         return composeBrief(idea, withPlainSubject(idea, draft), findKit);
     };
 }

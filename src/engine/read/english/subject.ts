@@ -46,7 +46,13 @@ function isUncounted(noun: NounPhrase, idea: Idea, form: Form): boolean {
 /** The verb and its object, if what follows them can go: "sell the van (for a tent)". */
 function coreOf(task: Phrase): Phrase {
     const [object] = nounPhrasesIn(task);
-    if (!object || object.start > 2 || hasTag(task.slice(0, object.start), 'wh')) return [];
+    if (
+        !object ||
+        !isSubstantial(object) ||
+        object.start > 2 ||
+        hasTag(task.slice(0, object.start), 'wh')
+    )
+        return [];
     const next = at(task, object.end);
     const isWhole = inGroup(first(task), 'needsPlace')
         ? isWord(next, 'without', 'before', 'after', 'by') ||

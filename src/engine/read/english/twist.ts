@@ -5,6 +5,7 @@ import {
     splitRelation,
     splitSecretDeed,
     splitSetting,
+    splitSource,
     type Told,
 } from './identities';
 import { isCommand, isPast, readClause } from './syntax/clause';
@@ -178,7 +179,8 @@ export function splitTwist(tokens: Phrase, lex: Lex, template: TemplateId | null
         (isDrama
             ? (splitLastThought(tokens) ??
               splitRelation(tokens, lex) ??
-              splitSecretDeed(tokens, lex))
+              splitSecretDeed(tokens, lex) ??
+              splitSource(tokens, lex))
             : null) ??
         (isReport ? null : splitAtCorrection(tokens)) ?? { opening: tokens, twist: [] }
     );

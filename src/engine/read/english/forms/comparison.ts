@@ -1,6 +1,7 @@
 import type { Idea } from '../idea';
 import { clauseSlots } from '../slots/clauses';
 import { findThing } from '../slots/findThing';
+import { isOnlyMoment, momentIn } from '../slots/moments';
 import { inflect } from '../slots/task';
 import { articleFor, lacksArticle } from '../slots/thing';
 import { readClause } from '../syntax/clause';
@@ -36,17 +37,19 @@ function isMoment(side: Phrase): boolean {
 }
 
 export function isThenAndNow(phrase: Phrase): boolean {
-    return hasWord(phrase, 'vs') && isMoment(phrase);
+    const versus = phrase.findIndex((token) => token.low === 'vs');
+    return versus >= 0 && (isMoment(phrase) || isOnlyMoment(phrase.slice(versus + 1)));
 }
 
 /** "My garden day 1 vs day 90" compares one thing with itself. */
 function asChange(before: Phrase, after: Phrase, isMakeover: boolean): Draft | null {
-    const thing = nounPhraseAt(before);
+    const early = momentIn(before);
+    const thing = nounPhraseAt(before.slice(0, early?.start));
+    const isOwn = isMakeover || hasWord(before.slice(0, 1), 'my', 'our');
     const isLater =
         isMoment(after) ||
-        (isMakeover &&
-            (hasCue(after, 'unit', 'day') || /^\d{4}$/.test(say(after))) &&
-            !nounPhrasesIn(after).some(isSubstantial));
+        (isOwn && early && isOnlyMoment(after)) ||
+        (isMakeover && hasCue(after, 'unit', 'day') && !nounPhrasesIn(after).some(isSubstantial));
     if (!thing || isCue(thing.head, 'unit') || !isLater) return null;
     const span = isWord(last(after), 'later') ? say(after.slice(0, -1)) : undefined;
     return { form: 'change', thing, cast: isAnimate(thing) ? thing : null, slots: { span } };
@@ -64,6 +67,28 @@ function withShared(a: Phrase, b: Phrase): Phrase {
     return a.length === 1 && (areActs || areSorts)
         ? [{ ...first(a), tag: first(b).tag }, ...b.slice(1)]
         : a;
+}
+
+/** "Shopping online vs in store" and "Rome in May vs August" leave the second side's head unsaid. */
+function withHead(a: Phrase, b: Phrase): Phrase {
+    const link = a.findIndex(
+        (token, index) => index > 0 && (isTag(token, 'prep', 'adv') || token.low === 'online'),
+    );
+    if (link < 0 || isWord(at(a, link), 'of', 'only', 'just')) return b;
+    const head = a.slice(0, link);
+    if (isTag(first(b), 'prep') || (b.length === 1 && isTag(first(b), 'adv'))) {
+        const isBare = b.length === 1 && first(b).tag === 'prep';
+        return [...head, ...b, ...(isBare ? a.slice(link + 1) : [])];
+    }
+    const [own, other] = [nounPhraseAt(a, link + 1), nounPhraseAt(b)];
+    if (own?.end !== a.length || other?.end !== b.length) return b;
+    const areTimes = [own, other].every(
+        ({ head }) => isCue(head, 'time', 'day') || momentIn([head]),
+    );
+    const areAlike =
+        first(a).verb?.form === 'ing' && own.kind === other.kind && other.head.verb?.form !== 'ing';
+    const article = other.determiner.length === 0 ? own.determiner : [];
+    return areTimes || areAlike ? [...a.slice(0, link + 1), ...article, ...b] : b;
 }
 
 /** Three or more sides are a list. */
@@ -90,7 +115,11 @@ function opensQualifier(side: Phrase, index: number): boolean {
         return next.tag === 'pron' || nounPhraseAt(side, index + 1)?.kind === 'person';
     if (isWord(token, 'after', 'on'))
         return before.tag === 'noun' && isTag(next, 'num', 'det', 'verb');
-    return isWord(token, 'for', 'in', 'which', 'when', 'according') && before.low !== 'ready';
+    if (isWord(token, 'with', 'at'))
+        return isTag(next, 'det', 'num') && before.tag === 'noun' && index === 1;
+    return (
+        isWord(token, 'for', 'in', 'which', 'when', 'during', 'according') && before.low !== 'ready'
+    );
 }
 
 /** "Gas vs induction", "tea or coffee?". */
@@ -122,10 +151,14 @@ export function readComparison({ main, clause, isAsked, rest, lex, template }: I
         .slice(index + 1)
         .filter((token) => !isWord(token, 'comparison', 'compared'));
     // "For beginners" or "in winter" is said of both sides, unless the first has its own.
+    const hasOwn = hasTag(a, 'prep', 'wh', 'sub');
     const b = trim(
-        hasTag(a, 'prep', 'wh')
-            ? after
-            : until(after, (_, place) => place > 0 && opensQualifier(after, place)),
+        until(
+            after,
+            (token, place) =>
+                place > 0 &&
+                (token.tag === 'sub' ? !hasTag(a, 'sub') : !hasOwn && opensQualifier(after, place)),
+        ),
     );
     if ((isCompared && clause) || a.length === 0 || b.length === 0 || hasCue(a.slice(-1), 'change'))
         return null;
@@ -160,7 +193,7 @@ export function readComparison({ main, clause, isAsked, rest, lex, template }: I
             form: 'comparison',
             slots: {
                 ...clauseSlots('a', spoken(withShared(a, b))),
-                ...clauseSlots('b', spoken(b)),
+                ...clauseSlots('b', spoken(withHead(a, b))),
             },
             topic:
                 isWord(last(b), 'reality') && rest[0] && !readClause(rest[0].tokens)

@@ -53,11 +53,31 @@ function fromFragment({ main, lex }: Idea): { task: Phrase; span?: string } | nu
         : null;
 }
 
-function fromClause({ clause, main, rest }: Idea): { task: Phrase; span?: string } | null {
+/** "Went a month without sugar", "spent a week living on rice": the span comes before the trial. */
+function fromStretch(action: Phrase, { lex }: Idea): { task: Phrase; span: string } | null {
+    const isSpent = ['go', 'spend', 'last', 'survive', 'do'].includes(
+        first(action).verb?.base ?? '',
+    );
+    const duration = isSpent ? durationAt(action, 1) : null;
+    if (!duration || /^(?:sec|min)/.test(last(duration).low)) return null;
+    const trial = action.slice(duration.length + 1);
+    const span = say(duration);
+    if (first(trial).low === 'without') return { task: [...lex('to go').slice(1), ...trial], span };
+    const isKeptUp =
+        isVerb(first(trial), 'ing') &&
+        /^(?:day|week|month)$/.test(last(duration).singular) &&
+        hasWord(trial, 'only', 'every', 'like', 'without', 'living');
+    return isKeptUp ? { task: trial, span } : null;
+}
+
+function fromClause(idea: Idea): { task: Phrase; span?: string } | null {
+    const { clause, main, rest } = idea;
     const isDare = first(main).low === 'can' && isWord(at(main, 1), 'i', 'we');
     const limit = isDare ? findSpan(main, 'in', 'for') : undefined;
     if (limit) return { task: main.slice(2), span: limit };
     const action = clause ? (isSpeakers(clause) ? actionOf(clause.predicate) : []) : main;
+    const stretch = fromStretch(action, idea);
+    if (stretch) return stretch;
     const verb = first(action);
     const span =
         verb.meaning === 'learns' ? findSpan(action, 'for', 'in') : findSpan(action, 'for');

@@ -15,6 +15,7 @@ import {
     skip,
     until,
     type Phrase,
+    type Token,
 } from '../words/token';
 
 /** The activity in "stop ironing jeans" or "don't iron jeans", which is talked about, not done. */
@@ -23,10 +24,21 @@ export function activityOf(predicate: Phrase): string | undefined {
     const action = first(outer).verb?.base === 'learn' ? outer : innerAction(outer);
     const inner =
         inGroup(first(action), 'chains') && isVerb(at(action, 1), 'ing') ? action.slice(1) : action;
-    const short = shortAction(until(inner, (token) => token.low === 'anymore'));
+    // The age or the time in "stopped smoking at 40" is when it ended.
+    const isEnd = (token: Token, index: number): boolean =>
+        token.low === 'anymore' ||
+        (inner !== action && isWord(token, 'at', 'after') && at(inner, index + 1).tag === 'num');
+    const short = shortAction(until(inner, isEnd));
     return inGroup(first(inner), 'states') || hasWord(short, 'this', 'it')
         ? undefined
         : taskSlots(short)['task.ing'];
+}
+
+/** "It's fine to not reply" is about not replying. */
+function denied(judged: Phrase, activity: string | undefined): string | undefined {
+    return activity && isWord(first(judged), 'not', 'never')
+        ? `${first(judged).low} ${activity}`
+        : activity;
 }
 
 export function topicOfClause({ subject, actor, predicate }: Clause): string | undefined {
@@ -44,14 +56,17 @@ export function topicOfClause({ subject, actor, predicate }: Clause): string | u
     if (first(subject).low === 'it')
         return first(judged).low === 'be' && asTopic(judged)
             ? `being ${say(judged.slice(1))}`
-            : activityOf(judged);
+            : denied(judged, activityOf(judged));
     if (!isWord(first(subject), 'i', 'we', 'you')) return undefined;
     // In "you're allowed to rest", the activity is the resting.
     if (first(predicate).tag === 'be' && isVerb(first(fromMainVerb(predicate)), 'past', 'done'))
-        return activityOf(judged);
+        return denied(judged, activityOf(judged));
     const isState =
         first(predicate).tag === 'be' &&
         last(predicate).tag === 'adj' &&
         predicate.slice(1, -1).every((token) => token.tag === 'adv');
-    return isState ? `being ${last(predicate).text}` : activityOf(predicate);
+    if (isState) return `being ${last(predicate).text}`;
+    const activity = activityOf(predicate);
+    const hasQuit = first(predicate).low === 'quit' && activity && !activity.startsWith('quit');
+    return hasQuit ? `quitting ${activity}` : activity;
 }

@@ -1,7 +1,7 @@
-import { PHYSICAL_KINDS, type BriefSlots } from '../../../brief';
+import { type BriefSlots } from '../../../brief';
 import type { Draft } from '../forms/draft';
 import { readClause } from '../syntax/clause';
-import { isOneOf, nounPhraseAt } from '../syntax/nounPhrase';
+import { nounPhraseAt } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import {
     at,
@@ -11,33 +11,45 @@ import {
     isCue,
     isNegative,
     isTag,
-    isVerb,
     isWord,
     last,
     say,
+    skip,
     trim,
     until,
     type Phrase,
 } from '../words/token';
-import { durationAt, findSpan } from './span';
+import { momentSlots } from './moments';
+import { findSpan } from './span';
 import { inflect } from './task';
 
 const LONGEST_AIM = 60;
 const AFTER_YOU = new Map(Object.entries({ are: 'am', "'re": "'m", were: 'was' }));
-const LONG_UNITS = ['week', 'month', 'year'];
-const YEAR = /^(?:19|20)\d\d$/;
+
 const OWN_PRONOUNS = new Map(Object.entries({ your: 'my', yours: 'mine', yourself: 'myself' }));
 
+/** A second thing that happens: "and the phone rang", "and never looked back". */
+function opensSequel(words: Phrase, index: number, isTaught: boolean): boolean {
+    if (at(words, index).tag !== 'conj') return false;
+    const sequel = words.slice(index + 1);
+    const verb = first(skip(sequel, (token) => token.tag === 'adv'));
+    return readClause(sequel) !== null || (!isTaught && verb.isFinite);
+}
+
 /** The task with all that follows it in the same thought. */
-function wholeTask(main: Phrase, task: Phrase): Phrase {
+function wholeTask(main: Phrase, task: Phrase, isTaught: boolean): Phrase {
     const end = main.indexOf(last(task)) + 1;
-    const rest = end > 0 ? trim(until(main.slice(end), (token) => token.tag === 'mark')) : [];
+    const after = end > 0 ? main.slice(end) : [];
+    // In "a map trick for when you're lost", only the occasion belongs to the task.
+    const isTrickFor = isCue(first(after), 'howto') && isWord(at(after, 2), 'when', 'if');
+    const told = isTrickFor ? after.slice(2) : after;
+    const rest = trim(
+        until(told, (token, index) => token.tag === 'mark' || opensSequel(told, index, isTaught)),
+    );
     const continues =
-        first(rest).tag === 'conj'
-            ? !readClause(rest)
-            : !first(rest).cues.routine &&
-              (isTag(first(rest), 'prep', 'sub', 'wh', 'to') ||
-                  isWord(first(rest), 'using', 'that', 'so', 'the'));
+        !first(rest).cues.routine &&
+        (isTag(first(rest), 'conj', 'prep', 'sub', 'wh', 'to') ||
+            isWord(first(rest), 'using', 'that', 'so', 'the'));
     const whole = continues ? [...task, ...rest] : task;
     return inflect(say(whole).length <= LONGEST_AIM ? whole : task, 'base');
 }
@@ -89,60 +101,12 @@ function asOwn(aim: Phrase): string {
     return say(words);
 }
 
-/** "On day 1", "in week 6", "at 3 months", in the order typed. */
-function milestonesIn(words: Phrase): string[] {
-    return words.flatMap((token, index) => {
-        const age = token.low === 'at' ? durationAt(words, index + 1) : null;
-        if (age) return `at ${say(age)}`;
-        const next = at(words, index + 1);
-        if (token.low === 'in' && YEAR.test(next.text)) return `in ${next.text}`;
-        const isNumbered =
-            isWord(token, 'day', 'week', 'month', 'year') &&
-            next.tag === 'num' &&
-            !durationAt(words, index + 1);
-        return isNumbered ? `${token.low === 'day' ? 'on' : 'in'} ${token.low} ${next.text}` : [];
-    });
-}
-
-/** The first length of time that runs to weeks or more. */
-function longSpanIn(words: Phrase): Phrase | undefined {
-    return words
-        .map((_, index) => durationAt(words, index) ?? [])
-        .find((span) => LONG_UNITS.includes(last(span).singular));
-}
-
-/** "After a year of lessons". In "cut back after ten years", the time went by before the work. */
-function followsEffort(words: Phrase): boolean {
-    const isJob = words.some((word) => isVerb(word, 'past', 'done') || word.cues.neglected);
-    return words.some((token, index) => {
-        const span = token.low === 'after' ? durationAt(words, index + 1) : null;
-        return span && (!isJob || isWord(at(words, index + span.length + 1), 'of', 'on'));
-    });
-}
-
-/** Two moments are compared, so the first exists only as an old picture. */
-export function comparesTimes(words: Phrase, { form, thing }: Draft): boolean {
-    if (form !== 'change' && form !== 'comparison') return false;
-    const isObject = thing && thing.kind !== 'body' && isOneOf(thing, PHYSICAL_KINDS);
-    const isPaired = hasWord(words, 'vs', 'versus', 'and', 'to');
-    return (
-        milestonesIn(words).length > 0 ||
-        hasWord(words, 'later', 'ago', 'progress', 'journey', 'growth', 'evolution') ||
-        (isPaired && hasWord(words, 'now', 'today', 'latest')) ||
-        (form === 'comparison' &&
-            (hasWord(words, 'first', 'old', 'day') || hasTag(words, 'num'))) ||
-        (!isObject && words.some((token) => LONG_UNITS.includes(token.singular))) ||
-        followsEffort(words)
-    );
-}
-
 /** What sets one how-to or makeover apart from others about the same thing. */
 export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Phrase): BriefSlots {
     const source = main.includes(last(task)) ? main : (draft.task ?? []);
-    const aim = task.length > 0 ? wholeTask(source, task) : [];
-    const overTime = comparesTimes(opening, draft) ? opening : [];
-    const [outset, milestone] = milestonesIn(overTime);
     const isTaught = draft.form === 'howto';
+    const aim = task.length > 0 ? wholeTask(source, task, isTaught) : [];
+
     const aid = isTaught ? findAid(aim) : undefined;
     // The reader supplies a verb for a bare subject, which a hook does better without.
     const isBare =
@@ -158,8 +122,6 @@ export function angleSlots(main: Phrase, opening: Phrase, draft: Draft, task: Ph
             until(opening, (token) => token.low === 'first' || token.low.endsWith("n't")),
         ),
         state: main.find((token) => isCue(token, 'neglected', 'faulty'))?.low,
-        span: outset ? undefined : say(longSpanIn(overTime) ?? []),
-        outset,
-        milestone,
+        ...momentSlots(opening, draft),
     };
 }

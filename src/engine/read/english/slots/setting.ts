@@ -151,7 +151,7 @@ export function findCondition(phrase: Phrase): string | undefined {
         (token, index) =>
             token.low === 'if' &&
             isWord(at(phrase, index + 1), 'you', 'your') &&
-            !isTag(at(phrase, index - 1), 'verb', 'wh', 'adv', 'prep'),
+            (hasWord(phrase, 'vs') || !isTag(at(phrase, index - 1), 'verb', 'wh', 'adv', 'prep')),
     );
     const condition = start < 0 ? [] : asideFrom(phrase, start);
     const isWhole = condition.length < phrase.length && readClause(condition.slice(1)) !== null;

@@ -50,6 +50,7 @@ function endsTask(action: Phrase, index: number): boolean {
     if (isWord(token, 'when', 'until', 'using') || (token.low === 'from' && next.low === 'when'))
         return index > 1;
     if (token.low === 'in' && next.tag === 'num' && last(action).low === 'steps') return true;
+    if (token.low === 'having' && index > 2 && /past|done/.test(next.verb?.form ?? '')) return true;
     if (token.low === 'for' && isWord(next, 'beginners', 'dummies')) return true;
     if (token.low === 'made' && isWord(next, 'easy', 'simple')) return true;
     if (isWord(token, 'just', 'only', 'even') && (next.tag === 'sub' || next.low === 'when'))

@@ -15,13 +15,14 @@ import {
     say,
     skip,
     type Phrase,
+    type Token,
 } from '../words/token';
 
 /** Leaves room for a few more words in a hook. */
 const LONGEST_THING = 28;
 /** A short pair of nouns is one name: nobody calls a rice cooker "the cooker". */
 const LONGEST_KEPT_PAIR = 13;
-const UNNAMING = 'new own brand-new lot more many much few enough same'.split(' ');
+const UNNAMING = 'new own brand-new lot more many much few enough same only'.split(' ');
 
 export function isMass(noun: NounPhrase): boolean {
     const { head, determiner, start, kind, isUncounted = false } = noun;
@@ -102,6 +103,13 @@ export function withArticle(words: string): string {
     return `${articleFor(words)} ${words}`;
 }
 
+function isSuperlative(token: Token): boolean {
+    return (
+        hasCue([token], 'superlative') ||
+        (token.tag === 'adj' && /(?<!hon|mod)est\b|^worst/.test(token.low))
+    );
+}
+
 export function thingSlots(noun: NounPhrase): BriefSlots {
     const { head } = noun;
     const determiner = skip(noun.determiner, (token) => isWord(token, 'all', 'both'));
@@ -145,9 +153,7 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
     const isOwned =
         last(determiner).tag === 'poss' && !isWord(last(determiner), 'his', 'her', 'their', 'its');
     const [owner, yours] = isOwned ? [say(determiner), sayToCreator(determiner)] : ['the', 'the'];
-    const isUnique =
-        hasCue(label.slice(0, 1), 'superlative') ||
-        (first(label).tag === 'adj' && /(?<!hon|mod)est\b|^worst/.test(first(label).low));
+    const isUnique = isSuperlative(first(label));
     const the = `${owner} ${thing}`;
     // An unlisted noun may be uncountable, and "the" is right either way.
     const mayBeMass =
@@ -156,12 +162,17 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
         !head.sense?.isListed &&
         !isAnimate(noun) &&
         !hasWord(determiner, 'a', 'an');
-    const any = head.isPlural || !isCountable ? thing : withArticle(thing);
+    // "Cheapest" and "better" take no determiner but "the".
+    const isRanked =
+        label.length > head.nounLength &&
+        (isUnique ? !isWord(first(label), 'first', 'last') : first(label).low === 'better');
+    const plain = isRanked ? say(label.slice(first(label).low === 'most' ? 2 : 1)) || thing : thing;
+    const any = head.isPlural || !isCountable ? plain : withArticle(plain);
     return {
-        thing,
+        thing: plain,
         'thing.the': the,
-        'thing.this': `${head.isPlural ? 'these' : 'this'} ${isUnique ? short : thing}`,
-        'thing.a': isUnique || mayBeMass ? the : any,
+        'thing.this': `${head.isPlural ? 'these' : 'this'} ${isUnique ? short : plain}`,
+        'thing.a': (isUnique && !isRanked) || mayBeMass ? the : any,
         'thing.short': `${owner} ${short}`,
         'thing.you': `${yours} ${short}`,
     };
@@ -187,7 +198,8 @@ export function lacksArticle(noun: NounPhrase): boolean {
 export function topicOf(noun: NounPhrase): string {
     const slots = thingSlots(noun);
     const isBare = noun.determiner.every((token) => isWord(token, 'most', 'many', 'some', 'all'));
-    const isGeneral = isBare && (noun.head.isPlural || isMass(noun));
+    const isGeneral =
+        isBare && (noun.head.isPlural || isMass(noun)) && !isSuperlative(first(noun.core));
     const isAny = hasWord(noun.determiner, 'a', 'an') && !hasTag(noun.determiner, 'poss');
     return slots[isGeneral || isAny ? 'thing.a' : 'thing.the'] ?? '';
 }

@@ -24,6 +24,11 @@ export function kindOfNoun(core: Phrase, head: Token, owner: Token): ObjectKind 
     }
     if (isCue(head, 'assortment') && isAmong(HANDHELD_KINDS, served.sense?.kind))
         return served.sense?.kind ?? 'goods';
+    if (
+        head.singular === 'floor' &&
+        /^(?:\d+\w\w|\w+th|first|second|third|top|ground)$/.test(served.low)
+    )
+        return 'room';
     // A paper frog is no pet, and a knitted carrot is not for eating.
     if (
         isCue(served, 'imitation') &&

@@ -20,6 +20,7 @@ import {
     type Phrase,
 } from '../words/token';
 import { withOpeningVerb, withTaughtVerb } from './commands';
+import { withOpeningActivity, withOpeningState } from './openings';
 
 /** In a story, "clown books wrong party" is something that happens, not a pile of nouns. */
 function withHeadlineVerb(tokens: Phrase): Phrase {
@@ -144,25 +145,19 @@ function withProductVerb(tokens: Phrase): Phrase {
     return isNamed && !isProgram ? tokens : withHeadlineVerb(tokens);
 }
 
-/** "Rowing for beginners, $10" offers an activity, and nobody in it rows. */
-function withOpeningActivity(tokens: Phrase): Phrase {
-    const opener = first(tokens);
-    const isOffered =
-        isVerb(opener, 'ing') &&
-        ['skill', 'service'].includes(opener.sense?.kind ?? '') &&
-        at(tokens, 1).tag === 'prep';
-    return isOffered ? [{ ...opener, tag: 'noun' }, ...tokens.slice(1)] : tokens;
-}
-
 /** Settles words that could be nouns or verbs by what the template expects. */
 export function retagFor(template: TemplateId | null, typed: Phrase): Phrase {
     const tokens = withTaughtVerb(typed);
     if (template === 'tutorial') return withOpeningVerb(withOpeningVerb(tokens, 'ing'), 'base');
     if (template === 'comedy') return withHeadlineVerb(withOpeningVerb(tokens, 'ing'));
+    if (template === 'before-after') return withOpeningState(tokens);
     if (template === null)
         return at(tokens, 2).low === 'without'
             ? withOpeningVerb(tokens, 'base')
-            : withOpeningLabel(withLaunchVerb(tokens), false);
+            : withOpeningLabel(
+                  withLaunchVerb(hasTag(tokens, 'price') ? withOpeningActivity(tokens) : tokens),
+                  false,
+              );
     if (template === 'product-seeding')
         return withOpeningLabel(withProductVerb(withLaunchVerb(withOpeningActivity(tokens))), true);
     return template === 'twist-drama' ? withHeadlineVerb(withoutWho(withHero(tokens))) : tokens;

@@ -1,5 +1,6 @@
 import { at, inGroup, isCue, isTag, isWord } from '../words/token';
 import {
+    isMostlyVerb,
     looksNominal,
     modifiesLabel,
     objectFollows,
@@ -65,6 +66,14 @@ export function isGerund(position: Position): boolean {
         token.sense?.kind === 'skill' &&
         token.meaning !== 'makes' &&
         ['clothing', 'shoes', 'bag', 'accessory'].includes(next.sense?.kind ?? '');
+    // "Acting casual leaving the shop" does two things.
+    const link = at(position.tokens, position.index - 2).verb?.base ?? '';
+    if (
+        before.tag === 'adj' &&
+        ['act', 'look', 'feel', 'stay', 'sound'].includes(link) &&
+        next.tag !== 'edge'
+    )
+        return true;
     if (before.tag === 'adj' || isThing || isKit || modifiesLabel(position)) return false;
     if (before.tag === 'noun') {
         if (['stop', 'prevent'].includes(position.clauseVerb?.verb?.base ?? '')) return true;
@@ -95,5 +104,21 @@ export function isGerund(position: Position): boolean {
             isCue(word, 'mass') ||
             /^[ar]/.test(word.classes) ||
             word.low === 'home',
+    );
+}
+
+/** In "dancing counts as cardio" and "rushing ruins your skin", an activity is the subject. */
+export function followsActivity({ tokens, index, token, next }: Position): boolean {
+    if (index !== 1 || at(tokens, 0).verb?.form !== 'ing' || token.verb?.form !== 's') return false;
+    if (token.isInCompound || token.isName || isCue(token, 'tips', 'mistakes', 'howto'))
+        return false;
+    if (next.low === 'as') return isWord(token, 'counts', 'works', 'doubles', 'qualifies');
+    const isLastWord = !tokens
+        .slice(3)
+        .some((word) => isTag(word, 'modal') || word.classes === 'v');
+    const takesObject = isWord(next, 'me', 'us', 'you', 'your', 'nothing', 'everything');
+    return (
+        (takesObject && isLastWord && !token.sense?.isListed) ||
+        (isMostlyVerb(token) && at(tokens, 0).sense?.kind === 'skill' && next.tag !== 'edge')
     );
 }

@@ -10,7 +10,7 @@ import {
     type Token,
 } from '../words/token';
 import { assumedGerund } from '../words/verbForms';
-import { isGerund, isPastVerb } from './participles';
+import { followsActivity, isGerund, isPastVerb } from './participles';
 import { canBeSubject, looksNominal, openerBefore, startBefore, type Position } from './position';
 import { isPresentVerb } from './presentVerbs';
 
@@ -59,7 +59,7 @@ function readsAsVerb(position: Position): boolean {
             isGerund(position)
         );
     if (form === 'past' || form === 'done') return isPastVerb(position);
-    return form !== undefined && isPresentVerb(position);
+    return form !== undefined && (followsActivity(position) || isPresentVerb(position));
 }
 
 /** "Took the cake home", "the last train home". */

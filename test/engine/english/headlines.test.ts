@@ -1,0 +1,68 @@
+import { pack } from '@/content/en';
+
+import { describeReadings } from '../describeReadings';
+
+const { read } = pack;
+
+describeReadings('a side keeps the shared head and leaves the condition', read, [
+    [
+        'renting vs buying if you move a lot',
+        'talking-head',
+        { slots: { b: 'buying', condition: 'if you move a lot' } },
+    ],
+    [
+        'travelling alone vs with friends',
+        'talking-head',
+        { slots: { b: 'travelling with friends' } },
+    ],
+]);
+
+describeReadings('an opening that looks like an action may be a subject or a name', read, [
+    [
+        'gardening counts as a workout',
+        'talking-head',
+        { slots: { topic: 'gardening', claim: 'gardening counts as a workout' } },
+    ],
+    [
+        'Rabbit sitting at your place, £12 a visit',
+        'product-seeding',
+        { form: 'service', slots: { thing: 'rabbit sitting' } },
+    ],
+    [
+        'rusted out wheelbarrow',
+        'before-after',
+        { slots: { thing: 'rusted-out wheelbarrow', state: 'rusted-out' } },
+    ],
+]);
+
+describeReadings('a task or a topic ends where its phrase does', read, [
+    [
+        'POV: you lie down for a minute and the phone rings',
+        'comedy',
+        { slots: { aim: 'lie down for a minute' } },
+    ],
+    ['Why I quit smoking at 40', 'talking-head', { slots: { topic: 'quitting smoking' } }],
+    [
+        "Spotify trick for when you're offline",
+        'tutorial',
+        { slots: { proviso: "when you're offline" } },
+    ],
+]);
+
+describeReadings('a source or an owner is a twist, and a storey is a place', read, [
+    [
+        'The love letters were written by her best friend',
+        'twist-drama',
+        { slots: { premise: 'the love letters were a mystery' } },
+    ],
+    [
+        'the stray cat turns out to belong to the mayor',
+        'twist-drama',
+        { slots: { twist: 'the stray cat belongs to the mayor' } },
+    ],
+    [
+        'a porter hears knocking on the 13th floor',
+        'twist-drama',
+        { slots: { location: '13th floor' } },
+    ],
+]);
