@@ -66,3 +66,22 @@ describeReadings('a source or an owner is a twist, and a storey is a place', rea
         { slots: { location: '13th floor' } },
     ],
 ]);
+
+describeReadings('a headline is made a sentence', read, [
+    [
+        'the problem with open offices',
+        'talking-head',
+        { slots: { sentence: "let's talk about the problem with open offices" } },
+    ],
+    [
+        'fluffy pancakes without eggs',
+        'tutorial',
+        { slots: { sentence: "here's how to make fluffy pancakes without eggs" } },
+    ],
+    [
+        'hallway makeover on a budget',
+        'before-after',
+        { slots: { sentence: 'this is my hallway makeover on a budget' } },
+    ],
+    ['80% of resolutions fail', 'talking-head', { slots: { claim: '80% of resolutions fail' } }],
+]);

@@ -46,3 +46,40 @@ describeReadings('a stretch without something is an experiment', read, [
         { form: 'experiment', slots: { span: 'two weeks', task: 'go without my phone' } },
     ],
 ]);
+
+describeReadings('a striking number is a stat', read, [
+    ['I applied to 214 jobs', null, { slots: { stat: '214 jobs' } }],
+    ['I waited 3 hours for a burger', null, { slots: { stat: '3 hours' } }],
+    ['why I only own 3 mugs', null, { slots: { stat: 'only 3 mugs' } }],
+    ['me refreshing my inbox every 2 minutes', 'comedy', { slots: { stat: 'every 2 minutes' } }],
+    ['5am shift at the airport', 'day-in-life', { slots: { stat: 'a 5am shift' } }],
+]);
+
+describeReadings('a day has its occasion and a sentence', read, [
+    [
+        'Open the kiosk with me on my own',
+        null,
+        {
+            slots: {
+                task: 'open the kiosk',
+                occasion: 'on my own',
+                sentence: "I'm opening the kiosk on my own",
+            },
+        },
+    ],
+    [
+        'Pack orders with me the night before Easter',
+        'day-in-life',
+        { slots: { occasion: 'the night before Easter' } },
+    ],
+    [
+        '3am alarm at our orchard during picking',
+        'day-in-life',
+        {
+            slots: {
+                occasion: 'during picking',
+                sentence: "I've got a 3am alarm at our orchard during picking",
+            },
+        },
+    ],
+]);

@@ -58,7 +58,7 @@ function stintOf(idea: Idea): string {
 }
 
 /** "Come shopping with me" is to go shopping, and "come bake with me" is to bake. */
-function sharedAction({ main, lex }: Idea): Phrase {
+export function sharedAction({ main, lex }: Idea): Phrase {
     const ready = main.findIndex(
         (token, index) => token.verb?.base === 'get' && at(main, index + 1).low === 'ready',
     );

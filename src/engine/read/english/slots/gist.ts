@@ -24,14 +24,14 @@ const MOST_LETTERS = 28;
 const LETTERS_IN_A_DIGIT = 4;
 const UNCUT: Form[] = ['service', 'question', 'comparison', 'notice'];
 
-/** With its numbers said in full. */
-function spokenLetters(phrase: Phrase): number {
-    const spoken = say(phrase).replace(/[\d%\p{Sc}]/gu, 'x'.repeat(LETTERS_IN_A_DIGIT));
-    return [...spoken].filter(hasLetter).length;
+/** Short enough with its numbers said in full. */
+export function isHookLength(text: string): boolean {
+    const spoken = text.replace(/[\d%\p{Sc}]/gu, 'x'.repeat(LETTERS_IN_A_DIGIT));
+    return [...spoken].filter(hasLetter).length <= MOST_LETTERS;
 }
 
 export function fitsHook(phrase: Phrase): boolean {
-    return spokenLetters(phrase) <= MOST_LETTERS;
+    return isHookLength(say(phrase));
 }
 
 /** These hang on what follows: "never run | before breakfast", "the only guest | who stayed". */

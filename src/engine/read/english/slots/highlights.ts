@@ -1,20 +1,8 @@
 import type { BriefSlots, Fact, OwnProp } from '../../../brief';
 import { shortForms, type ShortFormRules } from '../../shortForms';
-import { nounPhraseAt } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
-import {
-    at,
-    first,
-    isNegative,
-    isTag,
-    isWord,
-    say,
-    trim,
-    type Lex,
-    type Phrase,
-} from '../words/token';
+import { at, isTag, isWord, say, trim, type Lex, type Phrase } from '../words/token';
 import { fitsHook } from './gist';
-import { durationAt } from './span';
 
 const LONGEST_FEATURE = 32;
 /** An amount with no more than its unit: "$9", "£30 an hour". */
@@ -61,23 +49,4 @@ export function findSpark(premise: Phrase): string | undefined {
         fitsHook(tail) &&
         !tail.some((token) => token.isFinite || token.tag === 'mark');
     return standsAlone ? say(tail) : undefined;
-}
-
-/** The idea's most telling count, with the words that make sense of it: "9 hours on a ladder". */
-export function findStat(details: Phrase[], main: Phrase): string | undefined {
-    const counts = details.filter(
-        (words) => nounPhraseAt(words)?.head.isPlural && !words.some((token) => token.isFinite),
-    );
-    const spans = main.flatMap((token, index) =>
-        isWord(token, 'for', 'in', 'after') ? [durationAt(main, index + 1) ?? []] : [],
-    );
-    const [stat] = [...counts, ...(main.some(isNegative) ? [] : spans.reverse())]
-        .filter(
-            (words) =>
-                first(words).tag === 'num' &&
-                /^(?:[a-z]+|\d{1,3})$/.test(first(words).low) &&
-                fitsHook(words),
-        )
-        .sort((one, other) => other.length - one.length);
-    return stat && say(stat);
 }

@@ -1,12 +1,15 @@
 import type { BriefSlots } from '../../../brief';
+import type { Draft } from '../forms/draft';
 import { nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
     first,
     hasCue,
     hasWord,
+    isCue,
     isVerb,
     isWord,
+    last,
     say,
     until,
     type Phrase,
@@ -14,36 +17,65 @@ import {
 } from '../words/token';
 import { findRole, roleSlots } from './role';
 
-const LONGEST_OCCASION = 36;
+const LONGEST_OCCASION = 40;
 const LINKS = 'in on at during while before after without with'.split(' ');
 
-const TRYING = /^(?:heat|rain|snow|storm|season|winter|summer|dark|monsoon|hot|cold|wet|busi)/;
+const TRYING =
+    /^(?:heat|rain|snow|storm|season|winter|summer|dark|monsoon|hot|cold|wet|busi|fog|blizzard|freez|peak|rush)/;
+const UNAIDED =
+    /^(?:(?:all )?(?:on (?:my|our) own|by (?:myself|ourselves))|alone|solo|single-handed(?:ly)?|for the (?:very )?(?:first|last) time)(?: |$)/;
 
 /** "In a kitchen" is where any chef works. Weather, a figure, a name or a lack make it another day. */
-function setsApart(token: Token): boolean {
+function setsApart(token: Token, index: number, words: Phrase): boolean {
+    const next = at(words, index + 1);
     return (
         token.isName ||
         /\d/.test(token.low) ||
         TRYING.test(token.low) ||
-        isWord(token, 'no', 'only', 'without', 'while', 'during')
+        isWord(token, 'no', 'only', 'without', 'while', 'during', 'before', 'after') ||
+        // "Opening night", "the last day", "a bank holiday".
+        (index > 0 &&
+            token.tag !== 'det' &&
+            token.tag !== 'poss' &&
+            token.tag !== 'prep' &&
+            (isCue(next, 'time') || next.low === 'holiday'))
+    );
+}
+
+/** How many words open a circumstance here: one for "during", three for "the night before". */
+function linkAt(main: Phrase, index: number): number {
+    const [token, next] = [at(main, index), at(main, index + 1)];
+    if (
+        token.low === 'the' &&
+        isCue(next, 'time') &&
+        isWord(at(main, index + 2), 'before', 'after')
+    )
+        return 3;
+    const isCompany = token.low === 'with' && !isWord(next, 'no', 'only') && next.tag !== 'num';
+    return Number(
+        isWord(token, ...LINKS) && !isCompany && !hasWord(main.slice(index + 1, index + 3), 'life'),
     );
 }
 
 /** What sets this day apart from others of its kind: "in a heatwave", "with no staff". */
-function findOccasion(main: Phrase): string | undefined {
-    const start = main.findIndex((token, index) => {
-        const next = main.slice(index + 1, index + 3);
-        const isCompany = token.low === 'with' && !isWord(at(main, index + 1), 'no', 'only');
-        return index > 0 && isWord(token, ...LINKS) && !isCompany && !hasWord(next, 'life');
-    });
-    if (start < 0) return undefined;
-    const words = until(
-        main.slice(start),
-        (token, index) => token.low === 'with' && at(main, start + index + 1).low === 'me',
-    );
-    const isUsable =
-        words.length > 1 && say(words).length <= LONGEST_OCCASION && !hasWord(words, 'as');
-    return isUsable && words.some(setsApart) ? say(words) : undefined;
+function findOccasion(main: Phrase): Phrase {
+    for (let start = 1; start < main.length; start++) {
+        const words = until(
+            main.slice(start),
+            (token, index) => token.low === 'with' && at(main, start + index + 1).low === 'me',
+        );
+        if (say(words).length > LONGEST_OCCASION || hasWord(words, 'as')) continue;
+        if (
+            UNAIDED.test(say(words)) &&
+            at(main, start - 1).tag !== 'det' &&
+            at(main, start - 1).tag !== 'poss'
+        )
+            return words;
+        const link = linkAt(main, start);
+        const own = until(words, (_, index) => index >= link && linkAt(words, index) > 0);
+        if (link > 0 && words.length > 1 && own.some(setsApart)) return words;
+    }
+    return [];
 }
 
 /** The job in "a baker's Sunday" or "vet morning". */
@@ -65,9 +97,25 @@ function introduction(main: Phrase, job: BriefSlots): string | undefined {
     return `I'm ${job['role.a']}${continues ? ` ${say(tail)}` : ''}`;
 }
 
-/** Adds to a day's slots who lives it, and what sets it apart. */
-export function withOccasion(slots: BriefSlots, main: Phrase): BriefSlots {
+/** Adds to a day who lives it and what sets it apart, which its task then does not repeat. */
+export function withOccasion(day: Draft, main: Phrase): Draft {
+    const slots = day.slots ?? {};
     const named = slots.role ? slots : roleSlots(findRole(main, true));
     const job = named.role ? named : leadingRole(main);
-    return { ...slots, ...job, sentence: introduction(main, job), occasion: findOccasion(main) };
+    const occasion = findOccasion(main);
+    const task = day.task && until(day.task, (token) => token === first(occasion));
+    // To "spend the day" or to "go" is nothing without the rest.
+    const isNeeded =
+        task?.length !== day.task?.length &&
+        (isCue(last(task ?? []), 'time') || isWord(last(task ?? []), 'go'));
+    return {
+        ...day,
+        task: isNeeded ? day.task : task,
+        slots: {
+            ...slots,
+            ...job,
+            sentence: introduction(main, job),
+            occasion: isNeeded ? undefined : say(occasion),
+        },
+    };
 }

@@ -114,16 +114,20 @@ function canCutAt(action: Phrase, token: Token, index: number): boolean {
     );
 }
 
-/** The verb and what it needs, short enough to say. Empty when there is no such phrase. */
-export function shortAction(phrase: Phrase): Phrase {
-    // "With me" invites the viewer along, and is no part of what is done.
-    const action = phrase.filter(
+/** "With me" invites the viewer along, and is no part of what is done. */
+export function withoutInvitation(phrase: Phrase): Phrase {
+    return phrase.filter(
         (_, index) =>
             ![index, index - 1].some(
                 (start) =>
                     at(phrase, start).cues.routine === 2 && at(phrase, start + 2).low !== 'and',
             ),
     );
+}
+
+/** The verb and what it needs, short enough to say. Empty when there is no such phrase. */
+export function shortAction(phrase: Phrase): Phrase {
+    const action = withoutInvitation(phrase);
     if ((first(action).tag !== 'verb' || !first(action).verb) && !isWord(first(action), 'be'))
         return [];
     let words = trim(until(action, (_, index) => index > 0 && endsTask(action, index)));

@@ -83,6 +83,11 @@ export function readClause(phrase: Phrase): Clause | null {
         const denied = readClause(words.slice(1));
         return denied && { ...denied, subject: [opener, ...denied.subject], actor: null };
     }
+    if ((opener.tag === 'num' || isWord(opener, 'most', 'none')) && at(words, 1).low === 'of') {
+        const whole = isWord(at(words, 2), 'us', 'them') ? null : readClause(words.slice(2));
+        if (whole?.actor)
+            return { ...whole, subject: [...words.slice(0, 2), ...whole.subject], actor: null };
+    }
     const actor = nounPhraseAt(words);
     const isPronoun =
         canBeSubject(opener) ||

@@ -2,7 +2,6 @@ import { HANDHELD_KINDS, type Form } from '../../../brief';
 import { OFFER_FORMS, PLAIN_FORMS, type Draft } from '../forms/draft';
 import { readRoutine } from '../forms/routine';
 import type { Idea } from '../idea';
-import { withOccasion } from '../slots/occasion';
 import { isOccupation, roleSlots } from '../slots/role';
 import { topicOf } from '../slots/thing';
 import { isSpeakers } from '../syntax/clause';
@@ -67,7 +66,7 @@ function fromJob({ main, clause, lex }: Idea, isAskedAbout = false): Draft | nul
     };
 }
 
-function rereadAsDay(idea: Idea, draft: Draft): Draft | null {
+export function asDay(idea: Idea, draft: Draft): Draft | null {
     const asked = jobAskedAbout(idea.main);
     const answer = asked && fromJob({ ...idea, main: asked, clause: null }, true);
     const question = draft.slots?.question;
@@ -116,10 +115,4 @@ function rereadAsDay(idea: Idea, draft: Draft): Draft | null {
     if (isVerb(first(main), 'ing') || isNamed) return readRoutine({ ...idea, hint: 'routine' });
     const isObject = draft.thing && isOneOf(draft.thing, HANDHELD_KINDS) && idea.rest.length < 2;
     return isObject && main.length <= 2 ? null : day;
-}
-
-export function asDay(idea: Idea, draft: Draft): Draft | null {
-    const day = rereadAsDay(idea, draft) ?? draft;
-    if (day.form !== 'routine') return null;
-    return { ...day, slots: withOccasion(day.slots ?? {}, idea.main) };
 }

@@ -3,6 +3,7 @@ import type { TemplateId } from '@/domain/options';
 import type { Draft, Rereading } from '../forms/draft';
 import type { Idea } from '../idea';
 import type { Hint } from '../lexicon';
+import { withOccasion } from '../slots/occasion';
 import { asDay } from './day';
 import { impliedBy } from './implied';
 import { asMakeover } from './makeover';
@@ -31,5 +32,6 @@ const LABELLED: Partial<Record<Hint, TemplateId>> = {
 /** The template says what the user means, but an idea with a marked form of its own keeps it. */
 export function settleByTemplate(idea: Idea, draft: Draft): Draft {
     const template = LABELLED[idea.hint] ?? idea.template ?? impliedBy(idea, draft);
-    return (template && REREADINGS[template]?.(idea, draft)) ?? draft;
+    const settled = (template && REREADINGS[template]?.(idea, draft)) ?? draft;
+    return settled.form === 'routine' ? withOccasion(settled, idea.main) : settled;
 }
