@@ -36,11 +36,7 @@ test.each([
 describeReadings('places and props come from the idea', read, [
     ['when someone sings on the bus', 'comedy', { slots: { location: 'Bus' } }],
     ['how to descale a shower head', null, { slots: { location: 'Bathroom' } }],
-    [
-        'my uncle hides his theremin behind the fridge',
-        null,
-        { props: [{ word: 'theremin' }, { word: 'fridge' }] },
-    ],
+    ['my uncle hides his theremin behind the fridge', null, { props: [{ word: 'theremin' }] }],
 ]);
 
 test.each(['how to fold a paper plane', 'why buses come in threes', 'my niece wants a castle'])(

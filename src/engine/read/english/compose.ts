@@ -4,7 +4,7 @@ import { findPrice } from './facts';
 import { OFFER_FORMS, type Draft } from './forms/draft';
 import type { Idea } from './idea';
 import { findKeywords } from './keywords';
-import type { Emphasis } from './kit';
+import type { Emphasis } from './kitLeads';
 import { sortLeftovers } from './leftovers';
 import { priceFact } from './prices';
 import { findProps, objectSlots } from './props';

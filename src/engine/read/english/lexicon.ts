@@ -91,6 +91,7 @@ export type Cue =
     | 'generic'
     | 'dwelling'
     | 'faint'
+    | 'weak'
     | 'angle'
     | 'assortment'
     | 'model'

@@ -1,6 +1,7 @@
 import {
     HANDHELD_KINDS,
     PHYSICAL_KINDS,
+    VENUE_KINDS,
     type BriefSlots,
     type ObjectKind,
     type OwnProp,
@@ -16,18 +17,24 @@ import {
 import {
     at,
     capitalise,
+    first,
     hasWord,
     isCue,
     isTag,
     isWord,
     say,
     skip,
+    until,
     type Phrase,
 } from './words/token';
 
 const MOST_PROPS = 8;
 const STAND_INS: ObjectKind[] = ['gadget', 'goods', 'toy', 'tool', 'vehicle', 'shoes', 'scent'];
 const FOODS: ObjectKind[] = ['dish', 'snack', 'produce', 'drink', 'plant'];
+const JUDGEMENTS =
+    'better free viral daily hot massive ugly weird stupid famous fancy favourite favorite trusty humble beloved'.split(
+        ' ',
+    );
 
 /** "Banjo chords" cannot be filmed, but the banjo can. */
 function objectIn(noun: NounPhrase): NounPhrase {
@@ -48,14 +55,43 @@ function objectIn(noun: NounPhrase): NounPhrase {
         : noun;
 }
 
+/** "On camera", "screen 3", "waiting tables" and "wrap round the pole" name nothing to fetch. */
+function isFigurative(noun: NounPhrase, phrase: Phrase): boolean {
+    const { head, tokens } = noun;
+    const start = phrase.indexOf(first(tokens));
+    const [lead, next] = [at(phrase, start - 1), at(phrase, start + tokens.length)];
+    // In "a 2 bed flat", the number describes.
+    if (tokens.length > 1)
+        return tokens.length === 2 && !head.isPlural && /^[2-9]$/.test(first(tokens).low);
+    const isCounted = !head.isPlural && !isCue(head, 'mass');
+    const mayBeCommand =
+        head.verb?.form === 'base' &&
+        lead.tag === 'mark' &&
+        !isTag(next, 'mark', 'edge', 'be', 'conj', 'price');
+    return (
+        (isCounted && (isWord(lead, 'on', 'off', 'by', 'at', 'to') || /^\d$/.test(next.low))) ||
+        (mayBeCommand && !isOneOf(noun, FOODS) && next.low !== 'of' && !next.isFinite) ||
+        (['wait', 'bus', 'turn'].includes(lead.verb?.base ?? '') && head.singular === 'table')
+    );
+}
+
 /** The things that a text says are there, its subject first. */
 function objectsIn(phrase: Phrase, thing: NounPhrase | null): NounPhrase[] {
+    const thought = until(phrase, (token) => token.tag === 'mark');
+    // What a time is known by is long gone: "the day we got the keys".
+    const dated = phrase.findIndex(
+        (token, index) =>
+            isCue(token, 'time') &&
+            at(phrase, index - 1).low === 'the' &&
+            at(phrase, index + 1).tag === 'pron',
+    );
     const present = nounPhrasesIn(phrase).filter((noun) => {
         const lead = at(phrase, noun.start - 1);
         const isPlaceName = noun.head.isName && noun.head.text === capitalise(noun.head.low);
         return (
             isSubstantial(noun) &&
             !isPlaceName &&
+            !(dated > 0 && noun.start > dated) &&
             !(noun.head.isPlural && isCue(noun.head, 'reasons', 'routine')) &&
             noun.head.cues.terms !== 2 &&
             !isWord(lead, 'without', 'like', 'per') &&
@@ -64,12 +100,44 @@ function objectsIn(phrase: Phrase, thing: NounPhrase | null): NounPhrase[] {
         );
     });
     return (thing ? [thing, ...present] : present)
-        .map(objectIn)
+        .filter((noun) => !isFigurative(noun, phrase))
+        .map((noun) => (noun === thing || noun.start < thought.length ? objectIn(noun) : noun))
         .filter(
-            (noun) =>
-                (noun.core.length > 1 && !hasWord(noun.determiner, 'the')) ||
-                !isCue(noun.head, 'terms', 'generic'),
+            ({ core, determiner, head }) =>
+                (core.length > 1 &&
+                    at(core, core.length - 2).tag === 'noun' &&
+                    !hasWord(determiner, 'the')) ||
+                head.nounLength > 1 ||
+                !isCue(head, 'terms', 'generic'),
         );
+}
+
+/** An oven or a bed is part of the location, unless the video is about it. */
+function staysPut(noun: NounPhrase, phrase: Phrase): boolean {
+    if (noun.kind === 'appliance') return noun.head.place !== undefined;
+    const isSetting =
+        isTag(at(phrase, noun.start - 1), 'prep', 'to') &&
+        !isWord(at(phrase, noun.start - 1), 'with', 'vs');
+    return isOneOf(noun, ['furniture', 'vehicle']) && (isSetting || noun.determiner.length === 0);
+}
+
+/** "Pan" for "a very hot pan": the list says what to fetch, not what to think of it. */
+function nameOf(noun: NounPhrase): string {
+    const words = labelOf(noun);
+    const isSized = first(words).tag === 'num' || isWord(first(words), 'half');
+    const label = skip(
+        isSized && isCue(at(words, 1), 'measure', 'container') && words.length > 2
+            ? words.slice(2)
+            : words,
+        (token) =>
+            token !== noun.head &&
+            !token.isInCompound &&
+            !token.isName &&
+            (token.tag === 'adv' ||
+                isWord(token, ...JUDGEMENTS) ||
+                isCue(token, 'superlative', 'praise', 'drawback', 'opinion', 'merit')),
+    );
+    return first(label).isName ? say(label) : capitalise(say(label));
 }
 
 /** An unlisted noun is taken for an object when it is counted or owned: "a trug", "my theremin". */
@@ -95,6 +163,7 @@ function isProp(noun: NounPhrase, phrase: Phrase): boolean {
 export function findProps(phrase: Phrase, thing: NounPhrase | null, isOffer: boolean): OwnProp[] {
     const props = new Map<string, OwnProp>();
     const isProduct = isOffer && thing !== null && isOneOf(thing, PHYSICAL_KINDS);
+    const isVisited = isOffer && thing !== null && isOneOf(thing, VENUE_KINDS);
     for (const noun of objectsIn(phrase, thing)) {
         const word = say(headOf(noun));
         // A product's parts and ingredients come with it.
@@ -103,13 +172,12 @@ export function findProps(phrase: Phrase, thing: NounPhrase | null, isOffer: boo
             noun !== thing &&
             (isOneOf(noun, FOODS, ['unknown', 'appliance']) ||
                 isCue(noun.head, 'material', 'feature', 'mass'));
-        if (!isProp(noun, phrase) || isPart || props.has(word)) continue;
-        const label = skip(
-            labelOf(noun),
-            (token) =>
-                token !== noun.head && isCue(token, 'superlative', 'praise', 'drawback', 'opinion'),
-        );
-        props.set(word, { name: label[0]?.isName ? say(label) : capitalise(say(label)), word });
+        // A restaurant has its own bowls.
+        const isTheirs = isVisited && !isOneOf(noun, FOODS, ['bread', 'cake', 'clothing', 'shoes']);
+        const isThere =
+            noun.head !== thing?.head && !thing?.core.includes(noun.head) && staysPut(noun, phrase);
+        if (!isProp(noun, phrase) || isPart || isTheirs || isThere || props.has(word)) continue;
+        props.set(word, { name: nameOf(noun), word });
     }
     return [...props.values()].slice(0, MOST_PROPS);
 }

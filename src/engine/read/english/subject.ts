@@ -2,7 +2,7 @@ import { PHYSICAL_KINDS, type Brief, type Form } from '../../brief';
 import type { Draft } from './forms/draft';
 import { isOnSale } from './forms/thing';
 import type { Idea } from './idea';
-import { keyPhraseOf } from './keywords';
+import { isPassing, isWeak, keyPhraseOf, pairsIn } from './keywords';
 import type { Casting } from './slots/cast';
 import { namesSubject } from './slots/findThing';
 import { findRole, roleSlots } from './slots/role';
@@ -109,7 +109,9 @@ export function subjectOf(
     slots: Brief['slots'],
 ): Phrase {
     const title = slots.title.toLowerCase();
-    const spoken = [slots.topic, slots.thing, slots.task, slots.cast].join('|').toLowerCase();
+    const spoken = [slots.topic, slots.thing, slots.task, slots.cast, slots.setup]
+        .join('|')
+        .toLowerCase();
     let unspoken: Phrase | undefined;
     const fits = (phrase: Phrase): boolean => {
         const words = say(phrase).toLowerCase();
@@ -119,10 +121,20 @@ export function subjectOf(
     };
     const nouns = topic ? nounPhrasesIn(topic).concat(nounPhrasesIn(main)) : nounPhrasesIn(main);
     const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
-    for (const noun of leads.concat(nouns.filter(isSubstantial), nouns)) {
-        const phrase = noun && keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
-        if (phrase && fits(phrase)) return phrase;
-    }
+    const named = [...leads.flatMap((noun) => noun ?? []), ...nouns.filter(isSubstantial)];
+    const phraseOf = (noun: NounPhrase): Phrase => keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
+    // "A man" or "the start" gives way to whatever else is named, unless only in passing.
+    const [lead] = named;
+    const yields = !lead || (isWeak(phraseOf(lead)) && isOneOf(lead, ['person', 'unknown']));
+    const others = named.filter(
+        (noun) =>
+            !isWeak(phraseOf(noun)) &&
+            (noun.core.length > 1 || !isPassing(at(main, main.indexOf(first(noun.tokens)) - 1))),
+    );
+    const better = yields ? others.map(phraseOf) : [];
+    const pairs = !lead || isWeak(phraseOf(lead)) ? pairsIn(main) : [];
+    const found = [...better, ...pairs, ...[...named, ...nouns].map(phraseOf)].find(fits);
+    if (found) return found;
     const word =
         main.find((token) => token.tag === 'noun' && fits([token])) ??
         main.findLast((token) => isTag(token, 'verb', 'adj') && fits([token]));

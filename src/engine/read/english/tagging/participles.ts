@@ -51,6 +51,7 @@ export function isGerund(position: Position): boolean {
         return false;
     if (isCue(token, 'time') || isTag(before, 'det', 'poss', 'num', 'price')) return false;
     if (objectFollows(position) || isTag(next, 'particle', 'to')) return true;
+    if (token.low === 'having' && /past|done/.test(next.verb?.form ?? '')) return true;
     if (
         before.tag === 'edge' &&
         token.sense?.kind === 'abstract' &&
