@@ -81,7 +81,16 @@ describeReadings('a headline is made a sentence', read, [
     [
         'hallway makeover on a budget',
         'before-after',
-        { slots: { sentence: 'this is my hallway makeover on a budget' } },
+        { slots: { sentence: 'this is the hallway makeover on a budget' } },
     ],
     ['80% of resolutions fail', 'talking-head', { slots: { claim: '80% of resolutions fail' } }],
+]);
+
+describeReadings('what is said of an activity or a decade is a claim', read, [
+    ['Saying no gets easier', 'talking-head', { slots: { claim: 'saying no gets easier' } }],
+    ['your 30s are underrated', 'talking-head', { slots: { claim: 'your 30s are underrated' } }],
+]);
+
+describeReadings('a hole in the wall is a place', read, [
+    ['hole in the wall tacos, cash only', 'store-review', { form: 'review', kind: 'eatery' }],
 ]);

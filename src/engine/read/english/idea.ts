@@ -10,6 +10,7 @@ import { nounPhraseAt } from './syntax/nounPhrase';
 import { splitParts, type Part } from './syntax/parts';
 import { withClausesApart, withMissingCommas } from './syntax/runOns';
 import { retagFor } from './tagging/headline';
+import { withPremises } from './tagging/openings';
 import { splitTwist } from './twist';
 import {
     at,
@@ -119,7 +120,7 @@ export function takeApart(tokens: Phrase, context: Context): Idea {
         template === 'store-review' || context.hint === 'review' || hasCue(tokens, 'review');
     const tagged = retagFor(
         template,
-        withCredential(isReview ? withComplaints(tokens) : tokens, lex),
+        withCredential(isReview ? withPremises(withComplaints(tokens), lex) : tokens, lex),
     );
     const words =
         template === 'store-review' || template === 'product-seeding'

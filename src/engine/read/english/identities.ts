@@ -34,7 +34,8 @@ function introduce(subject: Phrase, actor: NounPhrase, lex: Lex): Phrase {
     if (first(skip(relative, (token) => token.tag === 'adv')).isFinite)
         return [...actor.tokens, ...relative];
 
-    return [...subject, ...lex(actor.head.isPlural ? 'have a secret' : 'has a secret')];
+    const [has, is] = actor.head.isPlural ? ['have', 'are'] : ['has', 'is'];
+    return [...subject, ...lex(isAnimate(actor) ? `${has} a secret` : `${is} a mystery`)];
 }
 
 /** The character opens the story, and what is said of them is the twist. */
@@ -61,11 +62,10 @@ export function splitIdentity(tokens: Phrase, lex: Lex): Told | null {
     const clause = readClause(tokens);
     if (!clause?.actor || clause.subject.some((token) => token.tag === 'mark')) return null;
     const { actor, subject, predicate, finite } = clause;
-    const turnsOut = finite.cues.twist !== undefined && isWord(at(predicate, 3), 'be');
+    const isRevealed = finite.verb?.base === 'turn' && at(predicate, 1).low === 'out';
+    const turnsOut = isRevealed && isWord(at(predicate, 3), 'be');
     const deed =
-        finite.cues.twist && !isPast(clause) && at(predicate, 2).tag === 'to'
-            ? at(predicate, 3)
-            : null;
+        isRevealed && !isPast(clause) && at(predicate, 2).tag === 'to' ? at(predicate, 3) : null;
     if (deed && isWord(deed, 'belong', 'have', 'own', 'know', 'live', 'work')) {
         const verb = actor.head.isPlural ? deed.low : `${deed.low}s`.replace('haves', 'has');
         return unmasked(

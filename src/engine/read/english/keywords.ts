@@ -1,6 +1,6 @@
-import type { VerbGroup } from './lexicon';
 import { headOf, labelOf } from './slots/thing';
 import { isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
+import { isPassing, isPastime, isWeak, pairsIn } from './weakWords';
 import {
     at,
     first,
@@ -55,74 +55,6 @@ export function keyPhraseOf(noun: NounPhrase): Phrase {
     );
 }
 
-/** Alone, such a word could head a video about anything: "start", "boy", "bag". */
-export function isWeak(phrase: Phrase): boolean {
-    const word = first(phrase);
-    if (phrase.length !== 1 || word.isName) return false;
-    if (
-        isCue(
-            word,
-            'vague',
-            'generic',
-            'slight',
-            'weak',
-            'reasons',
-            'types',
-            'unit',
-            'mistakes',
-            'tips',
-        )
-    )
-        return true;
-    if (isWord(word, 'morning', 'afternoon', 'evening')) return true;
-    if (word.tag === 'verb') return !isPastime(word);
-    if (word.tag !== 'noun') return true;
-    return !word.sense?.isListed && word.verb !== undefined && word.verb.form !== 'ing';
-}
-
-/** A verb that names a pastime or a job of work, unlike "get" or "talk". */
-function isPastime(token: Token): boolean {
-    const isDone = ['makes', 'cleans', 'fixes', 'learns', 'travels'].includes(token.meaning ?? '');
-    const groups: VerbGroup[] = ['needsPlace', 'chains', 'wantsTo', 'reports', 'states'];
-    return (
-        token.tag === 'verb' &&
-        !groups.some((group) => inGroup(token, group)) &&
-        !isCue(token, 'weak') &&
-        (isDone || token.sense?.kind === 'skill' || inGroup(token, 'changes'))
-    );
-}
-
-/** A weak word may tell much beside its neighbour: "moving abroad", "waiting tables", "on mute". */
-export function pairsIn(main: Phrase): Phrase[] {
-    return main.flatMap((token, index) => {
-        const [before, next, after] = [
-            at(main, index - 1),
-            at(main, index + 1),
-            at(main, index + 2),
-        ];
-        const isLast = !isTag(after, 'noun', 'adj', 'det', 'poss');
-        const isPhrasal =
-            token.tag === 'verb' &&
-            (isWord(next, 'abroad', 'alone') ||
-                (next.tag === 'particle' && isLast && isTag(after, 'edge', 'mark', 'conj')));
-        const isActivity =
-            isVerb(token, 'ing') &&
-            !inGroup(token, 'needsPlace') &&
-            isTag(next, 'noun', 'adj') &&
-            isLast &&
-            isWeak([next]) &&
-            !isCue(next, 'vague', 'unit');
-        const isState =
-            before.tag === 'be' &&
-            isWord(token, 'on', 'in') &&
-            isTag(next, 'noun', 'adj') &&
-            isLast &&
-            !next.isName;
-        const isTimed = /^\d+[ap]m$/.test(token.low) && next.tag === 'noun' && isLast;
-        return isPhrasal || isActivity || isState || isTimed ? [[token, next]] : [];
-    });
-}
-
 function isTaggable(phrase: Phrase): boolean {
     return (
         !isWeak(phrase) &&
@@ -136,11 +68,6 @@ function namesIn(noun: NounPhrase): Phrase {
     if (noun.head.isName) return headOf(noun);
     const name = until(noun.core, (token) => !token.isName);
     return last(name).sense?.isListed && !hasCue(name, 'day') ? name : [];
-}
-
-/** What follows such a word is only where or how something happens. */
-export function isPassing(lead: Token): boolean {
-    return isTag(lead, 'prep', 'to') && !isWord(lead, 'vs', 'about', 'of', 'into');
 }
 
 /** One word that is not the subject earns a tag only if it names a sort of thing or an occasion. */
@@ -158,7 +85,9 @@ function standsAlone({ head, kind }: NounPhrase, lead: Token): boolean {
 /** A weak subject is tagged with what is done to it or in it: "raising my prices", "night swimming". */
 function withItsVerb(word: Token, main: Phrase): string[] {
     const noun = nounPhrasesIn(main).find(({ head }) => head === word);
-    const verb = at(main, (noun?.start ?? 0) - 1);
+    const lead = at(main, (noun?.start ?? 0) - 1);
+    const isPlaced = lead.tag === 'prep' && noun?.tokens.length === 1;
+    const verb = isPlaced ? at(main, noun.start - 2) : lead;
     if (
         !noun ||
         verb.tag !== 'verb' ||
@@ -167,7 +96,8 @@ function withItsVerb(word: Token, main: Phrase): string[] {
         ['get', 'do'].includes(verb.verb.base)
     )
         return [];
-    if (isCue(word, 'time')) return [`${word.low} ${verb.verb.ing}`];
+    if (isPlaced) return [`${verb.verb.ing} ${say([lead, word])}`];
+    if (isCue(word, 'time')) return isCue(word, 'unit') ? [] : [`${word.low} ${verb.verb.ing}`];
     const isAny = isWord(first(noun.tokens), 'a', 'an', 'one');
     const plural = /(?:[sxyo]|[cs]h)$/.test(word.low) ? say(noun.tokens) : `${word.low}s`;
     return [`${verb.verb.ing} ${isAny ? plural : say([...noun.determiner, word])}`];
@@ -219,7 +149,17 @@ export function findKeywords(subject: Phrase, main: Phrase, opening: Phrase): st
     const fitting = [...new Set(keywords)].filter(
         (keyword) => keyword.length > 1 && keyword.length <= LONGEST_KEYWORD + 2,
     );
+    const ing = word.verb?.ing ?? '';
     const isCovered =
         word.closed || fitting.some((keyword) => keyword.toLowerCase().includes(word.low));
-    return (isCovered ? fitting : [say(subject), ...fitting]).slice(0, MOST_KEYWORDS);
+    return (
+        isCovered
+            ? fitting
+            : [
+                  subject.length === 1 && isVerb(word, 'base')
+                      ? (word.verb?.ing ?? '')
+                      : say(subject),
+                  ...fitting,
+              ]
+    ).slice(0, MOST_KEYWORDS);
 }

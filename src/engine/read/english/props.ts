@@ -32,7 +32,7 @@ const MOST_PROPS = 8;
 const STAND_INS: ObjectKind[] = ['gadget', 'goods', 'toy', 'tool', 'vehicle', 'shoes', 'scent'];
 const FOODS: ObjectKind[] = ['dish', 'snack', 'produce', 'drink', 'plant'];
 const JUDGEMENTS =
-    'better free viral daily hot massive ugly weird stupid famous fancy favourite favorite trusty humble beloved'.split(
+    'better latest free viral daily hot massive ugly weird stupid famous fancy favourite favorite trusty humble beloved'.split(
         ' ',
     );
 

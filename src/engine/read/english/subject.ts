@@ -2,20 +2,23 @@ import { PHYSICAL_KINDS, type Brief, type Form } from '../../brief';
 import type { Draft } from './forms/draft';
 import { isOnSale } from './forms/thing';
 import type { Idea } from './idea';
-import { isPassing, isWeak, keyPhraseOf, pairsIn } from './keywords';
+import { keyPhraseOf } from './keywords';
 import type { Casting } from './slots/cast';
 import { namesSubject } from './slots/findThing';
 import { findRole, roleSlots } from './slots/role';
 import { shortAction, taskSlots } from './slots/task';
 import { topicOf } from './slots/thing';
 import { isOneOf, isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
+import { isPassing, isWeak, pairsIn } from './weakWords';
 import {
     at,
     first,
     hasTag,
     hasWord,
     inGroup,
+    isCue,
     isTag,
+    isVerb,
     isWord,
     say,
     type Phrase,
@@ -104,7 +107,7 @@ export function withPlainSubject(idea: Idea, draft: Draft): Draft {
 /** The word or two of the title that the video is about, and that its slots will speak. */
 export function subjectOf(
     main: Phrase,
-    { thing, topic }: Draft,
+    { thing, topic, form, clause }: Draft,
     casting: Casting,
     slots: Brief['slots'],
 ): Phrase {
@@ -119,8 +122,21 @@ export function subjectOf(
         unspoken ??= phrase;
         return spoken.includes(words);
     };
+    // In "parenting takes a village", the activity is the subject.
+    const activity =
+        clause?.subject.length === 1 && isVerb(first(clause.subject), 'ing')
+            ? clause.subject
+            : null;
+    if (activity && fits(activity)) return activity;
     const nouns = topic ? nounPhrasesIn(topic).concat(nounPhrasesIn(main)) : nounPhrasesIn(main);
-    const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
+    // "A snow day" and "lambing season" say what kind of day it is.
+    const day = nouns.find(
+        ({ core, head, start }) =>
+            start === 0 && core.length === 2 && first(core).tag === 'noun' && isCue(head, 'time'),
+    );
+    const leads = casting.slots.deed
+        ? [casting.noun, thing]
+        : [thing, form === 'routine' ? day : null, casting.noun];
     const named = [...leads.flatMap((noun) => noun ?? []), ...nouns.filter(isSubstantial)];
     const phraseOf = (noun: NounPhrase): Phrase => keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
     // "A man" or "the start" gives way to whatever else is named, unless only in passing.

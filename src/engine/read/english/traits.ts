@@ -30,7 +30,7 @@ function affirms(phrase: Phrase, cue: Cue): boolean {
         (token, index) =>
             token.cues[cue] &&
             !token.isName &&
-            !phrase.slice(Math.max(0, index - 3), index).some(isNegative),
+            !phrase.slice(Math.max(0, index - 4), index).some(isNegative),
     );
 }
 
@@ -118,7 +118,10 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
         past: clause && form !== 'whatif' && isPast(clause),
         future:
             hasCue(clause ? clause.predicate.slice(0, 2) : [], 'future') ||
-            (main.some((token) => token.cues.future && token.tag !== 'modal') &&
+            (main.some(
+                (token, index) =>
+                    token.cues.future && token.tag !== 'modal' && at(main, index - 1).low !== 'too',
+            ) &&
                 !(clause && isPast(clause)) &&
                 form !== 'situation'),
         habit:

@@ -74,6 +74,15 @@ function withHead(a: Phrase, b: Phrase): Phrase {
     const link = a.findIndex(
         (token, index) => index > 0 && (isTag(token, 'prep', 'adv') || token.low === 'online'),
     );
+    const isSort = (token: Token): boolean => token.classes.includes('a') || token.tag === 'adj';
+    if (
+        first(a).verb?.form === 'ing' &&
+        a.length === 2 &&
+        b.length === 1 &&
+        [last(a), first(b)].every(isSort) &&
+        first(b).verb?.form !== 'ing'
+    )
+        return [first(a), ...b];
     if (link < 0 || isWord(at(a, link), 'of', 'only', 'just')) return b;
     const head = a.slice(0, link);
     if (isTag(first(b), 'prep') || (b.length === 1 && isTag(first(b), 'adv'))) {

@@ -35,6 +35,7 @@ function presentedDay(premise: Phrase, lead: NounPhrase, opener: string): string
         return `${opener} ${withArticle(words)}`;
     if (isCue(lead.head, 'stint', 'routine') || hasCue(lead.core, 'celebration'))
         return `${opener} my ${words}`;
+    if (isWord(lead.head, 'season', 'time')) return `it's ${words}`;
     const isTimed =
         first(premise).tag === 'num' &&
         !lead.head.isPlural &&
@@ -66,7 +67,7 @@ function presented(premise: Phrase, idea: Idea, { form, thing }: Draft): string 
         const isNamedJob =
             lead.determiner.length === 0 && hasCue(premise, 'change') && !first(premise).isName;
         return isNamedJob && !hasWord(premise, 'to', 'into', 'and', 'vs')
-            ? `this is my ${say(premise)}`
+            ? `this is the ${say(premise)}`
             : undefined;
     }
     if (

@@ -1,3 +1,4 @@
+import { bestFirst } from '../../../random';
 import { nounPhraseAt } from '../syntax/nounPhrase';
 import {
     at,
@@ -105,5 +106,6 @@ export function findStat(details: Phrase[], main: Phrase): string | undefined {
             !hasTag(words, 'price'),
     );
     const told = main.flatMap((_, index) => spanAt(main, index) ?? countAt(main, index) ?? []);
-    return [...asides.map(say), ...told.reverse()].find(isHookLength);
+    const isFigure = (text: string): number => Number(!/^an? \w+$/.test(text));
+    return [...asides.map(say), ...bestFirst(told.reverse(), isFigure)].find(isHookLength);
 }

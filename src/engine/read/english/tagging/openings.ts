@@ -1,5 +1,17 @@
+import { isFood } from '../syntax/nounKind';
 import { nounPhraseAt } from '../syntax/nounPhrase';
-import { at, first, hasTag, isTag, isVerb, isWord, makeToken, type Phrase } from '../words/token';
+import {
+    at,
+    first,
+    hasTag,
+    isTag,
+    isVerb,
+    isWord,
+    makeToken,
+    say,
+    type Lex,
+    type Phrase,
+} from '../words/token';
 
 /** In an offer, "rowing for beginners" and "rabbit minding at home" name it, and nobody does them. */
 export function withOpeningActivity(tokens: Phrase): Phrase {
@@ -52,4 +64,12 @@ export function withOpeningState(tokens: Phrase): Phrase {
         return tokens;
     const state = makeToken(`${one.low}-${two.low}`, 'adj');
     return [...tokens.slice(0, start), { ...state, isCued: true, cues: { neglected: 1 } }, ...rest];
+}
+
+/** "Hole-in-the-wall tacos" names a place by what it serves. */
+export function withPremises(tokens: Phrase, lex: Lex): Phrase {
+    const food = first(tokens).low === 'hole-in-the-wall' ? nounPhraseAt(tokens) : null;
+    if (!food || !isFood(food.head)) return tokens;
+    const place = lex(`${say(tokens.slice(0, food.end - 1))} ${food.head.singular} spot`);
+    return [...place, ...tokens.slice(food.end)];
 }

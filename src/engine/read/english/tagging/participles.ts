@@ -9,6 +9,9 @@ import {
     type Position,
 } from './position';
 
+/** What is often said of an activity, and hardly ever its object. */
+const PREDICATES = ['takes', 'gets', 'makes', 'feels', 'helps', 'hurts', 'means', 'saves'];
+
 /** An "-ed" word is a verb in "I roasted nuts", and describes in "roasted nuts". */
 export function isPastVerb(position: Position): boolean {
     const { token, before, next, clauseVerb } = position;
@@ -110,16 +113,34 @@ export function isGerund(position: Position): boolean {
 
 /** In "dancing counts as cardio" and "rushing ruins your skin", an activity is the subject. */
 export function followsActivity({ tokens, index, token, next }: Position): boolean {
-    if (index !== 1 || at(tokens, 0).verb?.form !== 'ing' || token.verb?.form !== 's') return false;
+    if (index === 0 || at(tokens, 0).verb?.form !== 'ing' || token.verb?.form !== 's') return false;
+    if (
+        !isWord(at(tokens, index - 1), 'hot', 'my', 'your', 'our', 'the') &&
+        isWord(token, ...PREDICATES) &&
+        !isTag(next, 'edge', 'mark', 'prep', 'be') &&
+        !tokens.slice(0, index).some((word) => word.isFinite || word.tag === 'mark')
+    )
+        return true;
+    if (index > (at(tokens, 1).tag === 'adv' ? 2 : 1)) return false;
     if (token.isInCompound || token.isName || isCue(token, 'tips', 'mistakes', 'howto'))
         return false;
     if (next.low === 'as') return isWord(token, 'counts', 'works', 'doubles', 'qualifies');
     const isLastWord = !tokens
-        .slice(3)
+        .slice(index + 2)
         .some((word) => isTag(word, 'modal') || word.classes === 'v');
-    const takesObject = isWord(next, 'me', 'us', 'you', 'your', 'nothing', 'everything');
+    const takesObject = isWord(
+        next,
+        'me',
+        'us',
+        'you',
+        'your',
+        'nothing',
+        'everything',
+        'better',
+        'best',
+    );
     return (
-        (takesObject && isLastWord && !token.sense?.isListed) ||
+        (takesObject && isLastWord && (!token.sense?.isListed || token.low === 'works')) ||
         (isMostlyVerb(token) && at(tokens, 0).sense?.kind === 'skill' && next.tag !== 'edge')
     );
 }

@@ -109,6 +109,12 @@ export function isPresentVerb(position: Position): boolean {
                 before.low.endsWith("n't"))
         );
     if (isWord(token, 'do', 'does', 'have', 'has')) return true;
+    if (
+        token.verb?.base === 'turn' &&
+        next.low === 'out' &&
+        at(position.tokens, position.index + 2).tag === 'to'
+    )
+        return true;
     if (canBeSubject(before) && !clauseVerb) return true;
     if (before.tag === 'pron')
         return (

@@ -134,6 +134,8 @@ function tagOf(position: Position): Tag {
         before.tag !== 'pron'
     )
         return 'noun';
+    if (/^\d0s$/.test(token.low) && before.tag === 'poss' && isTag(next, 'be', 'modal'))
+        return 'noun';
     if (token.tag !== 'noun') return token.tag;
     if (
         !token.verb &&
