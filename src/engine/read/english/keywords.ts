@@ -156,9 +156,7 @@ export function findKeywords(subject: Phrase, main: Phrase, opening: Phrase): st
         isCovered
             ? fitting
             : [
-                  subject.length === 1 && isVerb(word, 'base')
-                      ? (word.verb?.ing ?? '')
-                      : say(subject),
+                  isVerb(word, 'base') && ing.startsWith(say(subject)) ? ing : say(subject),
                   ...fitting,
               ]
     ).slice(0, MOST_KEYWORDS);
