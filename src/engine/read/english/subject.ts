@@ -141,6 +141,7 @@ export function subjectOf(
     const phraseOf = (noun: NounPhrase): Phrase => keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
     // "A man" or "the start" gives way to whatever else is named, unless only in passing.
     const [lead] = named;
+    if (lead && !isWeak(phraseOf(lead)) && fits(phraseOf(lead))) return phraseOf(lead);
     const yields = !lead || (isWeak(phraseOf(lead)) && isOneOf(lead, ['person', 'unknown']));
     const others = named.filter(
         (noun) =>

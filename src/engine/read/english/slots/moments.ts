@@ -121,8 +121,8 @@ function sidesOf(words: Phrase): [Phrase, Phrase] | undefined {
             : words.findIndex(
                   (token, index) =>
                       isWord(token, 'to', 'and', ',', '→') &&
-                      momentIn(words.slice(0, index)) &&
-                      isOnlyMoment(words.slice(index + 1, index + 5)),
+                      isOnlyMoment(words.slice(index + 1, index + 5)) &&
+                      momentIn(words.slice(0, index)),
               );
     return joint > 0 ? [words.slice(0, joint), words.slice(joint + 1)] : undefined;
 }

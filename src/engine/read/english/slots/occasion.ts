@@ -18,6 +18,7 @@ import {
 import { findRole, roleSlots } from './role';
 
 const LONGEST_OCCASION = 40;
+const MOST_WORDS = 12;
 const LINKS = 'in on at during while before after without with'.split(' ');
 
 const TRYING =
@@ -59,7 +60,7 @@ function linkAt(main: Phrase, index: number): number {
 
 /** What sets this day apart from others of its kind: "in a heatwave", "with no staff". */
 function findOccasion(main: Phrase): Phrase {
-    for (let start = 1; start < main.length; start++) {
+    for (let start = Math.max(1, main.length - MOST_WORDS); start < main.length; start++) {
         const words = until(
             main.slice(start),
             (token, index) => token.low === 'with' && at(main, start + index + 1).low === 'me',
