@@ -9,13 +9,16 @@ import { findRole, roleSlots } from './slots/role';
 import { shortAction, taskSlots } from './slots/task';
 import { topicOf } from './slots/thing';
 import { isOneOf, isSubstantial, nounPhrasesIn, type NounPhrase } from './syntax/nounPhrase';
+import { isPassing, isWeak, pairsIn } from './weakWords';
 import {
     at,
     first,
     hasTag,
     hasWord,
     inGroup,
+    isCue,
     isTag,
+    isVerb,
     isWord,
     say,
     type Phrase,
@@ -46,7 +49,13 @@ function isUncounted(noun: NounPhrase, idea: Idea, form: Form): boolean {
 /** The verb and its object, if what follows them can go: "sell the van (for a tent)". */
 function coreOf(task: Phrase): Phrase {
     const [object] = nounPhrasesIn(task);
-    if (!object || object.start > 2 || hasTag(task.slice(0, object.start), 'wh')) return [];
+    if (
+        !object ||
+        !isSubstantial(object) ||
+        object.start > 2 ||
+        hasTag(task.slice(0, object.start), 'wh')
+    )
+        return [];
     const next = at(task, object.end);
     const isWhole = inGroup(first(task), 'needsPlace')
         ? isWord(next, 'without', 'before', 'after', 'by') ||
@@ -98,12 +107,14 @@ export function withPlainSubject(idea: Idea, draft: Draft): Draft {
 /** The word or two of the title that the video is about, and that its slots will speak. */
 export function subjectOf(
     main: Phrase,
-    { thing, topic }: Draft,
+    { thing, topic, form, clause }: Draft,
     casting: Casting,
     slots: Brief['slots'],
 ): Phrase {
     const title = slots.title.toLowerCase();
-    const spoken = [slots.topic, slots.thing, slots.task, slots.cast].join('|').toLowerCase();
+    const spoken = [slots.topic, slots.thing, slots.task, slots.cast, slots.setup]
+        .join('|')
+        .toLowerCase();
     let unspoken: Phrase | undefined;
     const fits = (phrase: Phrase): boolean => {
         const words = say(phrase).toLowerCase();
@@ -111,12 +122,36 @@ export function subjectOf(
         unspoken ??= phrase;
         return spoken.includes(words);
     };
+    // In "parenting takes a village", the activity is the subject.
+    const activity =
+        clause?.subject.length === 1 && isVerb(first(clause.subject), 'ing')
+            ? clause.subject
+            : null;
+    if (activity && fits(activity)) return activity;
     const nouns = topic ? nounPhrasesIn(topic).concat(nounPhrasesIn(main)) : nounPhrasesIn(main);
-    const leads = casting.slots.deed ? [casting.noun, thing] : [thing, casting.noun];
-    for (const noun of leads.concat(nouns.filter(isSubstantial), nouns)) {
-        const phrase = noun && keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
-        if (phrase && fits(phrase)) return phrase;
-    }
+    // "A snow day" and "lambing season" say what kind of day it is.
+    const day = nouns.find(
+        ({ core, head, start }) =>
+            start === 0 && core.length === 2 && first(core).tag === 'noun' && isCue(head, 'time'),
+    );
+    const leads = casting.slots.deed
+        ? [casting.noun, thing]
+        : [thing, form === 'routine' ? day : null, casting.noun];
+    const named = [...leads.flatMap((noun) => noun ?? []), ...nouns.filter(isSubstantial)];
+    const phraseOf = (noun: NounPhrase): Phrase => keyPhraseOf(noun).slice(-MOST_SUBJECT_WORDS);
+    // "A man" or "the start" gives way to whatever else is named, unless only in passing.
+    const [lead] = named;
+    if (lead && !isWeak(phraseOf(lead)) && fits(phraseOf(lead))) return phraseOf(lead);
+    const yields = !lead || (isWeak(phraseOf(lead)) && isOneOf(lead, ['person', 'unknown']));
+    const others = named.filter(
+        (noun) =>
+            !isWeak(phraseOf(noun)) &&
+            (noun.core.length > 1 || !isPassing(at(main, main.indexOf(first(noun.tokens)) - 1))),
+    );
+    const better = yields ? others.map(phraseOf) : [];
+    const pairs = !lead || isWeak(phraseOf(lead)) ? pairsIn(main) : [];
+    const found = [...better, ...pairs, ...[...named, ...nouns].map(phraseOf)].find(fits);
+    if (found) return found;
     const word =
         main.find((token) => token.tag === 'noun' && fits([token])) ??
         main.findLast((token) => isTag(token, 'verb', 'adj') && fits([token]));

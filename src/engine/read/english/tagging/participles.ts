@@ -1,5 +1,6 @@
 import { at, inGroup, isCue, isTag, isWord } from '../words/token';
 import {
+    isMostlyVerb,
     looksNominal,
     modifiesLabel,
     objectFollows,
@@ -7,6 +8,9 @@ import {
     wordsAhead,
     type Position,
 } from './position';
+
+/** What is often said of an activity, and hardly ever its object. */
+const PREDICATES = ['takes', 'gets', 'makes', 'feels', 'helps', 'hurts', 'means', 'saves'];
 
 /** An "-ed" word is a verb in "I roasted nuts", and describes in "roasted nuts". */
 export function isPastVerb(position: Position): boolean {
@@ -50,6 +54,7 @@ export function isGerund(position: Position): boolean {
         return false;
     if (isCue(token, 'time') || isTag(before, 'det', 'poss', 'num', 'price')) return false;
     if (objectFollows(position) || isTag(next, 'particle', 'to')) return true;
+    if (token.low === 'having' && /past|done/.test(next.verb?.form ?? '')) return true;
     if (
         before.tag === 'edge' &&
         token.sense?.kind === 'abstract' &&
@@ -65,6 +70,14 @@ export function isGerund(position: Position): boolean {
         token.sense?.kind === 'skill' &&
         token.meaning !== 'makes' &&
         ['clothing', 'shoes', 'bag', 'accessory'].includes(next.sense?.kind ?? '');
+    // "Acting casual leaving the shop" does two things.
+    const link = at(position.tokens, position.index - 2).verb?.base ?? '';
+    if (
+        before.tag === 'adj' &&
+        ['act', 'look', 'feel', 'stay', 'sound'].includes(link) &&
+        next.tag !== 'edge'
+    )
+        return true;
     if (before.tag === 'adj' || isThing || isKit || modifiesLabel(position)) return false;
     if (before.tag === 'noun') {
         if (['stop', 'prevent'].includes(position.clauseVerb?.verb?.base ?? '')) return true;
@@ -95,5 +108,39 @@ export function isGerund(position: Position): boolean {
             isCue(word, 'mass') ||
             /^[ar]/.test(word.classes) ||
             word.low === 'home',
+    );
+}
+
+/** In "dancing counts as cardio" and "rushing ruins your skin", an activity is the subject. */
+export function followsActivity({ tokens, index, token, next }: Position): boolean {
+    if (index === 0 || at(tokens, 0).verb?.form !== 'ing' || token.verb?.form !== 's') return false;
+    if (
+        !isWord(at(tokens, index - 1), 'hot', 'my', 'your', 'our', 'the') &&
+        isWord(token, ...PREDICATES) &&
+        !isTag(next, 'edge', 'mark', 'prep', 'be') &&
+        !tokens.slice(0, index).some((word) => word.isFinite || word.tag === 'mark')
+    )
+        return true;
+    if (index > (at(tokens, 1).tag === 'adv' ? 2 : 1)) return false;
+    if (token.isInCompound || token.isName || isCue(token, 'tips', 'mistakes', 'howto'))
+        return false;
+    if (next.low === 'as') return isWord(token, 'counts', 'works', 'doubles', 'qualifies');
+    const isLastWord = !tokens
+        .slice(index + 2)
+        .some((word) => isTag(word, 'modal') || word.classes === 'v');
+    const takesObject = isWord(
+        next,
+        'me',
+        'us',
+        'you',
+        'your',
+        'nothing',
+        'everything',
+        'better',
+        'best',
+    );
+    return (
+        (takesObject && isLastWord && (!token.sense?.isListed || token.low === 'works')) ||
+        (isMostlyVerb(token) && at(tokens, 0).sense?.kind === 'skill' && next.tag !== 'edge')
     );
 }

@@ -10,7 +10,7 @@ import {
     type Token,
 } from '../words/token';
 import { assumedGerund } from '../words/verbForms';
-import { isGerund, isPastVerb } from './participles';
+import { followsActivity, isGerund, isPastVerb } from './participles';
 import { canBeSubject, looksNominal, openerBefore, startBefore, type Position } from './position';
 import { isPresentVerb } from './presentVerbs';
 
@@ -59,7 +59,7 @@ function readsAsVerb(position: Position): boolean {
             isGerund(position)
         );
     if (form === 'past' || form === 'done') return isPastVerb(position);
-    return form !== undefined && isPresentVerb(position);
+    return form !== undefined && (followsActivity(position) || isPresentVerb(position));
 }
 
 /** "Took the cake home", "the last train home". */
@@ -133,6 +133,8 @@ function tagOf(position: Position): Tag {
         (isTag(before, 'num', 'prep') || next.tag === 'num' || next.low === 'vs') &&
         before.tag !== 'pron'
     )
+        return 'noun';
+    if (/^\d0s$/.test(token.low) && before.tag === 'poss' && isTag(next, 'be', 'modal'))
         return 'noun';
     if (token.tag !== 'noun') return token.tag;
     if (
