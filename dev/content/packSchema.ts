@@ -86,6 +86,7 @@ export const nicheSchema = z
         when: text,
         about: z.union([z.array(z.enum(BRIEF_SLOTS)).min(1), z.enum(IDEA_PARTS)]),
         cover: z.number().max(1).optional(),
+        adds: z.boolean().optional(),
         fields: some,
         rows: z.array(z.array(z.string())),
     })
@@ -98,7 +99,7 @@ export const nicheSchema = z
 export const kindsSchema = z.record(z.enum(OBJECT_KINDS), phrases);
 
 export const commonSchema = z.strictObject({
-    joiners: z.strictObject({ sentence: z.string(), list: text }),
+    joiners: z.strictObject({ sentence: z.string(), list: text, lastClause: text.optional() }),
     ordinals: texts.length(8),
     phrases,
     blanks,

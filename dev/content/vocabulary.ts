@@ -39,6 +39,7 @@ export const IDEA_SLOTS: string[] = [
         'fact',
         'facts',
         'extras',
+        'facts.said',
         'price.said',
         'terms.said',
         'drawback.said',
@@ -71,6 +72,7 @@ export function exclusiveFlags(pack: PackContent): string[][] {
         family('kind', OBJECT_KINDS),
         family('shot', FRAMINGS),
         family('item', SHAPES),
+        family('scene', [1, 2, 3, 4, 5, 6, 7, 8]),
         family(
             'kit',
             pack.kits.map((kit) => kit.id),
@@ -105,6 +107,7 @@ export function flagNames(pack: PackContent): Set<string> {
             'told',
             'asked',
             'hook',
+            'face',
             SPARE,
         ],
     ]);

@@ -1,4 +1,4 @@
-import type { Beat, BlankTable, Moment, Phrases, Storyline } from '@/engine/pack';
+import type { Beat, BlankTable, HookWording, Moment, Phrases, Storyline } from '@/engine/pack';
 
 /** A beat in a file, whose moments may be the names of stock ones. */
 type BeatEntry = Omit<Beat, 'moments'> & { moments: (Moment | string)[] };
@@ -7,6 +7,7 @@ type BeatEntry = Omit<Beat, 'moments'> & { moments: (Moment | string)[] };
 interface Stock {
     phrases: Phrases;
     blanks: BlankTable;
+    hooks?: HookWording[];
     moments: Record<string, Moment>;
     beats: Record<string, Partial<BeatEntry>>;
 }
@@ -21,8 +22,9 @@ interface StorylineFile extends Omit<Storyline, 'beats'> {
 /** Makes whole storylines of files that draw on stocks. The tests check the result's schema. */
 export function withStocks(files: unknown[], library: Record<string, unknown>): Storyline[] {
     return (files as StorylineFile[]).map(({ stocks: names, ...own }) => {
+        const stocks = names.map((name) => library[name] as Stock);
         const merged = <Part extends keyof Stock>(part: Part): Stock[Part] =>
-            Object.assign({}, ...names.map((name) => (library[name] as Stock)[part]));
+            Object.assign({}, ...stocks.map((stock) => stock[part]));
         const [moments, stockBeats] = [merged('moments'), merged('beats')];
         const beats = own.beats.map((entry) => {
             const beat = { ...stockBeats[entry.id], ...entry };
@@ -35,6 +37,7 @@ export function withStocks(files: unknown[], library: Record<string, unknown>): 
             ...own,
             phrases: { ...merged('phrases'), ...own.phrases },
             blanks: { ...merged('blanks'), ...own.blanks },
+            hooks: [...own.hooks, ...stocks.flatMap(({ hooks = [] }) => hooks)],
             beats,
         };
     });

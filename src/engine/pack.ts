@@ -101,8 +101,8 @@ export type NicheRow = [
 ];
 
 /** A table about one of these is matched against that part's words alone. */
-export const IDEA_PARTS = ['premise', 'item'] as const;
-export type IdeaPart = (typeof IDEA_PARTS)[number];
+export const IDEA_PARTS = ['premise', 'twist', 'item'] as const;
+type IdeaPart = (typeof IDEA_PARTS)[number];
 
 /** What can be filmed for narrow subjects of one sort: a row for each job, say, or each product. */
 export interface NicheTable {
@@ -112,6 +112,8 @@ export interface NicheTable {
     about: BriefSlot[] | IdeaPart;
     /** The share of the title's longer words that a row must have. A whole story needs most. */
     cover?: number;
+    /** Its row stands beside the idea's own niche, and does not compete to be it. */
+    adds?: boolean;
     /** The slots that a row's cells fill. */
     fields: string[];
     rows: NicheRow[];
@@ -119,8 +121,8 @@ export interface NicheTable {
 
 /** What every storyline of a language draws on. */
 export interface Common {
-    /** What stands between two sentences, and between two items of a list. */
-    joiners: { sentence: string; list: string };
+    /** What stands between two sentences, between two items of a list, and before a last clause. */
+    joiners: { sentence: string; list: string; lastClause?: string };
     ordinals: string[];
     phrases: Phrases;
     blanks: BlankTable;

@@ -41,12 +41,12 @@ export function deriveCaption(
         Math.min(NEW_ENOUGH, shareChanged(text, version.replaces, draft.idea.text));
 
     const title = bestText('{title}', scope, pen) ?? '';
-    // The later tries cut a long title down, to leave room for words around it.
+    // A regenerate's later tries cut a long title down, to leave room for new words around it.
     const cut = shortenToFit(title, (text) => text.length <= captionRoom(platform, tags) / 2);
     const withCutTitle = withValues(scope, { title: cut, premise: cut });
 
     const written: Rendered[] = [];
-    for (let tried = 0; tried < TRIES * 2; tried++) {
+    for (let tried = 0; tried < (version.counter > 0 ? TRIES * 2 : TRIES); tried++) {
         const caption = renderBest(pack.common.captions, tried < TRIES ? scope : withCutTitle, {
             ...pen,
             seed: pen.seed + version.counter * TRIES * 2 + tried,

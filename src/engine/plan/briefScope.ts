@@ -11,9 +11,10 @@ import {
     type FactKind,
 } from '../brief';
 import { mentions } from '../overlap';
-import type { Pack } from '../pack';
+import type { Common, Pack } from '../pack';
 import { SPARE } from '../wording/rank';
 import { scopeOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
+import { asOneSentence } from './clauses';
 
 function flagsOf({ kind, items, facts, slots }: Brief): Record<string, boolean> {
     return {
@@ -26,14 +27,17 @@ function flagsOf({ kind, items, facts, slots }: Brief): Record<string, boolean> 
     };
 }
 
-function factSlots({ facts, slots }: Brief, joiner: string): Record<string, string> {
+function factSlots({ facts, slots }: Brief, joiners: Common['joiners']): Record<string, string> {
     const asTyped = (listed: readonly Fact[]): string =>
-        listed.map(({ text }) => text).join(joiner);
+        listed.map(({ text }) => text).join(joiners.list);
     // One "it's" serves a whole run of prices.
     const asSaid = (kind: FactKind): string =>
-        factsOfKind(kind, facts)
-            .map(({ text, said = text }, at) => (at === 0 || kind !== 'price' ? said : text))
-            .join(joiner);
+        asOneSentence(
+            factsOfKind(kind, facts).map(({ text, said = text }, at) =>
+                at === 0 || kind !== 'price' ? said : text,
+            ),
+            joiners,
+        );
     return {
         details: asTyped(factsOfKind('detail', facts)),
         price: asTyped(factsOfKind('price', facts)),
@@ -44,6 +48,10 @@ function factSlots({ facts, slots }: Brief, joiner: string): Record<string, stri
         'drawback.said': asSaid('drawback'),
         extras: asTyped(facts.filter(({ text }) => !mentions(slots.title, text))),
         facts: asTyped(facts),
+        'facts.said': asOneSentence(
+            facts.map(({ text, said = text }) => said),
+            joiners,
+        ),
     };
 }
 
@@ -61,7 +69,7 @@ export function briefScope(brief: Brief, request: ScriptRequest, pack: Pack): Sc
     ]);
     const filled = withValues(withFlags(options, flagsOf(brief)), {
         ...brief.slots,
-        ...factSlots(brief, pack.common.joiners.list),
+        ...factSlots(brief, pack.common.joiners),
         total: brief.count?.toString(),
     });
     return withPhrases(filled, [

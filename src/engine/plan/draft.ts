@@ -12,7 +12,7 @@ import { holds, withFlags, withPhrases, withValues, type Scope } from '../wordin
 import { boundScope, chooseBindings } from './bindings';
 import { briefScope } from './briefScope';
 import { chooseStoryline, chooseTemplate } from './chooseStoryline';
-import { findNiche, type Niche } from './niches';
+import { addedPhrases, findNiche, type Niche } from './niches';
 import { outline, singleStep, type Outline, type Step } from './outline';
 
 /** All that is settled before a word is written. */
@@ -118,7 +118,7 @@ function readRequest(
     const niche = findNiche(brief, inTemplate, pack);
     const kit = kitOf(niche?.kit || (brief.kit ?? 'general'), pack);
     const inKit = withFlags(inTemplate, { [`kit:${kit.id}`]: true, niche: niche !== undefined });
-    const scope = withPhrases(inKit, [['', niche?.phrases]]);
+    const scope = withPhrases(inKit, [['', niche?.phrases], ...addedPhrases(brief, inKit, pack)]);
     return { request, pack, idea, brief, seed, template, niche, kit, scope };
 }
 

@@ -1,8 +1,8 @@
 import type { Brief } from '../brief';
 import { headWord, wordsOf } from '../overlap';
-import type { IdeaPart, NicheRow, NicheTable, Pack, Phrases } from '../pack';
+import type { NicheRow, NicheTable, Pack, Phrases } from '../pack';
 import { remembered } from '../remembered';
-import { holds, type Scope } from '../wording/scope';
+import { holds, type PhraseTables, type Scope } from '../wording/scope';
 
 /** What the pack knows about the idea's own narrow subject. */
 export interface Niche {
@@ -113,15 +113,30 @@ function stemsOfIdea({ slots, subject, facts }: Brief, pack: Pack): Omit<IdeaSte
     };
 }
 
+/** The row that one part of the idea leads to. A row that tells a whole story must cover it. */
+function nicheIn(table: NicheTable, text: string | undefined, pack: Pack): Niche | undefined {
+    if (!text) return undefined;
+    const all = stemsIn(pack, text);
+    const telling = table.cover ? [tellingWords(text, pack)].filter(({ length }) => length) : [];
+    const row = bestRow(
+        table,
+        { anywhere: all, central: all, named: all, heads: all, telling },
+        pack,
+    );
+    return row && toNiche(table, row);
+}
+
 /** From the first table that applies to the idea and has a row for it. */
 export function findNiche(brief: Brief, scope: Scope, pack: Pack): Niche | undefined {
     const { slots } = brief;
     const idea = stemsOfIdea(brief, pack);
     for (const table of pack.niches) {
-        const ofPremise =
-            table.about === 'premise' && nicheOfPart('premise', slots.premise, scope, pack);
-        if (ofPremise) return ofPremise;
-        if (typeof table.about === 'string' || !holds(table.when, scope)) continue;
+        if (table.adds || table.about === 'item' || !holds(table.when, scope)) continue;
+        if (typeof table.about === 'string') {
+            const niche = nicheIn(table, slots[table.about], pack);
+            if (niche) return niche;
+            continue;
+        }
         const central = stemsIn(pack, table.about.map((slot) => slots[slot]).find(Boolean));
         const row = bestRow(table, { ...idea, central }, pack);
         if (row) return toNiche(table, row);
@@ -129,20 +144,18 @@ export function findNiche(brief: Brief, scope: Scope, pack: Pack): Niche | undef
     return undefined;
 }
 
-/** What the pack knows about one part of the idea: its kind of premise, or an item that it lists. */
-export function nicheOfPart(
-    part: IdeaPart,
-    text: string | undefined,
-    scope: Scope,
-    pack: Pack,
-): Niche | undefined {
-    const table = pack.niches.find(({ about, when }) => about === part && holds(when, scope));
-    if (!text || !table) return undefined;
-    const all = new Set(pack.stemsOf(text));
-    const row = bestRow(
-        table,
-        { anywhere: all, central: all, named: all, heads: all, telling: [] },
-        pack,
-    );
-    return row && toNiche(table, row);
+/** What the pack knows besides: of the idea's angle ("the cheapest"), or of its kind of twist. */
+export function addedPhrases({ slots }: Brief, scope: Scope, pack: Pack): PhraseTables {
+    return pack.niches.flatMap((table): PhraseTables => {
+        if (!table.adds || !holds(table.when, scope)) return [];
+        const text =
+            table.about === 'twist' ? slots.twist : `${slots.title} ${slots.premise ?? ''}`;
+        return [['', nicheIn(table, text, pack)?.phrases]];
+    });
+}
+
+/** What the pack knows about an item that the idea lists. */
+export function nicheOfItem(text: string | undefined, scope: Scope, pack: Pack): Niche | undefined {
+    const table = pack.niches.find(({ about, when }) => about === 'item' && holds(when, scope));
+    return table && nicheIn(table, text, pack);
 }

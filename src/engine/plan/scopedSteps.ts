@@ -3,8 +3,9 @@ import { toSingleLine } from '@/domain/text';
 
 import { comesAcross } from '../overlap';
 import { valueOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
+import { asOneSentence } from './clauses';
 import { generalBeat, type Draft } from './draft';
-import { nicheOfPart } from './niches';
+import { nicheOfItem } from './niches';
 import { singleStep, type Step } from './outline';
 
 /** A step at its position in the script, with the slots and flags that it has there. */
@@ -21,8 +22,10 @@ function withItems({ beat, numbers, items }: Step, { pack, count }: Draft, paren
     const { joiners, ordinals } = pack.common;
     const grouped = numbers.length > 1;
     const only = grouped ? undefined : items[0];
-    // Several details sound right only as the run that was typed.
-    const asTyped = beat.each?.ofDetails && grouped;
+    // Several details sound right only as whole sentences, or as the run that was typed.
+    const asTyped =
+        beat.each?.ofDetails && grouped && items.some(({ said, shown }) => said === shown);
+    const shown = items.map((item) => item.shown).join(joiners.list);
     const flagged = withFlags(parent, {
         [`item:${only?.shape}`]: only?.shape !== undefined,
         first: from === 1,
@@ -32,11 +35,16 @@ function withItems({ beat, numbers, items }: Step, { pack, count }: Draft, paren
     const scope = withValues(flagged, {
         n: grouped ? `${from}–${to}` : String(from),
         nth: grouped ? undefined : ordinals[from - 1],
-        item: items.map((item) => (asTyped ? item.shown : item.said)).join(joiners.list),
+        item: asTyped
+            ? shown
+            : asOneSentence(
+                  items.map((item) => item.said),
+                  joiners,
+              ),
         'item.object': only?.object,
-        'item.you': items.map((item) => item.shown).join(joiners.list),
+        'item.you': shown,
     });
-    const niche = nicheOfPart('item', only?.said, scope, pack);
+    const niche = nicheOfItem(only?.said, scope, pack);
     if (!niche) return scope;
     return withValues(withPhrases(scope, [['', niche.phrases]]), { 'item.location': niche.place });
 }
@@ -48,7 +56,11 @@ function scopeStep(
     draft: Draft,
     parent: Scope,
 ): ScopedStep {
-    const scope = withFlags(parent, { opens: position === 0, ends: position === total - 1 });
+    const scope = withFlags(parent, {
+        opens: position === 0,
+        ends: position === total - 1,
+        [`scene:${position + 1}`]: true,
+    });
     return { ...step, scope: withItems(step, draft, scope) };
 }
 

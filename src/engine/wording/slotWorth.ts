@@ -24,6 +24,7 @@ const CONTENT_SLOTS = [
     'terms.said',
     'drawback.said',
     'facts',
+    'facts.said',
     'quote',
     'item',
     'item.you',

@@ -4,7 +4,7 @@ import { speechSeconds } from '@/domain/speech';
 import type { Moment } from '../pack';
 import { wordingsInStyle, type ParsedWording, type Part } from '../wording/parse';
 import type { Pen } from '../wording/pen';
-import { ranked } from '../wording/rank';
+import { ranked, SPARE } from '../wording/rank';
 import { render, type Rendered } from '../wording/render';
 import { canFill, holds, usable, type Scope } from '../wording/scope';
 import { newsIn } from '../wording/slotWorth';
@@ -77,11 +77,14 @@ function wasSaid(line: Line, said: string, { hookLine }: Pen): boolean {
     return line.text === hookLine || said.includes(`\n${line.text.toLowerCase()}\n`);
 }
 
-/** A moment has one line for each style, so a regenerate also borrows the nearest style's. */
+/** Where a moment has only one line in its style, a regenerate also borrows the nearest style's. */
 function linesOf({ lines }: Moment, scope: Scope, { borrowedStyle }: Pen): ParsedWording[] {
     const own = usable(lines, scope);
+    const isOrdinary = ({ conditions }: ParsedWording): boolean =>
+        !conditions.some(({ names }) => names.includes(SPARE));
+    if (!borrowedStyle || own.filter(isOrdinary).length > 1) return own;
     // A running joke is planted in the first scene and called back in the last.
-    if (!borrowedStyle || holds('funny opens/ends', scope)) return own;
+    if (holds('funny opens/ends', scope)) return own;
     return [
         ...new Set([
             ...own,

@@ -101,7 +101,7 @@ export function writeHook(draft: Draft, version: Version, taken: readonly string
     const overlay = overlayFor(opening, draft, pen);
     const tone = brief.traits.includes('sensitive') ? 'calm' : request.style;
     const delivery = bestText(pack.common.delivery[tone], scope, pen);
-    const wanted = { options, place: storyline.hookPlace, explainsType: true, line };
+    const wanted = { options, place: storyline.hookPlace, explainsType: true };
     const picture = writePicture(wanted, withFlags(scope, { hook: true }), draft, pen);
     return { ...withNote(picture, delivery, draft), line, overlay, promise: storyline.id };
 }

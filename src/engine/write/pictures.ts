@@ -24,6 +24,9 @@ const FAVOURED_FRAMING = 0.7;
 /** A type that cares this much about the speaker's face explains every shot that goes against it. */
 const STRONG_PREFERENCE = 3;
 
+/** Words that an action only puts on screen. */
+const ON_SCREEN = /"[^"]*"|“[^”]*”|「[^」]*」|«[^»]*»/g;
+
 type Picture = Omit<Take, 'line'>;
 
 interface PictureRequest {
@@ -31,8 +34,6 @@ interface PictureRequest {
     place: Wording | undefined;
     /** Whether to say how this type of video is filmed. */
     explainsType: boolean;
-    /** What is said over it. An object of the idea's that it names belongs in the shot. */
-    line: string;
 }
 
 /** Another way to film a shot, which this version has not used yet. */
@@ -57,7 +58,10 @@ function choosePicture(
     // An odd idea may lack every slot that a moment's pictures need.
     const open =
         own.length > 0 ? own : usable(generalBeat(draft, 0).moments[0]?.pictures ?? '', scope);
-    return ranked(open, scope, pen, suitsType)[0];
+    const ordered = ranked(open, scope, pen, suitsType);
+    const isNew = (option: ParsedWording): boolean =>
+        !pen.said.includes(render(option, scope, pen).text.toLowerCase());
+    return (ordered.length > 1 && ordered.find(isNew)) || ordered[0];
 }
 
 function goesAgainstType(picture: ParsedWording, { request }: Draft): boolean {
@@ -92,16 +96,16 @@ export function writePicture(
     const action = markUsed(render(wording, scope, pen), pen);
 
     const shotScope = (): Scope =>
-        withValues(withFlags(scope, { [`shot:${framing}`]: true }), { action: action.text });
+        withValues(withFlags(scope, { [`shot:${framing}`]: true, face }), { action: action.text });
     const stagings = draft.pack.common.staging[videoType][face ? 'face' : 'away'];
     const needsStaging = wanted.explainsType || goesAgainstType(wording, draft);
     const staged = needsStaging ? renderBest(stagings, shotScope(), pen) : undefined;
-    // Where there is only one thing to film or say, a new version films it another way.
-    const isRetake = [action.text, wanted.line].some((text) => pen.replaces.includes(text));
+    // Where there is only one thing to film, a new version films it another way.
+    const isRetake = !staged && pen.replaces.includes(action.text);
     const retake = isRetake ? newRetake(shotScope(), pen) : undefined;
 
     const props = [
-        ...propsNamedIn(`${action.text} ${wanted.line}`, draft),
+        ...propsNamedIn(action.text.replace(ON_SCREEN, ''), draft),
         ...action.props,
         ...(staged?.props ?? []),
     ];

@@ -32,6 +32,7 @@ export function writeShots(
     version: Version,
 ): { shots: Shot[]; blanks: Blank[] } {
     const pen = penFor(draft, 'pictures', version);
+    markSaid(script.hook.action, pen);
     const spoken = speakScenes(steps, draft, voiceFor(draft, version, script));
     const shots: Shot[] = [];
     for (const [position, { beat, scene }] of steps.entries()) {
@@ -40,7 +41,6 @@ export function writeShots(
                 options: picturesFor(line),
                 place: beat.place,
                 explainsType: at === 0 && position % SCENES_PER_REMINDER === 1,
-                line: line.text,
             };
             const picture = writePicture(wanted, line.scope, draft, pen);
             markSaid(picture.action, pen);
