@@ -5,6 +5,7 @@ import handling from './handling.json';
 import listing from './listing.json';
 import living from './living.json';
 import outlining from './outlining.json';
+import pitching from './pitching.json';
 import plotting from './plotting.json';
 import progressing from './progressing.json';
 import reviewing from './reviewing.json';
@@ -25,6 +26,7 @@ export const stocks = {
     listing,
     living,
     outlining,
+    pitching,
     plotting,
     progressing,
     reviewing,

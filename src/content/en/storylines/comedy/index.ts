@@ -1,20 +1,24 @@
+import canStopAnytime from './can-stop-anytime.json';
 import caseAgainst from './case-against.json';
 import emergencyCall from './emergency-call.json';
+import headToHead from './head-to-head.json';
 import inTheWild from './in-the-wild.json';
+import neverOverIt from './never-over-it.json';
 import storytime from './storytime.json';
 import theExpert from './the-expert.json';
-import theMatch from './the-match.json';
 import theStages from './the-stages.json';
 import underControl from './under-control.json';
 import whatIf from './what-if.json';
 
 export default [
+    canStopAnytime,
     caseAgainst,
     emergencyCall,
+    headToHead,
     inTheWild,
+    neverOverIt,
     storytime,
     theExpert,
-    theMatch,
     theStages,
     underControl,
     whatIf,

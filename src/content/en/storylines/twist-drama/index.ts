@@ -1,7 +1,9 @@
+import foldedPhoto from './folded-photo.json';
+import howWeMet from './how-we-met.json';
 import lastWords from './last-words.json';
-import noAccident from './no-accident.json';
 import ownTwist from './own-twist.json';
 import plainSight from './plain-sight.json';
-import thePromise from './the-promise.json';
+import spareKey from './spare-key.json';
+import theirList from './their-list.json';
 
-export default [lastWords, noAccident, ownTwist, plainSight, thePromise];
+export default [foldedPhoto, howWeMet, lastWords, ownTwist, plainSight, spareKey, theirList];
