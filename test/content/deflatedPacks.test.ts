@@ -1,8 +1,32 @@
-import { deflateRawSync } from 'node:zlib';
+import { readFileSync } from 'node:fs';
 
-import thai from '@/content/th/common.json';
-import { inflateJson } from '@/lib/inflateJson';
+import { pack } from '@/content/en';
+import { generate } from '@/engine';
 
-test('a file deflated for a phone bundle reads back whole', () => {
-    expect(inflateJson(deflateRawSync(JSON.stringify(thai)).toString('base64'))).toEqual(thai);
+import { deflatedModule } from '../../metro.deflate';
+import { requestFor } from '../engine/arbitraries';
+
+function asBundled(file) {
+    const module = { exports: {} };
+    new Function('module', 'require', deflatedModule(file, readFileSync(file)))(module, require);
+    return module.exports;
+}
+
+test.each(['th/common', 'en/niches/perks', 'zh-Hans/niches/parts'])(
+    '%s reads back whole from a phone bundle',
+    (name) => {
+        const file = `src/content/${name}.json`;
+        expect(JSON.stringify(asBundled(file))).toBe(
+            JSON.stringify(JSON.parse(readFileSync(file))),
+        );
+    },
+);
+
+test('a deflated table gives the same script', () => {
+    const tasks = asBundled('src/content/en/niches/tasks.json');
+    const niches = pack.niches.map((table) => (table.id === tasks.id ? tasks : table));
+    const request = requestFor('how to bleed a radiator');
+    const script = generate(request, { ...pack, niches });
+    expect(script).toEqual(generate(request, pack));
+    expect(script).not.toEqual(generate(request, { ...pack, niches: [] }));
 });
