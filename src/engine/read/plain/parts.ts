@@ -75,7 +75,10 @@ export function takeApart(
     const instructs = (words: string): boolean =>
         countIn(words) !== null || find('howto', words).length > 0;
     const enumerates = (words: string): boolean =>
-        instructs(words) || find('routine', words).length > 0;
+        template === 'tutorial' ||
+        template === 'day-in-life' ||
+        instructs(words) ||
+        find('routine', words).length > 0;
 
     // In a list of steps, "and in the end" brings the last step and no twist.
     const turn = find('twist', text).find(({ start, end }) => {
