@@ -266,7 +266,8 @@ export const BRIEF_SLOTS = [
 
 export const SHAPES = ['command', 'sentence', 'activity'] as const;
 
-export const FACT_KINDS = ['detail', 'price', 'terms', 'drawback'] as const;
+/** A `subtitle` is shown, and never spoken. */
+export const FACT_KINDS = ['detail', 'price', 'terms', 'drawback', 'subtitle'] as const;
 
 export type Form = (typeof FORMS)[number];
 export type Meaning = (typeof MEANINGS)[number];

@@ -16,6 +16,10 @@ import { SPARE } from '../wording/rank';
 import { scopeOf, withFlags, withPhrases, withValues, type Scope } from '../wording/scope';
 import { asOneSentence } from './clauses';
 
+function spokenOf(facts: readonly Fact[]): Fact[] {
+    return facts.filter(({ kind }) => kind !== 'subtitle');
+}
+
 function flagsOf({ kind, items, facts, slots }: Brief): Record<string, boolean> {
     return {
         handheld: isAmong(HANDHELD_KINDS, kind),
@@ -23,7 +27,7 @@ function flagsOf({ kind, items, facts, slots }: Brief): Record<string, boolean> 
         visitable: isAmong(VENUE_KINDS, kind),
         items: items.length > 0,
         priceInTitle: factsOfKind('price', facts).some(({ text }) => mentions(slots.title, text)),
-        rich: facts.length > 1,
+        rich: spokenOf(facts).length > 1,
     };
 }
 
@@ -47,9 +51,9 @@ function factSlots({ facts, slots }: Brief, joiners: Common['joiners']): Record<
         'terms.said': asSaid('terms'),
         'drawback.said': asSaid('drawback'),
         extras: asTyped(facts.filter(({ text }) => !mentions(slots.title, text))),
-        facts: asTyped(facts),
+        facts: asTyped(spokenOf(facts)),
         'facts.said': asOneSentence(
-            facts.map(({ text, said = text }) => said),
+            spokenOf(facts).map(({ text, said = text }) => said),
             joiners,
         ),
     };

@@ -94,3 +94,29 @@ describeReadings('what is said of an activity or a decade is a claim', read, [
 describeReadings('a hole in the wall is a place', read, [
     ['hole in the wall tacos, cash only', 'store-review', { form: 'review', kind: 'eatery' }],
 ]);
+
+describeReadings('what follows a bar is a subtitle, unless it lists facts', read, [
+    [
+        'Acme tint | full face, swatches',
+        'product-seeding',
+        {
+            facts: [
+                { kind: 'subtitle', text: 'full face' },
+                { kind: 'subtitle', text: 'swatches' },
+            ],
+        },
+    ],
+    [
+        'canvas tote | inside pocket | $20',
+        'product-seeding',
+        { facts: [{ kind: 'detail' }, { kind: 'price' }] },
+    ],
+]);
+
+describeReadings('a confession is a true story, not a plot', read, [
+    ['TIFU by waving at the wrong uncle', 'twist-drama', { form: 'event' }],
+]);
+
+test('one of several "activities" is an activity', () => {
+    expect(read('6 car activities for twins').slots.unit).toBe('activity');
+});

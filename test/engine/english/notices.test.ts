@@ -15,6 +15,8 @@ describeReadings('an announcement is a notice', read, [
     ['Our deli turns 5 on Friday', null, { form: 'notice' }],
     ['pastry chef wanted', null, { form: 'notice', slots: { role: 'pastry chef' } }],
     ['missing ferret, last seen by the canal', null, { traits: ['notice:appeal'] }],
+    ['we just reached 500 customers', null, { traits: ['notice:thanks'] }],
+    ['prices going up in May', null, { form: 'notice' }],
     ['thank you for 300 orders', null, { traits: ['notice:thanks'] }],
 ]);
 

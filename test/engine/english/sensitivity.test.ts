@@ -6,6 +6,8 @@ test.each([
     ['a tailor sews a suit for a funeral', false],
     ['five years sober today', false],
     ['my gran loves death metal', false],
+    ['we put our cat down on Monday', true],
+    ['I put my phone down for a week', false],
     ["what I wore to my dad's funeral", true],
     ['a teacher notices signs of abuse', true],
 ])('whether "%s" is sensitive: %s', (idea, isSensitive) => {

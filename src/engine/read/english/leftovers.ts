@@ -18,6 +18,7 @@ import { isCallToAct } from './said/arrangements';
 import { asSentence } from './said/sentences';
 import { findQualifier } from './slots/qualifier';
 import { shortAction } from './slots/task';
+import { subtitlesIn } from './subtitles';
 import { isCommand, readClause } from './syntax/clause';
 import { joinParts, type Part } from './syntax/parts';
 import {
@@ -117,6 +118,7 @@ function toFact(phrase: Phrase, draft: Draft, kind: FactKind): Fact {
         draft.form === 'thing' && first(phrase).low === 'so' && readClause(phrase.slice(1));
     const words = standingAlone(isBenefit ? phrase.slice(1) : phrase);
     const text = say(words);
+    if (kind === 'subtitle') return { kind, text };
     if (kind === 'price') return priceFact(words, draft);
     const said = asSentence(words, draft, kind);
     if (kind === 'terms') return { kind, text, ...(said && { said }) };
@@ -157,6 +159,7 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
         draft.listing === 'story' ? happeningsOf(parts, idea) : listEntries(parts, draft.count);
     const picked = examples.length > 0 ? examples : pickItems(entries, parts, idea, draft);
     const items = picked.length >= 2 ? picked : [];
+    const subtitles = subtitlesIn(parts);
     const isSorted = items.length > 0 || draft.listing === 'story';
     const remarks = isSorted
         ? entries.filter((entry) => !items.some((item) => entry.includes(last(item))))
@@ -176,6 +179,7 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const kindOf = (phrase: Phrase): FactKind => {
         if (phrase === qualifier) return 'detail';
         const kind = phrase === snag ? 'drawback' : kindOfFact(phrase, isOffer);
+        if (kind === 'detail' && subtitles.includes(first(phrase))) return 'subtitle';
         // To a reviewer, "free coffee" is part of what the place is like.
         if (kind === 'terms' && draft.form === 'review' && first(phrase).low === 'free')
             return 'detail';

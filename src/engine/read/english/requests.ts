@@ -8,6 +8,7 @@ const PREAMBLES = [
     /^(?:i'?m |i have )?(?:not sure|idk|dunno|no idea|(?:i )?don'?t know) (?:(?:if|whether) (?:this|it)\b[^.,]{1,40}?|how to \w+ (?:this|it)(?: \w+)?),? but /i,
     /^(?:i'?m )?(?:not (?:really )?sure|idk|dunno) what (?:i want|to \w+),? (?:but )?(?:maybe )?(?:just )?/i,
     /^(?:i'?m |i )?(?:not (?:really )?sure|idk|dunno|no idea|don'?t (?:really )?know)(?: really| yet| (?:what|where) (?:this|it) (?:is|would be|could be|is going|goes)(?: yet| exactly)?)?,? but (?:maybe )?/i,
+    /^(?:idk|dunno),? (?:maybe )?(?:something (?:about|on) (?:how (?=my))?)?(?=\w)(?!(?:how|why|what|if|whether|who|where)\b)/i,
     /^(?:this (?:might|may) (?:be|sound) \w+|sorry if [^.,]{1,30}?|(?:random|weird|silly) (?:idea|one)),? but /i,
     /^(?:(?:can you |please )?help (?:me |us )?)?sell (?=(?:my|our) )/i,
     /^(?:my|the) (?:video )?(?:idea|plan|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,

@@ -75,6 +75,8 @@ function tellsOfDeath(phrase: Phrase): boolean {
                     (isMourned(near) && at(phrase, near + 1).low !== "'s") ||
                     (isMourned(near) && near > index),
             );
+        if (token.low === 'down' && at(phrase, index - 3).low === 'put')
+            return at(phrase, index - 1).sense?.cast === 'pet';
         return (
             token.verb?.base === 'lose' &&
             (['family', 'partner'].includes(at(phrase, index + 2).sense?.cast ?? '') ||

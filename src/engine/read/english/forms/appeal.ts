@@ -4,6 +4,8 @@ import { nounPhraseAt, nounPhrasesIn } from '../syntax/nounPhrase';
 import { at, findCue, first, hasCue, hasWord, isCue, isWord, skip } from '../words/token';
 import type { Draft } from './draft';
 
+const MILESTONES = 'followers subscribers subs orders customers sales members'.split(' ');
+
 /** "Lost tortoise, last seen on Monday", "raising money for the school roof". */
 export function readAppeal({ main, opening, clause, rest, template }: Idea): Draft | null {
     if (template === 'twist-drama' && clause) return null;
@@ -49,7 +51,7 @@ export function readThanks({ main, opening, clause, lex }: Idea): Draft | null {
         clause !== null &&
         isSpeakers(clause) &&
         hasWord(main, 'hit', 'reached') &&
-        (hasWord(main, 'followers', 'subscribers', 'subs') || hasWord(opening, 'thanks', 'thank'));
+        (hasWord(main, ...MILESTONES) || hasWord(opening, 'thanks', 'thank'));
     const isSaid =
         thanks !== null &&
         (thanks.start === 0 || (thanks.start < 3 && !clause && first(main).tag !== 'wh')) &&

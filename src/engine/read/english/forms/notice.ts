@@ -32,7 +32,7 @@ import type { Draft } from './draft';
 const CHANGES = 'move open reopen close start change return resume end'.split(' ');
 const NEWS: Draft = { form: 'notice', traits: ['notice:closure', 'owner'] };
 const OWN_NEWS =
-    /^(?:we(?:'re| are) (?:sold out|raising|putting (?:our )?prices up)|(?:our )?prices (?:are going|go|will go) up)/;
+    /^(?:we(?:'re| are) (?:sold out|raising|putting (?:our )?prices up)|(?:our )?prices (?:(?:are )?going|go|will go) up)/;
 const BIRTHDAY =
     /^(?:turns|is turning|is) (?:\d+|one|two|three|five|ten)(?: years? old| on| this| next| today| tomorrow|$)/;
 

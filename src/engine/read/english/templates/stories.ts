@@ -20,7 +20,9 @@ export function asDrama(idea: Idea, draft: Draft): Draft | null {
         isWord(first(clause.subject), 'you', 'your', 'it') ||
         isVerb(first(clause.subject), 'ing') ||
         (clause.actor?.determiner.length === 0 && clause.finite.tag !== 'verb');
-    const isTrue = draft.form === 'event' && (hint === 'event' || hasCue(opening, 'sensitive'));
+    const isConfessed = clause.finite.meaning === 'fails' && first(clause.subject).low === 'i';
+    const isTrue =
+        draft.form === 'event' && (hint === 'event' || isConfessed || hasCue(opening, 'sensitive'));
     const isReport = [...OFFER_FORMS, 'change', 'experiment'].includes(draft.form);
     if (isTrue || (twist.length === 0 && (isGeneral || isReport))) return null;
     return readPlot({ ...idea, hint: 'plot' });

@@ -100,7 +100,9 @@ export function createLookUp(
 
     function guessFromShape(word: string): Word {
         const isPlural = /^[a-z-]{2,}[^siu']s$/.test(word);
-        const singular = isPlural ? word.slice(0, -1) : word;
+        const singular = isPlural
+            ? word.replace(/(?<=[ir]t|or|ar|er|nc|og)ies$/, 'ys').slice(0, -1)
+            : word;
         const stems = [
             ...plainDegreeGuesses(word),
             word.replace(/^(?:un|non|over|super)(?=.{4})/, ''),
