@@ -1,7 +1,9 @@
 import { pack as english } from '@/content/en';
 import { makeDraft } from '@/engine/plan/draft';
+import { bestText } from '@/engine/wording/render';
 
 import { requestFor } from './arbitraries';
+import { pen } from './pen';
 
 const row = (triggers, place) => [triggers, 'cleaning', place, 'one two', `Scrub the ${place}.`];
 const pack = {
@@ -77,4 +79,38 @@ test('a row that tells a whole story must also have the twist', () => {
         draftFor(`my grandma finds a sock, turns out ${twist}`, 'twist-drama').niche?.place;
     expect(placeFor('it was in the laundry')).toBe('Laundry');
     expect(placeFor('it was a puppet')).toBeUndefined();
+});
+
+describe('a table that adds', () => {
+    const adding = (id, about, field, triggers, cell) => ({
+        id,
+        adds: true,
+        when: '',
+        about,
+        fields: [field],
+        rows: [[triggers, '', '', '', cell]],
+    });
+    const withAdditions = {
+        ...pack,
+        niches: [
+            adding('angles', 'premise', 'own.angle.say', 'fast', 'Against the clock.'),
+            adding('reveals', 'twist', 'own.plant.do', 'bee', 'Show a jar of honey.'),
+            ...pack.niches,
+        ],
+    };
+    const draftOf = (idea, templateId) =>
+        makeDraft(requestFor(idea, { templateId }), withAdditions, null);
+    const wording = (slot, { scope }) => bestText(`{${slot}}`, scope, pen());
+
+    test("gives its cells beside the niche's own", () => {
+        const draft = draftOf('how to clean an oven fast', 'tutorial');
+        expect(draft.niche?.place).toBe('Oven');
+        expect(wording('own.angle.say', draft)).toBe('Against the clock.');
+    });
+
+    test('may plant a clue for the twist', () => {
+        const draft = draftOf('my sister sneaks out, turns out she keeps bees', 'twist-drama');
+        expect(draft.niche).toBeUndefined();
+        expect(wording('own.plant.do', draft)).toBe('Show a jar of honey.');
+    });
 });

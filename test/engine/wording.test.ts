@@ -2,17 +2,8 @@ import { parseWording } from '@/engine/wording/parse';
 import { renderBest } from '@/engine/wording/render';
 import { scopeOf, withValues } from '@/engine/wording/scope';
 
-const pen = (more = {}) => ({
-    language: 'en',
-    seed: 1,
-    counter: 0,
-    idea: '',
-    existingBlanks: [],
-    used: new Set(),
-    said: '',
-    blankTables: [{ 'step {n}': ['What is step {n}?', 2] }],
-    ...more,
-});
+import { pen } from './pen';
+
 const scope = (values, ...flags) => withValues(scopeOf('funny', flags), values);
 
 test('a slot gets a capital where it starts a sentence, unless it is a name like iPhone', () => {
