@@ -12,3 +12,7 @@ describeReadings('each side of a comparison is named in full', read, [
     ['my uncle vs the voice assistant', 'comedy', { slots: { cast: 'my uncle' } }],
     ['camping expectation vs reality', null, { slots: { topic: 'camping', a: 'expectation' } }],
 ]);
+
+test('a choice may say what it is for', () => {
+    expect(read('tent or van for a wet week').slots).toMatchObject({ a: 'a tent', b: 'a van' });
+});

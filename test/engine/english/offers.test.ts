@@ -87,3 +87,13 @@ test.each([
 ])('the review "%s" keeps what sets it apart', (idea, slots) => {
     expect(read(idea, 'store-review').slots).toMatchObject(slots);
 });
+
+test('one overpriced part is no verdict against a place', () => {
+    const traitsOf = (idea) => read(idea, 'store-review').traits;
+    expect(traitsOf('tram museum, lovely staff, shop is overpriced')).not.toContain('against');
+    expect(traitsOf('tram museum, totally overpriced')).toContain('against');
+});
+
+test('a priced "massage for cyclists" is a service, and no command', () => {
+    expect(read('Massage for cyclists, 45 minutes, £40').form).toBe('service');
+});

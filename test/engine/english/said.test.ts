@@ -100,3 +100,11 @@ test.each([
     const { form, traits } = read(idea);
     expect([form, traits.includes('list:never')]).toEqual(['list', isVow]);
 });
+
+test.each([
+    ['budget app, tracks subscriptions, $3', 'product-seeding', 'it tracks subscriptions'],
+    ['fresh pies, collect Fridays', 'product-seeding', undefined],
+    ['beach cafe, soggy toast', 'store-review', 'the toast is soggy'],
+])('the first note of %j', (idea, template, said) => {
+    expect(read(idea, template).facts[0].said).toBe(said);
+});

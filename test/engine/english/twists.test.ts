@@ -64,3 +64,14 @@ test('what a character has really been doing is kept for the twist', () => {
         twist: 'the porter has been paying my rent',
     });
 });
+
+test.each([
+    ['his pen pal is his dentist', 'his pen pal is his dentist'],
+    ['the porter everyone ignores owns the hotel', 'the porter owns the hotel'],
+    [
+        'the grumpy baker has been paying off our tab',
+        'the grumpy baker has been paying off our tab',
+    ],
+])('in a drama, %j holds its own twist', (idea, twist) => {
+    expect(read(idea, 'twist-drama').slots.twist).toBe(twist);
+});

@@ -5,6 +5,7 @@ import {
     first,
     hasCue,
     hasTag,
+    hasWord,
     isTag,
     isVerb,
     isWord,
@@ -21,6 +22,9 @@ export interface Told {
     /** A whole clause, or empty. */
     twist: Phrase;
 }
+
+/** Somebody whom the hero has yet to meet. */
+const UNKNOWN_PEOPLE = ['date', 'match', 'santa', 'ghost', 'admirer', 'pal', 'caller', 'donor'];
 
 export function definite({ determiner, core, head }: NounPhrase, lex: Lex): Phrase {
     const needsThe =
@@ -99,12 +103,14 @@ export function splitSetting(tokens: Phrase, lex: Lex): Told | null {
 /** In a drama, "the new lodger is her lost son" gives away who someone is. */
 export function splitRelation(tokens: Phrase, lex: Lex): Told | null {
     const clause = readClause(trim(tokens));
-    if (clause?.actor?.kind !== 'person' || clause.finite.tag !== 'be') return null;
+    if (!clause?.actor || clause.finite.tag !== 'be') return null;
     const { actor, subject, predicate } = clause;
+    if (actor.kind !== 'person' && !isWord(actor.head, ...UNKNOWN_PEOPLE)) return null;
+    const named = skip(predicate.slice(1), (token) => token.low === 'just');
     const isSomeone =
-        (nounPhraseAt(predicate, 1)?.kind === 'person' ||
-            (at(predicate, 2).low === 'one' && predicate.length > 3)) &&
-        isWord(at(predicate, 1), 'the', 'his', 'her', 'my', 'their') &&
+        (nounPhraseAt(named)?.kind === 'person' ||
+            (at(named, 1).low === 'one' && named.length > 2)) &&
+        isWord(first(named), 'the', 'his', 'her', 'my', 'their') &&
         !hasCue(predicate, 'superlative');
     return isSomeone ? unmasked(subject, actor, predicate, lex) : null;
 }
@@ -121,6 +127,20 @@ export function splitSecretDeed(tokens: Phrase, lex: Lex): Told | null {
     );
     if (start < actor.end + 3) return null;
     return unmasked(words.slice(0, start), actor, words.slice(start), lex);
+}
+
+/** In a drama, "the porter nobody greets owns the hotel" sets what is seen against what is so. */
+export function splitHiddenSide(tokens: Phrase, lex: Lex): Told | null {
+    const clause = readClause(trim(tokens));
+    if (clause?.actor?.kind !== 'person' || hasTag(clause.predicate, 'mark', 'conj')) return null;
+    const { actor, subject, predicate, finite } = clause;
+    const isDescribed = hasTag(actor.core, 'adj') || hasWord(subject, 'everyone', 'nobody');
+    const isHidden =
+        finite.verb?.base === 'own' ||
+        (at(predicate, 1).low === 'been' && isVerb(at(predicate, 2), 'ing'));
+    return first(subject).low === 'the' && isDescribed && isHidden
+        ? unmasked(subject, actor, predicate, lex)
+        : null;
 }
 
 /** In a drama, "the notes are coming from his own son" says who or what is behind a mystery. */

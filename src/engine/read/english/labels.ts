@@ -67,7 +67,7 @@ const EXPANSIONS: [RegExp, string][] = [
     [/(?<=^my first [a-z ]{2,24} )(?:next to|compared to|beside)(?= my )/i, 'vs'],
     [/ like i'?m (?:\d\d?|five|ten)(?: years old)?[.!?]*$/i, ''],
     [/\beach others\b/gi, "each other's"],
-    [/^(?:help me )?sell my (?=[^,.]*[^s\W]s(?:[,.]|$))/i, 'I sell '],
+    [/^(?:help me )?sell my (?![^,.]* for )(?=[^,.]*[^s\W]s(?:[,.]|$))/i, 'I sell '],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],

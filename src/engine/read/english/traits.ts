@@ -3,7 +3,7 @@ import { OFFER_FORMS, type Draft } from './forms/draft';
 import { frameTraits } from './frames';
 import type { Idea } from './idea';
 import type { Cue } from './lexicon';
-import { actionOf, innerAction, isPast, isSpeakers } from './syntax/clause';
+import { actionOf, innerAction, isPast, isSpeakers, readClause } from './syntax/clause';
 import { nounPhrasesIn } from './syntax/nounPhrase';
 import {
     at,
@@ -102,6 +102,12 @@ function isSensitive({ opening, twist }: Idea, { form }: Draft): boolean {
     return isMadeUp ? hasCue(told, 'harrowing') : hasCue(told, 'sensitive') || tellsOfDeath(told);
 }
 
+/** In a review, "the cafe is overpriced" faults a part, and passes no verdict on the whole. */
+function verdictsIn({ main, rest }: Idea): Phrase {
+    const isOfPart = (tokens: Phrase): boolean => Boolean(readClause(tokens)?.actor);
+    return [...main, ...rest.flatMap(({ tokens }) => (isOfPart(tokens) ? [] : tokens))];
+}
+
 export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
     const { main, opening } = idea;
     const { clause, thing, form } = draft;
@@ -112,7 +118,7 @@ export function findTraits(idea: Idea, draft: Draft, facts: Fact[]): Trait[] {
         form !== 'list' &&
         !draft.isAsked &&
         form !== 'howto' &&
-        affirms(opening, 'against');
+        affirms(form === 'review' ? verdictsIn(idea) : opening, 'against');
     const traits = traitsThatHold({
         owner: isOwner(idea, draft, facts),
         me: clause ? isSpeakers(clause) : hasWord(main, 'i'),

@@ -1,6 +1,7 @@
 import type { TemplateId } from '@/domain/options';
 
 import {
+    splitHiddenSide,
     splitIdentity,
     splitRelation,
     splitSecretDeed,
@@ -180,6 +181,7 @@ export function splitTwist(tokens: Phrase, lex: Lex, template: TemplateId | null
             ? (splitLastThought(tokens) ??
               splitRelation(tokens, lex) ??
               splitSecretDeed(tokens, lex) ??
+              splitHiddenSide(tokens, lex) ??
               splitSource(tokens, lex))
             : null) ??
         (isReport ? null : splitAtCorrection(tokens)) ?? { opening: tokens, twist: [] }

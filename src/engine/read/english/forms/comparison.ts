@@ -145,7 +145,7 @@ export function readComparison({ main, clause, isAsked, rest, lex, template }: I
         !isTag(first(words), 'wh', 'be', 'modal') &&
         (!first(words).isFinite || (at(words, 1).low === 'or' && !!first(words).sense?.isListed)) &&
         !hasTag(words, 'mark') &&
-        (isAsked || words.length <= 5);
+        (isAsked || until(words, (token) => token.low === 'for').length <= 5);
     const versus = words.findIndex((token) => isWord(token, 'vs', 'versus', 'v'));
     const index =
         versus >= 0

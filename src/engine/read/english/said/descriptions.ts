@@ -47,7 +47,14 @@ export function isPredicate(words: Phrase): boolean {
     const [verb, next] = [first(words), at(words, 1)];
     if (isWord(verb, "doesn't", "hasn't", "isn't", 'is', 'was', 'has')) return true;
     if (verb.verb?.form !== 's' || next.verb?.mayBePast || next.verb?.form === 'done') return false;
+    // A noun before another is seldom plural, so "tracks invoices" has a verb.
+    const hasObject =
+        next.tag === 'noun' &&
+        !next.isInCompound &&
+        !verb.sense?.cast &&
+        !isWord(verb, 'sports', 'sales', 'arts', 'drinks', 'seats', 'spaces', 'places');
     return (
+        (hasObject && next.isPlural) ||
         (verb.tag === 'verb' && !isTag(next, 'conj', 'edge')) ||
         isWord(next, 'flat', 'fast', 'easily', 'quickly', 'like', 'well')
     );
@@ -59,7 +66,7 @@ export function asJudgement(words: Phrase): string | undefined {
     const [quality, name] = [at(words, from - 1), words.slice(from)];
     const judges =
         isCue(quality, 'merit', 'extent', 'praise', 'drawback') &&
-        (quality.classes.includes('a') || isCue(quality, 'merit')) &&
+        (quality.classes.includes('a') || quality.classes === '' || isCue(quality, 'merit')) &&
         !quality.isInCompound &&
         !isCue(quality, 'superlative', 'negative');
     const isNamed =

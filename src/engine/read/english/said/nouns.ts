@@ -148,6 +148,11 @@ export function asHaving(
     const noun = nounPhraseAt(words);
     if (!noun) return undefined;
     const [opener, next] = [first(words), at(words, noun.end)];
+    // "Collect Saturdays" and "bake in 5 mins" tell the customer what to do.
+    const tellsWhen =
+        (words.length === 2 && isCue(last(words), 'day')) || /^\w+ (?:in|for) \d/.test(text);
+    if (opener.verb?.form === 'base' && tellsWhen && form !== 'review' && form !== 'notice')
+        return undefined;
     if (/^no (?:appointment|booking|experience|reservation)s?$/.test(text))
         return `${thereIs(words)} needed`;
     if (isWord(opener, 'no', 'zero'))

@@ -46,7 +46,8 @@ function caseIn(asked: Phrase): string | undefined {
     const start = asked.findIndex((token) =>
         isWord(token, 'for', 'if', 'with', 'without', 'when', 'in'),
     );
-    return start > 0 && !hasTag(asked, 'price') && !at(asked, start + 1).isName
+    const hasCase = start > 0 && start < asked.length - 1;
+    return hasCase && !hasTag(asked, 'price') && !at(asked, start + 1).isName
         ? say(asked.slice(start))
         : undefined;
 }

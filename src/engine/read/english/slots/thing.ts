@@ -1,6 +1,6 @@
 import indefinite from 'indefinite';
 
-import { PHYSICAL_KINDS, type BriefSlots } from '../../../brief';
+import { PHYSICAL_KINDS, VENUE_KINDS, type BriefSlots } from '../../../brief';
 import { isAnimate, isOneOf, type NounPhrase } from '../syntax/nounPhrase';
 import { sayToCreator } from '../syntax/secondPerson';
 import {
@@ -35,7 +35,7 @@ export function isMass(noun: NounPhrase): boolean {
         start > 0 && determiner.length === 0 && !head.isPlural && !head.sense?.isListed;
     return (
         isUncounted ||
-        isCue(head, 'mass') ||
+        (isCue(head, 'mass') && !(head.low === 'space' && isOneOf(noun, VENUE_KINDS))) ||
         isActivity ||
         isUsedBare ||
         (!head.sense?.isListed &&
@@ -145,7 +145,8 @@ export function thingSlots(noun: NounPhrase): BriefSlots {
             noun.isUncounted === true ||
             ((isCue(head, 'mass') || head.low.endsWith('ing')) &&
                 !head.isPlural &&
-                isOneOf(noun, ['outing', 'service', 'unknown'])));
+                isOneOf(noun, ['outing', 'service', 'unknown']) &&
+                isMass(noun)));
     if (isIdea || isProperName(noun, isOneOf(noun, PHYSICAL_KINDS) || head.low === 'airbnb')) {
         const forms = ['', '.the', '.this', '.a', '.short', '.you'];
         return Object.fromEntries(forms.map((form) => [`thing${form}`, thing]));

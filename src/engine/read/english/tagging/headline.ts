@@ -66,6 +66,8 @@ function withOpeningLabel(tokens: Phrase, isSold: boolean): Phrase {
     const size = isTag(at(lead, 1), 'particle') || isWord(at(lead, 1), 'on', 'in') ? 2 : 1;
     const goods = nounPhraseAt(lead, size);
     const later = tokens.slice(lead.length);
+    if (at(lead, 1).low === 'for' && opener.sense?.isListed && hasTag(later, 'price'))
+        return [{ ...opener, tag: 'noun', isFinite: false }, ...tokens.slice(1)];
     const isBrief =
         goods?.determiner.length === 0 &&
         ((isSold && goods.end === lead.length && goods.head.isPlural) ||
@@ -131,7 +133,7 @@ function withProductVerb(tokens: Phrase): Phrase {
         head.verb?.form === 's' &&
         !head.isInCompound &&
         at(tokens, end - 2).sense?.isListed &&
-        (isWord(at(tokens, end), 'onto', 'into') ||
+        (isWord(at(tokens, end), 'onto', 'into', 'round', 'around') ||
             !head.sense ||
             (at(tokens, end).tag === 'prep' && hasWord(tokens, 'so') && !readClause(tokens)));
     if (acts)

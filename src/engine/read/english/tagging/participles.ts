@@ -47,6 +47,7 @@ export function isGerund(position: Position): boolean {
     if (
         token.classes === 'a' &&
         !objectFollows(position) &&
+        !isWord(next, 'off', 'up', 'out') &&
         (before.tag === 'be' || looksNominal(next)) &&
         !token.meaning &&
         token.verb?.groups.length === 0
