@@ -1,9 +1,11 @@
 import billings from './billings.json';
 import bits from './bits.json';
 import constraints from './constraints.json';
+import crowds from './crowds.json';
 import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import knacks from './knacks.json';
 import mediums from './mediums.json';
 import motifs from './motifs.json';
 import moves from './moves.json';
@@ -13,6 +15,7 @@ import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
 import reveals from './reveals.json';
+import services from './services.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
@@ -40,6 +43,9 @@ export const niches = [
     venues,
     goods,
     perks,
+    knacks,
+    services,
+    crowds,
     notes,
     days,
     parts,

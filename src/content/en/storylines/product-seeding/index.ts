@@ -2,6 +2,7 @@ import appeal from './appeal.json';
 import firstLook from './first-look.json';
 import howItWorks from './how-it-works.json';
 import noticeboard from './noticeboard.json';
+import plainOffer from './plain-offer.json';
 import problemSolved from './problem-solved.json';
 import quickFire from './quick-fire.json';
 import thankYou from './thank-you.json';
@@ -14,6 +15,7 @@ export default [
     firstLook,
     howItWorks,
     noticeboard,
+    plainOffer,
     problemSolved,
     quickFire,
     thankYou,
