@@ -1,9 +1,11 @@
 import billings from './billings.json';
 import bits from './bits.json';
 import constraints from './constraints.json';
+import culprits from './culprits.json';
 import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import identities from './identities.json';
 import mediums from './mediums.json';
 import motifs from './motifs.json';
 import moves from './moves.json';
@@ -13,6 +15,8 @@ import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
 import reveals from './reveals.json';
+import settings from './settings.json';
+import shapes from './shapes.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
@@ -29,6 +33,10 @@ const motifsWithTwist = {
     cover: 0.6,
 };
 
+/** A relative or a job in a twist is only who someone is when the idea says "X is really Y". */
+const secrets = { ...identities, rows: [...identities.rows, ...reveals.rows] };
+const reasons = { ...reveals, rows: [...reveals.rows, ...culprits.rows] };
+
 /** In the order in which they are tried. */
 export const niches = [
     voices,
@@ -37,6 +45,7 @@ export const niches = [
     plots,
     motifs,
     motifsWithTwist,
+    shapes,
     venues,
     goods,
     perks,
@@ -51,5 +60,8 @@ export const niches = [
     constraints,
     mediums,
     occasions,
-    reveals,
+    reasons,
+    culprits,
+    secrets,
+    settings,
 ];

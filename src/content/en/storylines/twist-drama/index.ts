@@ -1,3 +1,4 @@
+import asItHappened from './as-it-happened.json';
 import foldedPhoto from './folded-photo.json';
 import howWeMet from './how-we-met.json';
 import lastWords from './last-words.json';
@@ -6,4 +7,13 @@ import plainSight from './plain-sight.json';
 import spareKey from './spare-key.json';
 import theirList from './their-list.json';
 
-export default [foldedPhoto, howWeMet, lastWords, ownTwist, plainSight, spareKey, theirList];
+export default [
+    asItHappened,
+    foldedPhoto,
+    howWeMet,
+    lastWords,
+    ownTwist,
+    plainSight,
+    spareKey,
+    theirList,
+];
