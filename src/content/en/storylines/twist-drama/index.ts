@@ -1,6 +1,6 @@
 import asItHappened from './as-it-happened.json';
+import coldCase from './cold-case.json';
 import foldedPhoto from './folded-photo.json';
-import howWeMet from './how-we-met.json';
 import lastWords from './last-words.json';
 import ownTwist from './own-twist.json';
 import plainSight from './plain-sight.json';
@@ -9,8 +9,8 @@ import theirList from './their-list.json';
 
 export default [
     asItHappened,
+    coldCase,
     foldedPhoto,
-    howWeMet,
     lastWords,
     ownTwist,
     plainSight,
