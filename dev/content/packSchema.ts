@@ -99,7 +99,12 @@ export const nicheSchema = z
 export const kindsSchema = z.record(z.enum(OBJECT_KINDS), phrases);
 
 export const commonSchema = z.strictObject({
-    joiners: z.strictObject({ sentence: z.string(), list: text, lastClause: text.optional() }),
+    joiners: z.strictObject({
+        sentence: z.string(),
+        list: text,
+        lastClause: z.string().optional(),
+        sharedLeads: z.array(z.string()).optional(),
+    }),
     ordinals: texts.length(8),
     phrases,
     blanks,

@@ -100,8 +100,8 @@ export function writePicture(
     const stagings = draft.pack.common.staging[videoType][face ? 'face' : 'away'];
     const needsStaging = wanted.explainsType || goesAgainstType(wording, draft);
     const staged = needsStaging ? renderBest(stagings, shotScope(), pen) : undefined;
-    // Where there is only one thing to film, a new version films it another way.
-    const isRetake = !staged && pen.replaces.includes(action.text);
+    // A moment has few pictures, so a later version films the same one another way.
+    const isRetake = pen.counter > 1 || pen.replaces.includes(action.text);
     const retake = isRetake ? newRetake(shotScope(), pen) : undefined;
 
     const props = [
