@@ -11,7 +11,7 @@ import { commonSchema, kindsSchema, kitSchema, nicheSchema, storylineSchema } fr
 import {
     ENGINE_PHRASES,
     IDEA_SLOTS,
-    RETAKE_PHRASE,
+    RETAKE_PHRASES,
     exclusiveFlags,
     flagNames,
     ownNames,
@@ -163,7 +163,9 @@ function unusedNames({ named }: Survey, { common, storylines }: PackContent): st
     const phrases = [...Object.keys(common.phrases), ...storylines.flatMap(ownNames)];
     const blanks = [common, ...storylines].flatMap((owner) => Object.keys(owner.blanks ?? {}));
     return [...new Set([...phrases, ...blanks])]
-        .filter((name) => !named.has(name) && ![...ENGINE_PHRASES, RETAKE_PHRASE].includes(name))
+        .filter(
+            (name) => !named.has(name) && ![...ENGINE_PHRASES, ...RETAKE_PHRASES].includes(name),
+        )
         .map((name) => `"${name}" is never used`);
 }
 

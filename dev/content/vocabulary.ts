@@ -23,8 +23,8 @@ export const ENGINE_PHRASES = [
     'sparePlace',
 ];
 
-/** The engine asks for this too, but does without it. */
-export const RETAKE_PHRASE = 'retake';
+/** The engine asks for these too, but does without them. */
+export const RETAKE_PHRASES = ['retake', 'reading'];
 
 const ITEM_SLOTS = ['n', 'nth', 'item', 'item.you', 'item.object'];
 

@@ -82,6 +82,14 @@ test.each([1, 2, 3])('version %i of the shots gives no retake note twice', (coun
     expect(notes.sort()).toEqual(retake);
 });
 
+test('a line that has to stay is read another way, and the first version has no such note', () => {
+    const phrases = { ...pack.common.phrases, reading: 'Sing it.' };
+    const unvaried = { ...packWith((n) => [`Part ${n}.`]), common: { ...pack.common, phrases } };
+    const script = generate(sketchOf('my goat hates rain'), unvaried);
+    expect(actionsOf(script)).not.toContain('Sing it.');
+    expect(actionsOf(regenerate('shots', script, 2, unvaried))).toContain('Sing it.');
+});
+
 describe('a fact', () => {
     const scriptWith = (line) =>
         generate(

@@ -4,21 +4,14 @@ import { capitalised } from '@/domain/sentences';
 import { mentions } from '../overlap';
 import type { Wording } from '../pack';
 import { generalBeat, type Draft } from '../plan/draft';
-import { bestFirst } from '../random';
 import type { ParsedWording } from '../wording/parse';
 import type { Pen } from '../wording/pen';
-import { luck, ranked } from '../wording/rank';
+import { ranked } from '../wording/rank';
 import { bestText, markUsed, render, renderBest, type Rendered } from '../wording/render';
-import {
-    unusedWordings,
-    usable,
-    valueOf,
-    withFlags,
-    withValues,
-    type Scope,
-} from '../wording/scope';
+import { usable, valueOf, withFlags, withValues, type Scope } from '../wording/scope';
 import { CAMERAWORK } from './manner';
 import { withSentence } from './notes';
+import { retakeNotes } from './retakes';
 
 const FAVOURED_FRAMING = 0.7;
 /** A type that cares this much about the speaker's face explains every shot that goes against it. */
@@ -34,13 +27,8 @@ interface PictureRequest {
     place: Wording | undefined;
     /** Whether to say how this type of video is filmed. */
     explainsType: boolean;
-}
-
-/** Another way to film a shot, which this version has not used yet. */
-function newRetake(scope: Scope, pen: Pen): string | undefined {
-    const unused = unusedWordings('retake', scope, pen.used) ?? [];
-    const [wording] = bestFirst(unused, (option) => luck(option, pen, pen.counter));
-    return wording && markUsed(render(wording, scope, pen), pen).text;
+    /** What is said over it. */
+    line?: string;
 }
 
 function choosePicture(
@@ -100,9 +88,7 @@ export function writePicture(
     const stagings = draft.pack.common.staging[videoType][face ? 'face' : 'away'];
     const needsStaging = wanted.explainsType || goesAgainstType(wording, draft);
     const staged = needsStaging ? renderBest(stagings, shotScope(), pen) : undefined;
-    // A moment has few pictures, so a later version films the same one another way.
-    const isRetake = pen.counter > 1 || pen.replaces.includes(action.text);
-    const retake = isRetake ? newRetake(shotScope(), pen) : undefined;
+    const notes = retakeNotes({ action: action.text, line: wanted.line }, shotScope, pen);
 
     const props = [
         ...propsNamedIn(action.text.replace(ON_SCREEN, ''), draft),
@@ -115,7 +101,10 @@ export function writePicture(
         valueOf('place1', scope);
     return {
         framing,
-        action: withSentence((staged ?? action).text, retake, draft),
+        action: notes.reduce(
+            (text, note) => withSentence(text, note, draft),
+            (staged ?? action).text,
+        ),
         props: [...new Set(props.map((prop) => capitalised(prop, language)))],
         place: place === undefined ? null : capitalised(place, language),
     };

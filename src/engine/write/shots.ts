@@ -40,6 +40,7 @@ export function writeShots(
             const wanted = {
                 options: picturesFor(line),
                 place: beat.place,
+                line: line.text,
                 explainsType: at === 0 && position % SCENES_PER_REMINDER === 1,
             };
             const picture = writePicture(wanted, line.scope, draft, pen);
