@@ -1,22 +1,31 @@
 import billings from './billings.json';
 import bits from './bits.json';
+import bulletins from './bulletins.json';
 import constraints from './constraints.json';
 import days from './days.json';
+import entries from './entries.json';
 import gags from './gags.json';
+import games from './games.json';
+import genres from './genres.json';
 import goods from './goods.json';
+import lineups from './lineups.json';
 import mediums from './mediums.json';
 import motifs from './motifs.json';
 import moves from './moves.json';
 import notes from './notes.json';
 import occasions from './occasions.json';
+import outings from './outings.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
+import pointers from './pointers.json';
 import reveals from './reveals.json';
+import sorrows from './sorrows.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
+import yarns from './yarns.json';
 
 /** A day's shots are worth having even when only one word, in passing, leads to them. */
 const daysInPassing = { ...days, id: 'days-in-passing', when: 'form:routine', about: 'premise' };
@@ -51,5 +60,14 @@ export const niches = [
     constraints,
     mediums,
     occasions,
+    lineups,
+    outings,
+    pointers,
+    genres,
+    entries,
+    bulletins,
+    games,
+    yarns,
+    sorrows,
     reveals,
 ];

@@ -1,8 +1,11 @@
 import explainer from './explainer.json';
+import fillTheList from './fill-the-list.json';
 import gently from './gently.json';
 import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
 import myReason from './my-reason.json';
+import playItOut from './play-it-out.json';
+import showAndTell from './show-and-tell.json';
 import straightAnswer from './straight-answer.json';
 import theAngle from './the-angle.json';
 import theList from './the-list.json';
@@ -12,10 +15,13 @@ import thisOrThat from './this-or-that.json';
 
 export default [
     explainer,
+    fillTheList,
     gently,
     honestAnswers,
     hotTake,
     myReason,
+    playItOut,
+    showAndTell,
     straightAnswer,
     theAngle,
     theList,
