@@ -1,6 +1,7 @@
 import billings from './billings.json';
 import bits from './bits.json';
 import bulletins from './bulletins.json';
+import characters from './characters.json';
 import constraints from './constraints.json';
 import days from './days.json';
 import entries from './entries.json';
@@ -69,5 +70,6 @@ export const niches = [
     games,
     yarns,
     sorrows,
+    characters,
     reveals,
 ];
