@@ -14,6 +14,7 @@ import mediums from './mediums.json';
 import motifs from './motifs.json';
 import moves from './moves.json';
 import notes from './notes.json';
+import notions from './notions.json';
 import occasions from './occasions.json';
 import outings from './outings.json';
 import parts from './parts.json';
@@ -61,6 +62,7 @@ export const niches = [
     constraints,
     mediums,
     occasions,
+    notions,
     lineups,
     outings,
     pointers,
