@@ -92,5 +92,4 @@ export const niches = [
     yarns,
     sorrows,
     characters,
-    reveals,
 ];
