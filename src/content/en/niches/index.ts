@@ -1,7 +1,11 @@
 import billings from './billings.json';
 import bits from './bits.json';
+import cases from './cases.json';
+import cautions from './cautions.json';
+import choices from './choices.json';
 import constraints from './constraints.json';
 import days from './days.json';
+import decisions from './decisions.json';
 import gags from './gags.json';
 import goods from './goods.json';
 import mediums from './mediums.json';
@@ -9,14 +13,18 @@ import motifs from './motifs.json';
 import moves from './moves.json';
 import notes from './notes.json';
 import occasions from './occasions.json';
+import pairs from './pairs.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
 import reveals from './reveals.json';
+import slants from './slants.json';
+import stances from './stances.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
+import warnings from './warnings.json';
 
 /** A day's shots are worth having even when only one word, in passing, leads to them. */
 const daysInPassing = { ...days, id: 'days-in-passing', when: 'form:routine', about: 'premise' };
@@ -46,6 +54,14 @@ export const niches = [
     moves,
     tasks,
     topics,
+    slants,
+    stances,
+    warnings,
+    choices,
+    cases,
+    cautions,
+    decisions,
+    pairs,
     daysInPassing,
     billings,
     constraints,
