@@ -8,6 +8,7 @@ import days from './days.json';
 import decisions from './decisions.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import lessons from './lessons.json';
 import mediums from './mediums.json';
 import motifs from './motifs.json';
 import moves from './moves.json';
@@ -21,6 +22,7 @@ import reveals from './reveals.json';
 import slants from './slants.json';
 import stances from './stances.json';
 import tasks from './tasks.json';
+import themes from './themes.json';
 import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
@@ -62,6 +64,8 @@ export const niches = [
     cautions,
     decisions,
     pairs,
+    lessons,
+    themes,
     daysInPassing,
     billings,
     constraints,
