@@ -21,6 +21,7 @@ import plots from './plots.json';
 import reveals from './reveals.json';
 import slants from './slants.json';
 import stances from './stances.json';
+import subjects from './subjects.json';
 import tasks from './tasks.json';
 import themes from './themes.json';
 import topics from './topics.json';
@@ -55,6 +56,7 @@ export const niches = [
     parts,
     moves,
     tasks,
+    subjects,
     topics,
     slants,
     stances,
