@@ -1,11 +1,15 @@
 import billings from './billings.json';
 import bits from './bits.json';
 import bulletins from './bulletins.json';
+import cases from './cases.json';
+import cautions from './cautions.json';
 import characters from './characters.json';
+import choices from './choices.json';
 import constraints from './constraints.json';
 import crowds from './crowds.json';
 import culprits from './culprits.json';
 import days from './days.json';
+import decisions from './decisions.json';
 import entries from './entries.json';
 import gags from './gags.json';
 import games from './games.json';
@@ -13,6 +17,7 @@ import genres from './genres.json';
 import goods from './goods.json';
 import identities from './identities.json';
 import knacks from './knacks.json';
+import lessons from './lessons.json';
 import lineups from './lineups.json';
 import mediums from './mediums.json';
 import motifs from './motifs.json';
@@ -21,6 +26,7 @@ import notes from './notes.json';
 import notions from './notions.json';
 import occasions from './occasions.json';
 import outings from './outings.json';
+import pairs from './pairs.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
@@ -29,11 +35,16 @@ import reveals from './reveals.json';
 import services from './services.json';
 import settings from './settings.json';
 import shapes from './shapes.json';
+import slants from './slants.json';
 import sorrows from './sorrows.json';
+import stances from './stances.json';
+import subjects from './subjects.json';
 import tasks from './tasks.json';
+import themes from './themes.json';
 import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
+import warnings from './warnings.json';
 import yarns from './yarns.json';
 
 /** A day's shots are worth having even when only one word, in passing, leads to them. */
@@ -71,7 +82,18 @@ export const niches = [
     parts,
     moves,
     tasks,
+    subjects,
     topics,
+    slants,
+    stances,
+    warnings,
+    choices,
+    cases,
+    cautions,
+    decisions,
+    pairs,
+    lessons,
+    themes,
     daysInPassing,
     billings,
     constraints,
