@@ -17,6 +17,7 @@ import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
+import witnesses from './witnesses.json';
 
 /** A day's shots are worth having even when only one word, in passing, leads to them. */
 const daysInPassing = { ...days, id: 'days-in-passing', when: 'form:routine', about: 'premise' };
@@ -52,4 +53,5 @@ export const niches = [
     mediums,
     occasions,
     reveals,
+    witnesses,
 ];
