@@ -13,7 +13,7 @@ import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
 import reveals from './reveals.json';
-import shapes from './shapes.json';
+import setups from './setups.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
@@ -55,5 +55,5 @@ export const niches = [
     occasions,
     reveals,
     witnesses,
-    shapes,
+    setups,
 ];
