@@ -34,6 +34,7 @@ import pointers from './pointers.json';
 import reveals from './reveals.json';
 import services from './services.json';
 import settings from './settings.json';
+import setups from './setups.json';
 import shapes from './shapes.json';
 import slants from './slants.json';
 import sorrows from './sorrows.json';
@@ -45,6 +46,7 @@ import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
 import warnings from './warnings.json';
+import witnesses from './witnesses.json';
 import yarns from './yarns.json';
 
 /** A day's shots are worth having even when only one word, in passing, leads to them. */
@@ -114,4 +116,7 @@ export const niches = [
     yarns,
     sorrows,
     characters,
+    reveals,
+    witnesses,
+    setups,
 ];
