@@ -116,7 +116,6 @@ export const niches = [
     yarns,
     sorrows,
     characters,
-    reveals,
     witnesses,
     setups,
 ];
