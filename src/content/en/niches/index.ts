@@ -5,6 +5,7 @@ import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
 import mediums from './mediums.json';
+import methods from './methods.json';
 import motifs from './motifs.json';
 import moves from './moves.json';
 import notes from './notes.json';
@@ -12,11 +13,13 @@ import occasions from './occasions.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
+import points from './points.json';
 import reveals from './reveals.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
+import ways from './ways.json';
 
 /** A day's shots are worth having even when only one word, in passing, leads to them. */
 const daysInPassing = { ...days, id: 'days-in-passing', when: 'form:routine', about: 'premise' };
@@ -28,6 +31,9 @@ const motifsWithTwist = {
     when: 'template:twist-drama twist',
     cover: 0.6,
 };
+
+/** A tutorial gives a row's steps as the method, so it asks more of a row than a makeover does. */
+const methodsAndTasks = { ...methods, rows: [...methods.rows, ...tasks.rows] };
 
 /** In the order in which they are tried. */
 export const niches = [
@@ -44,6 +50,9 @@ export const niches = [
     days,
     parts,
     moves,
+    methodsAndTasks,
+    points,
+    ways,
     tasks,
     topics,
     daysInPassing,
