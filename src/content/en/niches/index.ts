@@ -20,6 +20,7 @@ import knacks from './knacks.json';
 import lessons from './lessons.json';
 import lineups from './lineups.json';
 import mediums from './mediums.json';
+import methods from './methods.json';
 import motifs from './motifs.json';
 import moves from './moves.json';
 import notes from './notes.json';
@@ -31,6 +32,7 @@ import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
 import pointers from './pointers.json';
+import points from './points.json';
 import reveals from './reveals.json';
 import services from './services.json';
 import settings from './settings.json';
@@ -46,6 +48,7 @@ import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
 import warnings from './warnings.json';
+import ways from './ways.json';
 import witnesses from './witnesses.json';
 import yarns from './yarns.json';
 
@@ -63,6 +66,8 @@ const motifsWithTwist = {
 /** A relative or a job in a twist is only who someone is when the idea says "X is really Y". */
 const secrets = { ...identities, rows: [...identities.rows, ...reveals.rows] };
 const reasons = { ...reveals, rows: [...reveals.rows, ...culprits.rows] };
+/** A tutorial gives a row's steps as the method, so it asks more of a row than a makeover does. */
+const methodsAndTasks = { ...methods, rows: [...methods.rows, ...tasks.rows] };
 
 /** In the order in which they are tried. */
 export const niches = [
@@ -83,6 +88,9 @@ export const niches = [
     days,
     parts,
     moves,
+    methodsAndTasks,
+    points,
+    ways,
     tasks,
     subjects,
     topics,
