@@ -1,3 +1,4 @@
+import arcs from './arcs.json';
 import billings from './billings.json';
 import bits from './bits.json';
 import constraints from './constraints.json';
@@ -47,6 +48,7 @@ export const niches = [
     tasks,
     topics,
     daysInPassing,
+    arcs,
     billings,
     constraints,
     mediums,
