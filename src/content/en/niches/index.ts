@@ -1,3 +1,4 @@
+import arcs from './arcs.json';
 import billings from './billings.json';
 import bits from './bits.json';
 import bulletins from './bulletins.json';
@@ -105,6 +106,7 @@ export const niches = [
     lessons,
     themes,
     daysInPassing,
+    arcs,
     billings,
     constraints,
     mediums,
