@@ -81,6 +81,7 @@ export function regenerate(kind: SectionKind, script: Script, counter: number, p
         const next = rewrite(kind, script, draft, {
             counter: counter + tries.length * TRY_STRIDE,
             replaces,
+            isLater: counter > 1,
         });
         if (novelty(next) >= 0.5) return next;
         tries.push(next);

@@ -34,14 +34,15 @@ export interface Draft extends Outline {
 export interface Version {
     counter: number;
     replaces: string;
+    /** The section has been regenerated before, so its other wordings may be spent. */
+    isLater?: boolean;
 }
 
-export function penFor(draft: Draft, purpose: string, { counter, replaces }: Version): Pen {
+export function penFor(draft: Draft, purpose: string, version: Version): Pen {
     return {
         language: draft.request.language,
         seed: seedOf(purpose, draft.seed),
-        counter,
-        replaces,
+        ...version,
         blankTables: [draft.storyline.blanks ?? {}, draft.pack.common.blanks],
         existingBlanks: [],
         idea: draft.request.idea,

@@ -19,7 +19,7 @@ export function retakeNotes(
     shotScope: () => Scope,
     pen: Pen,
 ): string[] {
-    const isLater = pen.counter > 1;
+    const { isLater } = pen;
     if (!isLater && !pen.replaces.includes(action)) return [];
     const scope = shotScope();
     const isSaidAgain = isLater && line !== undefined && pen.replaces.includes(line);
