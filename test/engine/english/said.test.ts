@@ -108,3 +108,8 @@ test.each([
 ])('the first note of %j', (idea, template, said) => {
     expect(read(idea, template).facts[0].said).toBe(said);
 });
+
+test('a step may open with a verb that is also an adjective', () => {
+    const { items } = read('clean a wok: rinse it, dry on the hob, oil it', 'tutorial');
+    expect(items[1].said).toBe('dry on the hob');
+});

@@ -83,3 +83,10 @@ describeReadings('a day has its occasion and a sentence', read, [
         },
     ],
 ]);
+
+test('an age in the subject is not one of the two times', () => {
+    expect(read('learning to swim at 50, day 1 vs day 90', 'before-after').slots).toMatchObject({
+        outset: 'on day 1',
+        milestone: 'on day 90',
+    });
+});

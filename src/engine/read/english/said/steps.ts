@@ -111,6 +111,7 @@ function opensWithVerb(words: Phrase, { shape }: Item): boolean {
         (isAmong(EDIBLE_KINDS, opener.sense?.kind) &&
             !isWord(opener, 'roll', 'wrap', 'toast', 'roast', 'fry', 'dip'));
     if (isThing) return false;
+    if (opener.classes.startsWith('a') && next.tag === 'prep' && words.length > 2) return true;
     if (words.length === 1 && (!opener.sense?.isListed || isWord(opener, 'roll', 'slice')))
         return true;
     const isLoose = words.length === 2 && isWord(next, 'on', 'off', 'in', 'out');

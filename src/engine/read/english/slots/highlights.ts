@@ -5,8 +5,8 @@ import { at, isTag, isWord, say, trim, type Lex, type Phrase } from '../words/to
 import { fitsHook } from './gist';
 
 const LONGEST_FEATURE = 32;
-/** An amount with no more than its unit: "$9", "£30 an hour". */
-const PLAIN_SUM = /^\p{Sc}[\d.,]+k?(?: (?:an?|per) \p{L}+)?$/u;
+/** An amount with no more than its unit: "$9", "under £50", "£30 an hour". */
+const PLAIN_SUM = /^(?:under )?\p{Sc}[\d.,]+k?(?: (?:an?|per) \p{L}+)?$/u;
 
 const RULES: ShortFormRules = {
     // "For kids" is no surprise.

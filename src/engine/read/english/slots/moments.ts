@@ -124,7 +124,11 @@ function sidesOf(words: Phrase): [Phrase, Phrase] | undefined {
                       isOnlyMoment(words.slice(index + 1, index + 5)) &&
                       momentIn(words.slice(0, index)),
               );
-    return joint > 0 ? [words.slice(0, joint), words.slice(joint + 1)] : undefined;
+    if (joint <= 0) return undefined;
+    // In "running at 40, day 1 vs day 90", the times follow the comma.
+    const before = words.slice(0, joint);
+    const afterMark = before.slice(before.findLastIndex((token) => token.tag === 'mark') + 1);
+    return [isOnlyMoment(afterMark) ? afterMark : before, words.slice(joint + 1)];
 }
 
 /** The first length of time that runs to weeks or more. */
