@@ -1,3 +1,4 @@
+const { Buffer } = require('node:buffer');
 const { deflateRawSync } = require('node:zlib');
 
 const NICHE_TABLE = /^src[\\/]content[\\/][^\\/]+[\\/]niches[\\/].+\.json$/;
@@ -6,8 +7,10 @@ const SMALLER_PACK = /^src[\\/]content[\\/](?!en[\\/]|zh-)[^\\/]+[\\/].+\.json$/
 /** More rows deflate better together, and fewer are quicker to inflate for the sake of one. */
 const ROWS_PER_SHARD = 16;
 
+/** Two bytes to a character, which Hermes stores as they are. Base64 would be a third larger. */
 function deflated(value) {
-    return deflateRawSync(JSON.stringify(value), { level: 9 }).toString('base64');
+    const bytes = deflateRawSync(JSON.stringify(value), { level: 9 });
+    return Buffer.concat([bytes, Buffer.alloc(bytes.length % 2)]).toString('utf16le');
 }
 
 function tableModule({ rows, ...table }) {
@@ -23,7 +26,8 @@ module.exports.rows = require('@/lib/inflateRows').inflateRows(${JSON.stringify(
 function deflatedModule(filename, data) {
     if (NICHE_TABLE.test(filename)) return tableModule(JSON.parse(data));
     if (!SMALLER_PACK.test(filename)) return null;
-    return `module.exports = require('@/lib/inflateJson').inflateJson('${deflated(JSON.parse(data))}');`;
+    const literal = JSON.stringify(deflated(JSON.parse(data)));
+    return `module.exports = require('@/lib/inflateJson').inflateJson(${literal});`;
 }
 
-module.exports = { deflatedModule };
+module.exports = { deflated, deflatedModule };

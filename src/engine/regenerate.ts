@@ -16,6 +16,7 @@ import { writeScenes } from './write/scenes';
 import { writeShots } from './write/shots';
 
 const TRIES = 4;
+const LITTLE_NEW = 0.15;
 /** Keeps the seeds of further tries clear of the counters that later regenerations will use. */
 const TRY_STRIDE = 100_003;
 /** Lists keep what the shots need, so only these are expected to read as new. */
@@ -78,10 +79,12 @@ export function regenerate(kind: SectionKind, script: Script, counter: number, p
     };
     const tries: Script[] = [];
     while (tries.length < TRIES) {
+        // Notes clutter a shot, so a first regeneration has them only if little else will change.
+        const isStuck = tries.length > 1 && tries.every((tried) => novelty(tried) < LITTLE_NEW);
         const next = rewrite(kind, script, draft, {
             counter: counter + tries.length * TRY_STRIDE,
             replaces,
-            isLater: counter > 1,
+            retakes: counter > 1 || isStuck,
         });
         if (novelty(next) >= 0.5) return next;
         tries.push(next);

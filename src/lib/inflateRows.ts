@@ -5,7 +5,7 @@ type Row = string[];
 /** Some rows of a table: the first cell of each, and all of their cells deflated together. */
 export type Shard = [firstCells: string[], deflated: string];
 
-/** Reads a table that metro.transformer.js wrote. A row inflates when it is read past its first cell. */
+/** Reads a table that metro.deflate.js wrote. A row inflates when it is read past its first cell. */
 export function inflateRows(shards: readonly Shard[]): Row[] {
     return shards.flatMap(([firstCells, deflated]) => {
         let rest: Row[] | undefined;

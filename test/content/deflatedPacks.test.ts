@@ -23,9 +23,9 @@ test.each(['th/common', 'en/niches/perks', 'zh-Hans/niches/parts'])(
 );
 
 test('a deflated table gives the same script', () => {
-    const tasks = asBundled('src/content/en/niches/tasks.json');
-    const niches = pack.niches.map((table) => (table.id === tasks.id ? tasks : table));
-    const request = requestFor('how to bleed a radiator');
+    const goods = asBundled('src/content/en/niches/goods.json');
+    const niches = pack.niches.map((table) => (table.id === goods.id ? goods : table));
+    const request = requestFor('our beard oil, $12', { templateId: 'product-seeding' });
     const script = generate(request, { ...pack, niches });
     expect(script).toEqual(generate(request, pack));
     expect(script).not.toEqual(generate(request, { ...pack, niches: [] }));

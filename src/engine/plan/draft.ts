@@ -34,8 +34,8 @@ export interface Draft extends Outline {
 export interface Version {
     counter: number;
     replaces: string;
-    /** The section has been regenerated before, so its other wordings may be spent. */
-    isLater?: boolean;
+    /** The other wordings are spent, so what stays is given notes on doing it another way. */
+    retakes?: boolean;
 }
 
 export function penFor(draft: Draft, purpose: string, version: Version): Pen {

@@ -13,8 +13,8 @@ export interface Pen {
     counter: number;
     /** The words of the version that this one takes the place of. */
     replaces: string;
-    /** It is not the first regeneration. */
-    isLater?: boolean;
+    /** Whether what stays is given notes on doing it another way. */
+    retakes?: boolean;
     /** The storyline's table, then the language's. */
     blankTables: BlankTable[];
     /** The blanks that the script already has, which keep their seconds and answers. */

@@ -88,7 +88,7 @@ export function writePicture(
     const stagings = draft.pack.common.staging[videoType][face ? 'face' : 'away'];
     const needsStaging = wanted.explainsType || goesAgainstType(wording, draft);
     const staged = needsStaging ? renderBest(stagings, shotScope(), pen) : undefined;
-    const notes = retakeNotes({ action: action.text, line: wanted.line }, shotScope, pen);
+    const notes = pen.retakes ? retakeNotes(wanted.line, shotScope(), pen) : [];
 
     const props = [
         ...propsNamedIn(action.text.replace(ON_SCREEN, ''), draft),

@@ -10,21 +10,11 @@ function unusedNote(phrase: string, scope: Scope, pen: Pen): string[] {
     return wording ? [markUsed(render(wording, scope, pen), pen).text] : [];
 }
 
-/**
- * A moment has few pictures and lines, and a joke has one. So a later version says how else to film
- * the same action, and from the second on, how else to say the same line.
- */
-export function retakeNotes(
-    { action, line }: { action: string; line?: string },
-    shotScope: () => Scope,
-    pen: Pen,
-): string[] {
-    const { isLater } = pen;
-    if (!isLater && !pen.replaces.includes(action)) return [];
-    const scope = shotScope();
-    const isSaidAgain = isLater && line !== undefined && pen.replaces.includes(line);
+/** A moment has few pictures, and a joke has one line. These say how else to film it and say it. */
+export function retakeNotes(line: string | undefined, shotScope: Scope, pen: Pen): string[] {
+    const isSaidAgain = line !== undefined && pen.replaces.includes(line);
     return [
-        ...unusedNote('retake', scope, pen),
-        ...(isSaidAgain ? unusedNote('reading', scope, pen) : []),
+        ...unusedNote('retake', shotScope, pen),
+        ...(isSaidAgain ? unusedNote('reading', shotScope, pen) : []),
     ];
 }
