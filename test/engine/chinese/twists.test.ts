@@ -9,7 +9,7 @@ test('a twist stays out of everything else', () => {
 });
 
 describeReadings('a drama is cut where it reveals something', read, [
-    ['天天来蹭饭的大爷竟是房东', 'twist-drama', { slots: { twist: '是房东' } }],
+    ['天天来蹭饭的大爷竟是房东', 'twist-drama', { slots: { twist: '大爷是房东' } }],
     [
         '同桌总抢我的橡皮，转学那天才知道她想留个纪念',
         'twist-drama',
@@ -18,7 +18,7 @@ describeReadings('a drama is cut where it reveals something', read, [
     [
         '来修水管的师傅是我的小学老师',
         'twist-drama',
-        { form: 'plot', slots: { twist: '是我的小学老师' } },
+        { form: 'plot', slots: { twist: '师傅是我的小学老师' } },
     ],
     [
         '保安拦下一个老头，经理跑来叫了他一声爸',

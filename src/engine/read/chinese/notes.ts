@@ -53,7 +53,9 @@ const TALK =
 /** The clause without the words that ask for a video of it. */
 export function withoutRequest(clause: Clause, position: number): Clause {
     const asked = REQUESTS.map((request) => cut(clause, request)?.[1]).find(Boolean);
-    const named = asked ? dropStart(asked, /^(?:卖|那种|关于|介绍|讲)$/) : clause;
+    const named = asked
+        ? dropStart(asked, /^(?:卖|那种|关于|介绍|讲|(?:推广?|宣传|介绍)一下)$/)
+        : clause;
     const vagueEnd = clause.key.includes('那种') ? /^(?:的?那种|的)感觉$/ : /^之类的$/;
     const idea = dropEnd(
         dropStart(position ? named : dropStart(named, TALK), VAGUE_START),

@@ -5,7 +5,7 @@ import { joinClauses, splitClauses, type Clause } from './clauses';
 import { factKind, priceInside, toFact } from './facts';
 import { readResolve } from './forms/sentence';
 import { sellingPoints } from './items';
-import { setLabelsAside, takeSpeaker } from './labels';
+import { isSubtitle, setLabelsAside, takeSpeaker } from './labels';
 import { joinDependent, readMainClause } from './mainClause';
 import { takeEnding, takeTwist } from './payoff';
 import { opensWith, type Phrase } from './phrase';
@@ -59,11 +59,15 @@ export function outlineOf(
     added: Context['added'],
     template?: TemplateId | null,
 ): Outline | undefined {
-    const { labels, clauses: typed } = setLabelsAside(splitClauses(idea));
+    const { labels, clauses: typed, headings } = setLabelsAside(splitClauses(idea));
     const { speaker, clauses: advice } = takeSpeaker(typed);
     const { clauses: spoken, ending } = takeEnding(advice);
     const isDrama = template === 'twist-drama' || /剧/.test(labels);
-    const { clauses: untwisted, twist } = takeTwist(spoken, isDrama);
+    // In a sketch, 其实还在洗头 is the punchline, and no plot's twist.
+    const isSketch = template === 'comedy' && !isDrama && spoken.length === 2;
+    const { clauses: untwisted, twist } = isSketch
+        ? { clauses: spoken, twist: undefined }
+        : takeTwist(spoken, isDrama);
     const clauses = joinDependent(untwisted);
     const [first, ...rest] = clauses;
     if (!first) return undefined;
@@ -96,12 +100,11 @@ export function outlineOf(
     const points = [...unsaid, ...others].flatMap((clause) =>
         isForSale ? sellingPoints(clause) : [clause],
     );
-    const facts = points.map((clause) =>
-        toFact(
-            clause,
-            isForSale || (reading.form === 'routine' && factKind(clause) === 'drawback'),
-        ),
-    );
+    const facts = points.map((clause): Fact => {
+        const isGripe = reading.form === 'routine' && factKind(clause) === 'drawback';
+        const fact = toFact(clause, isForSale || isGripe);
+        return isSubtitle(fact, clause, headings) ? { kind: 'subtitle', text: fact.text } : fact;
+    });
     const isPriced = FOR_SALE.includes(reading.form) || reading.form === 'change';
     const price = isPriced ? priceInside(main.lead) : null;
     const told = joinClauses(clauses);

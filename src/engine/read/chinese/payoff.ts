@@ -2,7 +2,7 @@ import { joinClauses, type Clause } from './clauses';
 import { cut, dropEnd, dropStart, opensWith, phraseOf, type Phrase } from './phrase';
 
 const ENDING_FIRST =
-    /^((?:我?希望|我?想)?(?:结尾|片尾|最后一个镜头|最后一幕|最后镜头)(?:可以|最好|我?想要?|希望|要|就)?[是用]?|我?希望(?:结局|最后)是?|(?:最后|结局)(?:可以是|(?:最好|我?希望|我?想要)是?)|最后(?=拍|定格|特写|让(?![我人它其])|[给来]个.*(?:特写|镜头)))(.*)()$/;
+    /^((?:然后)?(?:我?希望|我?想)?(?:结尾|片尾|最后一个镜头|最后一幕|最后镜头)(?:可以|最好|我?想要?|希望|要|就)?[是用]?|最后(?:可能|大概)?就(?=拍)|我?希望(?:结局|最后)是?|(?:最后|结局)(?:可以是|(?:最好|我?希望|我?想要)是?)|最后(?=拍|定格|特写|让(?![我人它其])|[给来]个.*(?:特写|镜头)))(.*)()$/;
 const ENDING_LAST = /^((?:最后)?[以用])(.+?)([来做]?(?:结尾|收尾|结束))$/;
 
 /** Takes out a direction about how the video ends. */
@@ -11,7 +11,10 @@ export function takeEnding(clauses: Clause[]): { clauses: Clause[]; ending?: Phr
         const said = index ? (cut(clause, ENDING_FIRST) ?? cut(clause, ENDING_LAST))?.[1] : null;
         if (!said || /^(?:的|反转|才?发现|揭晓|原来|其实)/.test(said.key)) continue;
         const ending = said.key ? said : clauses[index + 1];
-        return { clauses: clauses.filter((other) => other !== clause && other !== ending), ending };
+        return {
+            clauses: clauses.filter((other) => other !== clause && other !== ending),
+            ending: ending && dropEnd(ending, /^吧$/),
+        };
     }
     return { clauses };
 }

@@ -76,6 +76,14 @@ function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionar
     return slots;
 }
 
+/** In 捡纸箱的大爷，其实是工程师, the twist needs its subject again to stand alone. */
+function twistWithSubject({ premise, twist }: Reading, cast: Cast | undefined): BriefSlots {
+    const name = cast?.name;
+    if (!name || !twist?.key.startsWith('是') || !premise?.key.endsWith(name.key)) return {};
+    const whole = name.text + twist.text;
+    return twist.key.includes('我') ? { twist: whole } : { twist: whole, 'twist.you': whole };
+}
+
 export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex): Brief {
     const { told, lead, labels, reading, items, facts } = outline;
     const { form, thing, premise = lead } = reading;
@@ -114,6 +122,7 @@ export function toBrief(outline: Outline, dictionary: Dictionary, kits: KitIndex
         slots: {
             ...slotsOf(outline, dictionary),
             ...cast?.slots,
+            ...twistWithSubject(reading, cast),
             ...highlightsOf(outline, props, dictionary),
             title,
         },

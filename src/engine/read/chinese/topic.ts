@@ -1,5 +1,5 @@
 import { spokenLength, thingsIn, TOPIC_LENGTH, topicOf, toThing } from './nounPhrase';
-import { afterTags, cut, slice, type Phrase } from './phrase';
+import { afterTags, cut, dropStart, slice, type Phrase } from './phrase';
 import type { Reading } from './reading';
 import { toDeliberateTask } from './verbPhrase';
 
@@ -17,7 +17,7 @@ function subjectOf(clause: Phrase): Phrase | undefined {
     if (named) return named;
     const end = Math.max(clause.tags.search(/(?<=[^d])[odgbi]|(?<=^[nw]+)p/), 0);
     const subject = slice(clause, 0, end);
-    if (/^[rhtkmqd]*$|^r[^u]|[l."]|[hpr]$|^h[ktq]/.test(subject.tags)) return undefined;
+    if (/^[rhtkmqd]*$|^r[^u]|[l."]|[hprmq]$|^h[ktq]/.test(subject.tags)) return undefined;
     const thing = toThing(subject);
     const isDefined =
         /^(?:.?是|不?等于|不如)$/.test(clause.words[end]?.key ?? '') &&
@@ -39,7 +39,8 @@ function longestNoun(clause: Phrase): Phrase | undefined {
 /** What a sentence is about: its subject, else the act that it advises on, else a noun in it. */
 export function mentions(clause: Phrase): Pick<Reading, 'thing' | 'topic'> {
     const subject = subjectOf(clause);
-    const advised = cut(clause, ADVICE)?.[1];
+    const urged = cut(clause, ADVICE)?.[1];
+    const advised = urged && dropStart(urged, /^急着$/);
     // In 一个拿着扫把的人, the broom only describes someone.
     const [thing] = [subject, clause, subject && slice(subject, 0, subject.tags.indexOf('u'))]
         .flatMap((part) => (part ? thingsIn(afterTags(part, /^.*u/)) : []))

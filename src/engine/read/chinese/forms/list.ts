@@ -88,7 +88,9 @@ export const readList: FormReader = (clause, { added }) => {
         at < 0 || clause.words[at + 1]?.key === '大' ? undefined : slice(clause, at + 1, at + 2);
     if (remedy) return { ...remedy, count, units };
     if (!/[nwhx]$/.test(after.tags) && !/^(?:决定|选择)$/.test(after.key)) return undefined;
-    const known = UNITS.find(([, unit]) => unit.test(after.key))?.[0];
+    const known = /后悔|[别不]要?[做买]的$/.test(before.key)
+        ? 'list:mistakes'
+        : UNITS.find(([, unit]) => unit.test(after.key))?.[0];
     const isPlural = /(?:技巧|妙招|误区|窍门|事项|[^微]信号|迹象|的坑|犯的错|好处)$|^盘点/.test(
         clause.key,
     );

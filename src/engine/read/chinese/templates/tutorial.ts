@@ -1,7 +1,16 @@
 import type { ObjectKind } from '../../../brief';
 import { LEARNER, LESSON } from '../forms/howto';
 import { spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
-import { afterTags, concat, cut, dropEnd, dropStart, phraseOf, type Phrase } from '../phrase';
+import {
+    afterTags,
+    concat,
+    cut,
+    dropEnd,
+    dropStart,
+    phraseOf,
+    type Phrase,
+    type Word,
+} from '../phrase';
 import { COOKED } from '../roles';
 import { toDeliberateTask } from '../verbPhrase';
 import { isOpen, type Rereading } from './rereading';
@@ -19,6 +28,20 @@ const LEARNT: Partial<Record<ObjectKind, string>> = {
 
 const TROUBLE = /^[^不]{2,}(?:了|发[黄霉黑臭]|起球|漏[水气]|生锈|掉[^,]{1,2}|异响|卡顿|反味|打结)$/;
 
+/** What keeps going wrong is the task only in quotes: 搞定“馒头总是塌”. */
+const KEEPS_FAILING = /^(.{2,}(?:总是|老是|总爱).+?|.{4,}?(?=咋办|怎么办))()(咋办|怎么办|)$/;
+
+function word(text: string, tag: string): Word {
+    return { text, key: text, tag, cost: 0 };
+}
+
+function remedyFor(topic: Phrase): Phrase | undefined {
+    const trouble = cut(topic, KEEPS_FAILING)?.[0];
+    return (
+        trouble && phraseOf([word('搞定', 'v'), word('“', '"'), ...trouble.words, word('”', '"')])
+    );
+}
+
 /** A topic with a verb in it can follow 教你 as it stands. */
 function taught(topic: Phrase, kind: ObjectKind = 'unknown'): Phrase {
     const [trouble, remedy] = cut(topic, /^(.{2,})(处理|清理|清洗|修复|去除|保养|整理)$/) ?? [];
@@ -28,7 +51,7 @@ function taught(topic: Phrase, kind: ObjectKind = 'unknown'): Phrase {
     const isAction = /[vw](?!l?u)|^mq/.test(topic.tags) || topic.key.startsWith('自制');
     if (isAction && !isTrouble && !isTool) return topic;
     const text = (!isTrouble && LEARNT[isTool ? 'software' : kind]) || '搞定';
-    return phraseOf([{ text, key: text, tag: 'v', cost: 0 }, ...dropEnd(topic, /^了$/).words]);
+    return phraseOf([word(text, 'v'), ...dropEnd(topic, /^了$/).words]);
 }
 
 /** A bare action or noun phrase is what the video teaches. */
@@ -49,7 +72,9 @@ export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => 
     const isBare = /^[^riol.y]+l?$/.test(topic.tags) && spokenLength(topic) <= TOPIC_LENGTH - 2;
     const task = isDish
         ? concat(added.make, named.name)
-        : (toDeliberateTask(action) ?? (isBare ? taught(topic, named?.kind) : undefined));
+        : (remedyFor(topic) ??
+          toDeliberateTask(action) ??
+          (isBare ? taught(topic, named?.kind) : undefined));
     const thing = named ?? thingsIn(action).at(-1);
     return task && { lead: first, reading: { form: 'howto', task, topic, thing } };
 };
