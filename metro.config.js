@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { readFileSync } = require('node:fs');
 
 const config = getDefaultConfig(__dirname);
 // In a browser, expo-sqlite is SQLite compiled to WebAssembly.
@@ -15,5 +16,7 @@ config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
 });
 
 config.transformerPath = require.resolve('./metro.transformer');
+// Metro would otherwise keep deflated modules in a format that the app no longer reads.
+config.cacheVersion = readFileSync(require.resolve('./metro.deflate'), 'utf8');
 
 module.exports = config;

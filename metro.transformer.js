@@ -1,7 +1,6 @@
 // Deflates the content of a phone's release bundle that mostly stays unread.
 const { unstable_transformerPath } = require('expo/metro-config');
 const { Buffer } = require('node:buffer');
-const { readFileSync } = require('node:fs');
 
 const { deflatedModule } = require('./metro.deflate');
 
@@ -15,9 +14,4 @@ function transform(config, root, filename, data, options) {
         : expo.transform(config, root, filename, data, options);
 }
 
-/** Metro would otherwise keep modules in a format that the app no longer reads. */
-function getCacheKey(...settings) {
-    return expo.getCacheKey(...settings) + readFileSync(require.resolve('./metro.deflate'), 'utf8');
-}
-
-module.exports = { ...expo, transform, getCacheKey };
+module.exports = { ...expo, transform };

@@ -31,7 +31,7 @@ function subjectIn(clause: Clause, isVisit: boolean): Thing | undefined {
         .filter(({ kind }) => !NOT_SOLD.includes(kind));
     const tried = (cut(clause, /^(.*去(?:做|体验|玩))(.+)$/) ?? cut(clause, TRADE))?.[1];
     const housecall = cut(clause, /^(.*?)(上门.{2,4})$/)?.[1];
-    if (housecall && things[0]?.kind !== 'service') return bareName(housecall);
+    if (housecall && things.length === 0) return bareName(housecall);
     return (
         things.find((thing) => isVenue(thing) === isVisit) ?? things[0] ?? bareName(tried ?? clause)
     );
