@@ -96,3 +96,14 @@ test.each([
 test('"the last shot is" leaves only the picture', () => {
     expect(read('my allotment, and the last shot is a marrow').slots.ending).toBe('a marrow');
 });
+
+test.each([
+    'my shed was a tip and I cleared it, have some clips from before',
+    "a shift on the ward, can't show the patients",
+    'my uncle narrates his driving, we could both be in it',
+    'been thinking about how we queue for everything, want to rant a bit',
+])('nothing of the note in %j is kept', (idea) => {
+    const { facts, items, slots } = read(idea);
+    expect([...facts, ...items]).toEqual([]);
+    expect(slots.title).not.toMatch(/clips|show|in it|thinking|rant/);
+});

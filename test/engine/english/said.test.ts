@@ -113,3 +113,11 @@ test('a step may open with a verb that is also an adjective', () => {
     const { items } = read('clean a wok: rinse it, dry on the hob, oil it', 'tutorial');
     expect(items[1].said).toBe('dry on the hob');
 });
+
+test.each([
+    ['milkshake bar, way too loud', 'store-review', "it's way too loud"],
+    ['candle making kit: wick, wax, tin', 'product-seeding', 'you get a wick'],
+    ['payroll for cafes, fixed monthly fee', 'product-seeding', "there's a fixed monthly fee"],
+])('%j opens its notes with a whole sentence', (idea, template, said) => {
+    expect(read(idea, template).facts[0].said).toBe(said);
+});

@@ -75,3 +75,8 @@ test.each([
 ])('in a drama, %j holds its own twist', (idea, twist) => {
     expect(read(idea, 'twist-drama').slots.twist).toBe(twist);
 });
+
+test('what "we see" at the end of a drama is its twist', () => {
+    const idea = "a man practises a toast all day and at the end we see he's alone";
+    expect(read(idea, 'twist-drama').slots.twist).toBe("he's alone");
+});

@@ -23,9 +23,6 @@ export interface Told {
     twist: Phrase;
 }
 
-/** Somebody whom the hero has yet to meet. */
-const UNKNOWN_PEOPLE = ['date', 'match', 'santa', 'ghost', 'admirer', 'pal', 'caller', 'donor'];
-
 export function definite({ determiner, core, head }: NounPhrase, lex: Lex): Phrase {
     const needsThe =
         isWord(first(determiner), 'a', 'an') || (determiner.length === 0 && !head.isName);
@@ -103,9 +100,8 @@ export function splitSetting(tokens: Phrase, lex: Lex): Told | null {
 /** In a drama, "the new lodger is her lost son" gives away who someone is. */
 export function splitRelation(tokens: Phrase, lex: Lex): Told | null {
     const clause = readClause(trim(tokens));
-    if (!clause?.actor || clause.finite.tag !== 'be') return null;
+    if (clause?.actor?.kind !== 'person' || clause.finite.tag !== 'be') return null;
     const { actor, subject, predicate } = clause;
-    if (actor.kind !== 'person' && !isWord(actor.head, ...UNKNOWN_PEOPLE)) return null;
     const named = skip(predicate.slice(1), (token) => token.low === 'just');
     const isSomeone =
         (nounPhraseAt(named)?.kind === 'person' ||

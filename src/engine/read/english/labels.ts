@@ -68,6 +68,11 @@ const EXPANSIONS: [RegExp, string][] = [
     [/ like i'?m (?:\d\d?|five|ten)(?: years old)?[.!?]*$/i, ''],
     [/\beach others\b/gi, "each other's"],
     [/^(?:help me )?sell my (?![^,.]* for )(?=[^,.]*[^s\W]s(?:[,.]|$))/i, 'I sell '],
+    [/^what(?:'?s| is) in (?=my [a-z ]{2,20}\??$)/i, 'things in '],
+    [
+        /,? (?:and |but )?(?:then )?(?:at|in) the end,? we (?:see|find out|learn) (?:that )?(?=(?:s?he|it|they)\b)/i,
+        ', turns out ',
+    ],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],

@@ -57,10 +57,15 @@ function remarksOf(parts: Part[], isOffer: boolean): Phrase[] {
         else remarks.push(part);
     }
     // "Slow but lovely" is one verdict, and "great view but no shade" is two.
+    const endsRemark = (tokens: Phrase, index: number): boolean =>
+        at(tokens, index).low === 'but' ||
+        (at(tokens, index).low === 'and' &&
+            hasTag(tokens.slice(0, index), 'price') &&
+            isCue(at(tokens, index + 1), 'drawback'));
     return remarks.flatMap(({ tokens }) =>
         splitAt(
             tokens,
-            (index) => isOffer && index > 1 && tokens.length > 4 && at(tokens, index).low === 'but',
+            (index) => isOffer && index > 1 && tokens.length > 4 && endsRemark(tokens, index),
         ),
     );
 }

@@ -68,7 +68,10 @@ function isClutter({ tokens, opener, closer }: Part): boolean {
 const BACKSTAGE = [
     /\b(?:happy|fine|ok|okay|keen|willing|agreed|mind|want|wants|like|hates?|shy|rather not|won't|can|will)\b.*\b(?:on camera|be(?:ing)? filmed|be(?:ing)? in (?:it$|the video))/,
     /\b(?:is|are|'s|'re)(?: both| all)? (?:up for it|camera.shy|game)$|\bshow (?:my|his|her|their) faces?\b/,
-    /^(?:i|we)(?: have|'ve got| got| already have) (?:\w+ ){0,3}(?:clips|footage|videos|b-roll)(?:$| of | already| from )/,
+    /^(?:(?:i|we) ?)?(?:have|'ve got|got|already have) (?:\w+ ){0,3}(?:clips|footage|videos|b-roll)(?:$| of | already| from )/,
+    /^(?:(?:i|we) )?(?:can't|cannot|can not|won't) (?:show|film) .*\b(?:faces?|kids|patients|clients|inside)\b/,
+    /^(?:we|he|she|they|i) (?:could|can|would|will) (?:both |all )?be in it$|(?:'s|'re| is| are) (?:an? )?(?:\w+ )?(?:good|great|decent|terrible|bad) (?:actors?|actress|on camera)$/,
+    /^(?:i )?(?:just )?(?:want to|wanna) (?:rant|vent|moan)(?: a (?:bit|little))?$|\bwithout (?:being|sounding) (?:too )?(?:cheesy|salesy|preachy|corny|cringe|braggy|soppy)$/,
     /^(?:there|it|that)\b.* a (?:\w+ )?video(?: in (?:that|it|there)\b.*)?$/,
     /^(?:(?:i|we) )?(?:just |really )?(?:need|want|trying to get|hoping for|to get) (?:to get )?(?:more|some|new) (?:bookings|orders|sales|customers|clients|followers|views|students|sign-?ups|people (?:in|to))\b/,
     /^(?:business|sales|bookings|orders) (?:is|are|has been|have been) (?:\w+ )?(?:slow|down|quiet)\b/,

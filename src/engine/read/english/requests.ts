@@ -9,6 +9,7 @@ const PREAMBLES = [
     /^(?:i'?m )?(?:not (?:really )?sure|idk|dunno) what (?:i want|to \w+),? (?:but )?(?:maybe )?(?:just )?/i,
     /^(?:i'?m |i )?(?:not (?:really )?sure|idk|dunno|no idea|don'?t (?:really )?know)(?: really| yet| (?:what|where) (?:this|it) (?:is|would be|could be|is going|goes)(?: yet| exactly)?)?,? but (?:maybe )?/i,
     /^(?:idk|dunno),? (?:maybe )?(?:something (?:about|on) (?:how (?=my))?)?(?=\w)(?!(?:how|why|what|if|whether|who|where)\b)/i,
+    /^(?:i'?ve )?been thinking (?:a lot )?about (?:how (?=we|i|people|every|nobody|my))?/i,
     /^(?:this (?:might|may) (?:be|sound) \w+|sorry if [^.,]{1,30}?|(?:random|weird|silly) (?:idea|one)),? but /i,
     /^(?:(?:can you |please )?help (?:me |us )?)?sell (?=(?:my|our) )/i,
     /^(?:my|the) (?:video )?(?:idea|plan|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,

@@ -193,7 +193,8 @@ export function readNews({ main, clause, template, rest }: Idea): Draft | null {
         !isWord(first(main), 'life', 'personal');
     if (isHeaded && told?.opener.low === ':' && !hasWord(told.tokens, 'i', 'my'))
         return { ...NEWS, premise: told.tokens, rest: others, cast: null };
-    if (OWN_NEWS.test(say(main))) return NEWS;
+    if (OWN_NEWS.test(say(main)) || /\bwe(?:'re| are) (?:still|now) open\b/.test(say(main)))
+        return NEWS;
     if (!clause) return null;
     const { actor, finite, predicate, subject } = clause;
     if (

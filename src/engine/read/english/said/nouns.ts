@@ -76,7 +76,7 @@ export function asState(words: Phrase, isReview: boolean): string | undefined {
     const isName = (token: Token): boolean =>
         !isTag(token, 'be', 'modal', 'adv', 'prep', 'to', 'sub', 'wh', 'mark') &&
         (token.tag !== 'verb' || token.classes.includes('n'));
-    const isOtherwise = /^costs?$/.test(last(name).low);
+    const isOtherwise = /^(?:costs?|way|far|bit)$/.test(last(name).low);
     if (!named || isOtherwise || !name.every(isName) || last(name).classes.startsWith('a'))
         return undefined;
     if (first(name).low === 'no') return `${thereIs(name)} ${state}`;
@@ -181,6 +181,8 @@ export function asHaving(
     const isDone = next.verb?.form === 'past' || next.verb?.form === 'done';
     if (isDone) return form === 'review' || form === 'notice' ? undefined : `you get ${text}`;
     if (isThere) return thereIs(words);
+    if (thing && isWord(thing.head, 'kit', 'bundle', 'hamper') && !isLabel(words, noun))
+        return `you get ${counted(words)}`;
     if (isLabel(words, noun)) return `it's ${text}`;
     if (CLIENTELE.test(text)) return `it's for ${text}`;
     return thing && isOneOf(thing, PHYSICAL_KINDS) && form === 'thing'

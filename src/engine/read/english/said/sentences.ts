@@ -45,8 +45,9 @@ function ofThing(words: Phrase, draft: Draft): string | undefined {
     if (known) return known;
     if (thing && isOneOf(thing, ['clothing', 'shoes']) && SIZE_RANGE.test(text))
         return `sizes run from ${text}`;
+    const isNamed = at(words, 1).tag === 'noun' || nounPhraseAt(words)?.end === words.length;
     // What a service has "delivered" or "collected" is not the service.
-    if (form === 'service' && first(words).verb?.form === 'past' && at(words, 1).tag !== 'noun')
+    if (form === 'service' && first(words).verb?.form === 'past' && !isNamed)
         return `it's all ${text}`;
     if (isPredicate(skip(words, (token) => token.tag === 'adv')))
         return thing?.head.isPlural && first(words).tag !== 'verb' ? undefined : `it ${text}`;

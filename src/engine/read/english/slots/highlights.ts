@@ -28,7 +28,7 @@ export function highlightSlots(
     const deed = slots['deed.ing'];
     return {
         ...shortForms(facts, props, RULES),
-        'thing.noun': slots['thing.short']?.replace(/^(?:the|my|our|your) /, ''),
+        'thing.noun': slots['thing.short']?.replace(/^(?:.*'s|the|my|our|your) /, ''),
         'topic.you': slots.topic && sayToCreator(lex(slots.topic)),
         'deed.you': deed && sayToCreator(lex(deed)),
     };

@@ -26,6 +26,8 @@ export function roleSlots(noun: NounPhrase | null | undefined): BriefSlots {
 
 /** The speaker's job: "as a vet", "I'm a vet", "in the life of a vet". */
 export function findRole(phrase: Phrase, isRoutine: boolean): NounPhrase | undefined {
+    // Nobody does the job on a day off.
+    if (isRoutine && /\bdays? off\b/.test(say(phrase))) return undefined;
     return nounPhrasesIn(phrase).find(({ start, kind, determiner }) => {
         const [before, lead] = [at(phrase, start - 2), at(phrase, start - 1)];
         if (isRoutine && lead.tag === 'be' && before.low === 'i') return kind === 'person';

@@ -90,12 +90,16 @@ function withoutWho(tokens: Phrase): Phrase {
     return isIntroduced ? tokens.filter((_, index) => index !== hero.end) : tokens;
 }
 
+const UNMET_PEOPLE = ['date', 'match', 'santa', 'ghost', 'admirer', 'pal', 'caller', 'donor'];
+
 /** Whoever opens a story as "a clock winder finds…" is a person, listed or not. */
 function withHero(tokens: Phrase): Phrase {
     const hero = nounPhraseAt(tokens);
     const isAgent = hero?.kind === 'unknown' && /..(?:er|or|ist|ian|man)$/.test(hero.head.low);
-    if (!isAgent || !at(tokens, hero.end).meaning || at(tokens, hero.end).meaning === 'fails')
-        return tokens;
+    const next = at(tokens, hero?.end ?? 0);
+    const acts = isAgent && next.meaning !== undefined && next.meaning !== 'fails';
+    const isUnmet = hero !== null && isWord(hero.head, ...UNMET_PEOPLE) && next.tag === 'be';
+    if (!hero || !(acts || isUnmet)) return tokens;
     return tokens.map((token) =>
         token === hero.head
             ? { ...token, sense: { kind: 'person', cast: 'stranger', isListed: false } }
