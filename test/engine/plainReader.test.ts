@@ -1,4 +1,5 @@
 import spanish from '@/content/es/lexicon.json';
+import { loadPack } from '@/content/packs';
 import { createPlainReader } from '@/engine/read/plain';
 import { CUE_KINDS } from '@/engine/read/plain/cues';
 
@@ -12,6 +13,7 @@ function readerWith(cues, settings = {}) {
         cuesMatchInsideWords: false,
         spacesEndClauses: false,
         numbers: '',
+        choice: '^$',
         tagWord: '[A-Z][a-z]{3,}',
         stopWords: '',
         ...settings,
@@ -112,6 +114,19 @@ describe('with the Spanish lexicon', () => {
         ['cómo pintar: lija, pinta y al final barniza', ['lija', 'pinta y al final barniza']],
     ])('lists the items of %s', (idea, items) => {
         expect(said(read(idea))).toEqual(items);
+    });
+
+    test('parts a price from the catch that follows it', () => {
+        expect(kinds(read('la cantina, 7 euros pero mucha cola'))).toEqual(['price', 'drawback']);
+    });
+
+    test("takes a death in a drama's twist for plot", () => {
+        const idea = 'ella pone dos platos y resulta que su marido murió';
+        expect(read(idea, 'twist-drama').traits).not.toContain('sensitive');
+    });
+
+    test('takes "or" in an offer for no comparison', () => {
+        expect(read('velas de soja o de cera', 'product-seeding').form).toBe('unknown');
     });
 
     test('finds the two sides inside a longer question', () => {
@@ -253,5 +268,27 @@ describe('with a story template', () => {
 
     test('laughter is not spoken', () => {
         expect(read('mi loro me imita jajaja', 'comedy').slots.premise).toBe('mi loro me imita');
+    });
+});
+
+test.each([
+    ['es', '¿Tren o avión?', 'Tren', 'avión'],
+    ['pt-BR', 'alugar ou comprar, qual compensa?', 'alugar', 'comprar'],
+    ['fr', 'Thé ou café ?', 'Thé', 'café'],
+    ['de', 'Zug oder Auto', 'Zug', 'Auto'],
+    ['it', 'mare o montagna?', 'mare', 'montagna'],
+    ['ru', 'чай или кофе', 'чай', 'кофе'],
+    ['id', 'ngekos atau ngontrak?', 'ngekos', 'ngontrak'],
+    ['vi', 'trà hay cà phê?', 'trà', 'cà phê'],
+    ['ar', 'شاي ولا قهوة؟', 'شاي', 'قهوة'],
+    ['hi', 'चाय या कॉफ़ी?', 'चाय', 'कॉफ़ी'],
+    ['ja', '賃貸と持ち家どっちが得', '賃貸', '持ち家'],
+    ['ko', '전세랑 월세 뭐가 나을까', '전세', '월세'],
+    ['th', 'ชาหรือกาแฟ', 'ชา', 'กาแฟ'],
+    ['tr', 'çay mı kahve mi?', 'çay', 'kahve'],
+])('a choice in %s has two sides', async (language, idea, a, b) => {
+    expect((await loadPack(language)).read(idea)).toMatchObject({
+        form: 'comparison',
+        slots: { a, b },
     });
 });

@@ -69,6 +69,8 @@ export interface PlainLexicon {
     verbsComeLast: boolean;
     /** Comma-separated words for two to ten, with `/` between the forms of one. */
     numbers: string;
+    /** A regular expression for "tea or coffee?", with a group for each side. */
+    choice: string;
     /** A regular expression for a whole word that may become a hashtag. */
     tagWord: string;
     /** Space-separated words that never become one. */

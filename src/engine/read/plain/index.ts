@@ -16,11 +16,15 @@ const SIDE_EDGE = /[:,،]\s|[：，、¿?？؟]/;
 const CUED_FORMS = ['notice', 'howto', 'situation', 'routine', 'change', 'review'] as const;
 const CUED_TRAITS = ['owner', 'against', 'sensitive'] as const;
 
-function sidesOf(main: string, find: CueFinder): BriefSlots {
+function sidesOf(main: string, find: CueFinder, choice: RegExp | null): BriefSlots {
     const [versus] = find('versus', main);
-    if (!versus) return {};
-    const a = trimmed(main.slice(0, versus.start).split(SIDE_EDGE).at(-1) ?? '');
-    const b = trimmed(main.slice(versus.end).split(SIDE_EDGE)[0] ?? '');
+    const sides = versus
+        ? [
+              main.slice(0, versus.start).split(SIDE_EDGE).at(-1),
+              main.slice(versus.end).split(SIDE_EDGE)[0],
+          ]
+        : choice?.exec(main)?.slice(1);
+    const [a, b] = (sides ?? []).map((side) => trimmed(side ?? ''));
     return a && b ? { a, 'a.you': a, b, 'b.you': b } : {};
 }
 
@@ -28,6 +32,7 @@ function sidesOf(main: string, find: CueFinder): BriefSlots {
 export function createPlainReader(lexicon: PlainLexicon): Reader {
     const find = cueFinder(lexicon);
     const nounsIn = nounReader(lexicon, find);
+    const choice = new RegExp(lexicon.choice, 'i');
     const has = (kind: CueKind, text: string): boolean => find(kind, text).length > 0;
 
     return (idea, template = null): Brief => {
@@ -40,8 +45,14 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
         const telling = template ?? (isSketch ? 'comedy' : null);
         const { main, twist, facts, items } = takeApart(text, telling, lexicon, find);
         const count = promisedCount(main, lexicon, find);
-        const sides = sidesOf(main, find);
         const asks = /[?？؟]$/.test(main) || has('question', main);
+        // In an offer, a how-to or a "why", "or" only gives an option.
+        const mayChoose =
+            (template ?? 'talking-head') === 'talking-head' &&
+            facts.length === 0 &&
+            find([...CUED_FORMS], main).length === 0 &&
+            !find('question', main).some(({ start }) => start <= 1);
+        const sides = sidesOf(main, find, mayChoose ? choice : null);
         // A fact such as "closed on Mondays" does not make a notice of the whole idea.
         const opening = text.slice(0, Math.max(0, text.indexOf(main)) + main.length);
         const forms: [Form, boolean][] = [
@@ -53,7 +64,9 @@ export function createPlainReader(lexicon: PlainLexicon): Reader {
             ['situation', isSketch],
         ];
         const form = forms.find(([, holds]) => holds)?.[0] ?? 'unknown';
-        const traits: Trait[] = CUED_TRAITS.filter((trait) => has(trait, text));
+        // A death in a drama's twist is only its plot.
+        const real = twist && template === 'twist-drama' ? main : text;
+        const traits: Trait[] = CUED_TRAITS.filter((trait) => has(trait, real));
         if (form === 'howto') traits.push('steps');
         if (namesPrice(text, find)) traits.push('priced');
 

@@ -46,6 +46,17 @@ function factKind(clause: string, find: CueFinder): FactKind {
     return find('terms', clause).length > 0 ? 'terms' : 'detail';
 }
 
+/** "$7 but a long wait" is two facts. */
+function priceAndCatch(clause: string, find: CueFinder): string[] {
+    const start = find('drawback', clause)[0]?.start ?? 0;
+    const price = clause.slice(0, start);
+    const endsInSum = CURRENCY.test(price.slice(-3)) || /\d\S{0,3} $/.test(price);
+    const endsInMoney = endsInSum || find('money', price).at(-1)?.end === price.length - 1;
+    return endsInMoney && namesPrice(price, find)
+        ? [trimmed(price), clause.slice(start)]
+        : [clause];
+}
+
 /** "A, b and c" is three items only when three were promised: "salt and pepper" may be one. */
 function asPromised(items: string[], count: number | null, find: CueFinder): string[] {
     const last = items.at(-1) ?? '';
@@ -100,7 +111,9 @@ export function takeApart(
     const [head = '', ...tail] = isLabelled ? [told] : pieces;
     const listed = clausesOf(tail.join(':'), lexicon, find);
     const [main = told, ...rest] = [...clausesOf(head, lexicon, find), ...listed];
-    const facts = rest.map((clause) => ({ kind: factKind(clause, find), text: clause }));
+    const facts = rest
+        .flatMap((clause) => priceAndCatch(clause, find))
+        .map((clause) => ({ kind: factKind(clause, find), text: clause }));
     const priced = facts.some(({ kind }) => kind === 'price');
     const givesSteps = !priced && find('step', listed[0] ?? '').length > 0;
     if (listed.length >= 2 && (givesSteps || enumerates(head) || find('listUnit', head).length > 0))
