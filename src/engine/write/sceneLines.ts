@@ -1,6 +1,6 @@
 import { MAX_SHOTS_PER_SCENE } from '@/domain/script';
 
-import type { Moment } from '../pack';
+import type { Moment, Wording } from '../pack';
 import { generalBeat, type Draft } from '../plan/draft';
 import type { ScopedStep } from '../plan/scopedSteps';
 import { bestFirst } from '../random';
@@ -31,8 +31,18 @@ function blanksAllow(lines: readonly Line[]): boolean {
 }
 
 /** From the least to the most intrusive. */
-export const WAYS_TO_SAY_MORE = ['moments', 'longer', 'aside'] as const;
+export const WAYS_TO_SAY_MORE = ['moments', 'longer', 'aside', 'anyAside', 'brief'] as const;
 type WayToSayMore = (typeof WAYS_TO_SAY_MORE)[number];
+
+/** The reactions of the template's general beat, then of any, and at the last a word or two. */
+function asidesFor(way: WayToSayMore, draft: Draft): Moment[] {
+    const { beats, phrases } = draft.pack.common;
+    const asides = (way === 'anyAside' ? beats : [generalBeat(draft, 0)])
+        .flatMap(({ moments }) => moments)
+        .filter(({ rank }) => rank > 1);
+    const lines = phrases.briefLine as Wording[];
+    return way === 'brief' ? asides.map((moment) => ({ ...moment, lines })) : asides;
+}
 
 /** Fills one scene's seconds with speech: what must be said first, then what there is time for. */
 export class SceneLines {
@@ -74,7 +84,8 @@ export class SceneLines {
             if (this.addOptional(2, 1)) this.addOptional(3, 1);
             this.addTails(1);
         } else if (way === 'longer') this.lengthen();
-        else if (!this.step.scope.flags.has('ends')) this.addAside();
+        else if (way === 'brief' || !this.step.scope.flags.has('ends'))
+            this.addAside(asidesFor(way, this.draft));
         return this.inOrder();
     }
 
@@ -161,9 +172,9 @@ export class SceneLines {
         });
     }
 
-    /** Borrows a reaction from the general beat for a scene that has run out of its own lines. */
-    private addAside(): void {
-        for (const moment of generalBeat(this.draft, 0).moments.filter(({ rank }) => rank > 1)) {
+    /** Borrows a reaction from a general beat for a scene that has run out of its own lines. */
+    private addAside(asides: readonly Moment[]): void {
+        for (const moment of asides) {
             if (this.lines.length === MAX_SHOTS_PER_SCENE) return;
             const room = this.seconds - secondsOf(this.lines);
             const line = firstWhere(
