@@ -1,10 +1,14 @@
+import daydreams from './daydreams.json';
 import days from './days.json';
+import facings from './facings.json';
 import gags from './gags.json';
 import goods from './goods.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
+import skits from './skits.json';
+import spokespeople from './spokespeople.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
@@ -21,6 +25,10 @@ const fantasies = {
 export const niches = [
     fantasies,
     gags,
+    daydreams,
+    facings,
+    spokespeople,
+    skits,
     plots,
     venues,
     goods,
