@@ -1,13 +1,18 @@
+import bookings from './bookings.json';
+import buyers from './buyers.json';
 import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import larders from './larders.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
+import shelves from './shelves.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
+import wardrobes from './wardrobes.json';
 
 /** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
 const fantasies = {
@@ -25,6 +30,11 @@ export const niches = [
     venues,
     goods,
     perks,
+    shelves,
+    larders,
+    wardrobes,
+    bookings,
+    buyers,
     notes,
     days,
     parts,
