@@ -43,6 +43,7 @@ describeReadings('what goes wrong, and what only heads an idea', read, [
     ['烤蛋糕总是回缩', 'tutorial', { slots: { task: '搞定“烤蛋糕总是回缩”' } }],
     ['嘴上说不饿，其实吃了三碗', 'comedy', { form: 'situation' }],
     ['暑假上门喂猫，一次30', 'product-seeding', { form: 'service' }],
+    ['暑假上门遛狗，一次30', 'product-seeding', { form: 'service' }],
     ['买车最后悔的3件事', null, { traits: ['list:mistakes'] }],
     ['【租房指南】如何看懂合同', null, { facts: [{ kind: 'subtitle', text: '租房指南' }] }],
     ['早起一个月，身体有什么变化', 'before-after', { facts: [{ kind: 'subtitle' }] }],

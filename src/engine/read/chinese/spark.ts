@@ -11,7 +11,7 @@ const AMOUNT = /(?<![vb])v{1,2}l?(?:mq+|m(?=$|\.))+(?![nxhaumq])/g;
 const LACK = /(?:mq+(?=bv)|d)?b(?:[vwo]+a?[nxh]*|a?[nxh]+v?)(?=$|[.uif])/g;
 
 const UNTELLING =
-    /[前后的]$|^(?:怎么样|.什么$|[都也]|过了|想说|[这那]么|一[张个只把桌件条]|去了|想|是什么|在.什么|..了$)/;
+    /[前后的]$|^(?:怎么样|.什么$|[都也]|过了|想说|[这那]么|一[张个只把桌件条]|去了|想|是种?什么|不掉|在.什么|..了$)/;
 
 function fits(phrase: Phrase): boolean {
     const length = spokenLength(phrase);
