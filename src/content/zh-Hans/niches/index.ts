@@ -1,6 +1,8 @@
+import coachings from './coachings.json';
 import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import lessonmarks from './lessonmarks.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
@@ -29,5 +31,7 @@ export const niches = [
     days,
     parts,
     tasks,
+    coachings,
+    lessonmarks,
     topics,
 ];
