@@ -1,11 +1,13 @@
 import bookings from './bookings.json';
 import buyers from './buyers.json';
+import coachings from './coachings.json';
 import daydreams from './daydreams.json';
 import days from './days.json';
 import facings from './facings.json';
 import gags from './gags.json';
 import goods from './goods.json';
 import larders from './larders.json';
+import lessonmarks from './lessonmarks.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
@@ -47,5 +49,7 @@ export const niches = [
     days,
     parts,
     tasks,
+    coachings,
+    lessonmarks,
     topics,
 ];
