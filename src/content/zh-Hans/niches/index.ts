@@ -1,4 +1,5 @@
 import days from './days.json';
+import errands from './errands.json';
 import gags from './gags.json';
 import goods from './goods.json';
 import notes from './notes.json';
@@ -8,6 +9,7 @@ import plots from './plots.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
+import yardsticks from './yardsticks.json';
 
 /** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
 const fantasies = {
@@ -26,6 +28,8 @@ export const niches = [
     goods,
     perks,
     notes,
+    yardsticks,
+    errands,
     days,
     parts,
     tasks,

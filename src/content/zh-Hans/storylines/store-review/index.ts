@@ -1,6 +1,7 @@
+import onAMission from './on-a-mission.json';
 import ownerTour from './owner-tour.json';
 import putToTheTest from './put-to-the-test.json';
 import scorecard from './scorecard.json';
 import worthIt from './worth-it.json';
 
-export default [ownerTour, putToTheTest, scorecard, worthIt];
+export default [onAMission, ownerTour, putToTheTest, scorecard, worthIt];
