@@ -9,6 +9,7 @@ import plots from './plots.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
+import walkthroughs from './walkthroughs.json';
 import yardsticks from './yardsticks.json';
 
 /** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
@@ -29,6 +30,7 @@ export const niches = [
     perks,
     notes,
     yardsticks,
+    walkthroughs,
     errands,
     days,
     parts,
