@@ -3,6 +3,7 @@ import buyers from './buyers.json';
 import coachings from './coachings.json';
 import daydreams from './daydreams.json';
 import days from './days.json';
+import errands from './errands.json';
 import facings from './facings.json';
 import gags from './gags.json';
 import goods from './goods.json';
@@ -18,7 +19,9 @@ import spokespeople from './spokespeople.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import venues from './venues.json';
+import walkthroughs from './walkthroughs.json';
 import wardrobes from './wardrobes.json';
+import yardsticks from './yardsticks.json';
 
 /** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
 const fantasies = {
@@ -46,6 +49,9 @@ export const niches = [
     bookings,
     buyers,
     notes,
+    yardsticks,
+    walkthroughs,
+    errands,
     days,
     parts,
     tasks,
