@@ -44,6 +44,7 @@ describeReadings('what goes wrong, and what only heads an idea', read, [
     ['嘴上说不饿，其实吃了三碗', 'comedy', { form: 'situation' }],
     ['暑假上门喂猫，一次30', 'product-seeding', { form: 'service' }],
     ['暑假上门遛狗，一次30', 'product-seeding', { form: 'service' }],
+    ['白衬衫发黄了怎么洗回来', 'tutorial', { slots: { task: '白衬衫发黄了怎么洗回来' } }],
     ['买车最后悔的3件事', null, { traits: ['list:mistakes'] }],
     ['【租房指南】如何看懂合同', null, { facts: [{ kind: 'subtitle', text: '租房指南' }] }],
     ['早起一个月，身体有什么变化', 'before-after', { facts: [{ kind: 'subtitle' }] }],

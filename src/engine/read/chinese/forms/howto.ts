@@ -49,6 +49,11 @@ const readHow: FormReader = (clause) => {
     const about = afterTags(dropStart(front, LEARNER), /^a?[rh]+(?![un])/);
     const action = dropEnd(rest, /^[呢啊呀]$/);
     if (!about.key) return howto(toTask(cut(action, /^(.{3,}?)([它他她]?才.+)$/)?.[0] ?? action));
+    // 充电 takes no object, and 洗回来 needs the one before it, so 怎么 stays where it is.
+    const keepsOrder =
+        /^(?:充电|拍照|化妆|走路|.回来)/.test(action.key) && !/[nx]/.test(action.tags);
+    if (keepsOrder)
+        return { form: 'howto', task: clause, topic: clause, thing: thingsIn(about)[0] };
     const isBareVerb =
         /^[vw](?:$|[dgb]|a$)/.test(action.tags) ||
         (/^[vw]/.test(action.tags) && action.words[1]?.key.startsWith('不'));
