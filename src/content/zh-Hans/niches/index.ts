@@ -1,12 +1,16 @@
 import days from './days.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import mysteryDoubts from './mysteryDoubts.json';
+import mysteryEvents from './mysteryEvents.json';
+import mysteryPeople from './mysteryPeople.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
+import twistKinds from './twistKinds.json';
 import venues from './venues.json';
 
 /** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
@@ -22,6 +26,10 @@ export const niches = [
     fantasies,
     gags,
     plots,
+    twistKinds,
+    mysteryDoubts,
+    mysteryEvents,
+    mysteryPeople,
     venues,
     goods,
     perks,
