@@ -11,6 +11,7 @@ import plots from './plots.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
 import twistKinds from './twistKinds.json';
+import twistMotives from './twistMotives.json';
 import venues from './venues.json';
 
 /** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
@@ -27,6 +28,7 @@ export const niches = [
     gags,
     plots,
     twistKinds,
+    twistMotives,
     mysteryDoubts,
     mysteryEvents,
     mysteryPeople,
