@@ -4,6 +4,7 @@ import goods from './goods.json';
 import mysteryDoubts from './mysteryDoubts.json';
 import mysteryEvents from './mysteryEvents.json';
 import mysteryPeople from './mysteryPeople.json';
+import mysterySolved from './mysterySolved.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
@@ -32,6 +33,7 @@ export const niches = [
     mysteryDoubts,
     mysteryEvents,
     mysteryPeople,
+    mysterySolved,
     venues,
     goods,
     perks,
