@@ -9,6 +9,10 @@ import gags from './gags.json';
 import goods from './goods.json';
 import larders from './larders.json';
 import lessonmarks from './lessonmarks.json';
+import mysteryDoubts from './mysteryDoubts.json';
+import mysteryEvents from './mysteryEvents.json';
+import mysteryPeople from './mysteryPeople.json';
+import mysterySolved from './mysterySolved.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
@@ -18,6 +22,8 @@ import skits from './skits.json';
 import spokespeople from './spokespeople.json';
 import tasks from './tasks.json';
 import topics from './topics.json';
+import twistKinds from './twistKinds.json';
+import twistMotives from './twistMotives.json';
 import venues from './venues.json';
 import walkthroughs from './walkthroughs.json';
 import wardrobes from './wardrobes.json';
@@ -40,6 +46,12 @@ export const niches = [
     spokespeople,
     skits,
     plots,
+    twistKinds,
+    twistMotives,
+    mysteryDoubts,
+    mysteryEvents,
+    mysteryPeople,
+    mysterySolved,
     venues,
     goods,
     perks,
