@@ -21,5 +21,7 @@ export function withWords(text: string, words: string, language: Language): stri
 /** Adds what follows the user's words, which may have brought their own end mark. */
 export function withSequel(text: string, sequel: string): string {
     const doubled = text !== '' && LEADING_STOP.test(sequel) && END_MARK.test(text.slice(-1));
-    return text + (doubled ? sequel.slice(1) : sequel);
+    // A full-width stop has its own space.
+    const spaced = sequel.startsWith(' ') && text.endsWith('。');
+    return text + (doubled || spaced ? sequel.slice(1) : sequel);
 }

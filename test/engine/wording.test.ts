@@ -85,3 +85,8 @@ test('regenerating deals every wording before any comes back', () => {
 test('unbalanced syntax is refused', () => {
     expect(() => parseWording('{plural?are} <pan')).toThrow('Unbalanced');
 });
+
+test('no space follows a full-width stop that a slot brings', () => {
+    const sentences = scope({ a: '到了。', b: '慢慢看。' });
+    expect(renderBest('{a} {b}', sentences, pen()).text).toBe('到了。慢慢看。');
+});

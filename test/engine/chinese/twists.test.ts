@@ -27,3 +27,8 @@ describeReadings('a drama is cut where it reveals something', read, [
     ],
     ['天天帮我的大爷，背地里替我交了房租', 'twist-drama', { slots: { cast: '大爷' } }],
 ]);
+
+describeReadings('a twist needs no verb before it', read, [
+    ['小区里最瘦的大叔竟是举重冠军', 'twist-drama', { slots: { twist: '大叔是举重冠军' } }],
+    ['阁楼总有响声，装了监控发现是猫', 'twist-drama', { slots: { twist: '是猫' } }],
+]);

@@ -51,7 +51,7 @@ function closingReveal(clauses: Clause[]): number {
     if (knew > 0) return knew;
     const isOwnClause =
         last > 0 &&
-        (/[vw]/.test(joinClauses(clauses.slice(0, last)).tags) ||
+        (/[vwo]/.test(joinClauses(clauses.slice(0, last)).tags) ||
             /.的是./.test(clauses[last]?.key ?? ''));
     return isOwnClause && REVEALS.test(clauses[last]?.key ?? '') ? last : -1;
 }
@@ -60,7 +60,7 @@ function closingReveal(clauses: Clause[]): number {
 function unmask(clauses: Clause[]): Clause[] {
     const [only, next] = clauses;
     const parts = only && !next ? cut(only, UNMASKED) : null;
-    return parts && /[vw]/.test(parts[0].tags)
+    return parts && (/[vw]/.test(parts[0].tags) || /^(?:竟|居然|其实|原来)/.test(parts[1].key))
         ? parts.map((part) => ({ ...part, mark: ',' }))
         : clauses;
 }
@@ -78,7 +78,7 @@ export function takeTwist(
     if (at < 0) return { clauses };
     const whole = joinClauses(clauses.slice(at));
     const [learning, , learnt = whole] =
-        cut(whole, /^([^,]{0,14})(才(?:发现|知道|明白))(.+)$/) ?? [];
+        cut(whole, /^([^,]{0,14})(才(?:发现|知道|明白)|发现(?=是))(.+)$/) ?? [];
     // What leads to the discovery is the last thing to happen before it.
     const step = learning && dropEnd(dropStart(learning, OUTCOME), /^(?:之?后|的?时候?|[我他她])$/);
     const telling = /[那当][天晚年]$/.test(step?.key ?? '') ? /[mx]/ : /[vwmx]/;
