@@ -1,4 +1,8 @@
 import days from './days.json';
+import growths from './growths.json';
+import refits from './refits.json';
+import dayslants from './dayslants.json';
+import dayspheres from './dayspheres.json';
 import gags from './gags.json';
 import goods from './goods.json';
 import notes from './notes.json';
@@ -27,6 +31,10 @@ export const niches = [
     perks,
     notes,
     days,
+    dayspheres,
+    dayslants,
+    refits,
+    growths,
     parts,
     tasks,
     topics,
