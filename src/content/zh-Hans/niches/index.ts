@@ -3,10 +3,13 @@ import buyers from './buyers.json';
 import coachings from './coachings.json';
 import daydreams from './daydreams.json';
 import days from './days.json';
+import dayslants from './dayslants.json';
+import dayspheres from './dayspheres.json';
 import errands from './errands.json';
 import facings from './facings.json';
 import gags from './gags.json';
 import goods from './goods.json';
+import growths from './growths.json';
 import larders from './larders.json';
 import lessonmarks from './lessonmarks.json';
 import mysteryDoubts from './mysteryDoubts.json';
@@ -17,6 +20,7 @@ import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
+import refits from './refits.json';
 import shelves from './shelves.json';
 import skits from './skits.json';
 import spokespeople from './spokespeople.json';
@@ -65,6 +69,10 @@ export const niches = [
     walkthroughs,
     errands,
     days,
+    dayspheres,
+    dayslants,
+    refits,
+    growths,
     parts,
     tasks,
     coachings,
