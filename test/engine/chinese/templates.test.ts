@@ -45,6 +45,8 @@ describeReadings('what goes wrong, and what only heads an idea', read, [
     ['暑假上门喂猫，一次30', 'product-seeding', { form: 'service' }],
     ['暑假上门遛狗，一次30', 'product-seeding', { form: 'service' }],
     ['白衬衫发黄了怎么洗回来', 'tutorial', { slots: { task: '白衬衫发黄了怎么洗回来' } }],
+    ['废弃猪圈改成书房', 'before-after', { slots: { thing: '废弃猪圈', goal: '书房' } }],
+    ['花店店员上班vlog', 'day-in-life', { slots: { premise: '花店店员上班' } }],
     ['买车最后悔的3件事', null, { traits: ['list:mistakes'] }],
     ['【租房指南】如何看懂合同', null, { facts: [{ kind: 'subtitle', text: '租房指南' }] }],
     ['早起一个月，身体有什么变化', 'before-after', { facts: [{ kind: 'subtitle' }] }],

@@ -63,6 +63,7 @@ function slotsOf({ told, lead, reading, ending }: Outline, dictionary: Dictionar
         put(slot, phrase.text);
         put(`${slot}.you`, toYou(phrase, added));
     }
+    put('premise', slots.premise?.replace(/(?<=.{4})的? ?vlog$/i, ''));
     put('task.ing', slots.task);
     put('role.a', slots.role);
     if (slots.unit) slots.units ??= added.these[0]?.slice(1);

@@ -1,5 +1,5 @@
 import { DURATION, MONEY } from '../amounts';
-import { isObject, spokenLength, thingsIn, TOPIC_LENGTH, toThing } from '../nounPhrase';
+import { isObject, spokenLength, thingsIn, TOPIC_LENGTH, toThing, type Thing } from '../nounPhrase';
 import { afterTags, concat, cut, dropEnd, dropStart, slice, type Phrase } from '../phrase';
 import type { FormReader } from '../reading';
 import { isShortTopic } from '../topic';
@@ -10,7 +10,7 @@ const EFFORT = new RegExp(
 );
 const REMAKE = '(?:大?改造|爆改|翻新|大变身|大变样|焕新|变新|修复|重新装修)';
 const INTO = new RegExp(
-    `^(.*?[把将]|)(.+?)(${REMAKE}[成为]|(?:改|变|做|装修?|布置|剪|染)成了?|变身|秒变|爆改|改造|改|变)(.+)$`,
+    `^(.*?[把将]|)(.+?)(${REMAKE}[成为]|(?:改|变|做|装修?|布置|剪|染)成了?|变身|秒变|爆改|改造|改|变)(.{2,})$`,
 );
 const REMAKE_FIRST = new RegExp(`^(.*?)(${REMAKE}了?)(.+)$`);
 const REMAKE_LAST = new RegExp(
@@ -25,7 +25,10 @@ export const readChange: FormReader = (clause) => {
     const body = /^ru|^mq[bu]/.test(clause.tags) ? clause : dropStart(clause, EFFORT);
     const core = dropEnd(body, BEFORE_AFTER);
     const change = (named: Phrase, task?: Phrase, goal?: Phrase): ReturnType<FormReader> => {
-        const thing = toThing(named) ?? (goal && thingsIn(named).at(-1));
+        const unlisted: Thing = { whole: named, name: named, head: named, kind: 'unknown' };
+        const isName = isShortTopic(named) && /^[anvw]*[nx]$/.test(named.tags);
+        const thing =
+            toThing(named) ?? (goal && (thingsIn(named).at(-1) ?? (isName ? unlisted : undefined)));
         return (
             thing && {
                 form: 'change',
