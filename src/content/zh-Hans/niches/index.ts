@@ -6,6 +6,17 @@ import parts from './parts.json';
 import perks from './perks.json';
 import plots from './plots.json';
 import tasks from './tasks.json';
+import contentions from './contentions.json';
+import quandaries from './quandaries.json';
+import wonderings from './wonderings.json';
+import turnings from './turnings.json';
+import hindsights from './hindsights.json';
+import groundings from './groundings.json';
+import rosters from './rosters.json';
+import pitfalls from './pitfalls.json';
+import matchups from './matchups.json';
+import senses from './senses.json';
+import postings from './postings.json';
 import topics from './topics.json';
 import venues from './venues.json';
 
@@ -30,4 +41,15 @@ export const niches = [
     parts,
     tasks,
     topics,
+    postings,
+    senses,
+    matchups,
+    pitfalls,
+    rosters,
+    groundings,
+    hindsights,
+    turnings,
+    wonderings,
+    quandaries,
+    contentions,
 ];
