@@ -25,6 +25,17 @@ import shelves from './shelves.json';
 import skits from './skits.json';
 import spokespeople from './spokespeople.json';
 import tasks from './tasks.json';
+import contentions from './contentions.json';
+import quandaries from './quandaries.json';
+import wonderings from './wonderings.json';
+import turnings from './turnings.json';
+import hindsights from './hindsights.json';
+import groundings from './groundings.json';
+import rosters from './rosters.json';
+import pitfalls from './pitfalls.json';
+import matchups from './matchups.json';
+import senses from './senses.json';
+import postings from './postings.json';
 import topics from './topics.json';
 import twistKinds from './twistKinds.json';
 import twistMotives from './twistMotives.json';
@@ -78,4 +89,15 @@ export const niches = [
     coachings,
     lessonmarks,
     topics,
+    postings,
+    senses,
+    matchups,
+    pitfalls,
+    rosters,
+    groundings,
+    hindsights,
+    turnings,
+    wonderings,
+    quandaries,
+    contentions,
 ];
