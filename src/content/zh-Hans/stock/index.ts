@@ -13,7 +13,6 @@ import sketching from './sketching.json';
 import talking from './talking.json';
 import teaching from './teaching.json';
 import trades from './trades.json';
-import unscripted from './unscripted.json';
 
 export const stocks = {
     announcing,
@@ -31,5 +30,4 @@ export const stocks = {
     talking,
     teaching,
     trades,
-    unscripted,
 };
