@@ -22,3 +22,16 @@ test('a negated verb has no meaning', () => {
     expect(read('室友嫌弃我').meaning).toBe('judges');
     expect(read('室友从不嫌弃我').meaning).toBeNull();
 });
+
+test('走了 is a death only when it has lasted', () => {
+    expect(read('外公走了三年了，我还留着他的帽子').traits).toContain('sensitive');
+    expect(read('外公走了三公里去买菜').traits).not.toContain('sensitive');
+});
+
+test('要不要 asks, and warns of nothing', () => {
+    expect(read('新手要不要买相机').traits).not.toContain('against');
+});
+
+test('what a kind of person can do is no plot', () => {
+    expect(read('慢热的人也能做好主持').form).toBe('statement');
+});

@@ -140,7 +140,8 @@ export function readSentence(clause: Clause, isStory: boolean): Reading {
         ? (actor ?? /[他她]/.test(clause.key))
         : actor?.cast === 'cast:stranger' ||
           (actor?.cast !== 'cast:child' && actor && isDone && /h.*v.*h/.test(clause.tags));
-    if (isAboutOthers && !isMine) {
+    const isGeneral = /的人(?:也|都|就|更)?[能会要可]/.test(clause.key);
+    if (isAboutOthers && !isMine && !isGeneral) {
         return { form: 'plot', ...said, setup: claim };
     }
     if (hasHappened || isStory) {
