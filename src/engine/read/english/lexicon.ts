@@ -21,7 +21,7 @@ export type Hint =
     | 'none';
 
 /** What the value of a brief's label is. A note is for the writer, and is never spoken. */
-export type FieldRole = FactKind | 'subject' | 'maker' | 'audience' | 'note';
+export type FieldRole = Exclude<FactKind, 'subtitle'> | 'subject' | 'maker' | 'audience' | 'note';
 
 export type VerbGroup =
     | 'instructs'
