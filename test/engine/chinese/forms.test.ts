@@ -106,3 +106,12 @@ test('any idea gets the slots of its form, and loses no number or name', () => {
         { seed: 7, numRuns: 3000 },
     );
 });
+
+describeReadings('announcements, lists and remedies with no label', read, [
+    ['社区羽毛球赛开始报名', null, { form: 'notice' }],
+    ['周五晚八点河边放烟花表演', null, { form: 'notice' }],
+    ['下月起每碗面涨一块', null, { form: 'notice' }],
+    ['露营要带的东西：头灯，防潮垫，垃圾袋', null, { form: 'list' }],
+    ['皮鞋发霉了还能救吗', 'tutorial', { form: 'howto' }],
+    ['这支防晒霜不粘手', 'product-seeding', { slots: { thing: '防晒霜' } }],
+]);

@@ -10,7 +10,7 @@ const EFFORT = new RegExp(
 );
 const REMAKE = '(?:大?改造|爆改|翻新|大变身|大变样|焕新|变新|修复|重新装修)';
 const INTO = new RegExp(
-    `^(.*?[把将]|)(.+?)(${REMAKE}[成为]|(?:改|变|做|装修?|布置|剪|染)成了?|变身|秒变|爆改|改造|改|变)(.{2,})$`,
+    `^(.*?[把将]|)(.+?)(${REMAKE}[成为]|(?:改|变|做|装修?|布置|剪|染|磨|刷)成了?|变身|秒变|爆改|改造|改|变)(.{2,})$`,
 );
 const REMAKE_FIRST = new RegExp(`^(.*?)(${REMAKE}了?)(.+)$`);
 const REMAKE_LAST = new RegExp(

@@ -91,16 +91,18 @@ export const readList: FormReader = (clause, { added }) => {
     const known = /后悔|[别不]要?[做买]的$/.test(before.key)
         ? 'list:mistakes'
         : UNITS.find(([, unit]) => unit.test(after.key))?.[0];
-    const isPlural = /(?:技巧|妙招|误区|窍门|事项|[^微]信号|迹象|的坑|犯的错|好处)$|^盘点/.test(
-        clause.key,
-    );
+    const isPlural =
+        /(?:技巧|妙招|误区|窍门|事项|[^微]信号|迹象|的坑|犯的错|好处|要[带备买]的东西)$|^盘点/.test(
+            clause.key,
+        );
     // 别犯这3个错 lists 别犯的错.
     const isObject =
         (clause.words[at - 1]?.key === '这' && /^[^r.]*[vwo]$/.test(before.tags)) ||
         /[想问搞弄](?:清楚|明白)$/.test(before.key);
     const isHeading =
         !before.key || before.tags.endsWith('u') || (known && !/[rl]/.test(before.tags));
-    if (at < 0 ? !isPlural || /[oi]/.test(after.tags) : !isHeading && !isObject) return undefined;
+    const isClause = /[oi]/.test(after.tags) && !after.key.endsWith('东西');
+    if (at < 0 ? !isPlural || isClause : !isHeading && !isObject) return undefined;
     if (!known && !after.tags.includes('u') && after.tags !== 'v' && !toThing(after))
         return undefined;
     const about =

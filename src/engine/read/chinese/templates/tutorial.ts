@@ -29,7 +29,8 @@ const LEARNT: Partial<Record<ObjectKind, string>> = {
 const TROUBLE = /^[^不]{2,}(?:了|发[黄霉黑臭]|起球|漏[水气]|生锈|掉[^,]{1,2}|异响|卡顿|反味|打结)$/;
 
 /** What keeps going wrong is the task only in quotes: 搞定“馒头总是塌”. */
-const KEEPS_FAILING = /^(.{2,}(?:总是|老是|总爱).+?|.{4,}?(?=咋办|怎么办))()(咋办|怎么办|)$/;
+const KEEPS_FAILING =
+    /^(.{2,}(?:总是|老是|总爱).+?|.{4,}?(?=咋办|怎么办|还[能有]救吗))()(咋办|怎么办|还[能有]救吗|)$/;
 
 function word(text: string, tag: string): Word {
     return { text, key: text, tag, cost: 0 };
@@ -57,7 +58,9 @@ function taught(topic: Phrase, kind: ObjectKind = 'unknown'): Phrase {
 /** A bare action or noun phrase is what the video teaches. */
 export const asTutorial: Rereading = ({ lead, reading }, [first], { added }) => {
     const isStep = lead !== first && reading.form === 'experiment';
-    if ((!isOpen(reading, first) && !isStep) || /^首?先/.test(first.key)) return undefined;
+    const asksForRemedy = lead === first && reading.form === 'question' && remedyFor(first);
+    if ((!isOpen(reading, first) && !isStep && !asksForRemedy) || /^首?先/.test(first.key))
+        return undefined;
     const topic = dropStart(dropEnd(first, LESSON), LEARNER);
     const whole = toThing(topic);
     // A verb is part of a dish's name, but not of a plant's or a hairstyle's.
