@@ -7,8 +7,10 @@ import cautions from './cautions.json';
 import characters from './characters.json';
 import choices from './choices.json';
 import constraints from './constraints.json';
+import contests from './contests.json';
 import crowds from './crowds.json';
 import culprits from './culprits.json';
+import dares from './dares.json';
 import days from './days.json';
 import decisions from './decisions.json';
 import entries from './entries.json';
@@ -34,6 +36,7 @@ import perks from './perks.json';
 import plots from './plots.json';
 import pointers from './pointers.json';
 import points from './points.json';
+import provisos from './provisos.json';
 import reveals from './reveals.json';
 import services from './services.json';
 import settings from './settings.json';
@@ -45,12 +48,14 @@ import stances from './stances.json';
 import subjects from './subjects.json';
 import tasks from './tasks.json';
 import themes from './themes.json';
+import tidings from './tidings.json';
 import topics from './topics.json';
 import venues from './venues.json';
 import voices from './voices.json';
 import warnings from './warnings.json';
 import ways from './ways.json';
 import witnesses from './witnesses.json';
+import yardsticks from './yardsticks.json';
 import yarns from './yarns.json';
 
 /** A day's shots are worth having even when only one word, in passing, leads to them. */
@@ -118,11 +123,16 @@ export const niches = [
     notions,
     lineups,
     outings,
-    pointers,
     genres,
+    pointers,
     entries,
     bulletins,
+    tidings,
+    dares,
     games,
+    contests,
+    yardsticks,
+    provisos,
     yarns,
     sorrows,
     characters,

@@ -9,6 +9,7 @@ import showAndTell from './show-and-tell.json';
 import straightAnswer from './straight-answer.json';
 import theAngle from './the-angle.json';
 import theList from './the-list.json';
+import theRanking from './the-ranking.json';
 import theSubject from './the-subject.json';
 import theTip from './the-tip.json';
 import thisOrThat from './this-or-that.json';
@@ -25,6 +26,7 @@ export default [
     straightAnswer,
     theAngle,
     theList,
+    theRanking,
     theSubject,
     theTip,
     thisOrThat,
