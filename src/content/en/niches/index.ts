@@ -12,10 +12,12 @@ import culprits from './culprits.json';
 import days from './days.json';
 import decisions from './decisions.json';
 import entries from './entries.json';
+import fronts from './fronts.json';
 import gags from './gags.json';
 import games from './games.json';
 import genres from './genres.json';
 import goods from './goods.json';
+import habits from './habits.json';
 import identities from './identities.json';
 import knacks from './knacks.json';
 import lessons from './lessons.json';
@@ -79,6 +81,7 @@ export const niches = [
     motifs,
     motifsWithTwist,
     shapes,
+    habits,
     venues,
     goods,
     perks,
@@ -115,6 +118,7 @@ export const niches = [
     culprits,
     secrets,
     settings,
+    fronts,
     notions,
     lineups,
     outings,
