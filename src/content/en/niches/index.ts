@@ -1,3 +1,4 @@
+import answers from './answers.json';
 import arcs from './arcs.json';
 import billings from './billings.json';
 import bits from './bits.json';
@@ -70,6 +71,13 @@ const reasons = { ...reveals, rows: [...reveals.rows, ...culprits.rows] };
 /** A tutorial gives a row's steps as the method, so it asks more of a row than a makeover does. */
 const methodsAndTasks = { ...methods, rows: [...methods.rows, ...tasks.rows] };
 
+/** "The lonely part of moving abroad" tells of an experience too, with no verb to say so. */
+const lessonsUnframed = {
+    ...lessons,
+    id: 'lessons-unframed',
+    when: 'template:talking-head form:statement !claim !framed !advice !why !items !twist !sensitive',
+};
+
 /** In the order in which they are tried. */
 export const niches = [
     voices,
@@ -104,7 +112,9 @@ export const niches = [
     decisions,
     pairs,
     lessons,
+    lessonsUnframed,
     themes,
+    answers,
     daysInPassing,
     arcs,
     billings,

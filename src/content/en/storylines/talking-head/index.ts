@@ -3,9 +3,11 @@ import fillTheList from './fill-the-list.json';
 import gently from './gently.json';
 import honestAnswers from './honest-answers.json';
 import hotTake from './hot-take.json';
+import livedIt from './lived-it.json';
 import myReason from './my-reason.json';
 import playItOut from './play-it-out.json';
 import showAndTell from './show-and-tell.json';
+import spelledOut from './spelled-out.json';
 import straightAnswer from './straight-answer.json';
 import theAngle from './the-angle.json';
 import theList from './the-list.json';
@@ -19,9 +21,11 @@ export default [
     gently,
     honestAnswers,
     hotTake,
+    livedIt,
     myReason,
     playItOut,
     showAndTell,
+    spelledOut,
     straightAnswer,
     theAngle,
     theList,
