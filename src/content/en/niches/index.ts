@@ -78,6 +78,13 @@ const lessonsUnframed = {
     when: 'template:talking-head form:statement !claim !framed !advice !why !items !twist !sensitive',
 };
 
+/** "Why you procrastinate" asks for an answer, and "why I procrastinate" is the speaker's own. */
+const answersUnasked = {
+    ...answers,
+    id: 'answers-unasked',
+    when: 'template:talking-head form:statement why !me !lesson !items !sensitive',
+};
+
 /** In the order in which they are tried. */
 export const niches = [
     voices,
@@ -115,6 +122,7 @@ export const niches = [
     lessonsUnframed,
     themes,
     answers,
+    answersUnasked,
     daysInPassing,
     arcs,
     billings,
