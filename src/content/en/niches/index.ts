@@ -1,3 +1,4 @@
+import answers from './answers.json';
 import arcs from './arcs.json';
 import billings from './billings.json';
 import bits from './bits.json';
@@ -77,6 +78,20 @@ const reasons = { ...reveals, rows: [...reveals.rows, ...culprits.rows] };
 /** A tutorial gives a row's steps as the method, so it asks more of a row than a makeover does. */
 const methodsAndTasks = { ...methods, rows: [...methods.rows, ...tasks.rows] };
 
+/** "The lonely part of moving abroad" tells of an experience too, with no verb to say so. */
+const lessonsUnframed = {
+    ...lessons,
+    id: 'lessons-unframed',
+    when: 'template:talking-head form:statement !claim !framed !advice !why !items !twist !sensitive',
+};
+
+/** "Why you procrastinate" asks for an answer, and "why I procrastinate" is the speaker's own. */
+const answersUnasked = {
+    ...answers,
+    id: 'answers-unasked',
+    when: 'template:talking-head form:statement why !me !lesson !items !sensitive',
+};
+
 /** In the order in which they are tried. */
 export const niches = [
     voices,
@@ -112,7 +127,10 @@ export const niches = [
     decisions,
     pairs,
     lessons,
+    lessonsUnframed,
     themes,
+    answers,
+    answersUnasked,
     daysInPassing,
     arcs,
     billings,
