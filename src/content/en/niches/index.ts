@@ -1,6 +1,7 @@
 import arcs from './arcs.json';
 import billings from './billings.json';
 import bits from './bits.json';
+import builds from './builds.json';
 import bulletins from './bulletins.json';
 import cases from './cases.json';
 import cautions from './cautions.json';
@@ -20,6 +21,7 @@ import identities from './identities.json';
 import knacks from './knacks.json';
 import lessons from './lessons.json';
 import lineups from './lineups.json';
+import makeovers from './makeovers.json';
 import mediums from './mediums.json';
 import methods from './methods.json';
 import motifs from './motifs.json';
@@ -35,6 +37,7 @@ import plots from './plots.json';
 import pointers from './pointers.json';
 import points from './points.json';
 import reveals from './reveals.json';
+import rooms from './rooms.json';
 import services from './services.json';
 import settings from './settings.json';
 import setups from './setups.json';
@@ -92,6 +95,9 @@ export const niches = [
     methodsAndTasks,
     points,
     ways,
+    rooms,
+    builds,
+    makeovers,
     tasks,
     subjects,
     topics,
