@@ -2,6 +2,7 @@ import answers from './answers.json';
 import arcs from './arcs.json';
 import billings from './billings.json';
 import bits from './bits.json';
+import builds from './builds.json';
 import bulletins from './bulletins.json';
 import cases from './cases.json';
 import cautions from './cautions.json';
@@ -25,6 +26,7 @@ import identities from './identities.json';
 import knacks from './knacks.json';
 import lessons from './lessons.json';
 import lineups from './lineups.json';
+import makeovers from './makeovers.json';
 import mediums from './mediums.json';
 import methods from './methods.json';
 import motifs from './motifs.json';
@@ -41,6 +43,7 @@ import pointers from './pointers.json';
 import points from './points.json';
 import provisos from './provisos.json';
 import reveals from './reveals.json';
+import rooms from './rooms.json';
 import services from './services.json';
 import settings from './settings.json';
 import setups from './setups.json';
@@ -115,6 +118,9 @@ export const niches = [
     methodsAndTasks,
     points,
     ways,
+    rooms,
+    builds,
+    makeovers,
     tasks,
     subjects,
     topics,
