@@ -34,6 +34,7 @@ import perks from './perks.json';
 import plots from './plots.json';
 import pointers from './pointers.json';
 import points from './points.json';
+import releases from './releases.json';
 import reveals from './reveals.json';
 import services from './services.json';
 import settings from './settings.json';
@@ -85,6 +86,7 @@ export const niches = [
     knacks,
     services,
     crowds,
+    releases,
     notes,
     days,
     parts,

@@ -2,6 +2,7 @@ import appeal from './appeal.json';
 import firstLook from './first-look.json';
 import howItWorks from './how-it-works.json';
 import noticeboard from './noticeboard.json';
+import outNow from './out-now.json';
 import plainOffer from './plain-offer.json';
 import problemSolved from './problem-solved.json';
 import quickFire from './quick-fire.json';
@@ -15,6 +16,7 @@ export default [
     firstLook,
     howItWorks,
     noticeboard,
+    outNow,
     plainOffer,
     problemSolved,
     quickFire,
