@@ -42,6 +42,7 @@ import plots from './plots.json';
 import pointers from './pointers.json';
 import points from './points.json';
 import provisos from './provisos.json';
+import releases from './releases.json';
 import reveals from './reveals.json';
 import rooms from './rooms.json';
 import services from './services.json';
@@ -111,6 +112,7 @@ export const niches = [
     knacks,
     services,
     crowds,
+    releases,
     notes,
     days,
     parts,
