@@ -57,8 +57,8 @@ describe("a regenerate borrows the nearest style's lines", () => {
     ]);
     const borrowedIn = (style) => {
         const script = generate(sketchOf('my goat hates rain', { style }), styled);
-        const versions = [1, 2, 3, 4, 5, 6, 7, 8].map((counter) =>
-            regenerate('shots', script, counter, styled),
+        const versions = Array.from({ length: 24 }, (_, at) =>
+            regenerate('shots', script, at + 1, styled),
         );
         const said = new Set(versions.flatMap(firstLines));
         return [...said].filter((line) => !firstLines(script).includes(line)).sort();

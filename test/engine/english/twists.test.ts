@@ -80,3 +80,8 @@ test('what "we see" at the end of a drama is its twist', () => {
     const idea = "a man practises a toast all day and at the end we see he's alone";
     expect(read(idea, 'twist-drama').slots.twist).toBe("he's alone");
 });
+
+test('", reveal" brings the twist', () => {
+    const idea = 'man irons his best shirt, reveal he is meeting his old dog';
+    expect(read(idea, 'twist-drama').slots.twist).toBe('he is meeting his old dog');
+});

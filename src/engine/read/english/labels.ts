@@ -73,6 +73,7 @@ const EXPANSIONS: [RegExp, string][] = [
         /,? (?:and |but )?(?:then )?(?:at|in) the end,? we (?:see|find out|learn) (?:that )?(?=(?:s?he|it|they)\b)/i,
         ', turns out ',
     ],
+    [/, reveal (?:that )?(?=(?:s?he|it|they)\b)/i, ', turns out '],
     [/^how 2 /i, 'how to '],
     [/(?<=^pov:? |^when )(?:your|ur)(?= (?:the|an?|at|in|on|not|trying) )/i, "you're"],
     [/^\w+ (?:find|must.have|fave): /i, ''],
