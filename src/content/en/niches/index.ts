@@ -34,6 +34,7 @@ import perks from './perks.json';
 import plots from './plots.json';
 import pointers from './pointers.json';
 import points from './points.json';
+import proTips from './pro-tips.json';
 import reveals from './reveals.json';
 import services from './services.json';
 import settings from './settings.json';
@@ -91,6 +92,7 @@ export const niches = [
     moves,
     methodsAndTasks,
     points,
+    proTips,
     ways,
     tasks,
     subjects,
