@@ -41,6 +41,7 @@ import perks from './perks.json';
 import plots from './plots.json';
 import pointers from './pointers.json';
 import points from './points.json';
+import proTips from './pro-tips.json';
 import provisos from './provisos.json';
 import releases from './releases.json';
 import reveals from './reveals.json';
@@ -119,6 +120,7 @@ export const niches = [
     moves,
     methodsAndTasks,
     points,
+    proTips,
     ways,
     rooms,
     builds,
