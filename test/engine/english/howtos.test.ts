@@ -45,3 +45,10 @@ test.each([
 test('what a dish contains is not what it is made with', () => {
     expect(read('make porridge with raisins', 'tutorial').slots.aid).toBeUndefined();
 });
+
+test.each([
+    ['bleed a heater: open the valve, wait for water, close it', 'wait for water'],
+    ['jelly: dissolve the cubes, pour, chill', 'chill'],
+])('no step of %j is taken for a note to the app', (idea, step) => {
+    expect(read(idea, 'tutorial').items.map(({ said }) => said)).toContain(step);
+});

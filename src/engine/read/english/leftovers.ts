@@ -86,6 +86,8 @@ function namesGenre({ tokens, opener, closer }: Part, form: Form, isOffer: boole
         opener.low === '|' && tokens.every((token) => isTag(token, 'noun', 'adj', 'prep'));
     if (isSeries && ['statement', 'event', 'list', 'question'].includes(form))
         return closer.low !== ',';
+    if (form === 'howto' && tokens.length === 1 && first(tokens).verb?.form === 'base')
+        return false;
     // "Silly but sweet" is a tone, unless it is said of something on offer.
     if (tokens.every((token) => isCue(token, 'tone') || isTag(token, 'conj', 'adv')))
         return !isOffer && hasCue(tokens, 'tone');

@@ -18,7 +18,7 @@ import {
 const GENRES: Cue[] = ['tone', 'angle', 'genre', 'subtitle'];
 /** What a title adds to be clicked on. */
 const TEASER =
-    /^(?:and |but )?(?:here'?s (?:what|why|how|the)\b|(?:this is )?what (?:happened|i learn(?:ed|t))$|this is (?:why|how)$|what happens next|start here$|ranked |20\d\d$|let's (?:talk|discuss)(?: about it)?$|how to fix it|what to do instead|(?:do|say|try|use) this(?: instead)?$|the secret (?:you|they|nobody)|you're doing it wrong|you won't believe|(?:don't \w+ |watch this )before|must (?:see|watch)|wait for|watch (?:till|until|to) the end|it (?:actually )?work(?:s|ed)$|not what you think|gone (?:wrong|right)|step-by-step|(?:explained|ranked|rated|kind of|honestly|seriously|literally|obviously|basically|apparently|really|anyway|finally|sorry|help|thoughts|yes|yeah)$)/i;
+    /^(?:and |but )?(?:here'?s (?:what|why|how|the)\b|(?:this is )?what (?:happened|i learn(?:ed|t))$|this is (?:why|how)$|what happens next|start here$|ranked |20\d\d$|let's (?:talk|discuss)(?: about it)?$|how to fix it|what to do instead|(?:do|say|try|use) this(?: instead)?$|the secret (?:you|they|nobody)|you're doing it wrong|you won't believe|(?:don't \w+ |watch this )before|must (?:see|watch)|wait for (?:it|the end(?:ing)?|the last\b.*|the re(?:veal|sult))$|watch (?:till|until|to) the end|it (?:actually )?work(?:s|ed)$|not what you think|gone (?:wrong|right)|step-by-step|(?:explained|ranked|rated|kind of|honestly|seriously|literally|obviously|basically|apparently|really|anyway|finally|sorry|help|thoughts|yes|yeah)$)/i;
 
 /** "Keep it light" and "the honest version" ask for what the style option already decides. */
 function isToneNote(phrase: Phrase): boolean {
