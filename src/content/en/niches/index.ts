@@ -27,6 +27,7 @@ import moves from './moves.json';
 import notes from './notes.json';
 import notions from './notions.json';
 import occasions from './occasions.json';
+import oddities from './oddities.json';
 import outings from './outings.json';
 import pairs from './pairs.json';
 import parts from './parts.json';
@@ -34,11 +35,13 @@ import perks from './perks.json';
 import plots from './plots.json';
 import pointers from './pointers.json';
 import points from './points.json';
+import quirks from './quirks.json';
 import reveals from './reveals.json';
 import services from './services.json';
 import settings from './settings.json';
 import setups from './setups.json';
 import shapes from './shapes.json';
+import sidelines from './sidelines.json';
 import slants from './slants.json';
 import sorrows from './sorrows.json';
 import stances from './stances.json';
@@ -108,6 +111,9 @@ export const niches = [
     daysInPassing,
     arcs,
     billings,
+    oddities,
+    quirks,
+    sidelines,
     constraints,
     mediums,
     occasions,
