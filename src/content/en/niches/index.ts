@@ -34,6 +34,7 @@ import moves from './moves.json';
 import notes from './notes.json';
 import notions from './notions.json';
 import occasions from './occasions.json';
+import oddities from './oddities.json';
 import outings from './outings.json';
 import pairs from './pairs.json';
 import parts from './parts.json';
@@ -43,6 +44,7 @@ import pointers from './pointers.json';
 import points from './points.json';
 import proTips from './pro-tips.json';
 import provisos from './provisos.json';
+import quirks from './quirks.json';
 import releases from './releases.json';
 import reveals from './reveals.json';
 import rooms from './rooms.json';
@@ -50,6 +52,7 @@ import services from './services.json';
 import settings from './settings.json';
 import setups from './setups.json';
 import shapes from './shapes.json';
+import sidelines from './sidelines.json';
 import slants from './slants.json';
 import sorrows from './sorrows.json';
 import stances from './stances.json';
@@ -144,6 +147,9 @@ export const niches = [
     daysInPassing,
     arcs,
     billings,
+    oddities,
+    quirks,
+    sidelines,
     constraints,
     mediums,
     occasions,
