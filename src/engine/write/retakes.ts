@@ -6,8 +6,11 @@ import { unusedWordings, type Scope } from '../wording/scope';
 
 function unusedNote(phrase: string, scope: Scope, pen: Pen): string[] {
     const unused = unusedWordings(phrase, scope, pen.used) ?? [];
-    const [wording] = bestFirst(unused, (option) => luck(option, pen, pen.counter));
-    return wording ? [markUsed(render(wording, scope, pen), pen).text] : [];
+    const notes = bestFirst(unused, (option) => luck(option, pen, pen.counter)).map((wording) =>
+        render(wording, scope, pen),
+    );
+    const note = notes.find(({ text }) => !pen.replaces.includes(text)) ?? notes[0];
+    return note ? [markUsed(note, pen).text] : [];
 }
 
 /** A moment has few pictures, and a joke has one line. These say how else to film it and say it. */
