@@ -90,6 +90,13 @@ test('a line that has to stay is read another way, and the first version has no 
     expect(actionsOf(regenerate('shots', script, 2, unvaried))).toContain('Sing it.');
 });
 
+test('a scene too short for its line keeps the blank', () => {
+    const long = `${'I thought hard about it. '.repeat(9)}I choose [pick: Which?].`;
+    const wordy = packWith((n) => [n === 3 ? long : `Part ${n}.`]);
+    const script = generate(sketchOf('my goat hates rain', { lengthSec: 15 }), wordy);
+    expect(firstLines(script)[2]).toBe('[pick].');
+});
+
 describe('a fact', () => {
     const scriptWith = (line) =>
         generate(

@@ -22,12 +22,15 @@ export function withTimeToAnswer(
     seconds: readonly number[],
     existing: readonly Blank[],
 ): Line[][] {
+    const all = scenes.flat();
+    const asked = all.flatMap(({ blanks }) => blanks.map(({ token }) => token));
+    // A blank has one length, which two scenes could not both decide.
     const canGrow = (blank: Blank): boolean =>
         blank.seconds >= OPEN_ANSWER_SECONDS &&
+        asked.indexOf(blank.token) === asked.lastIndexOf(blank.token) &&
         !existing.some(({ token }) => token === blank.token);
     const countGrowing = (lines: readonly Line[]): number =>
         sum(lines.map(({ blanks }) => blanks.filter(canGrow).length));
-    const all = scenes.flat();
     const fairShare = (secondsOf(all) - 2 * secondsInBlanks(all)) / countGrowing(all);
 
     return scenes.map((lines, at) => {

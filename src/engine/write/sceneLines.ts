@@ -164,6 +164,9 @@ export class SceneLines {
                 this.candidatesFor(moment),
                 (next) =>
                     !next.repeats &&
+                    !next.blanks.some(({ token }) =>
+                        this.voice.said.includes(token.toLowerCase()),
+                    ) &&
                     taken + next.seconds <= this.seconds * (next.bringsNews ? 1 : share) &&
                     (next.blanks.length === 0 || blanksAllow([...this.lines, next])),
             );

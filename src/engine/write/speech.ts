@@ -7,6 +7,7 @@ import { penFor, type Draft, type Version } from '../plan/draft';
 import type { ScopedStep } from '../plan/scopedSteps';
 import { bestFirst } from '../random';
 import type { Pen } from '../wording/pen';
+import { holds } from '../wording/scope';
 import { secondsInBlanks, withTimeToAnswer } from './answers';
 import { asSaid, candidates, firstWhere, secondsOf, type Line } from './candidates';
 import { mostSpeech, NEAREST_STYLE, requiredSpeech } from './manner';
@@ -44,7 +45,13 @@ export function voiceFor(
     };
 }
 
-/** A scene that the user made too short for its beat, or one of very many, gets a word or two. */
+/** "(funny) I'd pick [your pick]." keeps its conditions, and becomes "(funny) [your pick]." */
+function bareBlankOf(line: Wording): Wording[] {
+    const [, conditions = '', blank] = /^(\([^)]*\) )?.*(\[[^\]]+\][.。]?)$/.exec(line) ?? [];
+    return blank ? [conditions + blank] : [];
+}
+
+/** A scene too short for its beat gets its blank alone, or else a word or two. */
 function fallbackLine(
     step: ScopedStep,
     seconds: number,
@@ -55,7 +62,16 @@ function fallbackLine(
     if (!moment) return undefined;
     const fewWords = { ...moment, lines: draft.pack.common.phrases.briefLine as Wording[] };
     const fits = (line: Line): boolean => line.seconds <= seconds;
+    const bareBlanks = step.beat.moments
+        .filter(({ rank, when }) => rank === 1 && holds(when, step.scope))
+        .flatMap((essential) => {
+            const lines = [essential.lines].flat().flatMap(bareBlankOf);
+            return lines.length > 0
+                ? [...candidates({ ...essential, lines }, step.scope, voice)]
+                : [];
+        });
     return (
+        bareBlanks.find(fits) ??
         firstWhere(candidates(fewWords, step.scope, voice), fits) ??
         firstWhere(candidates(fewWords, step.scope, { ...voice, said: '' }), fits)
     );
