@@ -34,6 +34,11 @@ import groundings from './groundings.json';
 import rosters from './rosters.json';
 import pitfalls from './pitfalls.json';
 import matchups from './matchups.json';
+import wishes from './wishes.json';
+import yarns from './yarns.json';
+import debates from './debates.json';
+import dissuasions from './dissuasions.json';
+import checkpoints from './checkpoints.json';
 import senses from './senses.json';
 import postings from './postings.json';
 import topics from './topics.json';
@@ -90,6 +95,11 @@ export const niches = [
     lessonmarks,
     topics,
     postings,
+    wishes,
+    yarns,
+    debates,
+    dissuasions,
+    checkpoints,
     senses,
     matchups,
     pitfalls,
