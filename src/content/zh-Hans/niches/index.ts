@@ -10,6 +10,7 @@ import facings from './facings.json';
 import gags from './gags.json';
 import goods from './goods.json';
 import growths from './growths.json';
+import howtos from './howtos.json';
 import larders from './larders.json';
 import lessonmarks from './lessonmarks.json';
 import mysteryDoubts from './mysteryDoubts.json';
@@ -85,6 +86,7 @@ export const niches = [
     refits,
     growths,
     parts,
+    howtos,
     tasks,
     coachings,
     lessonmarks,
