@@ -19,6 +19,7 @@ import mysterySolved from './mysterySolved.json';
 import notes from './notes.json';
 import parts from './parts.json';
 import perks from './perks.json';
+import proofs from './proofs.json';
 import plots from './plots.json';
 import refits from './refits.json';
 import shelves from './shelves.json';
@@ -70,6 +71,7 @@ export const niches = [
     venues,
     goods,
     perks,
+    proofs,
     shelves,
     larders,
     wardrobes,
