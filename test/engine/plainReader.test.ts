@@ -125,6 +125,10 @@ describe('with the Spanish lexicon', () => {
         expect(read(idea, 'twist-drama').traits).not.toContain('sensitive');
     });
 
+    test('takes "or not" for no second side', () => {
+        expect(read('¿madrugar sirve o no?').form).toBe('question');
+    });
+
     test('takes "or" in an offer for no comparison', () => {
         expect(read('velas de soja o de cera', 'product-seeding').form).toBe('unknown');
     });

@@ -121,3 +121,11 @@ test.each([
 ])('%j opens its notes with a whole sentence', (idea, template, said) => {
     expect(read(idea, template).facts[0].said).toBe(said);
 });
+
+test.each([
+    ['ironing service, collected Mondays', 'product-seeding', "it's all collected Mondays"],
+    ['roadside diner: best pancakes, slow', 'store-review', 'they have the best pancakes'],
+    ['nail bar: kept pushing extras, nice chairs', 'store-review', 'they kept pushing extras'],
+])('the first note of %j has a subject', (idea, template, said) => {
+    expect(read(idea, template).facts[0].said).toBe(said);
+});

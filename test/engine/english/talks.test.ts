@@ -27,3 +27,11 @@ test.each(["don't take the stairs", 'stop ironing jeans', 'why I left the choir'
         expect(read(idea, 'talking-head').traits).not.toContain('framed');
     },
 );
+
+test('"most people" are nobody to cast', () => {
+    expect(read('Most people are using too much detergent').slots.cast).toBeUndefined();
+});
+
+test('"heads up" is not the subject', () => {
+    expect(read('Heads up, prices go up in May').form).toBe('notice');
+});

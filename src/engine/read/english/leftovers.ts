@@ -165,8 +165,10 @@ export function sortLeftovers(idea: Idea, draft: Draft): Leftovers {
     const entries =
         draft.listing === 'story' ? happeningsOf(parts, idea) : listEntries(parts, draft.count);
     const picked = examples.length > 0 ? examples : pickItems(entries, parts, idea, draft);
-    const items = picked.length >= 2 ? picked : [];
     const subtitles = subtitlesIn(parts);
+    const isHeadings =
+        draft.form === 'routine' && picked.some((item) => subtitles.includes(first(item)));
+    const items = picked.length >= 2 && !isHeadings ? picked : [];
     const isSorted = items.length > 0 || draft.listing === 'story';
     const remarks = isSorted
         ? entries.filter((entry) => !items.some((item) => entry.includes(last(item))))

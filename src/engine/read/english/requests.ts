@@ -12,7 +12,7 @@ const PREAMBLES = [
     /^(?:i'?ve )?been thinking (?:a lot )?about (?:how (?=we|i|people|every|nobody|my))?/i,
     /^(?:this (?:might|may) (?:be|sound) \w+|sorry if [^.,]{1,30}?|(?:random|weird|silly) (?:idea|one)),? but /i,
     /^(?:(?:can you |please )?help (?:me |us )?)?sell (?=(?:my|our) )/i,
-    /^(?:my|the) (?:video )?(?:idea|plan|concept|premise|joke) (?:is|was|would be)(?: that| basically|[:,])* /i,
+    /^(?:my|the) (?:video )?(?:idea|plan|concept|premise|joke) (?:is|was|would be)(?: that| basically| kind of| sort of| kinda|[:,])* /i,
     /^(?:(?:i'?m |i was )?thinking(?:(?: of)?(?= an? )| (?:i|we) could (?:do|film|show))|(?:what|how) about|(?:soft|hard) sell for|let'?s talk about) /i,
     new RegExp(
         `^(?:${WANT}|(?:can|could) (?:you|u|we)(?: maybe| please| just)?|please|let's|(?:it )?(?:[cw]ould|might) be \\w+ to)? ?(?:do|make|write|try)(?: me)? (?:(?:an? \\w+ )?one|(?:the|that|an?) (?:thing|bit)) (?:about|on|where|for) (?:how (?=nobody|every|my))?`,

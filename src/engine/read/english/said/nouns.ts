@@ -157,6 +157,7 @@ export function asHaving(
         return `${thereIs(words)} needed`;
     if (isWord(opener, 'no', 'zero'))
         return at(words, 1).low === 'more' ? undefined : thereIs(words);
+    if (form === 'review' && isWord(opener, 'best', 'worst')) return `they have the ${text}`;
     if (opener.low === 'any') return `you can have ${text}`;
     if (opener.low === 'the' || opener.tag === 'poss') return `it's ${text}`;
     if (isWord(noun.head, 'groups', 'pairs', 'batches')) return `it's in ${text}`;

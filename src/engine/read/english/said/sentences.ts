@@ -45,7 +45,9 @@ function ofThing(words: Phrase, draft: Draft): string | undefined {
     if (known) return known;
     if (thing && isOneOf(thing, ['clothing', 'shoes']) && SIZE_RANGE.test(text))
         return `sizes run from ${text}`;
-    const isNamed = at(words, 1).tag === 'noun' || nounPhraseAt(words)?.end === words.length;
+    const isNamed =
+        !isCue(at(words, 1), 'day') &&
+        (at(words, 1).tag === 'noun' || nounPhraseAt(words)?.end === words.length);
     // What a service has "delivered" or "collected" is not the service.
     if (form === 'service' && first(words).verb?.form === 'past' && !isNamed)
         return `it's all ${text}`;
@@ -87,7 +89,7 @@ function onOffer(words: Phrase, draft: Draft, kind: FactKind): string | undefine
     if (
         isReview &&
         first(words).verb?.form === 'past' &&
-        isTag(at(words, 1), 'det', 'poss', 'pron')
+        (isTag(at(words, 1), 'det', 'poss', 'pron') || first(words).low === 'kept')
     )
         return `they ${say(words)}`;
     if (

@@ -113,7 +113,7 @@ function deedSlots({ predicate }: Clause): BriefSlots {
 /** A particular someone, unlike "people" or "every parent". */
 function isCharacter(noun: NounPhrase): boolean {
     const isGeneral =
-        hasWord(noun.determiner, 'every', 'no', 'any', 'all', 'some') ||
+        hasWord(noun.determiner, 'every', 'no', 'any', 'all', 'some', 'most', 'many') ||
         (noun.determiner.length === 0 && noun.head.isPlural && first(noun.core).tag !== 'num');
     return isAnimate(noun) && !isGeneral;
 }

@@ -76,7 +76,7 @@ function belongsTo(part: Part, earlier: Part, isFirst: boolean): boolean {
         isWord(opener, 'when', 'after', 'before', 'instead') ||
         (isFirst &&
             (opener.tag === 'prep' ||
-                (isWord(opener, 'every') && isCue(at(earlier.tokens, 1), 'time', 'day'))));
+                (isWord(opener, 'every', 'next') && isCue(at(earlier.tokens, 1), 'time', 'day'))));
     return (
         isLeadIn &&
         !hasTag(earlier.tokens, 'mark') &&
