@@ -12,20 +12,17 @@ export interface Niche {
     phrases: Phrases;
 }
 
-/** Words that lead to a row when an idea has them all, in any order. */
-interface Trigger {
-    words: string[];
-    row: NicheRow;
-}
+/** Each is some words that lead to the row when an idea has them all, in any order. */
+const triggersOf = remembered((row: NicheRow): string[][] =>
+    row[0].split(', ').map((trigger) => trigger.split(' ')),
+);
 
-const triggersByFirstWord = remembered((table: NicheTable): Map<string, Trigger[]> => {
-    const index = new Map<string, Trigger[]>();
-    for (const row of table.rows) {
-        for (const trigger of row[0].split(', ')) {
-            const words = trigger.split(' ');
-            const [first = ''] = words;
-            index.set(first, [...(index.get(first) ?? []), { words, row }]);
-        }
+/** Most rows are never a candidate, so the index keeps only the first word of each trigger. */
+const rowsByFirstWord = remembered(({ rows }: NicheTable): Map<string, NicheRow[]> => {
+    const index = new Map<string, NicheRow[]>();
+    for (const row of rows) {
+        for (const first of new Set(row[0].replace(/(?<!,) [^,]*/g, '').split(', ')))
+            index.set(first, index.get(first)?.concat([row]) ?? [row]);
     }
     return index;
 });
@@ -80,11 +77,14 @@ function bestRow(table: NicheTable, idea: IdeaStems, pack: Pack): NicheRow | und
 
     let best: { row: NicheRow; score: number } | undefined;
     for (const stem of anywhere) {
-        for (const { words, row } of triggersByFirstWord(table).get(stem) ?? []) {
-            if (!fires(words)) continue;
-            const cover = coverOf(row, idea, pack);
-            const score = words.reduce((total, word) => total + weight(word), cover);
-            if (cover >= (table.cover ?? 0) && score > (best?.score ?? 0)) best = { row, score };
+        for (const row of rowsByFirstWord(table).get(stem) ?? []) {
+            for (const words of triggersOf(row)) {
+                if (words[0] !== stem || !fires(words)) continue;
+                const cover = coverOf(row, idea, pack);
+                const score = words.reduce((total, word) => total + weight(word), cover);
+                if (cover >= (table.cover ?? 0) && score > (best?.score ?? 0))
+                    best = { row, score };
+            }
         }
     }
     return best?.row;
