@@ -121,8 +121,10 @@ export interface NicheTable {
 
 /** What every storyline of a language draws on. */
 export interface Common {
-    /** What stands between two sentences, between two items of a list, and before a last clause. */
-    /** `sharedLeads` are said once for a run of clauses that open with them. */
+    /**
+     * What stands between two sentences, between two items of a list, and before a last clause.
+     * `sharedLeads` are said once for a run of clauses that open with them.
+     */
     joiners: { sentence: string; list: string; lastClause?: string; sharedLeads?: string[] };
     ordinals: string[];
     phrases: Phrases;

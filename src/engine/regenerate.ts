@@ -72,22 +72,23 @@ function rewrite(kind: SectionKind, script: Script, draft: Draft, version: Versi
 export function regenerate(kind: SectionKind, script: Script, counter: number, pack: Pack): Script {
     const draft = makeDraft(script.request, pack, script.plan);
     const replaces = wordsOfSection(kind, script);
-    const novelty = (next: Script): number => {
+    const noveltyOf = (next: Script): number => {
         const words = wordsOfSection(kind, next);
         if (words === replaces) return -1;
         return WRITTEN_KINDS.includes(kind) ? shareChanged(words, replaces, draft.idea.text) : 1;
     };
-    const tries: Script[] = [];
+    const tries: { next: Script; novelty: number }[] = [];
     while (tries.length < TRIES) {
         // Notes clutter a shot, so a first regeneration has them only if little else will change.
-        const isStuck = tries.length > 1 && tries.every((tried) => novelty(tried) < LITTLE_NEW);
+        const isStuck = tries.length > 1 && tries.every(({ novelty }) => novelty < LITTLE_NEW);
         const next = rewrite(kind, script, draft, {
             counter: counter + tries.length * TRY_STRIDE,
             replaces,
             retakes: counter > 1 || isStuck,
         });
-        if (novelty(next) >= 0.5) return next;
-        tries.push(next);
+        const novelty = noveltyOf(next);
+        if (novelty >= 0.5) return next;
+        tries.push({ next, novelty });
     }
-    return bestFirst(tries, novelty)[0] ?? script;
+    return bestFirst(tries, ({ novelty }) => novelty)[0]?.next ?? script;
 }

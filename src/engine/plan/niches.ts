@@ -129,7 +129,7 @@ function nicheIn(table: NicheTable, text: string | undefined, pack: Pack): Niche
 /** From the first table that applies to the idea and has a row for it. */
 export function findNiche(brief: Brief, scope: Scope, pack: Pack): Niche | undefined {
     const { slots } = brief;
-    const idea = stemsOfIdea(brief, pack);
+    let idea: Omit<IdeaStems, 'central'> | undefined;
     for (const table of pack.niches) {
         if (table.adds || table.about === 'item' || !holds(table.when, scope)) continue;
         if (typeof table.about === 'string') {
@@ -137,6 +137,7 @@ export function findNiche(brief: Brief, scope: Scope, pack: Pack): Niche | undef
             if (niche) return niche;
             continue;
         }
+        idea ??= stemsOfIdea(brief, pack);
         const central = stemsIn(pack, table.about.map((slot) => slots[slot]).find(Boolean));
         const row = bestRow(table, { ...idea, central }, pack);
         if (row) return toNiche(table, row);

@@ -51,12 +51,17 @@ import walkthroughs from './walkthroughs.json';
 import wardrobes from './wardrobes.json';
 import yardsticks from './yardsticks.json';
 
+let fantasyRows: string[][] | undefined;
+
 /** A what-if takes only a fantasy. An everyday sketch on the same subject would ignore its premise. */
 const fantasies = {
     ...gags,
     id: 'fantasies',
     when: 'form:whatif',
-    rows: gags.rows.filter(([, , , tags]) => tags?.includes('脑洞')),
+    // Reading a row's tags inflates it, so this waits for the first what-if.
+    get rows(): string[][] {
+        return (fantasyRows ??= gags.rows.filter(([, , , tags]) => tags?.includes('脑洞')));
+    },
 };
 
 /** In the order in which they are tried. */
